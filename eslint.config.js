@@ -1,0 +1,111 @@
+const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+
+const SOURCE = ["{app,components,lib,modules}/**/*.{ts,tsx}"];
+const TESTS = ["**/*.{test,spec}.{ts,tsx}"];
+
+/** From the screens down. A layer may import only those after it, and the two leaves. */
+const LAYERS = [
+  ["app"],
+  ["components"],
+  ["lib/state"],
+  ["lib/storage", "lib/device"],
+  ["lib/documents"],
+  ["lib/journal"],
+  ["lib/content", "lib/look"],
+];
+
+const zones = LAYERS.flatMap((layer, depth) =>
+  layer.map((target) => ({
+    target,
+    from: [...LAYERS.slice(0, depth + 1).flat(), "testing"].filter((other) => other !== target),
+    message: "Imports run one way; see docs/architecture.md.",
+  })),
+);
+
+const OFFLINE = "Nothing but store billing may use the network.";
+const NETWORK = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
+const PUSH = [
+  "getExpoPushTokenAsync",
+  "getDevicePushTokenAsync",
+  "setAutoServerRegistrationEnabledAsync",
+  "subscribeToTopicAsync",
+];
+const DOWNLOADS = ["sendBeacon", "downloadFileAsync", "createDownloadTask", "createUploadTask"];
+const HERMES = "Hermes lacks this, so it would throw on a phone.";
+
+const bannedImports = (...extra) => [
+  "error",
+  {
+    paths: [
+      { name: "expo/fetch", message: OFFLINE },
+      { name: "expo-notifications", importNames: PUSH, message: OFFLINE },
+      {
+        name: "react-native",
+        importNames: ["Alert"],
+        message: "Use `ask`: browsers show no Alert.",
+      },
+    ],
+    patterns: extra,
+  },
+];
+const NETINFO = {
+  group: ["@react-native-community/netinfo"],
+  message: "Use lib/device/connection.",
+};
+const PLATFORM = { regex: "^(react|expo|@react|@expo|zustand)", message: "This layer is pure." };
+
+module.exports = defineConfig([
+  { ignores: ["dist", ".build", ".expo", "ios", "android", "expo-env.d.ts"] },
+  expo,
+  {
+    settings: { "import/resolver": { typescript: true } },
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: [["builtin", "external"], "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+        },
+      ],
+      // TypeScript checks these, and far more quickly.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  { files: ["*.js", "plugins/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    rules: {
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "import/no-restricted-paths": ["error", { zones }],
+      "no-restricted-imports": bannedImports(NETINFO),
+      "no-restricted-globals": ["error", ...NETWORK.map((name) => ({ name, message: OFFLINE }))],
+      "no-restricted-properties": [
+        "error",
+        ...["globalThis", "global", "window", "self"].flatMap((object) =>
+          NETWORK.map((property) => ({ object, property, message: OFFLINE })),
+        ),
+        ...[...PUSH, ...DOWNLOADS].map((property) => ({ property, message: OFFLINE })),
+        ...["toSorted", "groupBy", "randomUUID"].map((property) => ({ property, message: HERMES })),
+        ...["Segmenter", "PluralRules", "RelativeTimeFormat", "ListFormat"].map((property) => ({
+          object: "Intl",
+          property,
+          message: HERMES,
+        })),
+      ],
+    },
+  },
+  {
+    files: ["lib/{journal,documents,storage,content}/**"],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": bannedImports(PLATFORM) },
+  },
+  { files: ["lib/device/connection.ts"], rules: { "no-restricted-imports": bannedImports() } },
+]);

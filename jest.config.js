@@ -1,0 +1,41 @@
+const { readdirSync } = require("node:fs");
+
+const PURE = "<rootDir>/lib/(journal|documents|storage|content|look)/";
+/** Each file replaces one native library, and nothing else is ever mocked. */
+const FAKES = readdirSync(`${__dirname}/testing/fakes`).map(
+  (file) => `<rootDir>/testing/fakes/${file}`,
+);
+const shared = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/.build/", "<rootDir>/dist/"],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/**/*.test.ts?(x)"],
+  testPathIgnorePatterns: ["/node_modules/", PURE, "<rootDir>/plugins/"],
+  transformIgnorePatterns: [
+    "/node_modules/(?!(@?react-native|@?expo|standard-navigation))",
+    "/node_modules/@react-native/babel-preset/",
+    "/node_modules/react-native-(reanimated|worklets)/plugin/",
+  ],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/testing/seed.ts", ...FAKES],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    // Pure rules do not depend on the platform, so they run once.
+    {
+      ...shared,
+      displayName: "rules",
+      testMatch: [`${PURE}**/*.test.ts`, "<rootDir>/plugins/**/*.test.ts"],
+      setupFilesAfterEnv: ["<rootDir>/testing/seed.ts"],
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};

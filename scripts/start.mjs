@@ -1,0 +1,4 @@
+import { extraArguments, install, run } from "./run.mjs";
+
+install();
+run(`expo start --go ${extraArguments}`);
