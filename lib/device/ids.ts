@@ -1,0 +1,5 @@
+import { uuid } from "expo-modules-core";
+
+export function newId(): string {
+  return uuid.v4();
+}

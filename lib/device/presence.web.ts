@@ -1,0 +1,10 @@
+export function watchPresence(listener: (inForeground: boolean) => void): () => void {
+  const onVisibility = (): void => listener(document.visibilityState === "visible");
+  const onHide = (): void => listener(false);
+  document.addEventListener("visibilitychange", onVisibility);
+  window.addEventListener("pagehide", onHide);
+  return () => {
+    document.removeEventListener("visibilitychange", onVisibility);
+    window.removeEventListener("pagehide", onHide);
+  };
+}

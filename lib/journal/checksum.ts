@@ -1,0 +1,6 @@
+/** Length and FNV-1a hash. Tells texts apart and catches a torn write; it is no defence. */
+export function checksum(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return `${text.length}-${(hash >>> 0).toString(16)}`;
+}

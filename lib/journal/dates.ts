@@ -1,0 +1,92 @@
+import dayjs from "dayjs";
+
+// Plain dates are "YYYY-MM-DD" and are compared as text, because parsing is slow on Hermes.
+
+/** An instant, with the calendar day where the user was. */
+export interface Moment {
+  at: string;
+  localDate: string;
+}
+
+interface Dated {
+  createdAt: string;
+  localDate?: string;
+}
+
+const MONTH_NAMES =
+  "January February March April May June July August September October November December".split(
+    " ",
+  );
+
+/** The day of an instant in the device's time zone. */
+export function localDateAt(instant: string | Date): string {
+  return dayjs(instant).format("YYYY-MM-DD");
+}
+
+export function momentAt(instant: Date): Moment {
+  return { at: instant.toISOString(), localDate: localDateAt(instant) };
+}
+
+export function dayOf(record: Dated): string {
+  return record.localDate ?? localDateAt(record.createdAt);
+}
+
+/** The day on which a step or goal was done, if it has one. */
+export function doneDayOf(record: { doneAt?: string; doneLocalDate?: string }): string | undefined {
+  return record.doneLocalDate ?? (record.doneAt && localDateAt(record.doneAt));
+}
+
+/** Orders instants whatever their UTC offsets. */
+export function compareInstants(a: string, b: string): number {
+  const sameShape = a.length === b.length && a.endsWith("Z") && b.endsWith("Z");
+  return sameShape ? compareText(a, b) : Date.parse(a) - Date.parse(b);
+}
+
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}
+
+/** Oldest first, by the day where the user was and then by the instant. */
+export function inDateOrder<Item extends Dated>(records: readonly Item[]): Item[] {
+  return records
+    .map((record) => ({ record, day: dayOf(record) }))
+    .sort(
+      (a, b) =>
+        compareText(a.day, b.day) || compareInstants(a.record.createdAt, b.record.createdAt),
+    )
+    .map(({ record }) => record);
+}
+
+export function yearOf(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
+/** 1 to 12. */
+export function monthOf(date: string): number {
+  return Number(date.slice(5, 7));
+}
+
+export function monthName(month: number): string {
+  return MONTH_NAMES[month - 1] ?? "";
+}
+
+/** Days since 1970. Counted in UTC so that a clock change never makes a day longer. */
+export function dayNumber(date: string): number {
+  return Date.UTC(yearOf(date), monthOf(date) - 1, Number(date.slice(8, 10))) / 86_400_000;
+}
+
+/** "6 Jan 2027", or "6 Jan" when `today` is given and in the same year. */
+export function dateText(date: string, today?: string): string {
+  const dayAndMonth = `${Number(date.slice(8, 10))} ${monthName(monthOf(date)).slice(0, 3)}`;
+  return today && yearOf(today) === yearOf(date) ? dayAndMonth : `${dayAndMonth} ${yearOf(date)}`;
+}
+
+/** "today", "yesterday", "3 weeks ago". A day that is still ahead, after flying west, is today. */
+export function ageText(date: string, today: string): string {
+  const days = dayNumber(today) - dayNumber(date);
+  if (days < 2) return days === 1 ? "yesterday" : "today";
+  if (days < 14) return `${days} days ago`;
+  const months = dayjs(today).diff(date, "month");
+  if (months < 2) return `${Math.floor(days / 7)} weeks ago`;
+  return months < 24 ? `${months} months ago` : `${Math.floor(months / 12)} years ago`;
+}

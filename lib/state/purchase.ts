@@ -1,0 +1,3 @@
+export function watchPurchases(): () => void {
+  return () => undefined;
+}

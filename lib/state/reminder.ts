@@ -1,0 +1,3 @@
+export function watchReminder(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,3 @@
+export function watchSafetyCopy(): () => void {
+  return () => undefined;
+}

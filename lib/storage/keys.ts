@@ -1,0 +1,51 @@
+import type { CollectionName } from "@/lib/journal/schema";
+
+/** The part of AsyncStorage that the journal uses. Its `multi` calls are not atomic on iOS. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export const KEY_PREFIX = "wheel-life:";
+/** Present only while several collections are being changed together. */
+export const UNDO_MARKER = `${KEY_PREFIX}undo`;
+export const SET_ASIDE_PREFIX = `${KEY_PREFIX}set-aside:`;
+
+/** Holds the collection's plain JSON, or the list of its parts. */
+export function headKey(name: CollectionName): string {
+  return KEY_PREFIX + name;
+}
+
+export function undoKey(name: CollectionName): string {
+  return `${UNDO_MARKER}:${name}`;
+}
+
+export function partPrefix(name: CollectionName): string {
+  return `${KEY_PREFIX}part:${name}:`;
+}
+
+/** UTF-16 units. At three bytes each this is still under 500 kB. */
+export const SLICE_LENGTH = 160_000;
+
+/** Cuts text into values that Android can read back, never through a surrogate pair. */
+export function sliceText(text: string): string[] {
+  const slices: string[] = [];
+  for (let start = 0; start < text.length;) {
+    const full = start + SLICE_LENGTH;
+    const end = (text.codePointAt(full - 1) ?? 0) > 0xffff ? full - 1 : full;
+    slices.push(text.slice(start, end));
+    start = end;
+  }
+  return slices;
+}
+
+/** JSON has no `undefined`, so that stands for text that is not JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}

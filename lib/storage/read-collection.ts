@@ -1,0 +1,133 @@
+import * as v from "valibot";
+
+import { BLANK_JOURNAL } from "@/lib/journal/blank";
+import { identityOf, recordFault } from "@/lib/journal/checks";
+import {
+  type CollectionName,
+  type Journal,
+  type ListName,
+  type Settings,
+  settingsSchema,
+} from "@/lib/journal/schema";
+
+import { parseJson, partPrefix } from "./keys";
+import { type Part, splitHeadSchema } from "./parts";
+
+/** A key's text, `null` if it has none, or `undefined` if the read failed. */
+export type Read = (key: string) => Promise<string | null | undefined>;
+
+export interface StoredCollection {
+  /** Everything that could be read. Nothing when the collection was never saved. */
+  value?: Journal[CollectionName];
+  head: string | null;
+  /** The parts that are whole, and so can be pointed at again. */
+  parts: readonly Part[];
+  partKeys: readonly string[];
+  /** Text to set aside before the collection is next written. */
+  damagedTexts: readonly string[];
+  readFailed: boolean;
+}
+
+const NOTHING: StoredCollection = {
+  head: null,
+  parts: [],
+  partKeys: [],
+  damagedTexts: [],
+  readFailed: false,
+};
+
+/** One wrong setting falls back to its default and leaves the others as they were. */
+function readSettings(head: string): StoredCollection {
+  const stored = parseJson(head);
+  const isRecord = typeof stored === "object" && stored !== null && !Array.isArray(stored);
+  const settings: Record<string, unknown> = isRecord ? { ...stored } : {};
+  const fallback: Settings = { ...BLANK_JOURNAL.settings, onboarded: true };
+  const wrong = (Object.keys(fallback) as (keyof Settings)[]).filter(
+    (field) => !v.is(settingsSchema.entries[field], settings[field]),
+  );
+  for (const field of wrong) settings[field] = fallback[field];
+  return {
+    ...NOTHING,
+    value: settings as Settings,
+    head,
+    damagedTexts: wrong.length ? [head] : [],
+  };
+}
+
+type AnyRecord = Journal[ListName][number];
+
+/** The sound records of a parsed list. `seen` spans the parts, to catch a repeated id. */
+function soundRecords(
+  name: ListName,
+  parsed: unknown,
+  seen: Set<string>,
+): { records: AnyRecord[]; whole: boolean } {
+  if (!Array.isArray(parsed)) return { records: [], whole: false };
+  const records = parsed.filter((record): record is AnyRecord => {
+    if (recordFault(name, record)) return false;
+    const before = seen.size;
+    return seen.add(identityOf(name, record)).size > before;
+  });
+  return { records, whole: records.length === parsed.length };
+}
+
+async function readParts(
+  name: ListName,
+  head: string,
+  keyGroups: readonly string[][],
+  read: Read,
+): Promise<StoredCollection> {
+  const groups = await Promise.all(
+    keyGroups.map(async (keys) => ({ keys, slices: await Promise.all(keys.map(read)) })),
+  );
+  const seen = new Set<string>();
+  const lists: AnyRecord[][] = [];
+  const parts: Part[] = [];
+  const damagedTexts: string[] = [];
+  for (const { keys, slices } of groups) {
+    if (slices.includes(undefined)) continue;
+    const text = slices.join("");
+    const { records, whole } = soundRecords(name, parseJson(text), seen);
+    lists.push(records);
+    if (whole) parts.push({ keys, records, length: text.length });
+    else damagedTexts.push(text || head);
+  }
+  return {
+    value: lists.flat() as Journal[ListName],
+    head,
+    parts,
+    partKeys: keyGroups.flat(),
+    damagedTexts,
+    readFailed: lists.length < groups.length,
+  };
+}
+
+/** Reads as much of a collection as is sound, and tells damaged text from a failed read. */
+export async function readCollection(
+  name: CollectionName,
+  key: string | null,
+  read: Read,
+  allKeys: readonly string[],
+): Promise<StoredCollection> {
+  const head = key === null ? null : await read(key);
+  if (typeof head !== "string") return { ...NOTHING, readFailed: head === undefined };
+  if (name === "settings") return readSettings(head);
+
+  const parsed = parseJson(head);
+  if (Array.isArray(parsed)) {
+    const { records, whole } = soundRecords(name, parsed, new Set());
+    const value = records as Journal[ListName];
+    return { ...NOTHING, value, head, damagedTexts: whole ? [] : [head] };
+  }
+  if (v.is(splitHeadSchema, parsed)) return readParts(name, head, parsed.parts, read);
+
+  // A broken head may have been the list of parts, and those still hold the records.
+  const strays = allKeys.filter((stored) => stored.startsWith(partPrefix(name)));
+  const rescued = await readParts(
+    name,
+    head,
+    strays.map((stray) => [stray]),
+    read,
+  );
+  return { ...rescued, damagedTexts: [head, ...rescued.damagedTexts] };
+}
