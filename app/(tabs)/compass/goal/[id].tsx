@@ -1,0 +1,3 @@
+export default function GoalRoute(): null {
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+
+import { Page } from "@/components/kit/page";
+import { PageHeading } from "@/components/kit/page-frame";
+
+export default function CompassRoute(): ReactElement {
+  return (
+    <Page>
+      <PageHeading title="Compass" />
+    </Page>
+  );
+}

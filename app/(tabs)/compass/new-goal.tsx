@@ -1,0 +1,3 @@
+export default function NewGoalRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ReviewRoute(): null {
+  return null;
+}

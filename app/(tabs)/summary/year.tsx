@@ -1,0 +1,3 @@
+export default function YearRoute(): null {
+  return null;
+}

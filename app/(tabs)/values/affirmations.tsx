@@ -1,0 +1,3 @@
+export default function AffirmationsRoute(): null {
+  return null;
+}

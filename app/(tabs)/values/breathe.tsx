@@ -1,0 +1,3 @@
+export default function BreatheRoute(): null {
+  return null;
+}

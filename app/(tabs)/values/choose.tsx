@@ -1,0 +1,3 @@
+export default function ChooseRoute(): null {
+  return null;
+}

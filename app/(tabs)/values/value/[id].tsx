@@ -1,0 +1,3 @@
+export default function ValueRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AreaRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AssessRoute(): null {
+  return null;
+}

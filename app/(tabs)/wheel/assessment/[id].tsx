@@ -1,0 +1,3 @@
+export default function AssessmentRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CompareRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function HistoryRoute(): null {
+  return null;
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+
+import { PromptLayer } from "@/components/kit/prompt-layer";
+import { JournalGate } from "@/components/shell/journal-gate";
+import { ScreenStack } from "@/components/shell/screen-stack";
+import { StorageNotice } from "@/components/shell/storage-notice";
+import { ThemedApp } from "@/components/shell/themed-app";
+import { useLaunch } from "@/components/shell/use-launch";
+
+export { CrashScreen as ErrorBoundary } from "@/components/backup/crash-screen";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function AppFrame(): ReactElement | null {
+  if (!useLaunch()) return null;
+  return (
+    <ThemedApp>
+      <StorageNotice>
+        <JournalGate>
+          <ScreenStack />
+        </JournalGate>
+      </StorageNotice>
+      <PromptLayer />
+    </ThemedApp>
+  );
+}

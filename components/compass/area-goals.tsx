@@ -1,0 +1,3 @@
+export function AreaGoals(_props: { areaId: string }): null {
+  return null;
+}

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CORNERS, GAPS } from "@/lib/look/scales";
+
+import { themedStyles } from "./look";
+
+interface DialogFrameProps {
+  label: string;
+  onClose: () => void;
+  visible?: boolean;
+  /** Rests on the bottom edge, within reach of a thumb. */
+  low?: boolean;
+  children: ReactNode;
+  /** Drawn over the whole window. */
+  overlay?: ReactNode;
+}
+
+/** The platform's modal: it holds focus, and Escape or Android's Back closes it. Paper's does not. */
+export function DialogFrame({
+  label,
+  onClose,
+  visible = true,
+  low,
+  children,
+  overlay,
+}: DialogFrameProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={visible}
+      aria-label={label}
+      onRequestClose={onClose}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, low && styles.low]}>
+        <View
+          style={[styles.box, { marginTop: top + GAPS.inset, marginBottom: bottom + GAPS.row }]}
+          onAccessibilityEscape={onClose}
+        >
+          {children}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </KeyboardAvoidingView>
+      {overlay}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((look) => ({
+  scrim: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: GAPS.row,
+    backgroundColor: "#00000099",
+  },
+  low: { justifyContent: "flex-end" },
+  outside: StyleSheet.absoluteFill,
+  box: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 480,
+    overflow: "hidden",
+    borderRadius: CORNERS.sheet,
+    borderWidth: 1,
+    borderColor: look.hairline,
+    backgroundColor: look.raised,
+  },
+}));

@@ -1,0 +1,41 @@
+import { type ReactElement, useEffect } from "react";
+import { Snackbar } from "react-native-paper";
+
+import { announce } from "@/lib/device/announce";
+import { CORNERS } from "@/lib/look/scales";
+import { type Message, usePrompts } from "@/lib/state/prompts";
+
+import { AppText } from "./app-text";
+import { themedStyles } from "./look";
+import { usePaperTheme } from "./paper-theme";
+
+function dismiss(): void {
+  usePrompts.setState({ message: undefined });
+}
+
+export function MessageBar({ text, action }: Message): ReactElement {
+  const styles = useStyles();
+  const theme = usePaperTheme();
+  useEffect(() => announce(text), [text]);
+  return (
+    <Snackbar
+      visible
+      theme={theme}
+      role="alert"
+      accessibilityLiveRegion="none"
+      elevation={0}
+      duration={8000}
+      onDismiss={dismiss}
+      action={action ?? { label: "OK" }}
+      wrapperStyle={styles.place}
+      style={styles.bar}
+    >
+      <AppText ink="strong">{text}</AppText>
+    </Snackbar>
+  );
+}
+
+const useStyles = themedStyles((look) => ({
+  place: { bottom: 68, maxWidth: 560, alignSelf: "center", zIndex: 2 },
+  bar: { borderRadius: CORNERS.control, borderWidth: 1, borderColor: look.tintLine },
+}));

@@ -1,0 +1,80 @@
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { FlatList, type FlatListProps, StyleSheet, View, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GAPS } from "@/lib/look/scales";
+
+import { Column } from "./flow";
+import { RevealField, useFieldReveal } from "./keyboard";
+import { type FrameProps, PageFrame, usePageColumn } from "./page-frame";
+import { Scroller } from "./scroller";
+
+function useContentStyle({ title, wide }: FrameProps): ViewStyle {
+  const paddingBottom = GAPS.section + useSafeAreaInsets().bottom;
+  const paddingTop = title === undefined ? GAPS.section : GAPS.tight;
+  return { ...usePageColumn(wide), paddingTop, paddingBottom };
+}
+
+/** A scrolling screen whose children are its sections. */
+export function Page({ children, ...frame }: FrameProps & { children: ReactNode }): ReactElement {
+  const content = useContentStyle(frame);
+  return (
+    <PageFrame {...frame}>
+      <Scroller contentContainerStyle={[content, styles.sections]}>{children}</Scroller>
+    </PageFrame>
+  );
+}
+
+type ListPageProps<Item> = FrameProps &
+  Pick<FlatListProps<Item>, "data" | "keyExtractor" | "renderItem" | "initialNumToRender"> & {
+    /** The sections above the list. */
+    children?: ReactNode;
+    /** Shown in place of an empty list. */
+    empty?: ReactElement;
+    footer?: ReactElement;
+  };
+
+/** A `Page` that ends in a list which grows with the journal, so it draws only the rows near view. */
+export function ListPage<Item>({
+  title,
+  action,
+  onBack,
+  wide,
+  children,
+  empty,
+  footer,
+  ...rows
+}: ListPageProps<Item>): ReactElement {
+  const content = useContentStyle({ title, wide });
+  const frame = useRef<View>(null);
+  const list = useRef<FlatList<Item>>(null);
+  const { reveal, scrollProps } = useFieldReveal(frame, (offset) =>
+    list.current?.scrollToOffset({ offset }),
+  );
+  return (
+    <PageFrame title={title} action={action} onBack={onBack} wide={wide}>
+      <View ref={frame} collapsable={false} style={styles.fill}>
+        <RevealField value={reveal}>
+          <FlatList
+            ref={list}
+            contentContainerStyle={[content, styles.rows]}
+            ListHeaderComponent={children ? <Column gap="section">{children}</Column> : null}
+            ListEmptyComponent={empty}
+            ListFooterComponent={footer}
+            initialNumToRender={8}
+            windowSize={5}
+            removeClippedSubviews={false}
+            {...scrollProps}
+            {...rows}
+          />
+        </RevealField>
+      </View>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sections: { gap: GAPS.section },
+  rows: { gap: GAPS.row },
+});

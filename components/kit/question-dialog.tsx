@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { GAPS } from "@/lib/look/scales";
+import type { Question } from "@/lib/state/prompts";
+
+import { AppText } from "./app-text";
+import { ActionButton } from "./buttons";
+import { DialogFrame } from "./dialog-frame";
+import { Row } from "./flow";
+import { Scroller } from "./scroller";
+
+export function QuestionDialog({
+  title,
+  message,
+  action,
+  destructive,
+  answer,
+}: Question & { answer: (yes: boolean) => void }): ReactElement {
+  return (
+    <DialogFrame label={title} onClose={() => answer(false)}>
+      <Scroller hug contentContainerStyle={styles.content}>
+        <AppText kind="heading" level={2}>
+          {title}
+        </AppText>
+        {message ? <AppText>{message}</AppText> : null}
+        <Row wrap style={styles.actions}>
+          <ActionButton label="Cancel" tone="outline" fill onPress={() => answer(false)} />
+          <ActionButton
+            label={action}
+            tone={destructive ? "destructive" : "solid"}
+            fill
+            onPress={() => answer(true)}
+          />
+        </Row>
+      </Scroller>
+    </DialogFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: GAPS.row, padding: GAPS.section },
+  actions: { marginTop: GAPS.loose },
+});

@@ -1,0 +1,3 @@
+export function ExportSummaryButton(): null {
+  return null;
+}

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ImportButton } from "@/components/backup/import-button";
+import { AppText } from "@/components/kit/app-text";
+import { ActionButton } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
+import { Icon } from "@/components/kit/icon";
+import { themedStyles, useWindowShape } from "@/components/kit/look";
+import { Tag } from "@/components/kit/marks";
+import { PageFrame, PageHeading } from "@/components/kit/page-frame";
+import { Scroller } from "@/components/kit/scroller";
+import { MiniWheel } from "@/components/wheel/mini-wheel";
+import { NOT_MEDICAL } from "@/lib/content/notices";
+import { announce } from "@/lib/device/announce";
+import { DEFAULT_AREAS } from "@/lib/journal/blank";
+import { finishOnboarding } from "@/lib/journal/settings";
+import { CORNERS, GAPS } from "@/lib/look/scales";
+import { apply } from "@/lib/state/apply";
+
+const CARDS = [
+  {
+    title: "Your life, at a glance",
+    text: "Rate eight areas of your life in a minute, say what your values mean, and see what a month or a year changes.",
+    icon: undefined,
+  },
+  {
+    title: "Yours alone",
+    text: "There is no account, server or analytics. What you write stays on this device, so export a backup now and then.",
+    icon: "lock",
+  },
+  { title: "A place to reflect", text: NOT_MEDICAL, icon: "heart" },
+] as const;
+
+const EMBLEM = DEFAULT_AREAS.map((area, index) => ({
+  ...area,
+  score: [8, 6, 7, 9, 8, 6, 5, 7][index],
+}));
+
+export function Onboarding(): ReactElement {
+  const styles = useStyles();
+  const { height, gutter } = useWindowShape();
+  const paddingBottom = useSafeAreaInsets().bottom + GAPS.section;
+  const [index, setIndex] = useState(0);
+  const card = CARDS[index] ?? CARDS[0];
+  const isLast = index === CARDS.length - 1;
+  const size = Math.min(240, height * 0.3);
+
+  const turnTo = (next: number): void => {
+    setIndex(next);
+    announce(`${CARDS[next]?.title}. ${CARDS[next]?.text}`);
+  };
+
+  return (
+    <PageFrame>
+      <Scroller contentContainerStyle={[styles.page, { padding: gutter, paddingBottom }]}>
+        <View style={styles.picture}>
+          {card.icon ? (
+            <View style={[styles.disc, { width: size, height: size }]}>
+              <Icon name={card.icon} ink="accent" size={size * 0.42} />
+            </View>
+          ) : (
+            <MiniWheel slices={EMBLEM} size={size} ghosts />
+          )}
+        </View>
+        <Column gap="loose" style={styles.words}>
+          <PageHeading
+            title={card.title}
+            above={<Tag text={`${index + 1} of ${CARDS.length}`} />}
+          />
+          <AppText kind="words" ink="soft">
+            {card.text}
+          </AppText>
+        </Column>
+        <Row wrap>
+          {index > 0 && (
+            <ActionButton label="Back" tone="tinted" fill onPress={() => turnTo(index - 1)} />
+          )}
+          <ActionButton
+            label={isLast ? "Start" : "Next"}
+            fill
+            onPress={() => (isLast ? apply(finishOnboarding, undefined) : turnTo(index + 1))}
+          />
+        </Row>
+        {isLast && <ImportButton />}
+      </Scroller>
+    </PageFrame>
+  );
+}
+
+const useStyles = themedStyles((look) => ({
+  page: { flexGrow: 1, width: "100%", maxWidth: 520, alignSelf: "center", gap: GAPS.section },
+  picture: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  disc: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: CORNERS.pill,
+    backgroundColor: look.tint,
+  },
+  words: { minHeight: 210 },
+}));

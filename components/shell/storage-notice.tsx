@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/kit/app-text";
+import { ActionButton } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
+import { themedStyles } from "@/components/kit/look";
+import { COLLECTION_WORDS } from "@/lib/content/notices";
+import type { CollectionName } from "@/lib/journal/schema";
+import { listOf } from "@/lib/journal/wording";
+import { GAPS } from "@/lib/look/scales";
+import { useJournalStore } from "@/lib/state/journal-store";
+import { ask } from "@/lib/state/prompts";
+import { acceptDamage, goOnWithoutUnreadable, retryUnreadable } from "@/lib/state/session";
+
+function named(collections: readonly CollectionName[]): string {
+  return collections.length > 4
+    ? "journal"
+    : listOf(collections.map((collection) => COLLECTION_WORDS[collection]));
+}
+
+/** Says what could not be read at launch. It sits below the screens, and covers nothing. */
+export function StorageNotice({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const damaged = useJournalStore((state) => state.damaged);
+  const unreadable = useJournalStore((state) => state.unreadable);
+  const showing = damaged.length + unreadable.length > 0;
+  return (
+    <View style={styles.app}>
+      <SafeAreaInsetsContext value={showing ? { ...insets, bottom: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {showing && (
+        <Column role="alert" style={[styles.notice, { paddingBottom: insets.bottom + GAPS.loose }]}>
+          {unreadable.length > 0 ? (
+            <Unreadable what={named(unreadable)} />
+          ) : (
+            <Row>
+              <AppText ink="strong" fill>
+                {`Some of your ${named(damaged)} could not be read. The damaged text is set aside, and goes into your next backup.`}
+              </AppText>
+              <ActionButton label="OK" tone="outline" onPress={acceptDamage} />
+            </Row>
+          )}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+function Unreadable({ what }: { what: string }): ReactElement {
+  const goOn = async (): Promise<void> => {
+    const sure = await ask({
+      title: `Go on without your ${what}?`,
+      message:
+        "What you save from now on may replace what could not be read. Restarting this device first sometimes brings it back.",
+      action: "Go on without",
+      destructive: true,
+    });
+    if (sure) goOnWithoutUnreadable();
+  };
+  return (
+    <>
+      <AppText ink="strong">
+        {`Your ${what} could not be read. Saving is paused, so that nothing is written over.`}
+      </AppText>
+      <Row wrap>
+        <ActionButton label="Try again" fill onPress={retryUnreadable} />
+        <ActionButton label="Go on without" tone="outline" fill onPress={goOn} />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = themedStyles((look) => ({
+  app: { flex: 1, backgroundColor: look.ground },
+  notice: {
+    padding: GAPS.inset,
+    borderTopWidth: 1,
+    borderColor: look.tintLine,
+    backgroundColor: look.tint,
+  },
+}));

@@ -1,0 +1,13 @@
+import { useEffect } from "react";
+
+import { watchPurchases } from "@/lib/state/purchase";
+import { watchReminder } from "@/lib/state/reminder";
+import { watchSafetyCopy } from "@/lib/state/safety-copy";
+
+/** Starts what works behind the screens. The journal is open and the router mounted by then. */
+export function useServices(): void {
+  useEffect(() => {
+    const stops = [watchPurchases(), watchReminder(), watchSafetyCopy()];
+    return () => stops.forEach((stop) => stop());
+  }, []);
+}

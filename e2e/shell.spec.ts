@@ -1,0 +1,58 @@
+import { NEW_JOURNAL, threeYears } from "@/testing/journals";
+
+import { expect, test } from "./app";
+
+test("each onboarding card is accessible, and Start leads to the wheel", async ({ app, page }) => {
+  await app.open();
+  for (const button of ["Next", "Next", "Start"]) {
+    await app.expectAccessible();
+    await app.press(button);
+  }
+  await expect(page).toHaveURL("/wheel");
+  expect(await app.stored("lifeAreas")).toHaveLength(8);
+});
+
+test("the tabs become a rail on a wide window", async ({ app, page }) => {
+  await app.open({ journal: threeYears() });
+  const more = page.getByRole("tab", { name: "More" });
+  expect((await more.boundingBox()).y).toBeGreaterThan(700);
+  await app.expectAccessible();
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect.poll(async () => (await more.boundingBox()).x).toBe(0);
+});
+
+test("an unknown link has a way back", async ({ app, page }) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/nowhere/at/all" });
+  await app.expectAccessible();
+  await app.press("Go to the wheel");
+  await expect(page).toHaveURL("/wheel");
+});
+
+test("only one tab at a time has the journal", async ({ app, page, context }) => {
+  await app.open({ journal: NEW_JOURNAL });
+  const second = await context.newPage();
+  await second.goto("/");
+  await expect(app.text("Open in another tab")).toBeVisible();
+  await expect(second.getByRole("tab", { name: "Wheel" })).toBeVisible();
+
+  await app.press("Use it here");
+  await expect(page.getByRole("tab", { name: "Wheel" })).toBeVisible();
+  await expect(second.getByText("Open in another tab")).toBeVisible();
+});
+
+test("damaged text gets a notice, is set aside and never restarts onboarding", async ({
+  app,
+  page,
+}) => {
+  const storage = { "wheel-life:notes": '[{"text": "half a no', "wheel-life:settings": "{" };
+  await app.open({ journal: threeYears(), storage });
+  await expect(page.getByRole("alert")).toContainText("settings and notes could not be read");
+  await app.expectAccessible();
+  await app.press("OK");
+  await expect.poll(() => page.evaluate(() => localStorage.getItem("wheel-life:notes"))).toBe("[]");
+
+  await page.reload();
+  await expect(page.getByRole("tab", { name: "Wheel" })).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  expect(await page.evaluate(() => Object.values(localStorage))).toContain('[{"text": "half a no');
+});

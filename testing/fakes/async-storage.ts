@@ -1,0 +1,4 @@
+jest.mock("@react-native-async-storage/async-storage", () => ({
+  __esModule: true,
+  default: jest.requireActual("../phone-storage").phoneStorage,
+}));

@@ -1,0 +1,1 @@
+jest.mock("@/lib/device/ids", () => ({ newId: jest.requireActual("node:crypto").randomUUID }));

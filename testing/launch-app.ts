@@ -1,0 +1,36 @@
+import { act, cleanupAsync, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+
+import type { Journal } from "@/lib/journal/schema";
+import { useJournalStore } from "@/lib/state/journal-store";
+import { dropWaitingSaves } from "@/lib/state/paced-saves";
+import { usePrompts } from "@/lib/state/prompts";
+
+import { storageEntries } from "./journals";
+import { phoneStorage } from "./phone-storage";
+
+/** Lets writes, effects and timers run. `renderRouter` has put the clock under Jest's control. */
+export async function settle(milliseconds = 0): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Starts the whole app on what is stored now. Saves that were still waiting are lost, as in a kill. */
+export async function relaunchApp(path = "/wheel"): Promise<void> {
+  dropWaitingSaves();
+  await cleanupAsync();
+  useJournalStore.setState(useJournalStore.getInitialState());
+  usePrompts.setState(usePrompts.getInitialState(), true);
+  renderRouter("./app", { initialUrl: path });
+  await settle();
+  await settle();
+}
+
+/** Starts the whole app on this journal, or as a fresh install. */
+export async function launchApp(journal?: Journal, path?: string): Promise<void> {
+  phoneStorage.reset(journal && storageEntries(journal));
+  await relaunchApp(path);
+}
+
+export async function press(name: string | RegExp, role = "button"): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
