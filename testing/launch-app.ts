@@ -1,4 +1,5 @@
-import { act, cleanupAsync, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, cleanupAsync, fireEvent, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
 
 import type { Journal } from "@/lib/journal/schema";
 import { useJournalStore } from "@/lib/state/journal-store";
