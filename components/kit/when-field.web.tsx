@@ -1,0 +1,52 @@
+import { type CSSProperties, type ReactElement, useState } from "react";
+
+import type { Look } from "@/lib/look/look";
+import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
+import { TYPE } from "@/lib/look/type";
+
+import { AppText } from "./app-text";
+import { Column } from "./flow";
+import { useLook } from "./look";
+import type { WhenFieldProps } from "./when-field";
+
+export function WhenField({ label, mode, value, onChange }: WhenFieldProps): ReactElement {
+  const look = useLook();
+  // A half-typed date reads as empty. It is held here, so the caller gets only whole values.
+  const [typed, setTyped] = useState<string>();
+  return (
+    <Column>
+      <AppText kind="caps" aria-hidden>
+        {label}
+      </AppText>
+      <input
+        type={mode}
+        aria-label={label}
+        max={mode === "date" ? "9999-12-31" : undefined}
+        value={typed ?? value ?? ""}
+        onChange={({ target }) => {
+          setTyped(target.value ? undefined : "");
+          if (target.value) onChange(target.value);
+        }}
+        onBlur={() => setTyped(undefined)}
+        style={inputStyle(look)}
+      />
+    </Column>
+  );
+}
+
+function inputStyle(look: Look): CSSProperties {
+  return {
+    boxSizing: "border-box",
+    width: "100%",
+    minHeight: TOUCH_SIZE + GAPS.tight,
+    padding: "0 14px",
+    border: `1px solid ${look.hairline}`,
+    borderRadius: CORNERS.control,
+    outlineColor: look.accent,
+    backgroundColor: look.well,
+    color: look.strong,
+    colorScheme: look.mode,
+    fontFamily: TYPE.words.fontFamily,
+    fontSize: TYPE.words.fontSize,
+  };
+}
