@@ -1,0 +1,1 @@
+jest.mock("expo-document-picker", () => jest.requireActual("../phone-files").documentPicker);

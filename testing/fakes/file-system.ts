@@ -1,0 +1,3 @@
+jest.mock("expo-file-system", () => jest.requireActual("../phone-files").fileSystem);
+
+beforeEach(() => jest.requireActual("../phone-files").phoneFiles.reset());

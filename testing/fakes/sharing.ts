@@ -1,0 +1,1 @@
+jest.mock("expo-sharing", () => jest.requireActual("../phone-files").sharing);

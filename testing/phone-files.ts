@@ -1,0 +1,174 @@
+import { posix } from "node:path";
+
+const CACHE = "file:///cache";
+const DOCUMENTS = "file:///documents";
+
+interface SharedFile {
+  name: string;
+  mimeType: string | undefined;
+  bytes: Buffer;
+}
+
+/** A phone's disk, share sheet and file picker, written from the libraries' types and source. */
+class PhoneFiles {
+  /** By URI. */
+  files = new Map<string, Buffer>();
+  folders = new Set<string>();
+  shared: SharedFile[] = [];
+  /** What the user picks next. Nothing means that they cancel. */
+  nextPick?: Uint8Array;
+  reads = 0;
+  /** A write is not atomic: "full" stops half way, and "kill" also refuses every later change. */
+  writeFault?: "full" | "kill";
+  private killed = false;
+
+  /** A fresh install. */
+  reset(): void {
+    this.files.clear();
+    this.folders = new Set([CACHE, DOCUMENTS]);
+    this.shared = [];
+    this.nextPick = undefined;
+    this.restart();
+  }
+
+  restart(): void {
+    this.writeFault = undefined;
+    this.killed = false;
+    this.reads = 0;
+  }
+
+  /** Leaves a file as a native library would, folder and all. */
+  put(uri: string, content: string | Uint8Array): void {
+    this.folders.add(posix.dirname(uri));
+    this.files.set(uri, Buffer.from(content));
+  }
+
+  read(uri: string): Buffer {
+    const bytes = this.files.get(uri);
+    if (!bytes) throw new Error(`No file at ${uri}`);
+    return bytes;
+  }
+
+  write(uri: string, content: string | Uint8Array): void {
+    this.expectRunning();
+    if (!this.folders.has(posix.dirname(uri))) throw new Error(`No folder for ${uri}`);
+    const bytes = Buffer.from(content);
+    this.files.set(uri, this.writeFault ? bytes.subarray(0, bytes.length >> 1) : bytes);
+    this.killed = this.writeFault === "kill";
+    if (this.writeFault) throw new Error("The write did not finish");
+  }
+
+  move(from: string, to: string): void {
+    this.expectRunning();
+    if (this.files.has(to)) throw new Error(`${to} already exists`);
+    if (!this.folders.has(posix.dirname(to))) throw new Error(`No folder for ${to}`);
+    this.files.set(to, this.read(from));
+    this.files.delete(from);
+  }
+
+  remove(uri: string): void {
+    this.expectRunning();
+    if (!this.files.delete(uri) && !this.folders.delete(uri)) throw new Error(`Nothing at ${uri}`);
+    for (const inside of this.under(uri)) this.files.delete(inside);
+  }
+
+  under(folder: string): string[] {
+    return [...this.files.keys()].filter((uri) => uri.startsWith(`${folder}/`));
+  }
+
+  private expectRunning(): void {
+    if (this.killed) throw new Error("The app was killed");
+  }
+}
+
+export const phoneFiles = new PhoneFiles();
+
+class Entry {
+  uri: string;
+
+  constructor(...steps: (string | Entry)[]) {
+    this.uri = steps.map((step) => (typeof step === "string" ? step : step.uri)).join("/");
+  }
+
+  get name(): string {
+    return posix.basename(this.uri);
+  }
+
+  delete(): void {
+    phoneFiles.remove(this.uri);
+  }
+}
+
+class File extends Entry {
+  get exists(): boolean {
+    return phoneFiles.files.has(this.uri);
+  }
+
+  get size(): number {
+    return phoneFiles.files.get(this.uri)?.length ?? 0;
+  }
+
+  write(content: string | Uint8Array): void {
+    phoneFiles.write(this.uri, content);
+  }
+
+  bytesSync(): Uint8Array {
+    phoneFiles.reads++;
+    return new Uint8Array(phoneFiles.read(this.uri));
+  }
+
+  async bytes(): Promise<Uint8Array> {
+    return this.bytesSync();
+  }
+
+  moveSync(target: Entry): void {
+    phoneFiles.move(this.uri, target.uri);
+    this.uri = target.uri;
+  }
+
+  async move(target: Entry): Promise<void> {
+    this.moveSync(target);
+  }
+
+  rename(name: string): void {
+    this.moveSync(new File(posix.dirname(this.uri), name));
+  }
+}
+
+class Directory extends Entry {
+  get exists(): boolean {
+    return phoneFiles.folders.has(this.uri);
+  }
+
+  create({ idempotent = false } = {}): void {
+    if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
+    phoneFiles.folders.add(this.uri);
+  }
+
+  list(): File[] {
+    if (!this.exists) throw new Error(`No folder at ${this.uri}`);
+    return phoneFiles.under(this.uri).map((uri) => new File(uri));
+  }
+}
+
+export const fileSystem = {
+  File,
+  Directory,
+  Paths: { cache: new Directory(CACHE), document: new Directory(DOCUMENTS) },
+};
+
+export const sharing = {
+  async shareAsync(uri: string, { mimeType }: { mimeType?: string } = {}): Promise<void> {
+    phoneFiles.shared.push({ name: posix.basename(uri), mimeType, bytes: phoneFiles.read(uri) });
+  },
+};
+
+export const documentPicker = {
+  /** Hands over a copy that it never removes, and leaves out the size, as some providers do. */
+  async getDocumentAsync({ copyToCacheDirectory = true } = {}): Promise<object> {
+    if (!phoneFiles.nextPick) return { canceled: true, assets: null };
+    const uri = `${copyToCacheDirectory ? `${CACHE}/DocumentPicker` : "file:///tmp"}/picked`;
+    phoneFiles.put(uri, phoneFiles.nextPick);
+    return { canceled: false, assets: [{ uri, name: "picked" }] };
+  },
+};
