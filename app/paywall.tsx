@@ -1,14 +1,10 @@
-import { type ReactElement, useEffect } from "react";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
 
-import { AppText } from "@/components/kit/app-text";
-import { Page } from "@/components/kit/page";
-import { paywallClosed } from "@/lib/state/pro-gate";
+import { Paywall } from "@/components/pro/paywall";
+import { PRO_FEATURES } from "@/lib/journal/plans";
 
 export default function PaywallRoute(): ReactElement {
-  useEffect(() => paywallClosed, []);
-  return (
-    <Page title="Wheel Life Pro">
-      <AppText>Store unavailable, try later</AppText>
-    </Page>
-  );
+  const { feature } = useLocalSearchParams();
+  return <Paywall feature={PRO_FEATURES.find((known) => known === feature)} />;
 }

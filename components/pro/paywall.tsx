@@ -1,0 +1,113 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { Column, Row, SideBySide } from "@/components/kit/flow";
+import { Icon } from "@/components/kit/icon";
+import { ListRow } from "@/components/kit/list-row";
+import { useWindowShape } from "@/components/kit/look";
+import { Page } from "@/components/kit/page";
+import { goBack } from "@/components/kit/page-frame";
+import { Panel, Section } from "@/components/kit/panel";
+import { MiniWheel } from "@/components/wheel/mini-wheel";
+import { ALWAYS_FREE, PRO_FEATURE_WORDS, PRO_OPENING, PRO_OWNED } from "@/lib/content/pro";
+import { activeAreas, latestAssessment } from "@/lib/journal/lookups";
+import { PRO_FEATURES, type ProFeature } from "@/lib/journal/plans";
+import { slicesOf } from "@/lib/journal/wheel-slices";
+import { GAPS } from "@/lib/look/scales";
+import { useJournal } from "@/lib/state/journal-store";
+import { paywallClosed } from "@/lib/state/pro-gate";
+import { usePurchase } from "@/lib/state/purchase";
+
+import { ProOffer } from "./pro-offer";
+
+/** Leads with the feature that was asked for, and closes itself once Pro is unlocked. */
+export function Paywall({ feature }: { feature?: ProFeature }): ReactElement {
+  const isPro = useJournal(({ settings }) => settings.isPro);
+  const [cameWithPro] = useState(isPro);
+  const settled = usePurchase((state) => state.asking === undefined);
+  const unlocked = isPro && !cameWithPro && settled;
+
+  useEffect(() => paywallClosed, []);
+  useEffect(() => {
+    if (unlocked) goBack();
+  }, [unlocked]);
+
+  const owned = isPro && cameWithPro;
+  const asked = owned ? undefined : feature;
+  return (
+    <Page title="Wheel Life Pro" wide>
+      <SideBySide
+        first={
+          <>
+            <Opening feature={asked} owned={owned} />
+            {!owned && <ProOffer />}
+          </>
+        }
+        second={
+          <>
+            <Section title={asked ? "Also in Pro" : "In Pro"}>
+              <Panel rows>
+                {PRO_FEATURES.filter((other) => other !== asked).map((other) => (
+                  <ListRow
+                    key={other}
+                    title={PRO_FEATURE_WORDS[other].name}
+                    hint={PRO_FEATURE_WORDS[other].detail}
+                    before={<Icon name="check" ink="accent" size={18} />}
+                  />
+                ))}
+              </Panel>
+            </Section>
+            <Section title="Always free">
+              <AppText>{ALWAYS_FREE}</AppText>
+            </Section>
+          </>
+        }
+      />
+    </Page>
+  );
+}
+
+function Opening({ feature, owned }: { feature?: ProFeature; owned: boolean }): ReactElement {
+  const areas = useJournal(activeAreas);
+  const latest = useJournal(latestAssessment);
+  const { largeText, columnWidth } = useWindowShape();
+  const { headline, detail } = owned
+    ? PRO_OWNED
+    : feature
+      ? PRO_FEATURE_WORDS[feature]
+      : PRO_OPENING;
+  return (
+    <Panel featured>
+      <Row gap="inset">
+        <Column gap="tight" fill>
+          {feature && (
+            <AppText kind="caps" ink="accent">
+              {PRO_FEATURE_WORDS[feature].name}
+            </AppText>
+          )}
+          <AppText kind="headline" level={2} maxFontSizeMultiplier={1.5}>
+            {headline}
+          </AppText>
+        </Column>
+        {!largeText && (
+          <View>
+            <MiniWheel
+              slices={slicesOf(areas, latest?.scores)}
+              size={columnWidth < 320 ? 64 : 88}
+              ghosts
+            />
+          </View>
+        )}
+      </Row>
+      <AppText>{detail}</AppText>
+      {!owned && (
+        <AppText kind="small" style={styles.terms}>
+          One purchase, yours to keep. No subscription.
+        </AppText>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ terms: { marginTop: GAPS.tight } });
