@@ -1,0 +1,117 @@
+import { type Href, router } from "expo-router";
+import { Fragment, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { GAPS } from "@/lib/look/scales";
+
+import { AppText } from "./app-text";
+import { ActionButton } from "./buttons";
+import { ListPage } from "./page";
+import { Panel, Section } from "./panel";
+
+/** As many rows as a short list shows, so that a tab opens as quickly in year ten as on day one. */
+const FEW = 3;
+
+interface RecordsProps<Item> {
+  title: string;
+  items: readonly Item[];
+  row: (item: Item) => ReactElement;
+  /** Says what belongs here while there is nothing. */
+  empty: string;
+}
+
+interface FewRecordsProps<Item> extends RecordsProps<Item> {
+  /** The page that has them all, and how many it has if that is more than `items`. */
+  all: Href;
+  total?: number;
+}
+
+/** The first few rows in one panel, with a way to the rest. */
+export function FewRecords<Item extends { id: string }>({
+  title,
+  items,
+  row,
+  empty,
+  all,
+  total = items.length,
+}: FewRecordsProps<Item>): ReactElement {
+  const shown = items.slice(0, FEW);
+  return (
+    <Panel rows>
+      {shown.length === 0 && <AppText style={styles.empty}>{empty}</AppText>}
+      {shown.map((item) => (
+        <Fragment key={item.id}>{row(item)}</Fragment>
+      ))}
+      {total > shown.length && (
+        <ActionButton
+          label={`See all ${total}`}
+          aria-label={`See all ${total}: ${title}`}
+          tone="plain"
+          onPress={() => router.navigate(all, { withAnchor: true })}
+          style={styles.more}
+        />
+      )}
+    </Panel>
+  );
+}
+
+/** A page of every row. `children` stand above them. */
+export function AllRecords<Item extends { id: string }>({
+  title,
+  items,
+  row,
+  empty,
+  action,
+  children,
+}: RecordsProps<Item> & { action?: ReactNode; children?: ReactNode }): ReactElement {
+  return (
+    <ListPage
+      title={title}
+      action={action}
+      data={items}
+      initialNumToRender={12}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <Panel rows>{row(item)}</Panel>}
+      empty={
+        <Panel>
+          <AppText>{empty}</AppText>
+        </Panel>
+      }
+    >
+      {children}
+    </ListPage>
+  );
+}
+
+export interface ListExtent {
+  /** Fills a page of its own. Otherwise the list is a section that shows the first few. */
+  whole?: boolean;
+}
+
+export function RecordList<Item extends { id: string }>({
+  whole,
+  action,
+  ...list
+}: FewRecordsProps<Item> & ListExtent & { action?: ReactNode }): ReactElement {
+  if (whole) return <AllRecords {...list} action={action} />;
+  return (
+    <Section title={list.title} aside={action}>
+      <FewRecords {...list} />
+    </Section>
+  );
+}
+
+/** A count or a date at the end of a row. */
+export function RowFigure({ text }: { text: string }): ReactElement {
+  return (
+    <AppText kind="figureSmall" ink="soft" align="right" style={styles.figure}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingVertical: GAPS.loose },
+  more: { alignSelf: "flex-start", marginLeft: -GAPS.row },
+  figure: { maxWidth: "35%" },
+});
