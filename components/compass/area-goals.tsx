@@ -1,3 +1,20 @@
-export function AreaGoals(_props: { areaId: string }): null {
-  return null;
+import type { ReactElement } from "react";
+
+import { RecordList } from "@/components/kit/record-list";
+import { goalsInOrder } from "@/lib/journal/compass/goal-lists";
+import { useJournal } from "@/lib/state/journal-store";
+
+import { goalRow } from "./goal-row";
+
+export function AreaGoals({ areaId }: { areaId: string }): ReactElement {
+  const goals = useJournal((journal) => goalsInOrder(journal.goals));
+  return (
+    <RecordList
+      title="Goals"
+      items={goals.filter((goal) => goal.areaId === areaId)}
+      row={goalRow}
+      all={`/compass/goals?area=${areaId}`}
+      empty="Goals that you link to this area show here."
+    />
+  );
 }

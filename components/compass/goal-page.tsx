@@ -1,0 +1,129 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { ActionButton } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
+import { Dot, Tag } from "@/components/kit/marks";
+import { MissingPage } from "@/components/kit/missing-page";
+import { ListPage } from "@/components/kit/page";
+import { goBack } from "@/components/kit/page-frame";
+import { Panel, Section } from "@/components/kit/panel";
+import { doneCount, stepsOf } from "@/lib/journal/compass/goal-lists";
+import {
+  archiveGoal,
+  deleteGoal,
+  markGoalDone,
+  reopenGoal,
+  restoreGoal,
+} from "@/lib/journal/compass/goals";
+import { dateText } from "@/lib/journal/dates";
+import type { Goal } from "@/lib/journal/schema";
+import { countOf, listOf } from "@/lib/journal/wording";
+import { GAPS } from "@/lib/look/scales";
+import { apply } from "@/lib/state/apply";
+import { useJournal } from "@/lib/state/journal-store";
+import { ask } from "@/lib/state/prompts";
+
+import { progressText, useStatusText } from "./goal-row";
+import { NewStep, StepRow, StepSheet } from "./steps";
+
+export function GoalPage({ goal }: { goal: Goal }): ReactElement {
+  const steps = useJournal((journal) => stepsOf(journal, goal.id));
+  const [editingId, setEditingId] = useState<string>();
+  const editing = steps.find((step) => step.id === editingId);
+  const archived = goal.status === "archived";
+  const edit = (): void => router.navigate(`/compass/edit-goal/${goal.id}`);
+
+  return (
+    <>
+      <ListPage
+        title="Goal"
+        action={<ActionButton label="Edit" aria-label="Edit goal" tone="tinted" onPress={edit} />}
+        data={steps}
+        initialNumToRender={12}
+        keyExtractor={(step) => step.id}
+        renderItem={({ item }) => (
+          <StepRow step={item} onEdit={archived ? undefined : setEditingId} />
+        )}
+        footer={
+          <Column gap="section" style={styles.footer}>
+            {!archived && <NewStep goalId={goal.id} />}
+            <GoalActions goal={goal} stepCount={steps.length} />
+          </Column>
+        }
+      >
+        <GoalFacts goal={goal} />
+        <Section title="Steps" aside={progressText(doneCount(steps), steps.length)} />
+      </ListPage>
+      {editing && <StepSheet step={editing} onClose={() => setEditingId(undefined)} />}
+    </>
+  );
+}
+
+export function MissingGoal(): ReactElement {
+  return <MissingPage what="goal" home="/compass" homeLabel="Go to Compass" />;
+}
+
+function GoalFacts({ goal }: { goal: Goal }): ReactElement {
+  const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === goal.areaId));
+  const values = useJournal((journal) => journal.values);
+  const words = goal.valueIds.flatMap((id) => values.find((value) => value.id === id)?.word ?? []);
+  const status = useStatusText(goal);
+  return (
+    <Panel featured>
+      <Tag text={`${goal.horizon}-year goal · ${status}`} />
+      <AppText kind="headline" level={2}>
+        {goal.title}
+      </AppText>
+      {area && (
+        <Row>
+          <Dot colour={area.color} />
+          <AppText>{area.name}</AppText>
+        </Row>
+      )}
+      {words.length > 0 && <AppText>{`Values: ${listOf(words)}`}</AppText>}
+      {goal.targetDate !== undefined && (
+        <AppText>{`Target date: ${dateText(goal.targetDate)}`}</AppText>
+      )}
+    </Panel>
+  );
+}
+
+const ARCHIVE = { label: "Archive", edit: archiveGoal };
+const STATUS_ACTIONS = {
+  active: [{ label: "Mark done", edit: markGoalDone }, ARCHIVE],
+  done: [{ label: "Reopen", edit: reopenGoal }, ARCHIVE],
+  archived: [{ label: "Restore", edit: restoreGoal }],
+};
+
+function GoalActions({ goal, stepCount }: { goal: Goal; stepCount: number }): ReactElement {
+  const remove = async (): Promise<void> => {
+    const steps = stepCount > 0 ? `Its ${countOf(stepCount, "step")} will be deleted too. ` : "";
+    const message = `${steps}This can't be undone.`;
+    if (await ask({ title: "Delete this goal?", message, action: "Delete", destructive: true })) {
+      goBack("/compass");
+      await apply(deleteGoal, goal.id);
+    }
+  };
+  return (
+    <Column>
+      <Row wrap>
+        {STATUS_ACTIONS[goal.status].map(({ label, edit }, place) => (
+          // Keyed by place, so that focus stays on the button when its label changes.
+          <ActionButton
+            key={place}
+            label={label}
+            tone="outline"
+            fill
+            onPress={() => apply(edit, goal.id)}
+          />
+        ))}
+      </Row>
+      <ActionButton label="Delete goal" tone="destructive" onPress={remove} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { marginTop: GAPS.tight } });

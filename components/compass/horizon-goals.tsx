@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+
+import { ActionButton } from "@/components/kit/buttons";
+import { Section } from "@/components/kit/panel";
+import { FewRecords } from "@/components/kit/record-list";
+import { ProLock } from "@/components/pro/pro-page";
+import { goalsInOrder } from "@/lib/journal/compass/goal-lists";
+import { allowsHorizon } from "@/lib/journal/compass/goals";
+import type { Goal } from "@/lib/journal/schema";
+import { countOf } from "@/lib/journal/wording";
+import { currentJournal, useJournal } from "@/lib/state/journal-store";
+import { requirePro } from "@/lib/state/pro-gate";
+
+import { goalRow } from "./goal-row";
+import { HorizonChoice } from "./horizon-choice";
+
+/** Goals under 1y, 3y and 5y. Those made with Pro stay readable beneath the lock. */
+export function HorizonGoals(): ReactElement {
+  const [horizon, setHorizon] = useState<Goal["horizon"]>(1);
+  const open = useJournal((journal) => allowsHorizon(journal, horizon));
+  const everyGoal = useJournal((journal) => goalsInOrder(journal.goals));
+  const goals = everyGoal.filter((goal) => goal.horizon === horizon);
+
+  const choose = (chosen: Goal["horizon"]): void => {
+    setHorizon(chosen);
+    if (!allowsHorizon(currentJournal(), chosen)) void requirePro("goals");
+  };
+
+  return (
+    <Section title="Goals">
+      <HorizonChoice value={horizon} onChange={choose} />
+      {!open && (
+        <ProLock
+          feature="goals"
+          title={`Looking ${horizon} years ahead`}
+          message="Set goals for three and five years, each with its own small steps."
+        />
+      )}
+      {(open || goals.length > 0) && (
+        <FewRecords
+          title={`${horizon}-year goals`}
+          items={goals.filter((goal) => goal.status !== "archived")}
+          total={goals.length}
+          row={goalRow}
+          all={`/compass/goals?horizon=${horizon}`}
+          empty={`No goals here yet. What would you like to be true in ${countOf(horizon, "year")}?`}
+        />
+      )}
+      {open && (
+        <ActionButton
+          label="Add a goal"
+          onPress={() => router.navigate(`/compass/new-goal?horizon=${horizon}`)}
+        />
+      )}
+    </Section>
+  );
+}

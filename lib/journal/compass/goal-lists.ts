@@ -1,0 +1,51 @@
+import { compareInstants, compareText, doneDayOf } from "../dates";
+import { goalMetOn, stepsByGoal } from "../lookups";
+import { remembered } from "../remembered";
+import type { Goal, Journal, Step } from "../schema";
+
+export const GOAL_STATUSES = ["active", "done", "archived"] as const;
+
+const NO_STEPS: readonly Step[] = [];
+
+export function stepsOf({ steps }: Pick<Journal, "steps">, goalId: string): readonly Step[] {
+  return stepsByGoal(steps).get(goalId) ?? NO_STEPS;
+}
+
+export function doneCount(steps: readonly Step[]): number {
+  return steps.filter((step) => step.done).length;
+}
+
+/** Active, then done, then archived; the newest first within each. */
+export const goalsInOrder = remembered((goals: Journal["goals"]): readonly Goal[] =>
+  [...goals]
+    .reverse()
+    .sort(
+      (a, b) =>
+        GOAL_STATUSES.indexOf(a.status) - GOAL_STATUSES.indexOf(b.status) ||
+        compareInstants(b.createdAt, a.createdAt),
+    ),
+);
+
+/** Latest day first, then latest instant. Anything without a day comes last. */
+function latestDoneFirst<Item extends { doneAt?: string }>(
+  items: readonly Item[],
+  dayFor: (item: Item) => string | undefined,
+): Item[] {
+  return items
+    .map((item) => ({ item, day: dayFor(item) ?? "", at: item.doneAt }))
+    .sort((a, b) => compareText(a.day, b.day) || (a.at && b.at ? compareInstants(a.at, b.at) : 0))
+    .map(({ item }) => item)
+    .reverse();
+}
+
+export function completedGoals(goals: Journal["goals"], steps: Journal["steps"]): Goal[] {
+  const done = goals.filter((goal) => goal.status === "done");
+  return latestDoneFirst(done, (goal) => goalMetOn(goal, steps));
+}
+
+/** A step whose goal is gone is skipped. */
+export function recentSteps(goals: Journal["goals"], steps: Journal["steps"]): Step[] {
+  const known = new Set(goals.map((goal) => goal.id));
+  const done = steps.filter((step) => step.done && known.has(step.goalId));
+  return latestDoneFirst(done, doneDayOf);
+}

@@ -1,0 +1,87 @@
+import type { Moment } from "../dates";
+import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edit";
+import { goalMetOn } from "../lookups";
+import { planOf } from "../plans";
+import type { Goal, Journal } from "../schema";
+
+export type GoalDetails = Pick<Goal, "title" | "horizon" | "areaId" | "valueIds" | "targetDate">;
+
+export const GOAL_GONE = refuse("This goal has been deleted.");
+export const NOT_DONE = { doneAt: undefined, doneLocalDate: undefined };
+
+export function doneAt(now: Moment): Pick<Goal, "doneAt" | "doneLocalDate"> {
+  return { doneAt: now.at, doneLocalDate: now.localDate };
+}
+
+export function goalById(
+  journal: Pick<Journal, "goals">,
+  id: string | undefined,
+): Goal | undefined {
+  return journal.goals.find((goal) => goal.id === id);
+}
+
+export function allowsHorizon({ settings }: Journal, horizon: Goal["horizon"]): boolean {
+  return planOf(settings).horizons.includes(horizon);
+}
+
+/** Names every field, so that one which the form left out is cleared. */
+function tidied({ title, horizon, areaId, valueIds, targetDate }: GoalDetails): GoalDetails {
+  return { title: title.trim(), horizon, areaId, valueIds, targetDate };
+}
+
+export const addGoal: Edit<GoalDetails> = (journal, details, { now, newId }) => {
+  if (!allowsHorizon(journal, details.horizon)) return needsPro("goals");
+  const goal: Goal = { id: newId(), ...tidied(details), status: "active", createdAt: now.at };
+  return { changes: { goals: [...journal.goals, goal] }, id: goal.id };
+};
+
+/** A longer goal that was made with Pro can still be reworded without it. */
+export const reviseGoal: Edit<GoalDetails & { id: string }> = (journal, details) => {
+  const goal = goalById(journal, details.id);
+  if (!goal) return GOAL_GONE;
+  if (details.horizon !== goal.horizon && !allowsHorizon(journal, details.horizon)) {
+    return needsPro("goals");
+  }
+  return { changes: { goals: patchRecord(journal.goals, goal.id, tidied(details)) } };
+};
+
+export function reopened(goals: Journal["goals"], id: string): Goal[] {
+  return patchRecord(goals, id, { status: "active", ...NOT_DONE });
+}
+
+export function completed(goals: Journal["goals"], id: string, now: Moment): Goal[] {
+  return patchRecord(goals, id, { status: "done", ...doneAt(now) });
+}
+
+/** An edit that applies only to a goal in one of these states, so a second tap changes nothing. */
+function statusChange(
+  from: readonly Goal["status"][],
+  change: (goal: Goal, journal: Journal, now: Moment) => Goal[],
+): Edit<string> {
+  return (journal, id, { now }) => {
+    const goal = goalById(journal, id);
+    if (!goal) return GOAL_GONE;
+    if (!from.includes(goal.status)) return NO_CHANGE;
+    return { changes: { goals: change(goal, journal, now) } };
+  };
+}
+
+export const markGoalDone = statusChange(["active"], ({ id }, { goals }, now) =>
+  completed(goals, id, now),
+);
+
+export const reopenGoal = statusChange(["done"], ({ id }, { goals }) => reopened(goals, id));
+
+/** A goal that was met keeps that day, so it still counts in its year. */
+export const archiveGoal = statusChange(["active", "done"], (goal, { goals, steps }) => {
+  const met = goal.status === "done" ? { doneLocalDate: goalMetOn(goal, steps) } : NOT_DONE;
+  return patchRecord(goals, goal.id, { status: "archived", ...met });
+});
+
+export const restoreGoal = statusChange(["archived"], (goal, { goals, steps }) =>
+  patchRecord(goals, goal.id, { status: goalMetOn(goal, steps) ? "done" : "active" }),
+);
+
+export const deleteGoal: Edit<string> = ({ goals, steps }, id) => ({
+  changes: { goals: withoutRecord(goals, id), steps: steps.filter((step) => step.goalId !== id) },
+});
