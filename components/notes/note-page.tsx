@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import * as v from "valibot";
+
+import { AppText } from "@/components/kit/app-text";
+import { IconAction } from "@/components/kit/buttons";
+import { Column } from "@/components/kit/flow";
+import { Page } from "@/components/kit/page";
+import { goBack } from "@/components/kit/page-frame";
+import { TextField } from "@/components/kit/text-field";
+import { dateText, dayOf } from "@/lib/journal/dates";
+import { deleteNote, writeNote } from "@/lib/journal/notes/notes";
+import type { Note } from "@/lib/journal/schema";
+import { apply } from "@/lib/state/apply";
+import { commitSlot, draftSlot, readSlot } from "@/lib/state/drafts";
+import { ask } from "@/lib/state/prompts";
+import { useAutosave } from "@/lib/state/use-autosave";
+
+import { UNSAVED_NOTE } from "./new-note";
+
+/** `note` is missing until the first words are saved. */
+export function NotePage({ id, note }: { id: string; note: Note | undefined }): ReactElement {
+  const draft = `note:${id}`;
+  const field = useAutosave(draft, note?.text ?? "", (text) => apply(writeNote, { id, text }));
+
+  const remove = async (): Promise<void> => {
+    // A save that ran after the deletion would bring the note back.
+    await field.onBlur();
+    const question = { title: "Delete this note?", message: "This can't be undone." };
+    if (!(await ask({ ...question, action: "Delete", destructive: true }))) return;
+    void commitSlot(draftSlot(draft, v.string()), undefined);
+    if (readSlot(UNSAVED_NOTE) === id) void commitSlot(UNSAVED_NOTE, undefined);
+    goBack("/summary");
+    await apply(deleteNote, id);
+  };
+
+  return (
+    <Page
+      title="Note"
+      action={note && <IconAction label="Delete note" icon="bin" onPress={remove} />}
+    >
+      <Column>
+        <TextField
+          label="Note"
+          hideLabel
+          placeholder="What's on your mind?"
+          multiline
+          lines={12}
+          autoFocus={!note}
+          {...field}
+        />
+        <AppText kind="hint">
+          {`${note ? `Started ${dateText(dayOf(note))}. ` : ""}Saves as you type.`}
+        </AppText>
+      </Column>
+    </Page>
+  );
+}
