@@ -8,5 +8,7 @@ import { useCalmMotion } from "@/lib/state/surroundings";
 export function ScreenStack(): ReactElement {
   const contentStyle = { backgroundColor: useLook().ground };
   const animation = useCalmMotion() ? "fade" : "default";
-  return <Stack screenOptions={{ headerShown: false, contentStyle, animation }} />;
+  // Back is a swipe from the edge only, or dragging a slider to the right would leave the screen.
+  const fixed = { headerShown: false, fullScreenGestureEnabled: false };
+  return <Stack screenOptions={{ ...fixed, contentStyle, animation }} />;
 }

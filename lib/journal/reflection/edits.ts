@@ -1,0 +1,54 @@
+import { type Edit, patchRecord, refuse, withoutRecord } from "../edit";
+import { latestAssessment } from "../lookups";
+import type { Reflection } from "../schema";
+import { hasCheckIn, isBlank, type ReflectionForm, USUAL_INTENSITY } from "./form";
+
+const NOTHING_WRITTEN = refuse("Write a few words, or note a feeling, before you save.");
+
+function storedFields(
+  form: ReflectionForm,
+): Pick<Reflection, keyof ReflectionForm | "checkInSkipped"> {
+  return {
+    goingWell: form.goingWell.trim(),
+    toChange: form.toChange.trim(),
+    bodySpots: form.bodySpots,
+    feeling: form.feeling.trim(),
+    intensity: form.intensity ?? USUAL_INTENSITY,
+    checkInSkipped: hasCheckIn(form) ? undefined : true,
+  };
+}
+
+export const addReflection: Edit<{ areaId: string; form: ReflectionForm }> = (
+  journal,
+  { areaId, form },
+  { now, newId },
+) => {
+  if (isBlank(form)) return NOTHING_WRITTEN;
+  const reflection: Reflection = {
+    id: newId(),
+    areaId,
+    assessmentId: latestAssessment(journal)?.id,
+    ...storedFields(form),
+    createdAt: now.at,
+    localDate: now.localDate,
+  };
+  return { changes: { reflections: [...journal.reflections, reflection] }, id: reflection.id };
+};
+
+export const reviseReflection: Edit<{ id: string; form: ReflectionForm }> = (
+  { reflections },
+  { id, form },
+) =>
+  isBlank(form)
+    ? NOTHING_WRITTEN
+    : { changes: { reflections: patchRecord(reflections, id, storedFields(form)) } };
+
+export const deleteReflection: Edit<string> = ({ reflections }, id) => ({
+  changes: { reflections: withoutRecord(reflections, id) },
+});
+
+/** "What a 10 looks like for me". It is free, unlike the other changes to an area. */
+export const describeTen: Edit<{ areaId: string; vision: string }> = (
+  { lifeAreas },
+  { areaId, vision },
+) => ({ changes: { lifeAreas: patchRecord(lifeAreas, areaId, { vision }) } });
