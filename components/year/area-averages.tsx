@@ -1,0 +1,97 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { AppText } from "@/components/kit/app-text";
+import { Column, Row } from "@/components/kit/flow";
+import { themedStyles, useWindowShape } from "@/components/kit/look";
+import { ChangePill, Dot } from "@/components/kit/marks";
+import { Section } from "@/components/kit/panel";
+import { averageText } from "@/lib/journal/scores";
+import type { AreaYear, YearFigures } from "@/lib/journal/year/figures";
+import { areaSentence, baselineText, shareText } from "@/lib/journal/year/sentences";
+import { TREND_SIZE, trendPath } from "@/lib/journal/year/trend-geometry";
+import { GAPS } from "@/lib/look/scales";
+import { useToday } from "@/lib/state/surroundings";
+
+/** Each area's trend through the months, its average, and its change from the year before. */
+export function AreaAverages({ figures }: { figures: YearFigures }): ReactElement {
+  const baseline = baselineText(figures, useToday());
+  return (
+    <Section title="Area by area" aside={baseline}>
+      <View>
+        {figures.areas.map((row) => (
+          <AreaRow
+            key={row.area.id}
+            row={row}
+            figures={figures}
+            compared={baseline !== undefined}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean }): ReactElement {
+  const { row, figures, compared } = props;
+  const styles = useStyles();
+  const { largeText, columnWidth } = useWindowShape();
+  const share = shareText(row, figures);
+  const trendScale = columnWidth < 320 ? 0.6 : 1;
+  return (
+    <Row
+      wrap
+      accessible
+      role="group"
+      aria-label={areaSentence(row, figures.year)}
+      style={styles.row}
+    >
+      <Row style={largeText ? styles.ownLine : styles.name}>
+        <Dot colour={row.area.color} />
+        <Column gap="none" fill>
+          <AppText kind="strong">{row.area.name}</AppText>
+          {share ? <AppText kind="hint">{share}</AppText> : null}
+        </Column>
+      </Row>
+      {figures.months > 1 && (
+        <Svg
+          width={TREND_SIZE.width * trendScale}
+          height={TREND_SIZE.height * trendScale}
+          viewBox={`0 0 ${TREND_SIZE.width} ${TREND_SIZE.height}`}
+          aria-hidden
+        >
+          <Path
+            d={trendPath(row.monthly)}
+            fill="none"
+            stroke={row.area.color}
+            strokeWidth={2.2}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      )}
+      <AppText kind="figure" align="right" style={styles.average}>
+        {averageText(row.average)}
+      </AppText>
+      {compared && (
+        <View style={styles.change}>
+          {row.change !== undefined && <ChangePill change={row.change} show={averageText} />}
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((look) => ({
+  row: {
+    minHeight: 46,
+    paddingVertical: GAPS.tight,
+    borderTopWidth: 1,
+    borderColor: look.hairline,
+  },
+  name: { flex: 1 },
+  ownLine: { width: "100%" },
+  average: { minWidth: 39 },
+  change: { minWidth: 44, alignItems: "flex-end" },
+}));

@@ -1,0 +1,111 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { Row } from "@/components/kit/flow";
+import { ListRow } from "@/components/kit/list-row";
+import { useWindowShape } from "@/components/kit/look";
+import { Panel, Section } from "@/components/kit/panel";
+import { Sheet } from "@/components/kit/sheet";
+import { Tap } from "@/components/kit/tap";
+import { LifeWheel } from "@/components/wheel/life-wheel";
+import { MiniWheel } from "@/components/wheel/mini-wheel";
+import { dateText, monthName } from "@/lib/journal/dates";
+import { averageText } from "@/lib/journal/scores";
+import { type MonthFigures, monthFigures, type YearFigures } from "@/lib/journal/year/figures";
+import { monthSentence } from "@/lib/journal/year/sentences";
+import { GAPS } from "@/lib/look/scales";
+
+/** Twelve small wheels. One that has a check-in opens at full size. */
+export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement {
+  const [opened, setOpened] = useState<number>();
+  const { hasRail, largeText } = useWindowShape();
+  const months = monthFigures(figures);
+  const shown = months.find(({ month, checkIns }) => month === opened && checkIns.length > 0);
+  const cell = [styles.cell, hasRail ? styles.sixth : largeText ? styles.third : styles.quarter];
+  return (
+    <Section title="Month by month">
+      <Row wrap gap="none" align="top">
+        {months.map((month) =>
+          month.checkIns.length > 0 ? (
+            <Tap
+              key={month.month}
+              aria-label={monthSentence(month)}
+              onPress={() => setOpened(month.month)}
+              style={cell}
+            >
+              <MonthFace {...month} />
+            </Tap>
+          ) : (
+            <View
+              key={month.month}
+              accessible
+              role="group"
+              aria-label={monthSentence(month)}
+              style={cell}
+            >
+              <MonthFace {...month} slices={[]} />
+            </View>
+          ),
+        )}
+      </Row>
+      {shown && <MonthSheet month={shown} figures={figures} onClose={() => setOpened(undefined)} />}
+    </Section>
+  );
+}
+
+function MonthFace({ month, slices, average }: MonthFigures): ReactElement {
+  const size = useWindowShape().hasColumns ? 88 : 64;
+  return (
+    <>
+      <MiniWheel slices={slices} size={size} />
+      <Row gap="tight" wrap style={styles.caption}>
+        <AppText kind="hint">{monthName(month).slice(0, 3)}</AppText>
+        {average !== undefined && <AppText kind="figureSmall">{averageText(average)}</AppText>}
+      </Row>
+    </>
+  );
+}
+
+function MonthSheet(props: {
+  month: MonthFigures;
+  figures: YearFigures;
+  onClose: () => void;
+}): ReactElement {
+  const { month, figures, onClose } = props;
+  const size = Math.min(useWindowShape().pageWidth, 360);
+  const slices = month.slices.map((slice, at) => ({
+    ...slice,
+    earlier: figures.areas[at]?.average,
+  }));
+  const open = (id: string): void => {
+    onClose();
+    router.push({ pathname: "/wheel/assessment/[id]", params: { id } }, { withAnchor: true });
+  };
+  return (
+    <Sheet title={`${monthName(month.month)} ${figures.year}`} onClose={onClose}>
+      <LifeWheel slices={slices} size={size} figures show={averageText} />
+      <AppText kind="hint" align="center">
+        Wedges are the month’s averages, and dashed arcs are the year’s.
+      </AppText>
+      <Panel rows>
+        {month.checkIns.map(({ item, day }) => (
+          <ListRow
+            key={item.id}
+            title={`Check-in on ${dateText(day)}`}
+            onPress={() => open(item.id)}
+          />
+        ))}
+      </Panel>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignItems: "center", gap: GAPS.tight, paddingVertical: GAPS.row },
+  third: { width: "33.3%" },
+  quarter: { width: "25%" },
+  sixth: { width: "16.6%" },
+  caption: { justifyContent: "center" },
+});

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { IconAction } from "@/components/kit/buttons";
+import { Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
+import { PillChoice } from "@/components/kit/pills";
+import { Sheet } from "@/components/kit/sheet";
+import { yearOf } from "@/lib/journal/dates";
+import { yearsToOffer } from "@/lib/journal/year/by-year";
+import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
+
+import { useYearSource } from "./use-year-source";
+
+interface YearChoiceProps {
+  year: number;
+  onChoose: (year: number) => void;
+}
+
+/** The year in large, its neighbours as pills, and the rest of a long journal behind a button. */
+export function YearChoice({ year, onChoose }: YearChoiceProps): ReactElement {
+  const [listing, setListing] = useState(false);
+  const values = useJournal((journal) => journal.values);
+  const reviews = useJournal((journal) => journal.reviews);
+  const years = yearsToOffer({ ...useYearSource(), values, reviews }, [year, yearOf(useToday())]);
+  const options = years.map((value) => ({ value, label: String(value) }));
+  const room = useWindowShape().hasRail ? 6 : 4;
+  const count = years.length > room ? room - 1 : room;
+  const start = Math.max(0, Math.min(years.indexOf(year) - 1, years.length - count));
+  const chooseFromList = (chosen: number): void => {
+    setListing(false);
+    onChoose(chosen);
+  };
+  return (
+    <Row spread wrap gap="tight">
+      <AppText kind="display" ink="accent" level={2} maxFontSizeMultiplier={1.3}>
+        {year}
+      </AppText>
+      {years.length > 1 && (
+        <Row gap="none" wrap style={styles.pills}>
+          <PillChoice
+            label="Year"
+            options={options.slice(start, start + count)}
+            value={year}
+            onChange={onChoose}
+          />
+          {years.length > count && (
+            <IconAction label="All years" icon="down" onPress={() => setListing(true)} />
+          )}
+        </Row>
+      )}
+      {listing && (
+        <Sheet title="All years" onClose={() => setListing(false)}>
+          <PillChoice label="All years" options={options} value={year} onChange={chooseFromList} />
+        </Sheet>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ pills: { flexShrink: 1 } });

@@ -1,0 +1,75 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { ActionButton } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
+import { NamedFigure } from "@/components/kit/marks";
+import { EmptyState, Panel } from "@/components/kit/panel";
+import { LifeWheel } from "@/components/wheel/life-wheel";
+import { yearOf } from "@/lib/journal/dates";
+import { averageText } from "@/lib/journal/scores";
+import { averageWheel, type YearFigures } from "@/lib/journal/year/figures";
+import { coverageSentence, headlineFigures, standings } from "@/lib/journal/year/sentences";
+import { GAPS } from "@/lib/look/scales";
+import { useToday } from "@/lib/state/surroundings";
+
+const LARGEST_WHEEL = 420;
+
+/** The year at a glance: its average wheel, its totals, and its best and weakest areas. */
+export function YearOverview({ figures }: { figures: YearFigures }): ReactElement {
+  const today = useToday();
+  const { columnWidth, largeText } = useWindowShape();
+  const size = Math.min(columnWidth, LARGEST_WHEEL);
+  const coverage = coverageSentence(figures, today);
+  const rated = figures.areas.length > 0;
+  return (
+    <Column gap="loose">
+      {rated ? (
+        <Column gap="tight">
+          <AppText>{coverage}</AppText>
+          <LifeWheel slices={averageWheel(figures)} size={size} figures show={averageText} />
+        </Column>
+      ) : (
+        <EmptyState title={coverage} message="A year's wheel is the average of its check-ins.">
+          {figures.year === yearOf(today) && (
+            <ActionButton
+              label="Rate my areas"
+              onPress={() => router.push("/wheel/assess", { withAnchor: true })}
+            />
+          )}
+        </EmptyState>
+      )}
+      <Row spread={rated} wrap gap={rated ? "row" : "section"}>
+        {headlineFigures(figures).map((figure) => (
+          <NamedFigure key={figure.label} {...figure} />
+        ))}
+      </Row>
+      {rated && (
+        <Row wrap align="stretch">
+          {standings(figures).map(({ label, text }) => (
+            <Panel
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${label}: ${text}`}
+              style={[styles.standing, largeText && styles.wholeLine]}
+            >
+              <Column gap="none">
+                <AppText kind="hint">{label}</AppText>
+                <AppText kind="strong">{text}</AppText>
+              </Column>
+            </Panel>
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  standing: { flexGrow: 1, flexBasis: "40%", paddingVertical: GAPS.loose },
+  wholeLine: { flexBasis: "100%" },
+});

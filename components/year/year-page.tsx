@@ -1,0 +1,47 @@
+import { type ReactElement, useDeferredValue } from "react";
+
+import { Column, SideBySide } from "@/components/kit/flow";
+import { Page } from "@/components/kit/page";
+import { ExportPdfButton } from "@/components/pdf/export-pdf-button";
+import { openingYear } from "@/lib/journal/year/by-year";
+import { yearFigures } from "@/lib/journal/year/figures";
+import { exportYearPdf } from "@/lib/state/pdf";
+import { useToday } from "@/lib/state/surroundings";
+
+import { AreaAverages } from "./area-averages";
+import { useYearSource } from "./use-year-source";
+import { YearChoice } from "./year-choice";
+import { YearOverview } from "./year-overview";
+import { YearStory } from "./year-story";
+
+interface YearPageProps {
+  /** The year in the link, as written there. */
+  asked?: string;
+  onChoose: (year: number) => void;
+}
+
+export function YearPage({ asked, onChoose }: YearPageProps): ReactElement {
+  const source = useYearSource();
+  const year = openingYear(source, useToday(), asked);
+  const figures = yearFigures(source, year);
+  // The story is long and starts out of view, so the first paint does not wait for it.
+  const story = useDeferredValue<typeof figures | null>(figures, null);
+  const overview = <YearOverview figures={figures} />;
+  return (
+    <Page
+      title="Year in review"
+      wide
+      action={<ExportPdfButton onExport={() => exportYearPdf(year)} />}
+    >
+      <Column>
+        <YearChoice year={year} onChoose={onChoose} />
+        {figures.areas.length > 0 ? (
+          <SideBySide first={overview} second={<AreaAverages figures={figures} />} />
+        ) : (
+          overview
+        )}
+      </Column>
+      {story && <YearStory key={story.year} figures={story} />}
+    </Page>
+  );
+}

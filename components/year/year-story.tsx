@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/kit/app-text";
+import { yearOf } from "@/lib/journal/dates";
+import type { YearFigures } from "@/lib/journal/year/figures";
+import { HOW_FIGURES_ARE_MADE } from "@/lib/journal/year/sentences";
+import { useToday } from "@/lib/state/surroundings";
+
+import { ClosingPrompts, LastYearsAnswers } from "./closing-prompts";
+import { LargestMoves } from "./largest-moves";
+import { MonthWheels } from "./month-wheels";
+import { YearDeeds } from "./year-deeds";
+import { YearValues } from "./year-values";
+
+/** Everything after the figures. A section with nothing to tell is left out. */
+export function YearStory({ figures }: { figures: YearFigures }): ReactElement {
+  const { year, areas, checkIns } = figures;
+  const begun = year <= yearOf(useToday());
+  const rated = areas.length > 0;
+  return (
+    <>
+      {rated && <MonthWheels figures={figures} />}
+      {rated && checkIns.length > 1 && <LargestMoves figures={figures} />}
+      <YearDeeds year={year} />
+      <YearValues year={year} />
+      <LastYearsAnswers year={year} />
+      {begun && <ClosingPrompts year={year} />}
+      {rated && <AppText kind="hint">{HOW_FIGURES_ARE_MADE}</AppText>}
+    </>
+  );
+}

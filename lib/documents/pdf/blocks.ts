@@ -1,0 +1,47 @@
+import { clsx } from "clsx";
+
+import { hasText } from "@/lib/journal/fields";
+
+import { type Content, type Markup, markup } from "./markup";
+
+/** Text up to about a third of a page is kept on one page. More would leave a hole before it. */
+const KEPT_WHOLE_UP_TO = 1200;
+const LINE_LENGTH = 70;
+
+function isShort({ html }: Markup): boolean {
+  const lines = html.split(/<\/(?:tr|p)>|\n/).length;
+  return html.replace(/<[^>]*>/g, "").length + (lines * LINE_LENGTH) / 2 < KEPT_WHOLE_UP_TO;
+}
+
+function entry(content: Markup, heading?: Markup): Markup {
+  return markup`<div class="${clsx("entry", isShort(content) && "whole")}">${heading}${content}</div>`;
+}
+
+/** Nothing at all without entries. The heading goes inside the first, so it never ends a page. */
+export function section(title: string, entries: readonly Markup[]): Markup {
+  const heading = markup`<h2>${title}</h2>`;
+  return markup`${entries.map((content, at) => entry(content, at === 0 ? heading : undefined))}`;
+}
+
+export function hint(text: Content): Markup {
+  return markup`<p class="hint">${text}</p>`;
+}
+
+/** The user's words under an optional label, or nothing if there are none. */
+export function passage({ label, text }: { label?: string; text?: string }): Content {
+  return (
+    hasText(text) &&
+    markup`<div class="passage">${label && hint(label)}<p class="words">${text.trim()}</p></div>`
+  );
+}
+
+/** A goal's steps. One that is done has a tick, and the day if that is known. */
+export function stepTable(
+  steps: readonly { text: string; done: boolean; day?: string }[],
+): Content {
+  const rows = steps.map(
+    ({ text, done, day }) =>
+      markup`<tr><td class="mark">${done ? "✓" : "○"}</td><td class="words">${text}</td><td class="mark hint">${day}</td></tr>`,
+  );
+  return rows.length > 0 && markup`<table class="steps">${rows}</table>`;
+}

@@ -1,0 +1,68 @@
+import { lookFor } from "@/lib/look/look";
+
+import { type Markup, markup } from "./markup";
+
+export interface PdfDocument {
+  /** The file's name without its ending. Never made of the user's words. */
+  name: string;
+  body: Markup;
+}
+
+/** In points. */
+export const PAGE_MARGIN = 44;
+
+/** Paper is white whatever the app's theme is. */
+export const PAPER_LOOK = lookFor("dawn", "light");
+
+const { strong, soft, quiet, accent, gain, dip, hairline } = PAPER_LOOK;
+
+// System fonts, since they cover every script and the app's own may miss the print.
+const STYLES = markup`
+* { box-sizing: border-box; margin: 0; padding: 0 }
+body { font: 10.5pt/1.45 system-ui, sans-serif; color: ${strong}; overflow-wrap: anywhere; word-wrap: break-word }
+h1 { font-size: 24pt; line-height: 1.2; color: ${accent} }
+h2 { margin: 20pt 0 8pt; padding-bottom: 3pt; border-bottom: 0.75pt solid ${hairline}; font-size: 14pt }
+h3 { font-size: 11.5pt }
+h2, h3, .passage .hint { break-after: avoid }
+h3, .words { unicode-bidi: plaintext }
+table { width: 100%; border-collapse: collapse }
+td, th { padding: 3pt 0 3pt 8pt; text-align: left; font-weight: normal }
+td:first-child, th:first-child { padding-left: 0 }
+svg { vertical-align: middle }
+.whole, tr { break-inside: avoid; page-break-inside: avoid }
+.entry { margin-bottom: 9pt }
+.lead { color: ${soft} }
+.hint { font-size: 8.5pt; color: ${quiet} }
+.words { white-space: pre-wrap }
+.passage { margin-top: 4pt }
+.figure { font-family: ui-monospace, Menlo, monospace; white-space: nowrap }
+td.figure, td.mark { width: 1%; text-align: right; white-space: nowrap }
+.steps td { padding-top: 1pt; padding-bottom: 1pt; vertical-align: baseline }
+.areas tr { border-bottom: 0.5pt solid ${hairline} }
+.gain { color: ${gain} }
+.dip { color: ${dip} }
+.beside { display: flex; align-items: center; margin-top: 8pt }
+.beside > div:last-child { flex: 1; min-width: 0; margin-left: 14pt }
+.facts { display: flex; margin-top: 10pt }
+.facts > div { flex: 1; min-width: 0; padding-right: 8pt }
+.facts .figure { font-size: 16pt }
+.month { display: inline-block; width: 16.6%; margin-bottom: 8pt; text-align: center }
+.wheel { position: relative; flex: none }
+.wheel span { position: absolute; overflow: hidden; font-size: 10px; line-height: 16px; text-align: center; text-overflow: ellipsis; white-space: nowrap; color: ${soft} }
+footer { margin-top: 18pt }
+`;
+
+/** The whole page. Its policy lets it load and run nothing. */
+export function pageHtml({ name, body }: PdfDocument, margin = PAGE_MARGIN): string {
+  return markup`<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${name}</title>
+<style>@page { margin: ${margin}pt }${STYLES}</style>
+</head>
+<body>${body}</body>
+</html>`.html;
+}

@@ -1,0 +1,40 @@
+import { dayOf, yearOf } from "../dates";
+import { hasText } from "../fields";
+import { reflectionsByArea } from "../lookups";
+import type { Journal, LifeArea, Reflection } from "../schema";
+import { scoreChange } from "../scores";
+import type { Rating, YearFigures } from "./figures";
+
+/** An area's way from its first rating of the year to its last. */
+export interface Move {
+  area: LifeArea;
+  first: Rating;
+  last: Rating;
+  change: number;
+}
+
+/** The largest rise, then the largest dip. Areas that tie are all there, in wheel order. */
+export function largestMoves({ areas }: YearFigures): Move[] {
+  const moves = areas.flatMap(({ area, ratings }) => {
+    const [first, last] = [ratings[0], ratings.at(-1)];
+    return first && last ? { area, first, last, change: scoreChange(first.score, last.score) } : [];
+  });
+  const changes = moves.map(({ change }) => change);
+  const [rise, dip] = [Math.max(...changes), Math.min(...changes)];
+  return [
+    ...moves.filter(({ change }) => change > 0 && change === rise),
+    ...moves.filter(({ change }) => change < 0 && change === dip),
+  ];
+}
+
+/** The first and the last thing written about an area in a year, or the one, or nothing. */
+export function wordsAbout(
+  reflections: Journal["reflections"],
+  areaId: string,
+  year: number,
+): Reflection[] {
+  const written = (reflectionsByArea(reflections).get(areaId) ?? []).filter(
+    (each) => yearOf(dayOf(each)) === year && (hasText(each.goingWell) || hasText(each.toChange)),
+  );
+  return written.filter((_, at) => at === 0 || at === written.length - 1);
+}
