@@ -41,8 +41,8 @@ export function AppText({
 const kinds = StyleSheet.create(TYPE);
 
 const flow = StyleSheet.create({
-  shrink: { flexShrink: 1 },
-  fill: { flex: 1 },
+  shrink: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+  fill: { flex: 1, minWidth: 0 },
   center: { textAlign: "center" },
   right: { textAlign: "right" },
 });

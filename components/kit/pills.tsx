@@ -94,7 +94,7 @@ export function ScaleChoice({
             aria-label={`${index + 1}, ${word}`}
             aria-checked={value === index + 1}
             onPress={() => onChange(index + 1)}
-            style={[styles.pill, styles.point, value === index + 1 && styles.chosen]}
+            style={[styles.pill, value === index + 1 && styles.chosen, styles.point]}
           >
             <AppText kind="figure" ink={value === index + 1 ? "accent" : "soft"}>
               {index + 1}
@@ -128,7 +128,13 @@ const useStyles = themedStyles((look) => ({
     borderColor: look.hairline,
     backgroundColor: look.card,
   },
-  point: { flex: 1, minWidth: 0, paddingHorizontal: 0, borderRadius: CORNERS.control },
+  point: {
+    width: "20%",
+    flexShrink: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    borderRadius: CORNERS.control,
+  },
   // The heavier line says "chosen" to someone who cannot see the colour.
   chosen: {
     borderWidth: 2,

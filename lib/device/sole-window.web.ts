@@ -1,6 +1,8 @@
+let channel: BroadcastChannel | undefined;
+
 /** The newest tab takes the journal, since two would write over each other's changes. */
 export function claimJournal(onLost: () => void): void {
-  const channel = new BroadcastChannel("wheel-life");
+  channel ??= new BroadcastChannel("wheel-life");
   channel.onmessage = onLost;
   channel.postMessage("claimed");
 }

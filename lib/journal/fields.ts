@@ -53,6 +53,13 @@ function textThat(holds: (text: string) => boolean, message: string): TextSchema
 }
 
 export const uuid = textThat((text) => UUID.test(text), "must be a UUID");
+
+/** Valibot's `record` alone would pass a list, and passes over a key such as "constructor". */
+export function isKeyedById(input: unknown): boolean {
+  const isRecord = typeof input === "object" && input !== null && !Array.isArray(input);
+  return isRecord && Object.keys(input).every((key) => UUID.test(key));
+}
+
 export const colour = textThat(
   (text) => /^#(?:[\da-f]{3}){1,2}$/i.test(text),
   "must be a colour such as #1FA172",

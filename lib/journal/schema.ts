@@ -4,6 +4,7 @@ import {
   clockTime,
   colour,
   flag,
+  isKeyedById,
   oneOf,
   plainDate,
   prose,
@@ -49,8 +50,8 @@ const assessment = v.object({
   localDate: v.optional(plainDate),
   mode: oneOf(["slider", "questions"]),
   scores: v.pipe(
-    v.custom<Record<string, number>>((input) => !Array.isArray(input), "must be scores by area"),
-    v.record(uuid, score),
+    v.custom<Record<string, number>>(isKeyedById, "must be scores by area id"),
+    v.record(v.string(), score),
   ),
 });
 

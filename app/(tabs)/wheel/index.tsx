@@ -1,19 +1,52 @@
 import type { ReactElement } from "react";
 
-import { useWindowShape } from "@/components/kit/look";
+import { SideBySide } from "@/components/kit/flow";
+import { Tag } from "@/components/kit/marks";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
-import { LifeWheel } from "@/components/wheel/life-wheel";
-import { activeAreas, latestAssessment } from "@/lib/journal/lookups";
-import { slicesOf } from "@/lib/journal/wheel-slices";
-import { useJournal } from "@/lib/state/journal-store";
+import { Section } from "@/components/kit/panel";
+import { AreaRows } from "@/components/wheel/area-rows";
+import { WheelActions } from "@/components/wheel/wheel-actions";
+import { WheelHero } from "@/components/wheel/wheel-hero";
+import { standingSentence } from "@/lib/journal/assessment/standing";
+import { ageText, dateText, dayOf, monthName, monthOf } from "@/lib/journal/dates";
+import { useStanding } from "@/lib/state/assessment";
+import { useToday } from "@/lib/state/surroundings";
 
 export default function WheelRoute(): ReactElement {
-  const slices = slicesOf(useJournal(activeAreas), useJournal(latestAssessment)?.scores);
+  const today = useToday();
+  const { latest, previous, slices } = useStanding();
+  const day = latest && dayOf(latest);
   return (
-    <Page>
-      <PageHeading title="Wheel" />
-      <LifeWheel slices={slices} size={useWindowShape().columnWidth} figures />
+    <Page wide>
+      <SideBySide
+        first={
+          <>
+            {day ? (
+              <PageHeading
+                above={<Tag text={`${dateText(day)} · ${ageText(day, today)}`} />}
+                title={monthName(monthOf(day))}
+                lead={standingSentence(slices)}
+              />
+            ) : (
+              <PageHeading
+                title="No ratings yet"
+                lead="Say how satisfied you are with each area of your life, and your wheel takes shape here. It takes about a minute."
+              />
+            )}
+            <WheelHero slices={slices} />
+            <WheelActions rated={latest !== undefined} />
+          </>
+        }
+        second={
+          <Section
+            title="Your areas"
+            aside={previous && `since ${dateText(dayOf(previous), today)}`}
+          >
+            <AreaRows slices={slices} />
+          </Section>
+        }
+      />
     </Page>
   );
 }

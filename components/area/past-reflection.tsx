@@ -1,0 +1,63 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { ActionButton, IconAction } from "@/components/kit/buttons";
+import { Row } from "@/components/kit/flow";
+import { ReflectionCard } from "@/components/reflection/reflection-card";
+import { reflectionDraft } from "@/components/reflection/reflection-fields";
+import { dateText, dayOf } from "@/lib/journal/dates";
+import { hasText } from "@/lib/journal/fields";
+import { deleteReflection } from "@/lib/journal/reflection/edits";
+import type { Reflection } from "@/lib/journal/schema";
+import { GAPS } from "@/lib/look/scales";
+import { apply } from "@/lib/state/apply";
+import { commitSlot } from "@/lib/state/drafts";
+import { ask } from "@/lib/state/prompts";
+
+export function PastReflection({ reflection }: { reflection: Reflection }): ReactElement {
+  const { id, toChange } = reflection;
+  const date = dateText(dayOf(reflection));
+
+  const remove = async (): Promise<void> => {
+    const sure = await ask({
+      title: "Delete this reflection?",
+      message: `What you wrote on ${date} will be gone for good.`,
+      action: "Delete",
+      destructive: true,
+    });
+    if (sure && (await apply(deleteReflection, id)).saved)
+      await commitSlot(reflectionDraft(id), undefined);
+  };
+
+  return (
+    <ReflectionCard reflection={reflection}>
+      <Row gap="none" wrap style={styles.actions}>
+        {hasText(toChange) && (
+          <ActionButton
+            label="Make this a goal"
+            tone="plain"
+            style={styles.goal}
+            onPress={() =>
+              router.push(
+                { pathname: "/compass/new-goal", params: { reflection: id } },
+                { withAnchor: true },
+              )
+            }
+          />
+        )}
+        <IconAction
+          label={`Edit the reflection of ${date}`}
+          icon="pencil"
+          onPress={() => router.navigate({ pathname: "/wheel/reflection/[id]", params: { id } })}
+        />
+        <IconAction label={`Delete the reflection of ${date}`} icon="bin" onPress={remove} />
+      </Row>
+    </ReflectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { justifyContent: "flex-end", margin: -GAPS.row },
+  goal: { marginRight: "auto" },
+});

@@ -1,0 +1,67 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { ActionButton } from "@/components/kit/buttons";
+import { Row } from "@/components/kit/flow";
+import { PillChoice } from "@/components/kit/pills";
+import { useOnce } from "@/components/kit/use-once";
+import { areasLeft, isUnderWay } from "@/lib/journal/assessment/draft";
+import { activeAreas } from "@/lib/journal/lookups";
+import { changeDraft, saveDraft, startAgain, useAssessmentDraft } from "@/lib/state/assessment";
+import { useJournal } from "@/lib/state/journal-store";
+
+const MODES = [
+  { value: "slider", label: "Sliders" },
+  { value: "questions", label: "Questions" },
+] as const;
+
+export function ModeBar(): ReactElement {
+  const mode = useAssessmentDraft((draft) => draft.mode);
+  const underWay = useAssessmentDraft(isUnderWay);
+  // Always takes its place: appearing at the first touch could wrap the row and move the wheel.
+  return (
+    <Row spread wrap gap="none">
+      <PillChoice
+        label="How to rate"
+        options={MODES}
+        value={mode}
+        onChange={(next) => changeDraft((draft) => ({ ...draft, mode: next }))}
+      />
+      <View aria-hidden={!underWay} style={!underWay && styles.unseen}>
+        <ActionButton
+          label="Start again"
+          tone="plain"
+          disabled={!underWay}
+          onPress={startAgain}
+          style={styles.again}
+        />
+      </View>
+    </Row>
+  );
+}
+
+export function SaveAssessment(): ReactElement {
+  const areas = useJournal(activeAreas);
+  const left = useAssessmentDraft((draft) => areasLeft(draft, areas).length);
+  const save = useOnce(async () => {
+    const saved = await saveDraft();
+    if (saved) router.replace("/wheel/reflect");
+    return saved;
+  });
+  return (
+    <Row>
+      {left > 0 && (
+        <AppText
+          kind="figureSmall"
+          ink="soft"
+          maxFontSizeMultiplier={1.3}
+        >{`${left} left`}</AppText>
+      )}
+      <ActionButton label="Save" disabled={left > 0} onPress={save} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ again: { paddingHorizontal: 0 }, unseen: { opacity: 0 } });

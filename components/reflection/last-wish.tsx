@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/kit/app-text";
+import { Panel, Section } from "@/components/kit/panel";
+import { dateText, dayOf } from "@/lib/journal/dates";
+import { hasText } from "@/lib/journal/fields";
+import { reflectionsByArea } from "@/lib/journal/lookups";
+import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
+
+/** What the user last wanted to change in this area, to answer in the new reflection. */
+export function LastWish({ areaId }: { areaId: string }): ReactElement | null {
+  const today = useToday();
+  const last = useJournal((journal) =>
+    reflectionsByArea(journal.reflections)
+      .get(areaId)
+      ?.findLast(({ toChange }) => hasText(toChange)),
+  );
+  if (!last) return null;
+  return (
+    <Panel featured>
+      <Section title="Last time you wanted to change" aside={dateText(dayOf(last), today)}>
+        <AppText kind="words" numberOfLines={8}>
+          {last.toChange}
+        </AppText>
+      </Section>
+    </Panel>
+  );
+}

@@ -1,0 +1,108 @@
+import { statementsFor } from "@/lib/content/statements";
+
+import { DEFAULT_AREAS } from "../blank";
+import { activeAreas, assessmentsInOrder } from "../lookups";
+import { allows } from "../plans";
+import type { Assessment, Journal } from "../schema";
+import { meanScore, scoreChange, scoreText } from "../scores";
+import { type Slice, slicesOf } from "../wheel-slices";
+import { countOf, listOf } from "../wording";
+
+// How things stand in the latest assessment: what the home screen and an area's page say.
+
+export interface Standing {
+  latest?: Assessment;
+  /** Only with Pro, since nothing else may show an older assessment's scores. */
+  previous?: Assessment;
+  /** The active areas. `earlier` is the score in `previous`. */
+  slices: Slice[];
+}
+
+export function standingOf(
+  journal: Pick<Journal, "assessments" | "lifeAreas" | "settings">,
+): Standing {
+  const ordered = assessmentsInOrder(journal.assessments);
+  const latest = ordered.at(-1);
+  const previous = allows(journal.settings, "history") ? ordered.at(-2) : undefined;
+  return {
+    latest,
+    previous,
+    slices: slicesOf(activeAreas(journal), latest?.scores, previous?.scores),
+  };
+}
+
+export function changeIn({ score, earlier }: Pick<Slice, "score" | "earlier">): number | undefined {
+  return score === undefined || earlier === undefined ? undefined : scoreChange(earlier, score);
+}
+
+export interface WheelFigures {
+  average: number;
+  highest: number;
+  lowest: number;
+  spread: number;
+  /** Only when both assessments rated every area in the average, so like is set against like. */
+  averageChange?: number;
+}
+
+export function figuresOf(slices: readonly Slice[]): WheelFigures | undefined {
+  const rated = slices.filter((slice) => slice.score !== undefined);
+  const scores = rated.flatMap((slice) => slice.score ?? []);
+  const average = meanScore(scores);
+  if (average === undefined) return undefined;
+  const earlier = rated.flatMap((slice) => slice.earlier ?? []);
+  const before = earlier.length === scores.length ? meanScore(earlier) : undefined;
+  const highest = Math.max(...scores);
+  const lowest = Math.min(...scores);
+  const averageChange = changeIn({ score: average, earlier: before });
+  return { average, highest, lowest, spread: scoreChange(lowest, highest), averageChange };
+}
+
+/** "Fullest in Career. Most room in Health and Finances." */
+export function standingSentence(slices: readonly Slice[]): string {
+  const figures = figuresOf(slices);
+  if (!figures) return "The areas on your wheel now were not rated that day.";
+  if (figures.spread === 0) return `Every area you rated stands at ${scoreText(figures.highest)}.`;
+  const namesAt = (score: number): string => {
+    const names = slices.filter((slice) => slice.score === score).map((slice) => slice.name);
+    return listOf(
+      names.length > 3 ? [...names.slice(0, 2), countOf(names.length - 2, "other")] : names,
+    );
+  };
+  return `Fullest in ${namesAt(figures.highest)}. Most room in ${namesAt(figures.lowest)}.`;
+}
+
+export interface Suggestion {
+  id: string;
+  name: string;
+  reason: "Lowest" | "Moved most";
+}
+
+/** Where to start reflecting: the lowest area, then the one that moved most. Ties go by wheel order. */
+export function suggestedAreas(slices: readonly Slice[]): Suggestion[] {
+  const lowest = slices.find(
+    ({ score }) => score !== undefined && score === figuresOf(slices)?.lowest,
+  );
+  const moves = slices.map((slice) => Math.abs(changeIn(slice) ?? 0));
+  const moved = slices.find((_, at) => moves[at] && moves[at] === Math.max(...moves));
+  const suggestions: Suggestion[] = [];
+  if (lowest) suggestions.push({ id: lowest.id, name: lowest.name, reason: "Lowest" });
+  if (moved && moved !== lowest)
+    suggestions.push({ id: moved.id, name: moved.name, reason: "Moved most" });
+  return suggestions;
+}
+
+/** The statements behind an area's score in one assessment, each with its answer. */
+export function answersBehind(
+  questionAnswers: Journal["questionAnswers"],
+  assessment: Assessment | undefined,
+  areaId: string,
+): { statement: string; answer: number }[] {
+  if (assessment?.mode !== "questions") return [];
+  const record = questionAnswers.findLast(
+    (answers) => answers.assessmentId === assessment.id && answers.areaId === areaId,
+  );
+  // Answers that name no set were given to the area as it was first named.
+  const set = record?.statementSet ?? DEFAULT_AREAS.find(({ id }) => id === areaId)?.name ?? "";
+  const { statements } = statementsFor(set);
+  return record?.answers.map((answer, at) => ({ statement: statements[at] ?? "", answer })) ?? [];
+}

@@ -1,0 +1,68 @@
+import {
+  type AssessmentDraft,
+  assessmentDraftSchema,
+  BLANK_DRAFT,
+  mostRecentScores,
+} from "@/lib/journal/assessment/draft";
+import { saveAssessment } from "@/lib/journal/assessment/save";
+import { type Standing, standingOf } from "@/lib/journal/assessment/standing";
+import { latestAssessment } from "@/lib/journal/lookups";
+import { allows } from "@/lib/journal/plans";
+
+import { apply } from "./apply";
+import { commitSlot, draftSlot, readSlot, useSlotPart, writeSlot } from "./drafts";
+import { useJournal } from "./journal-store";
+import { ask, showMessage } from "./prompts";
+
+const DRAFT = draftSlot("assessment", assessmentDraftSchema);
+
+export function useStanding(): Standing {
+  return standingOf({
+    assessments: useJournal((journal) => journal.assessments),
+    lifeAreas: useJournal((journal) => journal.lifeAreas),
+    settings: useJournal((journal) => journal.settings),
+  });
+}
+
+export function useRecentScores(): ReturnType<typeof mostRecentScores> {
+  return useJournal((journal) => mostRecentScores(journal.assessments));
+}
+
+/** The previous scores to mark while rating. Without Pro, none from before the latest assessment. */
+export function usePreviousScores(): ReturnType<typeof mostRecentScores> | undefined {
+  return useJournal((journal) =>
+    allows(journal.settings, "history")
+      ? mostRecentScores(journal.assessments)
+      : latestAssessment(journal)?.scores,
+  );
+}
+
+export function useAssessmentDraft<Part>(select: (draft: AssessmentDraft) => Part): Part {
+  return useSlotPart(DRAFT, (draft) => select(draft ?? BLANK_DRAFT));
+}
+
+export function changeDraft(change: (draft: AssessmentDraft) => AssessmentDraft): void {
+  writeSlot(DRAFT, change(readSlot(DRAFT) ?? BLANK_DRAFT));
+}
+
+export function startAgain(): void {
+  const before = readSlot(DRAFT) ?? BLANK_DRAFT;
+  void commitSlot(DRAFT, { ...BLANK_DRAFT, mode: before.mode });
+  showMessage("Started again.", { label: "Undo", onPress: () => writeSlot(DRAFT, before) });
+}
+
+/** Saves the draft, asking first if that replaces today's assessment. A failure keeps the draft. */
+export async function saveDraft(): Promise<boolean> {
+  const draft = readSlot(DRAFT) ?? BLANK_DRAFT;
+  let outcome = await apply(saveAssessment, { draft });
+  if (outcome.needsAnswer) {
+    const replace = await ask({
+      title: "Replace today's assessment?",
+      message: "One assessment is kept for each day. Today's reflections stay as they are.",
+      action: "Replace",
+    });
+    if (replace) outcome = await apply(saveAssessment, { draft, replace });
+  }
+  if (outcome.saved) void commitSlot(DRAFT, undefined);
+  return outcome.saved;
+}
