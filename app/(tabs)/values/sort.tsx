@@ -1,0 +1,1 @@
+export { SortPage as default } from "@/components/values/sort-page";

@@ -1,0 +1,48 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { Animated, Platform, StyleSheet } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { useWindowShape } from "@/components/kit/look";
+import { Panel } from "@/components/kit/panel";
+import { glossOf } from "@/lib/journal/values/words";
+import { useCalmMotion } from "@/lib/state/surroundings";
+
+interface DealtWordProps {
+  word: string;
+  /** The card lands afresh whenever this changes, even if its word stays. */
+  turn: number;
+  height: number;
+  onPress?: () => void;
+}
+
+/** A word and its gloss on a large card. Its height holds steady, so buttons below stay put. */
+export function DealtWord({ word, turn, height, onPress }: DealtWordProps): ReactElement {
+  const calm = useCalmMotion();
+  const { largeText, pageWidth } = useWindowShape();
+  const [scale] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    if (calm) return;
+    scale.setValue(0.95);
+    const useNativeDriver = Platform.OS !== "web";
+    Animated.spring(scale, { toValue: 1, speed: 30, useNativeDriver }).start();
+  }, [calm, scale, turn]);
+
+  return (
+    <Animated.View style={{ transform: [{ scale }] }}>
+      <Panel featured onPress={onPress} style={[styles.card, { minHeight: height }]}>
+        <AppText
+          kind={largeText ? "subheading" : pageWidth < 320 ? "headline" : "display"}
+          ink="accent"
+          align="center"
+        >
+          {word}
+        </AppText>
+        <AppText kind="words" ink="soft" align="center">
+          {glossOf(word)}
+        </AppText>
+      </Panel>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ card: { justifyContent: "center" } });

@@ -1,0 +1,26 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+
+import { ActionButton } from "@/components/kit/buttons";
+
+interface FirstFewProps<Item> {
+  items: readonly Item[];
+  /** The name of the button that shows more. */
+  more: string;
+  children: (item: Item, at: number) => ReactNode;
+}
+
+const AT_FIRST = 3;
+const EACH_TIME = 20;
+
+/** The start of a list that grows with the years. */
+export function FirstFew<Item>({ items, more, children }: FirstFewProps<Item>): ReactElement {
+  const [shown, setShown] = useState(AT_FIRST);
+  return (
+    <>
+      {items.slice(0, shown).map(children)}
+      {items.length > shown && (
+        <ActionButton label={more} tone="plain" onPress={() => setShown(shown + EACH_TIME)} />
+      )}
+    </>
+  );
+}

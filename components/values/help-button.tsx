@@ -1,0 +1,16 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ActionButton } from "@/components/kit/buttons";
+
+import { useSortUnderWay } from "./use-moves";
+
+export function HelpButton({ tone }: { tone: "tinted" | "outline" }): ReactElement {
+  return (
+    <ActionButton
+      label={useSortUnderWay() ? "Help me choose: carry on" : "Help me choose"}
+      tone={tone}
+      onPress={() => router.push("/values/sort")}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/kit/app-text";
+import { ListPage } from "@/components/kit/page";
+import { EmptyState, Panel } from "@/components/kit/panel";
+import type { Value } from "@/lib/journal/schema";
+import { earlierWordings, pastValues, spellText } from "@/lib/journal/values/past";
+
+import { Excerpt } from "./excerpt";
+import { useJournalList } from "./use-values";
+
+export function PastPage(): ReactElement {
+  return (
+    <ListPage
+      title="Past values"
+      data={useJournalList(pastValues)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <PastCard value={item} />}
+      empty={
+        <EmptyState
+          title="No past values"
+          message="When you let a value go, it is kept here with everything you wrote about it."
+        />
+      }
+    />
+  );
+}
+
+function PastCard({ value }: { value: Value }): ReactElement {
+  const meaning = earlierWordings(value)[0]?.meaning.trim();
+  const spell = spellText(value.spells?.at(-1));
+  return (
+    <Panel onPress={() => router.push(`/values/value/${value.id}`)}>
+      <AppText kind="heading">{value.word}</AppText>
+      {meaning ? <Excerpt text={meaning} /> : null}
+      {spell ? <AppText kind="hint">{spell}</AppText> : null}
+    </Panel>
+  );
+}

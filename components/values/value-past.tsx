@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/kit/app-text";
+import { Column } from "@/components/kit/flow";
+import { Panel, Section } from "@/components/kit/panel";
+import { MEANING_FIELDS } from "@/lib/content/value-prompts";
+import { dateText } from "@/lib/journal/dates";
+import { hasText } from "@/lib/journal/fields";
+import type { Wording } from "@/lib/journal/values/meanings";
+import { earlierWordings, spellText } from "@/lib/journal/values/past";
+import { useJournal } from "@/lib/state/journal-store";
+
+import { FirstFew } from "./first-few";
+
+/** When a value was held, and how it was put on earlier days. */
+export function ValuePast({ id, chosen }: { id: string; chosen: boolean }): ReactElement | null {
+  const value = useJournal(({ values }) => values.find((each) => each.id === id));
+  const wordings = value ? earlierWordings(value) : [];
+  const spells = (value?.spells ?? []).map(spellText).filter(hasText).reverse();
+  if (wordings.length + spells.length === 0) return null;
+  const writing = chosen ? "Earlier versions" : "What you wrote";
+  return (
+    <Section title={wordings.length > 0 ? writing : "Over time"}>
+      {spells.length > 0 && <AppText>{spells.join("\n")}</AppText>}
+      <FirstFew items={wordings} more="Show older versions">
+        {(wording, at) => <Version key={at} {...wording} />}
+      </FirstFew>
+    </Section>
+  );
+}
+
+function Version({ meaning, inDailyLife, writtenOn }: Wording): ReactElement {
+  return (
+    <Panel>
+      <AppText kind="figureSmall" ink="quiet">
+        {writtenOn ? dateText(writtenOn) : "Undated"}
+      </AppText>
+      {hasText(meaning) && (
+        <AppText kind="words" selectable>
+          {meaning.trim()}
+        </AppText>
+      )}
+      {hasText(inDailyLife) && (
+        <Column gap="none">
+          <AppText kind="hint">{MEANING_FIELDS.inDailyLife.label}</AppText>
+          <AppText selectable>{inDailyLife.trim()}</AppText>
+        </Column>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { IconAction } from "@/components/kit/buttons";
+import { Row } from "@/components/kit/flow";
+import { themedStyles } from "@/components/kit/look";
+import { Tap } from "@/components/kit/tap";
+import type { Value } from "@/lib/journal/schema";
+import { shortlistWord } from "@/lib/journal/values/choosing";
+import { glossOf, rankOf, valueFor, type Word } from "@/lib/journal/values/words";
+import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
+import { apply } from "@/lib/state/apply";
+import { useJournal } from "@/lib/state/journal-store";
+
+import { choose, release } from "./choice-actions";
+import { RankBadge } from "./rank-badge";
+
+interface WordCardProps extends Word {
+  width: number;
+  onEdit: (value: Value) => void;
+}
+
+/** The corner buttons lie over the checkbox, not inside it, so a screen reader reaches each. */
+export function WordCard({ word, gloss, width, onEdit }: WordCardProps): ReactElement {
+  const styles = useStyles();
+  const value = useJournal((journal) => valueFor(journal, word));
+  const rank = useJournal((journal) => rankOf(journal, word));
+  const chosen = rank > 0;
+  const own = gloss ? undefined : value;
+  const shortlisted = Boolean(value?.shortlisted);
+  const about = glossOf(word);
+
+  return (
+    <View style={{ width }}>
+      <Tap
+        role="checkbox"
+        aria-checked={chosen}
+        aria-label={`${word}${chosen ? `, number ${rank}` : ""}. ${about}`}
+        onPress={() => (chosen ? release(word) : choose(word))}
+        style={[styles.card, own && styles.own, chosen && styles.chosen]}
+      >
+        <Row gap="tight" align="top" style={[styles.title, !chosen && styles.clear]}>
+          <AppText kind="strong" ink={chosen ? "accent" : "strong"} fill>
+            {word}
+          </AppText>
+          {chosen && <RankBadge rank={rank} />}
+        </Row>
+        <AppText kind="hint" ink={chosen ? "soft" : "quiet"} style={own && styles.clear}>
+          {about}
+        </AppText>
+      </Tap>
+      {!chosen && (
+        <IconAction
+          label={shortlisted ? `Take ${word} off the shortlist` : `Shortlist ${word}`}
+          icon="bookmark"
+          ink={shortlisted ? "accent" : "quiet"}
+          filled={shortlisted}
+          onPress={() => apply(shortlistWord, { word, shortlisted: !shortlisted })}
+          style={styles.bookmark}
+        />
+      )}
+      {own && (
+        <IconAction
+          label={`Edit ${word}`}
+          icon="pencil"
+          ink="quiet"
+          onPress={() => onEdit(own)}
+          style={styles.edit}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((look) => ({
+  card: {
+    flexGrow: 1,
+    gap: 2,
+    padding: GAPS.loose,
+    borderRadius: CORNERS.control,
+    borderWidth: 1,
+    borderColor: look.hairline,
+    backgroundColor: look.card,
+  },
+  own: { minHeight: 2 * TOUCH_SIZE + 2 },
+  chosen: { borderColor: look.accent, backgroundColor: look.tint },
+  title: { minHeight: 25 },
+  clear: { paddingRight: 24 },
+  bookmark: { position: "absolute", top: 2, right: 0 },
+  edit: { position: "absolute", bottom: 0, right: 0 },
+}));

@@ -1,0 +1,78 @@
+import {
+  assessmentOn,
+  contextOn,
+  edited,
+  NEW_JOURNAL,
+  TWELVE_AREAS,
+  withPro,
+} from "@/testing/journals";
+
+import type { Journal } from "../schema";
+import { acceptRanking } from "./choosing";
+import { conflictFindings, supportFinding } from "./findings";
+import { cycleMark, markAt, matrixAreas } from "./matrix";
+
+const THREE = edited(withPro(NEW_JOURNAL), acceptRanking, ["Rest", "Joy", "Love"]);
+const MARKS = { "+": 1, "0": 0, "-": -1 } as const;
+
+/** A string for each value, with a character for each area in wheel order. */
+function marked(rows: string[], journal = THREE): Journal {
+  const matrixCells = journal.values.flatMap((value, row) =>
+    journal.lifeAreas.flatMap((area, column) => {
+      const mark = MARKS[rows[row]?.[column] as keyof typeof MARKS];
+      return mark === undefined ? [] : { valueId: value.id, areaId: area.id, mark };
+    }),
+  );
+  return { ...journal, matrixCells };
+}
+
+test("a cell cycles through supports, neutral and conflict, and back to unmarked", () => {
+  const [{ valueId = "", areaId = "" } = {}] = marked(["+"]).matrixCells;
+  const place = { valueId, areaId };
+  let journal = THREE;
+  for (const mark of [1, 0, -1, undefined]) {
+    journal = edited(journal, cycleMark, place);
+    expect(markAt(journal.matrixCells, place)).toBe(mark);
+  }
+  expect(journal.matrixCells).toEqual([]);
+  expect(cycleMark(withPro(THREE, false), place, contextOn())).toEqual({
+    refused: "pro",
+    feature: "matrix",
+  });
+});
+
+test("after losing Pro, an extra area stays if it has marks", () => {
+  const journal = withPro(marked([".........+"], { ...THREE, lifeAreas: TWELVE_AREAS }), false);
+  expect(matrixAreas(journal).map(({ order }) => order)).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 9]);
+});
+
+test.each([
+  [["++"], "Mark two or more values to see which has least support."],
+  [["++", "+-", "+0"], "Joy has the least support, with 1 supporting area and 1 conflict."],
+  [
+    ["+", "0", "0"],
+    "Joy and Love have the least support, with no supporting areas and no conflicts each.",
+  ],
+  [
+    ["+", ".+"],
+    "The values you have marked are level, with 1 supporting area and no conflicts each. Not marked yet: Love.",
+  ],
+])("the marks %p read as %p", (rows, sentence) => {
+  expect(supportFinding(marked(rows))).toBe(sentence);
+});
+
+test("conflicts are named in the latest assessment's low areas, lowest first", () => {
+  const journal = marked(["----", ".-"]);
+  expect(conflictFindings(journal)).toEqual([expect.stringContaining("Rate your areas")]);
+  const assessments = [
+    assessmentOn("2026-01-01", [1, 1, 1, 1]),
+    assessmentOn("2026-06-01", [5, 0, 5.1]),
+  ];
+  expect(conflictFindings({ ...journal, assessments })).toEqual([
+    "Career, which you rated 0, conflicts with Rest and Joy.",
+    "Health, which you rated 5, conflicts with Rest.",
+  ]);
+  expect(conflictFindings({ ...THREE, assessments })).toEqual([
+    expect.stringContaining("No conflict"),
+  ]);
+});
