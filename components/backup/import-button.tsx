@@ -1,3 +1,17 @@
-export function ImportButton(): null {
-  return null;
+import type { ReactElement } from "react";
+
+import { ActionButton } from "@/components/kit/buttons";
+import { Column } from "@/components/kit/flow";
+import { importBackup } from "@/lib/state/backup-import";
+
+import { BackupStatus } from "./backup-status";
+
+/** On the last onboarding card, for someone who is moving from another device. */
+export function ImportButton(): ReactElement {
+  return (
+    <Column>
+      <BackupStatus />
+      <ActionButton label="Import backup" tone="plain" onPress={importBackup} />
+    </Column>
+  );
 }

@@ -1,0 +1,2 @@
+/** A browser clears all of a site's storage together, so a second copy there would save nothing. */
+export const copyShelf = undefined;

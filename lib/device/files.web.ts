@@ -1,0 +1,25 @@
+import { getDocumentAsync } from "expo-document-picker";
+
+import type { ChosenFile } from "@/lib/documents/backup-reader";
+
+/** The last download. Safari reads it only once the user has agreed, so it lives until the next. */
+let downloadUrl = "";
+
+export async function handOverJson(name: string, text: string): Promise<void> {
+  URL.revokeObjectURL(downloadUrl);
+  downloadUrl = URL.createObjectURL(new Blob([text], { type: "application/json" }));
+  Object.assign(document.createElement("a"), { href: downloadUrl, download: name }).click();
+}
+
+export async function withChosenFile<Result>(
+  read: (file: ChosenFile) => Promise<Result>,
+): Promise<Result | undefined> {
+  const { assets } = await getDocumentAsync({ type: "*/*", base64: false });
+  const { file, uri } = assets?.[0] ?? {};
+  if (!file || !uri) return undefined;
+  URL.revokeObjectURL(uri);
+  return read({ size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) });
+}
+
+/** A browser keeps no copies of what it downloads or opens. */
+export function sweepCache(): void {}
