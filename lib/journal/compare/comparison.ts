@@ -51,3 +51,9 @@ export function comparisonOf(
   const areaIds = rows.map(({ area }) => area.id);
   return { rows, overall: overallChange(earlier, later, areaIds) };
 }
+
+/** The largest move first, up or down. Ties keep their order, and areas rated once come last. */
+export function byLargestChange(rows: readonly AreaChange[]): AreaChange[] {
+  const size = ({ change }: AreaChange): number => (change === undefined ? -1 : Math.abs(change));
+  return [...rows].sort((a, b) => size(b) - size(a));
+}

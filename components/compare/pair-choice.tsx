@@ -1,0 +1,118 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { CheckInWheel } from "@/components/history/check-in-line";
+import { AppText } from "@/components/kit/app-text";
+import { Column, Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
+import { Panel } from "@/components/kit/panel";
+import { Pill } from "@/components/kit/pills";
+import {
+  type Pair,
+  type PairRequest,
+  type PresetName,
+  presetsFor,
+} from "@/lib/journal/compare/pairs";
+import type { CheckIn } from "@/lib/journal/history/check-ins";
+import { GAPS } from "@/lib/look/scales";
+
+import { CheckInPicker } from "./check-in-picker";
+import { SideName, SIDE_NAMES } from "./side-name";
+
+interface PairChoiceProps {
+  checkIns: readonly CheckIn[];
+  pair: Pair;
+  onRequest: (request: PairRequest) => void;
+}
+
+/** The presets and the two pickers. */
+export function PairChoice(props: PairChoiceProps): ReactElement {
+  const { checkIns, pair, onRequest } = props;
+  const { largeText, columnWidth } = useWindowShape();
+  const [picking, setPicking] = useState<keyof Pair>();
+  const Sides = largeText ? Column : Row;
+  const pick = (picked: CheckIn): void => {
+    const { earlier, later } = picking ? { ...pair, [picking]: picked } : pair;
+    setPicking(undefined);
+    onRequest({ from: earlier.id, to: later.id });
+  };
+  return (
+    <>
+      <Presets {...props} />
+      <Sides style={styles.sides}>
+        {(["earlier", "later"] as const).map((side) => (
+          <Panel
+            key={side}
+            aria-label={`${SIDE_NAMES[side]}: ${pair[side].label}`}
+            accessibilityHint="Chooses another assessment"
+            onPress={() => setPicking(side)}
+            style={[styles.side, !largeText && styles.half]}
+          >
+            <Column gap="none" fill>
+              <SideName side={side} text={SIDE_NAMES[side]} />
+              <AppText kind="strong">{pair[side].label}</AppText>
+            </Column>
+            <CheckInWheel checkIn={pair[side]} size={columnWidth < 320 ? 22 : 38} />
+          </Panel>
+        ))}
+      </Sides>
+      {picking && (
+        <CheckInPicker
+          title={`${SIDE_NAMES[picking]} assessment`}
+          checkIns={checkIns}
+          chosen={pair[picking]}
+          taken={picking === "earlier" ? pair.later : pair.earlier}
+          onPick={pick}
+          onClose={() => setPicking(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+function Presets({ checkIns, pair, onRequest }: PairChoiceProps): ReactElement {
+  // Two presets can find the same assessment, and then the one that was pressed is marked.
+  const [pressed, setPressed] = useState<PresetName>("previous");
+  const found = presetsFor(checkIns, pair.later);
+  const ago = pair.later === checkIns.at(-1) ? "ago" : "before";
+  const presets: { name: PresetName; label: string; spoken?: string }[] = [
+    { name: "previous", label: "Previous" },
+    { name: "quarter", label: "3 months", spoken: `3 months ${ago}` },
+    { name: "year", label: `A year ${ago}` },
+    { name: "first", label: "First" },
+  ];
+  const chosen = [pressed, ...presets.map(({ name }) => name)].find(
+    (name) => found[name] === pair.earlier,
+  );
+  const missing = [!found.quarter && "3 months", !found.year && "a year"].filter(Boolean);
+  return (
+    <>
+      <Row role="radiogroup" aria-label="Compare with" wrap style={styles.presets}>
+        {presets.map(({ name, label, spoken }) => (
+          <Pill
+            key={name}
+            role="radio"
+            label={label}
+            aria-label={spoken}
+            chosen={name === chosen}
+            disabled={!found[name]}
+            onPress={() => {
+              setPressed(name);
+              onRequest({ from: found[name]?.id, to: pair.later.id });
+            }}
+          />
+        ))}
+      </Row>
+      {missing.length > 0 && (
+        <AppText kind="hint">{`No assessment from around ${missing.join(" or ")} ${ago}.`}</AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { gap: 6 },
+  sides: { alignItems: "stretch" },
+  side: { flexDirection: "row", alignItems: "center", gap: GAPS.tight, padding: GAPS.loose },
+  half: { flex: 1 },
+});

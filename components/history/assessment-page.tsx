@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/kit/app-text";
+import { ActionButton } from "@/components/kit/buttons";
+import { Row, SideBySide } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
+import { NamedFigure, Tag } from "@/components/kit/marks";
+import { Page } from "@/components/kit/page";
+import { Panel, Section } from "@/components/kit/panel";
+import { ReflectionCard } from "@/components/reflection/reflection-card";
+import { LifeWheel } from "@/components/wheel/life-wheel";
+import { ageText } from "@/lib/journal/dates";
+import {
+  areasRatedIn,
+  averageOf,
+  type CheckIn,
+  MODE_NAMES,
+  reflectionsWith,
+} from "@/lib/journal/history/check-ins";
+import { averageText } from "@/lib/journal/scores";
+import { slicesOf } from "@/lib/journal/wheel-slices";
+import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
+
+import { askToDelete, compareCheckIn } from "./check-in-actions";
+import { ScoreList } from "./score-list";
+import { useAreas } from "./use-areas";
+
+interface AssessmentPageProps {
+  checkIn: CheckIn;
+  /** Called once the user has agreed, just before the assessment goes. */
+  onDeleting: () => void;
+}
+
+export function AssessmentPage({ checkIn, onDeleting }: AssessmentPageProps): ReactElement {
+  const areas = useAreas();
+  const assessments = useJournal((journal) => journal.assessments);
+  const reflections = useJournal((journal) => journal.reflections);
+  const age = ageText(checkIn.day, useToday());
+  const { columnWidth } = useWindowShape();
+  const rated = areasRatedIn(areas, checkIn);
+  const written = reflectionsWith({ assessments, reflections }, checkIn);
+  const cards = areas.flatMap((area) =>
+    written
+      .filter(({ areaId }) => areaId === area.id)
+      .map((each) => <ReflectionCard key={each.id} reflection={each} heading={area.name} />),
+  );
+  return (
+    <Page title={checkIn.label} wide>
+      <SideBySide
+        first={
+          <>
+            <Row spread wrap align="top">
+              <Tag text={`Rated ${age}, with ${MODE_NAMES[checkIn.mode]}`} />
+              <NamedFigure label="Average" value={averageText(averageOf(areas, checkIn))} />
+            </Row>
+            <LifeWheel
+              slices={slicesOf(rated, checkIn.scores)}
+              size={Math.min(columnWidth, 440)}
+              figures
+            />
+            <Row wrap>
+              {assessments.length > 1 && (
+                <ActionButton label="Compare" fill onPress={() => compareCheckIn(checkIn)} />
+              )}
+              <ActionButton
+                label="Delete"
+                aria-label="Delete assessment"
+                icon="bin"
+                tone="destructive"
+                fill
+                onPress={() => askToDelete(checkIn, onDeleting)}
+              />
+            </Row>
+          </>
+        }
+        second={
+          <>
+            <Section title="Scores">
+              <Panel rows>
+                <ScoreList areas={rated} scores={checkIn.scores} />
+              </Panel>
+            </Section>
+            <Section title="What you wrote">
+              {cards.length > 0 ? cards : <AppText>You wrote no reflections with this one.</AppText>}
+            </Section>
+          </>
+        }
+      />
+    </Page>
+  );
+}

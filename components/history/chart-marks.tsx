@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { Text, View } from "react-native";
+
+import { themedStyles } from "@/components/kit/look";
+import type { Tick } from "@/lib/journal/history/time-axis";
+import { FACES } from "@/lib/look/type";
+
+const LABEL = { width: 42, height: 16 };
+
+/** The line through the date being read. */
+export function Cursor({ x }: { x: number }): ReactElement {
+  return <View style={[useStyles().cursor, { left: x - 0.75 }]} />;
+}
+
+export function TickLabels({ ticks, width }: { ticks: Tick[]; width: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.ticks}>
+      {ticks.map(({ x, label }) => (
+        <Text
+          key={x}
+          allowFontScaling={false}
+          style={[styles.label, { left: Math.min(x - LABEL.width / 2, width - LABEL.width + 8) }]}
+        >
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function ScoreLabel({ score, y }: { score: number; y: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[styles.label, styles.score, { top: y - LABEL.height / 2 }]}
+    >
+      {score}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((look) => ({
+  cursor: { position: "absolute", top: 0, bottom: 0, width: 1.5, backgroundColor: look.soft },
+  ticks: { height: LABEL.height },
+  label: {
+    position: "absolute",
+    width: LABEL.width,
+    fontFamily: FACES.figure,
+    fontSize: 11,
+    lineHeight: LABEL.height,
+    textAlign: "center",
+    color: look.quiet,
+  },
+  score: { width: 15, textAlign: "right" },
+}));

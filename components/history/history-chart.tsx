@@ -1,0 +1,120 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { IconAction } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
+import { Panel } from "@/components/kit/panel";
+import { announce } from "@/lib/device/announce";
+import { haptic } from "@/lib/device/haptics";
+import type { CheckIn } from "@/lib/journal/history/check-ins";
+import { type AreaLine, areaLines } from "@/lib/journal/history/lines";
+import { nearestIndex, type TimeAxis, timeAxis } from "@/lib/journal/history/time-axis";
+import { describeWheel, slicesOf } from "@/lib/journal/wheel-slices";
+import { GAPS } from "@/lib/look/scales";
+
+import { AreaLegend, type PickProps } from "./area-legend";
+import { Cursor, TickLabels } from "./chart-marks";
+import { LinePlot, PLOT_MARGIN } from "./line-plot";
+import { AreaScore } from "./score-list";
+import { Scrubber } from "./scrubber";
+import { useAreas } from "./use-areas";
+
+interface HistoryChartProps extends PickProps {
+  checkIns: readonly CheckIn[];
+  /** Gives each area a strip of its own, which stays clear however many years it holds. */
+  apart: boolean;
+}
+
+export function HistoryChart(props: HistoryChartProps): ReactElement {
+  const { checkIns } = props;
+  const width = useWindowShape().pageWidth - 2 * (GAPS.loose + 1);
+  const lines = areaLines(useAreas(), checkIns);
+  const days = checkIns.map(({ day }) => day);
+  const axis = timeAxis(days, PLOT_MARGIN.left, width - PLOT_MARGIN.right);
+  return (
+    <>
+      <ReadableChart {...props} lines={lines} axis={axis} width={width} />
+      <AppText kind="hint">
+        {checkIns.length > 1
+          ? "Touch or drag to read a date. Lines run from 0 to 10, and break where an area wasn't rated."
+          : "One assessment in this range gives each area one point. A second draws the lines."}
+      </AppText>
+    </>
+  );
+}
+
+/** Holds the date being read, so that a drag redraws the figures and not the lines. */
+function ReadableChart(
+  props: HistoryChartProps & { lines: AreaLine[]; axis: TimeAxis; width: number },
+): ReactElement | null {
+  const { checkIns, apart, picked, onPick, lines, axis, width } = props;
+  const [readId, setReadId] = useState<string>();
+  const found = checkIns.findIndex(({ id }) => id === readId);
+  const at = found < 0 ? checkIns.length - 1 : found;
+  const reading = checkIns[at];
+  if (!reading) return null;
+
+  const scrub = (x: number): void => {
+    const id = checkIns[nearestIndex(axis.xs, x)]?.id;
+    if (id !== reading.id) haptic("tick");
+    setReadId(id);
+  };
+  const step = (by: number): void => {
+    const next = checkIns[at + by];
+    if (!next) return;
+    setReadId(next.id);
+    const areas = lines.map(({ area }) => area);
+    announce(`${next.label}. ${describeWheel(slicesOf(areas, next.scores))}`);
+  };
+  const cursor = <Cursor x={axis.xs[at] ?? 0} />;
+  const labels = <TickLabels ticks={axis.ticks} width={width} />;
+  return (
+    <Panel style={styles.panel}>
+      <Row>
+        <IconAction label="Earlier date" icon="left" disabled={at === 0} onPress={() => step(-1)} />
+        <AppText kind="subheading" level={2} align="center" fill>
+          {reading.label}
+        </AppText>
+        <IconAction
+          label="Later date"
+          icon="right"
+          disabled={at === checkIns.length - 1}
+          onPress={() => step(1)}
+        />
+      </Row>
+      <Scrubber onScrub={scrub}>
+        {apart ? (
+          <Column gap="tight">
+            {labels}
+            {lines.map((line) => (
+              <View key={line.area.id}>
+                <AreaScore area={line.area} score={line.scores[at]} />
+                <View>
+                  <Strip line={line} axis={axis} width={width} />
+                  {cursor}
+                </View>
+              </View>
+            ))}
+          </Column>
+        ) : (
+          <View>
+            {cursor}
+            <LinePlot lines={lines} picked={picked} axis={axis} width={width} />
+          </View>
+        )}
+        {labels}
+      </Scrubber>
+      {!apart && <AreaLegend lines={lines} at={at} picked={picked} onPick={onPick} />}
+    </Panel>
+  );
+}
+
+function Strip({ line, ...place }: { line: AreaLine; axis: TimeAxis; width: number }): ReactElement {
+  return <LinePlot lines={[line]} strip {...place} />;
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: GAPS.tight, padding: GAPS.loose, paddingTop: GAPS.tight },
+});

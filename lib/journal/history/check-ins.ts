@@ -1,0 +1,52 @@
+import { dateText, dayOf, inDateOrder } from "../dates";
+import { assessmentsInOrder } from "../lookups";
+import { groupedBy, remembered } from "../remembered";
+import type { Assessment, Journal, LifeArea, Reflection } from "../schema";
+import { meanScore } from "../scores";
+
+/** An assessment with its place in time. */
+export interface CheckIn extends Assessment {
+  day: string;
+  /** Its date, and "(1 of 2)" when an import has brought two for one day. */
+  label: string;
+}
+
+export const MODE_NAMES = { slider: "sliders", questions: "questions" } as const;
+
+const datedInOrder = remembered((list: Journal["assessments"]): readonly CheckIn[] =>
+  [...groupedBy(assessmentsInOrder(list), dayOf)].flatMap(([day, sameDay]) =>
+    sameDay.map((assessment, at) => ({
+      ...assessment,
+      day,
+      label: dateText(day) + (sameDay.length > 1 ? ` (${at + 1} of ${sameDay.length})` : ""),
+    })),
+  ),
+);
+
+/** Oldest first. A store selector may return it. */
+export function checkInsOf(journal: Pick<Journal, "assessments">): readonly CheckIn[] {
+  return datedInOrder(journal.assessments);
+}
+
+export function areasRatedIn(areas: readonly LifeArea[], { scores }: Assessment): LifeArea[] {
+  return areas.filter(({ id }) => id in scores);
+}
+
+export function averageOf(areas: readonly LifeArea[], { scores }: Assessment): number | undefined {
+  return meanScore(areas.flatMap(({ id }) => scores[id] ?? []));
+}
+
+/** Those linked to it, and those of its day that have no assessment of their own. Oldest first. */
+export function reflectionsWith(
+  { assessments, reflections }: Pick<Journal, "assessments" | "reflections">,
+  checkIn: CheckIn,
+): Reflection[] {
+  const known = new Set<string | undefined>(assessments.map(({ id }) => id));
+  return inDateOrder(
+    reflections.filter((reflection) =>
+      known.has(reflection.assessmentId)
+        ? reflection.assessmentId === checkIn.id
+        : dayOf(reflection) === checkIn.day,
+    ),
+  );
+}

@@ -1,0 +1,44 @@
+import { dateText, dayNumber, monthName, monthOf, yearOf } from "../dates";
+import { firstDayOfMonth, monthNumber } from "./months";
+
+export interface Tick {
+  x: number;
+  label: string;
+}
+
+export interface TimeAxis {
+  /** Where each day stands, in proportion to the time that has passed. */
+  xs: number[];
+  ticks: Tick[];
+}
+
+const TICK_ROOM = 48;
+const MONTH_STEPS = [1, 2, 3, 4, 6];
+
+/** Lays `days`, oldest first, between `left` and `right`. One day alone stands in the middle. */
+export function timeAxis(days: readonly string[], left: number, right: number): TimeAxis {
+  const [first, last] = [days[0], days.at(-1)];
+  if (!first || !last) return { xs: [], ticks: [] };
+  const start = dayNumber(first);
+  const span = dayNumber(last) - start;
+  const xOf = (day: string): number =>
+    left + (right - left) * (span === 0 ? 0.5 : (dayNumber(day) - start) / span);
+
+  const needed = ((span / 30) * TICK_ROOM) / (right - left);
+  const step = MONTH_STEPS.find((months) => months >= needed) ?? 12 * Math.ceil(needed / 12);
+  const ticks: Tick[] = [];
+  const firstMonth = Math.ceil(monthNumber(first) / step) * step;
+  for (let month = firstMonth; month <= monthNumber(last); month += step) {
+    const day = firstDayOfMonth(month);
+    const label = monthOf(day) === 1 ? String(yearOf(day)) : monthName(monthOf(day)).slice(0, 3);
+    if (day >= first) ticks.push({ x: xOf(day), label });
+  }
+  const ends = [...new Set([first, last])].map((day) => ({ x: xOf(day), label: dateText(day, day) }));
+  return { xs: days.map(xOf), ticks: ticks.length > 1 ? ticks : ends };
+}
+
+/** The index of the nearest of `xs`, and the later of two that are as near. */
+export function nearestIndex(xs: readonly number[], x: number): number {
+  const distances = xs.map((each) => Math.abs(each - x));
+  return distances.lastIndexOf(Math.min(...distances));
+}
