@@ -29,6 +29,7 @@ export function Scrubber({ onScrub, children }: ScrubberProps): ReactElement {
   };
   return (
     <View
+      testID="scrubber"
       style={styles.surface}
       onStartShouldSetResponder={() => true}
       onResponderGrant={begin}

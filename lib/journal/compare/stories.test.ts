@@ -1,0 +1,55 @@
+import { assessmentOn, NEW_JOURNAL, testId } from "@/testing/journals";
+
+import { DEFAULT_AREAS } from "../blank";
+import { checkInsOf } from "../history/check-ins";
+import { storiesBetween } from "./stories";
+
+const [health, career] = DEFAULT_AREAS;
+const assessments = ["2026-01-10", "2026-02-10", "2026-03-10"].map((day) => assessmentOn(day, [5, 5]));
+const [earlier, middle, later] = checkInsOf({ assessments });
+const storyIn = (records) =>
+  storiesBetween({ ...NEW_JOURNAL, assessments, ...records }, { earlier, later })(health.id);
+
+test("the words at a date are those linked to it, or written that day with no live link", () => {
+  const reflection = (goingWell, localDate, assessmentId, areaId = health.id) => ({
+    ...{ goingWell, localDate, assessmentId, areaId },
+    ...{ toChange: " ", feeling: "", createdAt: `${localDate}T13:00:00.000Z` },
+  });
+  const { before, after } = storyIn({
+    reflections: [
+      reflection("a week on", "2026-01-17", earlier.id),
+      reflection("unlinked", "2026-01-10"),
+      reflection("", "2026-01-10", earlier.id),
+      reflection("unlinked, another day", "2026-01-11"),
+      reflection("the middle one's", "2026-03-10", middle.id),
+      reflection("lost link", "2026-03-10", testId(404)),
+      reflection("another area", "2026-03-10", later.id, career.id),
+    ],
+  });
+  expect(before.map((each) => each.goingWell)).toEqual(["unlinked", "a week on"]);
+  expect(after.map((each) => each.goingWell)).toEqual(["lost link"]);
+});
+
+test("steps count from just after the earlier assessment up to the later one", () => {
+  const goals = [
+    { id: "run", title: "Run", areaId: health.id, status: "archived" },
+    { id: "work", title: "Work", areaId: career.id, status: "active" },
+  ];
+  const step = (text, doneAt, goalId = "run") => ({
+    ...{ text, doneAt, goalId, done: Boolean(doneAt), doneLocalDate: doneAt?.slice(0, 10) },
+  });
+  const { steps } = storyIn({
+    goals,
+    steps: [
+      step("last morning", "2026-03-10T20:00:00+09:00"),
+      step("last evening", "2026-03-10T18:00:00.000Z"),
+      step("first morning", "2026-01-10T08:00:00.000Z"),
+      step("first evening", "2026-01-10T18:00:00.000Z"),
+      step("between", "2026-02-01T08:00:00.000Z"),
+      step("another area", "2026-02-01T08:00:00.000Z", "work"),
+      step("lost goal", "2026-02-01T08:00:00.000Z", "gone"),
+      step("not done"),
+    ],
+  });
+  expect(steps.map(({ text }) => text)).toEqual(["first evening", "between", "last morning"]);
+});
