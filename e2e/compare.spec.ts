@@ -8,8 +8,7 @@ import { expect, test } from "./app";
 const EXPECTED = JSON.parse(readFileSync("testing/fixtures/three-years.expected.json", "utf8"));
 const journal = withPro(threeYears());
 
-const dateOf = ({ localDate }) =>
-  new Date(localDate).toUTCString().slice(5, 16).replace(/^0/, "");
+const dateOf = ({ localDate }) => new Date(localDate).toUTCString().slice(5, 16).replace(/^0/, "");
 
 /** A row as a screen reader says it, and as it shows. */
 function expectedRow(name, { before, after, difference }, show = String) {
@@ -17,7 +16,11 @@ function expectedRow(name, { before, after, difference }, show = String) {
   if (difference === null) return { said: `${name}: ${from} to ${to}`, shown: `${from} → ${to}` };
   const size = show(Math.abs(difference));
   const [words, sign] =
-    difference > 0 ? [`up ${size}`, "+"] : difference < 0 ? [`down ${size}`, "−"] : ["unchanged", ""];
+    difference > 0
+      ? [`up ${size}`, "+"]
+      : difference < 0
+        ? [`down ${size}`, "−"]
+        : ["unchanged", ""];
   return { said: `${name}: ${from} to ${to}, ${words}`, shown: `${from} → ${to}${sign}${size}` };
 }
 
@@ -33,7 +36,9 @@ for (const timezoneId of ["America/Los_Angeles", "Asia/Tokyo"]) {
         await expect(app.button(`Earlier: ${dateOf(from)}`)).toBeVisible();
         await expect(app.button(`Later: ${dateOf(to)}`)).toBeVisible();
         const total = expectedRow("Overall", overall, (figure) => figure.toFixed(1));
-        await expect(page.getByLabel(total.said, { exact: true })).toHaveText(`Overall${total.shown}`);
+        await expect(page.getByLabel(total.said, { exact: true })).toHaveText(
+          `Overall${total.shown}`,
+        );
 
         await page.getByRole("radio", { name: "Wheel order" }).click();
         const rows = Object.entries(areas).map(([name, figures]) => expectedRow(name, figures));
@@ -50,7 +55,10 @@ for (const timezoneId of ["America/Los_Angeles", "Asia/Tokyo"]) {
   });
 }
 
-test("presets and pickers change the pair, and a row opens to words and steps", async ({ app, page }) => {
+test("presets and pickers change the pair, and a row opens to words and steps", async ({
+  app,
+  page,
+}) => {
   await app.open({ journal, path: "/wheel/compare" });
   const radio = (name) => page.getByRole("radio", { name });
   await expect(radio("Previous")).toBeChecked();
@@ -76,7 +84,10 @@ test("presets and pickers change the pair, and a row opens to words and steps", 
   await expect(radio("A year before")).toBeChecked();
 });
 
-test("a picker of 500 opens at the chosen one, draws few rows, and bars the other side", async ({ app, page }) => {
+test("a picker of 500 opens at the chosen one, draws few rows, and bars the other side", async ({
+  app,
+  page,
+}) => {
   const { assessments } = inventJournal("heavy", 10);
   const path = `/wheel/compare?from=${assessments[200].id}&to=${assessments[201].id}`;
   await app.open({ journal: withPro({ ...NEW_JOURNAL, assessments }), path });
@@ -102,7 +113,10 @@ test("odd links and short journals still make sense", async ({ app, page }) => {
   await expect(page.getByRole("radio", { name: "A year ago" })).toBeDisabled();
   await app.expectAccessible();
 
-  await app.open({ journal: withPro({ ...NEW_JOURNAL, assessments: [a] }), path: "/wheel/compare" });
+  await app.open({
+    journal: withPro({ ...NEW_JOURNAL, assessments: [a] }),
+    path: "/wheel/compare",
+  });
   await expect(app.text("One assessment so far")).toBeVisible();
   await app.expectAccessible();
 });

@@ -11,7 +11,10 @@ const THREE = withPro({
   ],
 });
 
-test("acceptance check 8: History has 3 points per area, and Compare shows the differences", async ({ app, page }) => {
+test("acceptance check 8: History has 3 points per area, and Compare shows the differences", async ({
+  app,
+  page,
+}) => {
   await app.open({ journal: THREE });
   await app.press(/^History/);
   const points = page.getByRole("img", { name: /^Chart: / }).getByTestId("points");
@@ -27,7 +30,10 @@ test("acceptance check 8: History has 3 points per area, and Compare shows the d
   await expect(app.button("Finances: 4 to 4, unchanged")).toBeVisible();
 });
 
-test("a touch, a drag or a button reads a date, and areas and ranges narrow the chart", async ({ app, page }) => {
+test("a touch, a drag or a button reads a date, and areas and ranges narrow the chart", async ({
+  app,
+  page,
+}) => {
   await app.open({ journal: THREE, path: "/wheel/history" });
   const chart = page.getByRole("img", { name: /^Chart: / });
   const health = page.getByRole("checkbox", { name: /^Health/ });
@@ -45,7 +51,10 @@ test("a touch, a drag or a button reads a date, and areas and ranges narrow the 
   await expect(chart).toHaveAccessibleName("Chart: Health 2 points");
 });
 
-test("a long range parts the areas, and the same figures can be read as a list", async ({ app, page }) => {
+test("a long range parts the areas, and the same figures can be read as a list", async ({
+  app,
+  page,
+}) => {
   await app.open({ journal: withPro(threeYears()), path: "/wheel/history" });
   await page.getByRole("radio", { name: "All" }).click();
   await expect(page.getByRole("img", { name: /^Chart: / })).toHaveCount(10);
@@ -54,11 +63,17 @@ test("a long range parts the areas, and the same figures can be read as a list",
   await app.expectAccessible();
 
   await page.getByRole("radio", { name: "List" }).click();
-  await expect(page.getByRole("group", { name: /^Health: / })).toContainText(["Health3", "Health4"]);
+  await expect(page.getByRole("group", { name: /^Health: / })).toContainText([
+    "Health3",
+    "Health4",
+  ]);
   await app.expectAccessible();
 });
 
-test("an assessment opens, and is deleted only after asking, keeping its reflections", async ({ app, page }) => {
+test("an assessment opens, and is deleted only after asking, keeping its reflections", async ({
+  app,
+  page,
+}) => {
   const journal = withPro(threeYears());
   await app.open({ journal, path: "/wheel/history" });
   await app.press("Delete 20 Dec 2026");
@@ -82,7 +97,10 @@ test("an assessment opens, and is deleted only after asking, keeping its reflect
   await expect(app.text("This assessment isn't here")).toBeVisible();
 });
 
-test("without Pro, a link to the past shows the paywall over a lock, and no score", async ({ app, page }) => {
+test("without Pro, a link to the past shows the paywall over a lock, and no score", async ({
+  app,
+  page,
+}) => {
   const journal = threeYears();
   for (const path of ["history", "compare", `assessment/${journal.assessments[0].id}`]) {
     await app.open({ journal, path: `/wheel/${path}` });

@@ -9,7 +9,10 @@ const day = fc
   .map((days) => new Date(Date.UTC(2023, 0, 1 + days)).toISOString().slice(0, 10));
 
 const score = fc.option(
-  fc.oneof(fc.nat(10), fc.nat(100).map((tenths) => tenths / 10)),
+  fc.oneof(
+    fc.nat(10),
+    fc.nat(100).map((tenths) => tenths / 10),
+  ),
   { nil: undefined, freq: 4 },
 );
 

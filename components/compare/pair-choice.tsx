@@ -31,8 +31,7 @@ export function PairChoice(props: PairChoiceProps): ReactElement {
   const { largeText, columnWidth } = useWindowShape();
   const [picking, setPicking] = useState<keyof Pair>();
   const Sides = largeText ? Column : Row;
-  const pick = (picked: CheckIn): void => {
-    const { earlier, later } = picking ? { ...pair, [picking]: picked } : pair;
+  const pick = ({ earlier, later }: Pair): void => {
     setPicking(undefined);
     onRequest({ from: earlier.id, to: later.id });
   };
@@ -62,7 +61,7 @@ export function PairChoice(props: PairChoiceProps): ReactElement {
           checkIns={checkIns}
           chosen={pair[picking]}
           taken={picking === "earlier" ? pair.later : pair.earlier}
-          onPick={pick}
+          onPick={(picked) => pick({ ...pair, [picking]: picked })}
           onClose={() => setPicking(undefined)}
         />
       )}

@@ -82,7 +82,11 @@ export function AssessmentPage({ checkIn, onDeleting }: AssessmentPageProps): Re
               </Panel>
             </Section>
             <Section title="What you wrote">
-              {cards.length > 0 ? cards : <AppText>You wrote no reflections with this one.</AppText>}
+              {cards.length > 0 ? (
+                cards
+              ) : (
+                <AppText>You wrote no reflections with this one.</AppText>
+              )}
             </Section>
           </>
         }

@@ -111,7 +111,14 @@ function ReadableChart(
   );
 }
 
-function Strip({ line, ...place }: { line: AreaLine; axis: TimeAxis; width: number }): ReactElement {
+function Strip({
+  line,
+  ...place
+}: {
+  line: AreaLine;
+  axis: TimeAxis;
+  width: number;
+}): ReactElement {
   return <LinePlot lines={[line]} strip {...place} />;
 }
 

@@ -63,7 +63,12 @@ export function HistoryPage(): ReactElement {
         {view !== "list" && (
           <>
             <PillChoice label="Range" options={RANGES} value={months} onChange={setMonths} />
-            <HistoryChart checkIns={inRange} apart={view === "apart"} picked={picked} onPick={pick} />
+            <HistoryChart
+              checkIns={inRange}
+              apart={view === "apart"}
+              picked={picked}
+              onPick={pick}
+            />
           </>
         )}
       </Column>

@@ -38,7 +38,10 @@ export function LinePlot({ lines, axis, width, picked, strip }: LinePlotProps): 
   const shown = chosen.length > 0 ? chosen : lines;
   const roomy = width / axis.xs.length > 12;
   const radius = !roomy ? 0.5 : strip ? 2 : 3;
-  const stroke = { strokeWidth: roomy && shown.length < 5 ? 2 : 1.4, strokeLinejoin: "round" } as const;
+  const stroke = {
+    strokeWidth: roomy && shown.length < 5 ? 2 : 1.4,
+    strokeLinejoin: "round",
+  } as const;
   const pathsOf = (line: AreaLine): ReturnType<typeof linePaths> => {
     const nudge = (lines.indexOf(line) - (lines.length - 1) / 2) * NUDGE;
     const shape = markerShape(strip ? 0 : line.marker, radius);

@@ -29,7 +29,9 @@ export function AreaScore({ area, score }: { area: LifeArea; score?: number }): 
   );
 }
 
-export function ScoreList(props: { areas: readonly LifeArea[] } & Pick<Assessment, "scores">): ReactElement {
+export function ScoreList(
+  props: { areas: readonly LifeArea[] } & Pick<Assessment, "scores">,
+): ReactElement {
   const cell = useCellWidth();
   return (
     <Row wrap spread align="top" style={styles.list}>

@@ -4,9 +4,9 @@ import { someAssessments } from "@/testing/arbitrary-assessments";
 import { assessmentOn, TWELVE_AREAS } from "@/testing/journals";
 
 import { DEFAULT_AREAS } from "../blank";
-import { checkInsOf } from "../history/check-ins";
 import { byLargestChange, comparisonOf } from "./comparison";
 import { caveats, rowLabel, summarySentence } from "./sentences";
+import { checkInsOf } from "../history/check-ins";
 
 // The reference works on decimal text and finds a mean by trying every candidate.
 const tenths = (score) => Number(score.toFixed(1).replace(".", ""));
@@ -58,7 +58,12 @@ test("rows sort by the size of their change, with ties in wheel order and unmatc
 });
 
 test.each([
-  [[1, 1, 5, 5], [2, 2, 4, 5], "2026-04-06", "In 3 months, two areas rose, one dipped and one held."],
+  [
+    [1, 1, 5, 5],
+    [2, 2, 4, 5],
+    "2026-04-06",
+    "In 3 months, two areas rose, one dipped and one held.",
+  ],
   [[5, 5], [4], "2026-01-05", "In 1 day, one area dipped."],
   [[5, 5], [5, 5], "2026-01-04", "Within one day, two areas held."],
   [[5], [6], "2027-01-02", "In 1 year, one area rose."],
@@ -70,7 +75,9 @@ test.each([
 
 test("different methods and areas rated once are pointed out, and nothing else is", () => {
   expect(caveats(...compared([5, 5], [6, 6]))).toEqual([]);
-  expect(caveats(...compared([0, 5, 5], [undefined, undefined, 5, 1], undefined, "questions"))).toEqual([
+  expect(
+    caveats(...compared([0, 5, 5], [undefined, undefined, 5, 1], undefined, "questions")),
+  ).toEqual([
     expect.stringContaining("the earlier one with sliders and the later one with questions"),
     "Health and Career were rated only in the earlier one.",
     "Relationships was rated only in the later one.",

@@ -3,8 +3,8 @@ import fc from "fast-check";
 import { someAssessments } from "@/testing/arbitrary-assessments";
 import { assessmentOn } from "@/testing/journals";
 
-import { checkInsOf } from "../history/check-ins";
 import { pairFor, presetsFor, requestNotice } from "./pairs";
+import { checkInsOf } from "../history/check-ins";
 
 const on = (...days) => checkInsOf({ assessments: days.map((day) => assessmentOn(day, [5])) });
 
@@ -40,7 +40,15 @@ test("what a link leaves out is the latest, or else the neighbour", () => {
 });
 
 test("a preset takes the nearest assessment, counted back from the later one", () => {
-  const checkIns = on("2025-01-01", "2025-05-01", "2025-06-20", "2026-02-27", "2026-05-01", "2026-05-31", "2026-09-01");
+  const checkIns = on(
+    "2025-01-01",
+    "2025-05-01",
+    "2025-06-20",
+    "2026-02-27",
+    "2026-05-01",
+    "2026-05-31",
+    "2026-09-01",
+  );
   expect(presetsFor(checkIns, checkIns[5])).toMatchObject({
     first: { day: "2025-01-01" },
     year: { day: "2025-06-20" },

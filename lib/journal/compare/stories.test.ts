@@ -1,11 +1,13 @@
 import { assessmentOn, NEW_JOURNAL, testId } from "@/testing/journals";
 
 import { DEFAULT_AREAS } from "../blank";
-import { checkInsOf } from "../history/check-ins";
 import { storiesBetween } from "./stories";
+import { checkInsOf } from "../history/check-ins";
 
 const [health, career] = DEFAULT_AREAS;
-const assessments = ["2026-01-10", "2026-02-10", "2026-03-10"].map((day) => assessmentOn(day, [5, 5]));
+const assessments = ["2026-01-10", "2026-02-10", "2026-03-10"].map((day) =>
+  assessmentOn(day, [5, 5]),
+);
 const [earlier, middle, later] = checkInsOf({ assessments });
 const storyIn = (records) =>
   storiesBetween({ ...NEW_JOURNAL, assessments, ...records }, { earlier, later })(health.id);

@@ -2,7 +2,15 @@ import fc from "fast-check";
 
 import { someAssessments } from "@/testing/arbitrary-assessments";
 import { inventJournal } from "@/testing/invent-journal";
-import { assessmentOn, contextOn, edited, testId, threeYears, TWELVE_AREAS, withPro } from "@/testing/journals";
+import {
+  assessmentOn,
+  contextOn,
+  edited,
+  testId,
+  threeYears,
+  TWELVE_AREAS,
+  withPro,
+} from "@/testing/journals";
 
 import { checkInsOf } from "./check-ins";
 import { deleteAssessment } from "./delete-assessment";
@@ -14,7 +22,11 @@ test("two assessments on one day are told apart, in the order that they were mad
   const noon = assessmentOn("2026-03-01", [5]);
   const morning = { ...noon, id: testId(1), createdAt: "2026-03-01T17:00:00+09:00" };
   const checkIns = checkInsOf({ assessments: [noon, assessmentOn("2026-02-01", [5]), morning] });
-  expect(checkIns.map(({ label }) => label)).toEqual(["1 Feb 2026", "1 Mar 2026 (1 of 2)", "1 Mar 2026 (2 of 2)"]);
+  expect(checkIns.map(({ label }) => label)).toEqual([
+    "1 Feb 2026",
+    "1 Mar 2026 (1 of 2)",
+    "1 Mar 2026 (2 of 2)",
+  ]);
   expect(checkIns[1].id).toBe(morning.id);
 });
 
@@ -88,5 +100,8 @@ test("deleting an assessment takes its answers and nothing else, and needs Pro",
   const after = edited(journal, deleteAssessment, id);
   expect(after).toEqual({ ...journal, assessments: others, questionAnswers: answers });
   expect(deleteAssessment(after, id, contextOn())).toEqual({ changes: {} });
-  expect(deleteAssessment(threeYears(), id, contextOn())).toEqual({ refused: "pro", feature: "history" });
+  expect(deleteAssessment(threeYears(), id, contextOn())).toEqual({
+    refused: "pro",
+    feature: "history",
+  });
 });

@@ -1,5 +1,5 @@
-import { monthsBefore } from "./months";
 import type { CheckIn } from "./check-ins";
+import { monthsBefore } from "./months";
 
 /** Each value is a number of months. */
 export const RANGES = [

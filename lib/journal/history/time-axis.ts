@@ -33,7 +33,10 @@ export function timeAxis(days: readonly string[], left: number, right: number): 
     const label = monthOf(day) === 1 ? String(yearOf(day)) : monthName(monthOf(day)).slice(0, 3);
     if (day >= first) ticks.push({ x: xOf(day), label });
   }
-  const ends = [...new Set([first, last])].map((day) => ({ x: xOf(day), label: dateText(day, day) }));
+  const ends = [...new Set([first, last])].map((day) => ({
+    x: xOf(day),
+    label: dateText(day, day),
+  }));
   return { xs: days.map(xOf), ticks: ticks.length > 1 ? ticks : ends };
 }
 
