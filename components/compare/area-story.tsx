@@ -10,12 +10,12 @@ import { type AreaStory, type DoneStep, passagesOf } from "@/lib/journal/compare
 import { dateText, dayOf } from "@/lib/journal/dates";
 import type { Reflection } from "@/lib/journal/schema";
 
-import { SideName } from "./side-name";
+import { SIDE_NAMES, SideName } from "./side-name";
 
 const FIELD_NAMES = { goingWell: "Going well", toChange: "Want to change", feeling: "Feeling" };
 const SIDES = [
-  { side: "earlier", words: "before", name: "Then", leadsWith: "toChange" },
-  { side: "later", words: "after", name: "Now", leadsWith: "goingWell" },
+  { side: "earlier", words: "before", leadsWith: "toChange" },
+  { side: "later", words: "after", leadsWith: "goingWell" },
 ] as const;
 /** Longer passages read badly in half of a phone's width. */
 const SHORT_PASSAGE = 90;
@@ -25,13 +25,13 @@ const MORE_STEPS = 20;
 /** What the user wanted to change then, beside what is going well now. */
 export function StoryExcerpt({ story }: { story: AreaStory }): ReactElement {
   const { largeText } = useWindowShape();
-  const sides = SIDES.map(({ words, name, leadsWith }) => {
+  const sides = SIDES.map(({ side, words, leadsWith }) => {
     const passages = story[words].flatMap(passagesOf);
     const passage = passages.find(({ field }) => field === leadsWith) ?? passages[0];
     return (
       passage && (
-        <Column key={name} gap="none" fill={!largeText}>
-          <AppText kind="hint">{`${name} · ${FIELD_NAMES[passage.field].toLowerCase()}`}</AppText>
+        <Column key={side} gap="none" fill={!largeText}>
+          <AppText kind="hint">{`${SIDE_NAMES[side]} · ${FIELD_NAMES[passage.field].toLowerCase()}`}</AppText>
           <AppText kind="words" numberOfLines={3}>
             {passage.text}
           </AppText>
@@ -48,9 +48,9 @@ export function WholeStory({ pair, story }: { pair: Pair; story: AreaStory }): R
   const wordy = passages.some(({ text }) => text.length > SHORT_PASSAGE);
   const lopsided = story.before.length === 0 || story.after.length === 0;
   const stacked = largeText || lopsided || columnWidth < (wordy ? 520 : 320);
-  const sides = SIDES.map(({ side, words, name }) => (
+  const sides = SIDES.map(({ side, words }) => (
     <Column key={side} fill={!stacked}>
-      <SideName side={side} text={`${name} · ${pair[side].label}`} />
+      <SideName side={side} date={pair[side].label} />
       {story[words].length === 0 && <AppText>Nothing written about this area.</AppText>}
       {story[words].map((reflection) => (
         <Words key={reflection.id} reflection={reflection} assessedOn={pair[side].day} />
@@ -80,7 +80,7 @@ function Words(props: { reflection: Reflection; assessedOn: string }): ReactElem
   const when = day === props.assessedOn ? "" : ` · ${dateText(day, props.assessedOn)}`;
   return passagesOf(props.reflection).map(({ field, text }) => (
     <Column key={field} gap="none">
-      <AppText kind="caps">{FIELD_NAMES[field] + when}</AppText>
+      <AppText kind="hint">{FIELD_NAMES[field] + when}</AppText>
       <AppText kind="words">{text}</AppText>
     </Column>
   ));
@@ -91,7 +91,7 @@ function StepsBetween({ steps }: { steps: readonly DoneStep[] }): ReactElement {
   if (steps.length === 0) return <AppText kind="hint">No steps done for it in between.</AppText>;
   return (
     <Column>
-      <AppText kind="caps">Steps done in between</AppText>
+      <AppText kind="small" ink="soft">Steps done in between</AppText>
       {steps.slice(0, shown).map(({ id, text, goalTitle, day }) => (
         <Row key={id}>
           <Icon name="check" ink="gain" size={16} />

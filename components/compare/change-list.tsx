@@ -37,10 +37,7 @@ export function ChangeList({ pair, rows }: { pair: Pair; rows: AreaChange[] }): 
     pair,
   );
   const ranked = byLargestChange(rows);
-  const featured = ranked.find(({ area }) => {
-    const { before, after } = storyOf(area.id);
-    return before.length > 0 && after.length > 0;
-  });
+  const featured = ranked.find(({ area }) => reflectionCount(storyOf(area.id)) > 0);
   return (
     <Column>
       <PillChoice label="Order of areas" options={ORDERS} value={order} onChange={setOrder} />
@@ -58,6 +55,10 @@ export function ChangeList({ pair, rows }: { pair: Pair; rows: AreaChange[] }): 
   );
 }
 
+function reflectionCount({ before, after }: AreaStory): number {
+  return before.length + after.length;
+}
+
 interface ChangeRowProps {
   row: AreaChange;
   pair: Pair;
@@ -71,7 +72,7 @@ function ChangeRow({ row, pair, story, featured }: ChangeRowProps): ReactElement
   const { largeText } = useWindowShape();
   const [open, setOpen] = useState(false);
   const contents = Object.entries({
-    reflection: story.before.length + story.after.length,
+    reflection: reflectionCount(story),
     step: story.steps.length,
   }).flatMap(([noun, count]) => (count > 0 ? countOf(count, noun) : []));
   const figures = (

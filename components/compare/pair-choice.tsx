@@ -30,6 +30,7 @@ export function PairChoice(props: PairChoiceProps): ReactElement {
   const { checkIns, pair, onRequest } = props;
   const { largeText, columnWidth } = useWindowShape();
   const [picking, setPicking] = useState<keyof Pair>();
+  const narrow = columnWidth < 320 && !largeText;
   const Sides = largeText ? Column : Row;
   const pick = ({ earlier, later }: Pair): void => {
     setPicking(undefined);
@@ -48,10 +49,10 @@ export function PairChoice(props: PairChoiceProps): ReactElement {
             style={[styles.side, !largeText && styles.half]}
           >
             <Column gap="none" fill>
-              <SideName side={side} text={SIDE_NAMES[side]} />
-              <AppText kind="strong">{pair[side].label}</AppText>
+              <SideName side={side} />
+              <AppText kind={narrow ? "small" : "strong"}>{pair[side].label}</AppText>
             </Column>
-            <CheckInWheel checkIn={pair[side]} size={columnWidth < 320 ? 22 : 38} />
+            <CheckInWheel checkIn={pair[side]} size={narrow ? 26 : 38} />
           </Panel>
         ))}
       </Sides>

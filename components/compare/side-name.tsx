@@ -8,8 +8,8 @@ import type { Pair } from "@/lib/journal/compare/pairs";
 
 export const SIDE_NAMES = { earlier: "Earlier", later: "Later" } as const;
 
-/** A caption with the wheel's key before it: dashes for the earlier, a solid for the later. */
-export function SideName({ side, text }: { side: keyof Pair; text: string }): ReactElement {
+/** A side's name with the wheel's key before it: dashes for the earlier, a solid for the later. */
+export function SideName({ side, date }: { side: keyof Pair; date?: string }): ReactElement {
   const styles = useStyles();
   return (
     <Row style={styles.name}>
@@ -21,7 +21,7 @@ export function SideName({ side, text }: { side: keyof Pair; text: string }): Re
       ) : (
         <View style={styles.solid} />
       )}
-      <AppText kind="hint">{text}</AppText>
+      <AppText kind="small" ink="soft">{date ? `${SIDE_NAMES[side]} · ${date}` : SIDE_NAMES[side]}</AppText>
     </Row>
   );
 }

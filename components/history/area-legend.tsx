@@ -42,7 +42,7 @@ export function AreaLegend(props: PickProps & { lines: AreaLine[]; at: number })
               <AppText kind="small" ink={chosen ? "strong" : "soft"} fill>
                 {area.name}
               </AppText>
-              <AppText kind="figureSmall">{score === undefined ? "–" : scoreText(score)}</AppText>
+              <AppText kind="figureSmall" style={styles.score}>{score === undefined ? "–" : scoreText(score)}</AppText>
             </Tap>
           );
         })}
@@ -57,7 +57,7 @@ export function AreaLegend(props: PickProps & { lines: AreaLine[]; at: number })
 function Marker({ marker, colour }: { marker: number; colour: string }): ReactElement {
   const { card } = useLook();
   return (
-    <Svg width={12} height={12} aria-hidden>
+    <Svg width={12} height={12} aria-hidden style={{ flexShrink: 0 }}>
       <Path
         d={`M6 6${markerShape(marker, 4)}`}
         fill={isHollow(marker) ? card : colour}
@@ -82,6 +82,7 @@ const useStyles = themedStyles((look) => ({
     borderWidth: 1,
     borderColor: look.hairline,
   },
+  score: { flexShrink: 0 },
   chosen: {
     borderWidth: 2,
     paddingHorizontal: GAPS.row - 1,

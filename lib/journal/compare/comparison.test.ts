@@ -62,12 +62,12 @@ test.each([
     [1, 1, 5, 5],
     [2, 2, 4, 5],
     "2026-04-06",
-    "In 3 months, two areas rose, one dipped and one held.",
+    "In three months, two areas rose, one dipped and one held.",
   ],
-  [[5, 5], [4], "2026-01-05", "In 1 day, one area dipped."],
+  [[5, 5], [4], "2026-01-05", "In one day, one area dipped."],
   [[5, 5], [5, 5], "2026-01-04", "Within one day, two areas held."],
-  [[5], [6], "2027-01-02", "In 1 year, one area rose."],
-  [[5], [6], "2028-03-04", "In 2 years and 2 months, one area rose."],
+  [[5], [6], "2027-01-02", "In one year, one area rose."],
+  [[5], [6], "2028-03-04", "In two years and two months, one area rose."],
   [[5], [undefined, 6], "2026-02-04", "These two assessments have no area in common."],
 ])("%j to %j by %s reads: %s", (before, after, to, sentence) => {
   expect(summarySentence(...compared(before, after, ["2026-01-04", to]))).toBe(sentence);

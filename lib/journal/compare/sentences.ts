@@ -12,27 +12,28 @@ function inWords(count: number): string {
   return NUMBER_WORDS[count] ?? String(count);
 }
 
+function counted(count: number, noun: string): string {
+  return `${inWords(count)} ${noun}${count === 1 ? "" : "s"}`;
+}
+
 function spanText({ earlier, later }: Pair): string {
   const days = dayNumber(later.day) - dayNumber(earlier.day);
   const months = Math.round(days / DAYS_IN_A_MONTH);
   if (days === 0) return "Within one day";
-  if (days < 28) return `In ${countOf(days, "day")}`;
-  if (months < 12) return `In ${countOf(months, "month")}`;
-  const rest = months % 12 === 0 ? "" : ` and ${countOf(months % 12, "month")}`;
-  return `In ${countOf(Math.floor(months / 12), "year")}${rest}`;
+  if (days < 28) return `In ${counted(days, "day")}`;
+  if (months < 12) return `In ${counted(months, "month")}`;
+  const rest = months % 12 === 0 ? "" : ` and ${counted(months % 12, "month")}`;
+  return `In ${counted(Math.floor(months / 12), "year")}${rest}`;
 }
 
-/** "In 3 months, four areas rose, two dipped and two held." */
+/** "In three months, four areas rose, two dipped and two held." */
 export function summarySentence(pair: Pair, rows: readonly AreaChange[]): string {
   const signs = rows.flatMap(({ change }) => (change === undefined ? [] : Math.sign(change)));
   if (signs.length === 0) return "These two assessments have no area in common.";
   const moves = Object.entries({ rose: 1, dipped: -1, held: 0 })
     .map(([verb, sign]) => ({ verb, count: signs.filter((each) => each === sign).length }))
     .filter(({ count }) => count > 0)
-    .map(({ verb, count }, at) => {
-      const noun = at > 0 ? "" : count === 1 ? " area" : " areas";
-      return `${inWords(count)}${noun} ${verb}`;
-    });
+    .map(({ verb, count }, at) => `${at === 0 ? counted(count, "area") : inWords(count)} ${verb}`);
   return `${spanText(pair)}, ${listOf(moves)}.`;
 }
 
