@@ -91,7 +91,9 @@ function StepsBetween({ steps }: { steps: readonly DoneStep[] }): ReactElement {
   if (steps.length === 0) return <AppText kind="hint">No steps done for it in between.</AppText>;
   return (
     <Column>
-      <AppText kind="small" ink="soft">Steps done in between</AppText>
+      <AppText kind="small" ink="soft">
+        Steps done in between
+      </AppText>
       {steps.slice(0, shown).map(({ id, text, goalTitle, day }) => (
         <Row key={id}>
           <Icon name="check" ink="gain" size={16} />

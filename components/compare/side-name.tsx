@@ -21,7 +21,9 @@ export function SideName({ side, date }: { side: keyof Pair; date?: string }): R
       ) : (
         <View style={styles.solid} />
       )}
-      <AppText kind="small" ink="soft">{date ? `${SIDE_NAMES[side]} · ${date}` : SIDE_NAMES[side]}</AppText>
+      <AppText kind="small" ink="soft">
+        {date ? `${SIDE_NAMES[side]} · ${date}` : SIDE_NAMES[side]}
+      </AppText>
     </Row>
   );
 }

@@ -42,7 +42,9 @@ export function AreaLegend(props: PickProps & { lines: AreaLine[]; at: number })
               <AppText kind="small" ink={chosen ? "strong" : "soft"} fill>
                 {area.name}
               </AppText>
-              <AppText kind="figureSmall" style={styles.score}>{score === undefined ? "–" : scoreText(score)}</AppText>
+              <AppText kind="figureSmall" style={styles.score}>
+                {score === undefined ? "–" : scoreText(score)}
+              </AppText>
             </Tap>
           );
         })}

@@ -9,7 +9,7 @@ import { Page } from "@/components/kit/page";
 import { Panel, Section } from "@/components/kit/panel";
 import { ReflectionCard } from "@/components/reflection/reflection-card";
 import { LifeWheel } from "@/components/wheel/life-wheel";
-import { ageText } from "@/lib/journal/dates";
+import { ageText, dateText, dayOf } from "@/lib/journal/dates";
 import {
   areasRatedIn,
   averageOf,
@@ -43,7 +43,11 @@ export function AssessmentPage({ checkIn, onDeleting }: AssessmentPageProps): Re
   const cards = areas.flatMap((area) =>
     written
       .filter(({ areaId }) => areaId === area.id)
-      .map((each) => <ReflectionCard key={each.id} reflection={each} heading={area.name} />),
+      .map((reflection) => {
+  const day = dayOf(reflection);
+  const heading = day === checkIn.day ? area.name : `${area.name} · ${dateText(day)}`;
+  return <ReflectionCard key={reflection.id} reflection={reflection} heading={heading} />;
+}),
   );
   return (
     <Page title={checkIn.label} wide>
