@@ -44,10 +44,10 @@ export function AssessmentPage({ checkIn, onDeleting }: AssessmentPageProps): Re
     written
       .filter(({ areaId }) => areaId === area.id)
       .map((reflection) => {
-  const day = dayOf(reflection);
-  const heading = day === checkIn.day ? area.name : `${area.name} · ${dateText(day)}`;
-  return <ReflectionCard key={reflection.id} reflection={reflection} heading={heading} />;
-}),
+        const day = dayOf(reflection);
+        const heading = day === checkIn.day ? area.name : `${area.name} · ${dateText(day)}`;
+        return <ReflectionCard key={reflection.id} reflection={reflection} heading={heading} />;
+      }),
   );
   return (
     <Page title={checkIn.label} wide>
