@@ -1,5 +1,8 @@
-import { isRunningInExpoGo } from "expo";
+import { appStoreBilling } from "@/modules/store-billing/app-store-billing";
+import { playBilling } from "@/modules/store-billing/play-billing";
 
+import { appStore } from "./app-store";
+import { googlePlay } from "./google-play";
 import { localStore } from "./local-store";
 import type { ProStore } from "./pro-store";
 
@@ -12,7 +15,11 @@ const NO_STORE: ProStore = {
   checkEntitlement: unreachable,
 };
 
-/** A release build never gets the local store, which would give Pro away. */
+/** Development, which includes Expo Go, gets the local store. A release would give Pro away with it. */
 export function proStore(): ProStore {
-  return __DEV__ || isRunningInExpoGo() ? localStore : NO_STORE;
+  if (__DEV__) return localStore;
+  const apple = appStoreBilling();
+  if (apple) return appStore(apple);
+  const google = playBilling();
+  return google ? googlePlay(google) : NO_STORE;
 }

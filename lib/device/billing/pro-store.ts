@@ -1,5 +1,8 @@
 import type { BuyAnswer, Entitlement, RestoreAnswer } from "@/lib/journal/pro/entitlement";
 
+/** The same in App Store Connect and the Play Console. */
+export const PRO_PRODUCT_ID = "app.wheellife.journal.pro";
+
 /** Where Pro is sold. A call that rejects counts as an unreachable store. */
 export interface ProStore {
   /** The stand-in, which takes no money. */
