@@ -1,5 +1,6 @@
+import { useIsFocused } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row, SideBySide } from "@/components/kit/flow";
@@ -14,6 +15,7 @@ import { ALWAYS_FREE, PRO_FEATURE_WORDS, PRO_OPENING, PRO_OWNED } from "@/lib/co
 import { activeAreas, latestAssessment } from "@/lib/journal/lookups";
 import { PRO_FEATURES, type ProFeature } from "@/lib/journal/plans";
 import { slicesOf } from "@/lib/journal/wheel-slices";
+import { countOf } from "@/lib/journal/wording";
 import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
 import { paywallClosed } from "@/lib/state/pro-gate";
@@ -21,17 +23,20 @@ import { usePurchase } from "@/lib/state/purchase";
 
 import { ProOffer } from "./pro-offer";
 
+/** These are worth as much as there is to look back on, so the paywall says how much that is. */
+const LOOKING_BACK: readonly ProFeature[] = ["history", "compare", "year"];
+
 /** Leads with the feature that was asked for, and closes itself once Pro is unlocked. */
 export function Paywall({ feature }: { feature?: ProFeature }): ReactElement {
   const isPro = useJournal(({ settings }) => settings.isPro);
   const [cameWithPro] = useState(isPro);
   const settled = usePurchase((state) => state.asking === undefined);
-  const unlocked = isPro && !cameWithPro && settled;
+  const finished = useIsFocused() && isPro && !cameWithPro && settled;
 
   useEffect(() => paywallClosed, []);
   useEffect(() => {
-    if (unlocked) goBack();
-  }, [unlocked]);
+    if (finished) goBack();
+  }, [finished]);
 
   const owned = isPro && cameWithPro;
   const asked = owned ? undefined : feature;
@@ -71,6 +76,7 @@ export function Paywall({ feature }: { feature?: ProFeature }): ReactElement {
 function Opening({ feature, owned }: { feature?: ProFeature; owned: boolean }): ReactElement {
   const areas = useJournal(activeAreas);
   const latest = useJournal(latestAssessment);
+  const saved = useJournal(({ assessments }) => assessments.length);
   const { largeText, columnWidth } = useWindowShape();
   const { headline, detail } = owned
     ? PRO_OWNED
@@ -91,16 +97,19 @@ function Opening({ feature, owned }: { feature?: ProFeature; owned: boolean }): 
           </AppText>
         </Column>
         {!largeText && (
-          <View>
-            <MiniWheel
-              slices={slicesOf(areas, latest?.scores)}
-              size={columnWidth < 320 ? 64 : 88}
-              ghosts
-            />
-          </View>
+          <MiniWheel
+            slices={slicesOf(areas, latest?.scores)}
+            size={columnWidth < 320 ? 64 : 88}
+            ghosts
+          />
         )}
       </Row>
-      <AppText>{detail}</AppText>
+      <AppText>
+        {detail}
+        {feature &&
+          LOOKING_BACK.includes(feature) &&
+          ` You have ${countOf(saved, "assessment")} so far.`}
+      </AppText>
       {!owned && (
         <AppText kind="small" style={styles.terms}>
           One purchase, yours to keep. No subscription.

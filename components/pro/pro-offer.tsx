@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
-import { NO_CHARGE, STORE_REPLIES } from "@/lib/content/pro";
+import { NO_CHARGE, STORE_CHARGE, STORE_REPLIES } from "@/lib/content/pro";
 import { fetchPrice, storeIsLocal, usePurchase } from "@/lib/state/purchase";
 
 import { StoreReply, useStoreReply } from "./store-reply";
@@ -29,9 +29,7 @@ export function ProOffer(): ReactElement {
       />
       <StoreReply text={asking ? "Waiting for the store…" : (reply ?? noPrice)} />
       <AppText kind="hint" align="center">
-        {storeIsLocal()
-          ? NO_CHARGE
-          : "Paid through your store account. The store sees none of your journal."}
+        {storeIsLocal() ? NO_CHARGE : STORE_CHARGE}
       </AppText>
     </Column>
   );

@@ -30,7 +30,7 @@ export function ProSection(): ReactElement {
               label="Get Pro"
               tone="tinted"
               fill
-              onPress={() => router.push("/paywall")}
+              onPress={() => router.navigate("/paywall")}
             />
           )}
           <ActionButton

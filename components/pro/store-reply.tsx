@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { STORE_REPLIES } from "@/lib/content/pro";
+import { themedStyles } from "@/components/kit/look";
 import { announce } from "@/lib/device/announce";
+import { CORNERS, GAPS } from "@/lib/look/scales";
 import { askStore } from "@/lib/state/purchase";
 
 type Ask = (occasion: "buy" | "restore") => Promise<void>;
@@ -12,9 +14,7 @@ export function useStoreReply(): [reply: string | undefined, ask: Ask] {
   const [reply, setReply] = useState<string>();
   const ask: Ask = async (occasion) => {
     setReply(undefined);
-    const answer = await askStore(occasion);
-    // Unlocking has its own message, which outlives the paywall.
-    const text = answer && answer !== "owned" ? STORE_REPLIES[answer] : undefined;
+    const text = await askStore(occasion);
     setReply(text);
     if (text) announce(text);
   };
@@ -23,5 +23,17 @@ export function useStoreReply(): [reply: string | undefined, ask: Ask] {
 
 /** Stays beside the buttons, because "pending" is too much to read in a passing message. */
 export function StoreReply({ text }: { text: string | undefined }): ReactElement | null {
-  return text ? <AppText kind="small">{text}</AppText> : null;
+  const styles = useStyles();
+  if (!text) return null;
+  return (
+    <View style={styles.reply}>
+      <AppText ink="strong" align="center">
+        {text}
+      </AppText>
+    </View>
+  );
 }
+
+const useStyles = themedStyles((look) => ({
+  reply: { padding: GAPS.loose, borderRadius: CORNERS.control, backgroundColor: look.well },
+}));

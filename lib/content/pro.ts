@@ -3,32 +3,32 @@ export const PRO_FEATURE_WORDS = {
   history: {
     name: "Wheel history and charts",
     headline: "See how each area has moved",
-    detail: "Every assessment you have saved, with a line for each area.",
+    detail: "Every assessment, with a line for each area.",
   },
   compare: {
     name: "Comparison",
-    headline: "Put then beside now",
-    detail: "Any two wheels, overlaid, with the difference in each area.",
+    headline: "See then and now together",
+    detail: "Any two wheels overlaid, and what changed.",
   },
   year: {
     name: "Year in review",
     headline: "Look back on your year",
-    detail: "Each area's average for the year, and the steps you took.",
+    detail: "Each area's average, and the steps you took.",
   },
   areas: {
     name: "Your own life areas",
     headline: "Make the wheel your own",
-    detail: "Up to 12 areas, with names and colours that you choose.",
+    detail: "Up to 12, with your own names and colours.",
   },
   values: {
     name: "Up to 12 values",
     headline: "Make room for more values",
-    detail: "Hold up to 12 in place of 5, each in your own words.",
+    detail: "Go beyond 5, each in your own words.",
   },
   matrix: {
     name: "Values matrix",
     headline: "See where your values live",
-    detail: "Mark which areas support each value, and which strain it.",
+    detail: "Which areas support or strain each value.",
   },
   goals: {
     name: "3-year and 5-year goals",
@@ -38,7 +38,7 @@ export const PRO_FEATURE_WORDS = {
   pdf: {
     name: "PDF summaries",
     headline: "Keep a page to print or share",
-    detail: "Your wheel, values, goals and latest review in one document.",
+    detail: "Your wheel, values, goals and latest review.",
   },
 } as const;
 
@@ -55,6 +55,8 @@ export const PRO_OWNED = {
 export const ALWAYS_FREE =
   "Assessments, reflections, 5 values, 1-year goals, breathing, notes, reminders and backup. Without Pro, nothing you have written is deleted.";
 
+export const STORE_CHARGE = "Paid through your store account. The store sees none of your journal.";
+
 export const NO_CHARGE = "This build uses a test store. No money is charged.";
 
 const NOTHING_TO_RESTORE = "Nothing to restore. This store account has no purchase of Pro.";
@@ -63,7 +65,7 @@ const NOTHING_TO_RESTORE = "Nothing to restore. This store account has no purcha
 export const STORE_REPLIES = {
   owned: "Pro is unlocked. Thank you.",
   pending:
-    "Your purchase is pending. Once it is approved or paid, open Wheel Life within three days and Pro will unlock.",
+    "Your purchase is pending. Pro unlocks once it is approved or paid: open Wheel Life within three days of that.",
   notOwned: NOTHING_TO_RESTORE,
   unlisted: NOTHING_TO_RESTORE,
   unreachable: "Store unavailable, try later",

@@ -54,22 +54,23 @@ async function heed(occasion: Occasion, answer: StoreAnswer, notes: PurchaseNote
   await keepNotes(after.notes);
 }
 
-async function request(occasion: "buy" | "restore"): Promise<StoreAnswer> {
+async function request(occasion: "buy" | "restore"): Promise<string | undefined> {
   const notes = readNotes();
   // Stored first, because the system may end the app while the store's sheet is up.
   if (occasion === "buy") await keepNotes({ ...notes, begun: true });
   const answer = await proStore()[occasion]().catch(unreachable);
   await heed(occasion, answer, notes);
-  return answer;
+  // Unlocking has had its own message, which outlives the paywall.
+  return answer === "owned" ? undefined : STORE_REPLIES[answer];
 }
 
-/** Buys or restores Pro, and gives the store's answer. A second tap meanwhile gives nothing. */
-export async function askStore(occasion: "buy" | "restore"): Promise<StoreAnswer | undefined> {
+/** Buys or restores Pro. Gives what there is to tell the user if that did not unlock it. */
+export async function askStore(occasion: "buy" | "restore"): Promise<string | undefined> {
   if (usePurchase.getState().asking) return undefined;
   usePurchase.setState({ asking: occasion });
-  const answer = request(occasion).finally(() => usePurchase.setState({ asking: undefined }));
-  lastRequest = answer;
-  return answer;
+  const reply = request(occasion).finally(() => usePurchase.setState({ asking: undefined }));
+  lastRequest = reply;
+  return reply;
 }
 
 export function fetchPrice(): Promise<string | undefined> {
@@ -98,8 +99,7 @@ async function checkIfConnected(): Promise<boolean> {
 }
 
 async function restoreFromMessage(): Promise<void> {
-  const answer = await askStore("restore");
-  const reply = answer && answer !== "owned" && STORE_REPLIES[answer];
+  const reply = await askStore("restore");
   if (reply) showMessage(reply);
 }
 

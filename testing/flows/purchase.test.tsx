@@ -124,6 +124,13 @@ describe("Buy", () => {
 });
 
 describe("Restore", () => {
+  test("unlocks Pro that the store account owns", async () => {
+    await launch({ owned: true, outcome: "success" });
+    await press("Restore purchase");
+    expect(storedIsPro()).toBe(true);
+    expect(paywall()).toBeNull();
+  });
+
   test("says when there is nothing to restore", async () => {
     await launch({ owned: false, outcome: "success" });
     await press("Restore purchase");
@@ -135,7 +142,7 @@ describe("Restore", () => {
     await launch({ owned: true, outcome: "success" });
     expect(screen.getByText(/^You already own Pro/)).toBeOnTheScreen();
     expect(storedIsPro()).toBe(false);
-    await press("Restore purchase");
+    await press("Unlock");
     expect(storedIsPro()).toBe(true);
   });
 });

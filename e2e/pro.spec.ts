@@ -1,0 +1,46 @@
+import { NEW_JOURNAL, threeYears } from "@/testing/journals";
+
+import { expect, test } from "./app";
+
+const storeThat = (owned: boolean, outcome: string) => ({
+  "wheel-life:local-store": JSON.stringify({ owned, outcome }),
+});
+
+test("buying Pro opens the screen that asked for it, and Pro outlasts a restart", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: threeYears(), path: "/wheel/compare" });
+  await expect(app.text("See then and now together")).toBeVisible();
+  await expect(app.text("No money is charged")).toBeVisible();
+  await app.expectAccessible();
+  await app.press("Buy Pro for £9.99");
+  const row = page.getByLabel(/^Health: \d/);
+  await expect(row).toBeVisible();
+  await page.reload();
+  await expect(row).toBeVisible();
+});
+
+test("the paywall says when the store is unavailable, and Back leaves it", async ({
+  app,
+  page,
+}) => {
+  await app.open({
+    journal: NEW_JOURNAL,
+    path: "/paywall?feature=nonsense",
+    storage: storeThat(false, "unreachable"),
+  });
+  await app.press(/^Buy/);
+  await expect(app.text("Store unavailable, try later")).toBeVisible();
+  await app.expectAccessible();
+  await app.press("Back");
+  await expect(page.getByRole("tab", { name: "Wheel" })).toBeVisible();
+  expect((await app.stored("settings")).isPro).toBe(false);
+});
+
+test("More restores a purchase, and still offers to with Pro", async ({ app }) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/more", storage: storeThat(true, "success") });
+  await app.press("Restore purchase");
+  await expect(app.text("Pro is yours")).toBeVisible();
+  await expect(app.button("Restore purchase")).toBeEnabled();
+});
