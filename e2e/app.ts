@@ -87,6 +87,16 @@ export class App {
     await devtools.detach();
   }
 
+  /** The texts that reach past either side of the window. */
+  overflowing(): Promise<string[]> {
+    return this.page.evaluate(() =>
+      [...document.querySelectorAll("#root [dir=auto]")].flatMap((text) => {
+        const { left, right } = text.getBoundingClientRect();
+        return left < -1 || right > innerWidth + 1 ? text.textContent : [];
+      }),
+    );
+  }
+
   /** Fails on any axe violation on the screen as it is now, in light and in dark. */
   async expectAccessible(): Promise<void> {
     for (const colorScheme of ["dark", "light"] as const) {

@@ -1,0 +1,208 @@
+import { radiusWithNames, wedgePoint } from "@/lib/journal/wheel-geometry";
+import { assessmentOn, NEW_JOURNAL, threeYears, TWELVE_AREAS, withPro } from "@/testing/journals";
+
+import { expect, test } from "./app";
+
+const wheel = (page) => page.getByRole("img", { name: /^Wheel: / });
+const slider = (page, name) => page.getByRole("slider", { name, exact: true });
+const scores = (page) =>
+  page.getByRole("slider").evaluateAll((all) => all.map((one) => Number(one.ariaValueNow)));
+
+/** Where a finger goes to give the wedge at `index` this score. */
+async function onWheel(page, index, score) {
+  const box = await wheel(page).boundingBox();
+  const { x, y } = wedgePoint(
+    index,
+    8,
+    (Math.max(score, 0.3) / 10) * radiusWithNames(box.width, 8),
+  );
+  return { x: box.x + box.width / 2 + x, y: box.y + box.height / 2 + y };
+}
+
+test("acceptance check 1: a fresh install has an empty wheel, no values and no compass entries", async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  for (const button of ["Next", "Next", "Start"]) await app.press(button);
+  await expect(app.text("No ratings yet")).toBeVisible();
+  await expect(app.button("Rate my areas")).toBeVisible();
+  await app.expectAccessible();
+  await app.tab("Values");
+  await expect(app.button(/^Choose/).first()).toBeVisible();
+  await expect(app.text(/described/)).toHaveCount(0);
+  await app.tab("Compass");
+  await expect(page.getByRole("heading", { name: "People" })).toBeVisible();
+  await expect(app.button(/^(Delete|Remove)/)).toHaveCount(0);
+});
+
+test("acceptance check 2: eight sliders are saved with confetti, and the wheel is kept", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: NEW_JOURNAL });
+  await app.press("Rate my areas");
+  await expect(page.getByRole("slider")).toHaveCount(8);
+  await app.expectAccessible();
+  for (const [at, score] of [7, 6, 0, 10, 9, 2, 3, 5].entries()) {
+    await page.getByRole("slider").nth(at).press("Home");
+    for (let step = 0; step < score; step++) await page.keyboard.press("ArrowRight");
+  }
+  await Promise.all([page.getByTestId("confetti").waitFor(), app.press("Save")]);
+  await expect(page.getByTestId("confetti")).toHaveCount(0);
+  await app.expectAccessible();
+  await app.press("Skip");
+
+  await page.reload();
+  await expect(wheel(page)).toHaveAccessibleName(
+    "Wheel: Health 7, Career 6, Finances 0, Relationships 10, Family & Friends 9, Personal Growth 2, Fun & Recreation 3, Environment 5",
+  );
+  await expect(app.text("6 Jan 2027 · today")).toBeVisible();
+  await app.drag(await onWheel(page, 2, 7));
+  await expect(page.getByRole("heading", { name: "Finances" })).toBeVisible();
+});
+
+test("acceptance check 3: answering 5, 5 and 3 saves Health as 8.3", async ({ app, page }) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/wheel/assess" });
+  await page.getByRole("radio", { name: "Questions" }).click();
+  await app.expectAccessible();
+  for (let area = 0; area < 8; area++) {
+    await expect(app.text(`${8 - area} left`)).toBeVisible();
+    await expect(app.button("Save")).toBeDisabled();
+    for (const [at, answer] of (area === 0 ? [5, 5, 3] : [3, 3, 3]).entries()) {
+      await page
+        .getByRole("radio", { name: new RegExp(`^${answer}`) })
+        .nth(at)
+        .click();
+    }
+    if (area < 7) await app.press("Next");
+  }
+  await app.press("Save");
+  await app.press("Skip");
+  await expect(wheel(page)).toHaveAccessibleName(/^Wheel: Health 8.3, Career 5,/);
+  await app.press("Health 8.3");
+  await expect(app.text("I wake up rested on most days.")).toBeVisible();
+});
+
+test("nine touches rate eight areas and save them", async ({ app, page }) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/wheel/assess" });
+  const wanted = [7, 1, 0, 10, 9, 2, 3, 6];
+  for (const [index, score] of wanted.entries()) await app.drag(await onWheel(page, index, score));
+  await app.button("Save").tap();
+  await expect
+    .poll(async () => Object.values((await app.stored("assessments"))[0]?.scores ?? {}))
+    .toEqual(wanted);
+});
+
+test("a drag stays with its wedge, a slider follows a finger, and scrolling moves nothing", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/wheel/assess" });
+  await app.drag(await onWheel(page, 0, 3), await onWheel(page, 0, 6), await onWheel(page, 1, 9));
+  const track = await slider(page, "Career").boundingBox();
+  const at = (across, up = 0) => ({ x: track.x + across * track.width, y: track.y + 22 - up });
+  await app.drag(at(0.5), at(0.4), at(0.3), at(0.22));
+  await expect.poll(() => scores(page)).toEqual([9, 2, 5, 5, 5, 5, 5, 5]);
+
+  const wheelBefore = await wheel(page).boundingBox();
+  await app.drag(at(0.9), at(0.9, 20), at(0.88, 60), at(0.8, 110));
+  await expect
+    .poll(async () => (await slider(page, "Career").boundingBox()).y)
+    .toBeLessThan(track.y - 40);
+  expect(await scores(page)).toEqual([9, 2, 5, 5, 5, 5, 5, 5]);
+  expect(await wheel(page).boundingBox()).toEqual(wheelBefore);
+});
+
+test("a draft resumes after leaving and after a reload, until Start again", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: threeYears(), path: "/wheel/assess" });
+  await expect(slider(page, "Health")).toHaveAttribute("aria-valuetext", /Unchanged/);
+  await slider(page, "Health").press("End");
+  await app.press("Back");
+  await page.reload();
+  await app.press("New assessment");
+  await expect(slider(page, "Health")).toHaveAttribute(
+    "aria-valuetext",
+    "10, Fully satisfied. Was 3",
+  );
+  await app.press("Start again");
+  await expect(slider(page, "Health")).toHaveAttribute("aria-valuenow", "3");
+});
+
+const DAYS = [
+  // The clocks go back: 24 hours later is still the same day.
+  {
+    timezoneId: "America/Los_Angeles",
+    first: "2026-11-01T07:10:00Z",
+    second: "2026-11-02T07:40:00Z",
+    days: ["2026-11-01"],
+  },
+  // The clocks go forward: 23 hours later is the next day.
+  {
+    timezoneId: "Europe/London",
+    first: "2027-03-28T00:10:00Z",
+    second: "2027-03-28T23:10:00Z",
+    days: ["2027-03-28", "2027-03-29"],
+  },
+  {
+    timezoneId: "Asia/Tokyo",
+    first: "2026-12-31T14:50:00Z",
+    second: "2026-12-31T15:10:00Z",
+    days: ["2026-12-31", "2027-01-01"],
+  },
+];
+for (const { timezoneId, first, second, days } of DAYS) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+    test("one assessment is kept for each local day", async ({ app, page }) => {
+      await app.open({ journal: NEW_JOURNAL, path: "/wheel/assess", now: first });
+      await app.press("Save");
+      await app.press("Skip");
+      await page.clock.setSystemTime(second);
+      await app.press("New assessment");
+      await slider(page, "Health").press("End");
+      await app.press("Save");
+      if (days.length === 1) {
+        await expect(page.getByRole("dialog")).toContainText("Replace today's assessment?");
+        await app.expectAccessible();
+        await app.press("Replace");
+      }
+      await app.press("Skip");
+      await expect(wheel(page)).toHaveAccessibleName(/Health 10/);
+      expect((await app.stored("assessments")).map(({ localDate }) => localDate)).toEqual(days);
+    });
+  });
+}
+
+test("only Pro shows the change since last time", async ({ app }) => {
+  await app.open({ journal: threeYears() });
+  await expect(app.button("Health 3")).toBeVisible();
+  await expect(app.text(/since |[+−]\d/)).toHaveCount(0);
+  await app.open({ journal: withPro(threeYears()) });
+  await expect(app.button("Health 3, down 1")).toBeVisible();
+  await expect(app.text("−0.2")).toBeVisible();
+  await app.expectAccessible();
+});
+
+test("twelve long names at 320 wide and 200% text stay inside the window", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const assessments = [
+    assessmentOn("2027-01-01", [0, 10, 8.3, undefined, 10, 0, 1, 2, 3, 4, 5, 6], TWELVE_AREAS),
+  ];
+  const journal = withPro({ ...NEW_JOURNAL, lifeAreas: TWELVE_AREAS, assessments });
+  for (const path of [
+    "/wheel",
+    "/wheel/assess",
+    "/wheel/reflect",
+    `/wheel/area/${TWELVE_AREAS[2].id}`,
+  ]) {
+    await app.open({ journal, path, textScale: 2 });
+    expect(await app.overflowing(), path).toEqual([]);
+  }
+});
