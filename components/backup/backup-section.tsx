@@ -19,8 +19,9 @@ export function BackupSection(): ReactElement {
   const lastExport = useSlot(LAST_EXPORT);
   const ownSeries = useSlotPart(OWN_SERIES, (own) => own?.series);
   const closeOtherTabs = useCloseOtherTabs();
-  const startImport = async (): Promise<void> => {
-    if (await importBackup()) closeOtherTabs();
+  // Not awaited: an older browser never says that its file chooser was cancelled.
+  const startImport = (): void => {
+    void importBackup().then((replaced) => replaced && closeOtherTabs());
   };
   return (
     <Section title="Backup">

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
-import { Column, Row } from "@/components/kit/flow";
+import { Row } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
 import { Busy } from "@/components/kit/progress";
+import { GAPS } from "@/lib/look/scales";
 import { showNotice, useBackupStatus } from "@/lib/state/backup-status";
 
 /** What is under way, or what came of it. While the import sheet is open, only it says so. */
@@ -15,13 +17,19 @@ export function BackupStatus({ inSheet = false }: { inSheet?: boolean }): ReactE
   if (!notice) return null;
   return (
     <Panel featured>
-      <Row align="top">
-        <Column gap="tight" fill>
-          <AppText kind="strong">{notice.title}</AppText>
-          <AppText>{notice.text}</AppText>
-        </Column>
-        <IconAction label="Dismiss" icon="close" onPress={() => showNotice(undefined)} />
+      <Row>
+        <AppText kind="strong" fill>
+          {notice.title}
+        </AppText>
+        <IconAction label="Dismiss" icon="close" onPress={dismiss} style={styles.dismiss} />
       </Row>
+      <AppText>{notice.text}</AppText>
     </Panel>
   );
 }
+
+function dismiss(): void {
+  showNotice(undefined);
+}
+
+const styles = StyleSheet.create({ dismiss: { margin: -GAPS.loose, marginLeft: 0 } });

@@ -11,7 +11,7 @@ export function ImportButton(): ReactElement {
   return (
     <Column>
       <BackupStatus />
-      <ActionButton label="Import backup" tone="plain" onPress={importBackup} />
+      <ActionButton label="Import backup" tone="plain" onPress={() => void importBackup()} />
     </Column>
   );
 }

@@ -17,10 +17,11 @@ const NOUNS = [
   ["reviews", "review"],
 ] as const;
 
-/** "8 life areas, 3 assessments and 1 note". */
+/** "8 life areas, 3 assessments and 1 note", with each figure tied to its noun. */
 export function contentsText(journal: Journal): string {
   const held = NOUNS.filter(([name]) => journal[name].length > 0);
-  return listOf(held.map(([name, noun]) => countOf(journal[name].length, noun))) || "settings only";
+  const counts = listOf(held.map(([name, noun]) => countOf(journal[name].length, noun)));
+  return counts.replace(/(\d) /g, "$1\u00a0") || "settings only";
 }
 
 export function filledLists(journal: Journal): ListName[] {

@@ -138,7 +138,7 @@ describe("replacing", () => {
   });
 
   test("what would be replaced is counted, and words on an area count as an entry", () => {
-    expect(contentsText(withNote("One"))).toBe("8 life areas and 1 note");
+    expect(contentsText(withNote("One"))).toBe("8\u00a0life areas and 1\u00a0note");
     expect(hasEntries(NEW_JOURNAL)).toBe(false);
     const lifeAreas = NEW_JOURNAL.lifeAreas.map((area) => ({ ...area, vision: "Rested" }));
     expect(hasEntries({ ...NEW_JOURNAL, lifeAreas })).toBe(true);
