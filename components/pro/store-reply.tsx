@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { themedStyles } from "@/components/kit/look";
@@ -16,7 +16,8 @@ export function useStoreReply(): [reply: string | undefined, ask: Ask] {
     setReply(undefined);
     const text = await askStore(occasion);
     setReply(text);
-    if (text) announce(text);
+    // A browser reads the alert out by itself.
+    if (text && Platform.OS !== "web") announce(text);
   };
   return [reply, ask];
 }
@@ -26,7 +27,7 @@ export function StoreReply({ text }: { text: string | undefined }): ReactElement
   const styles = useStyles();
   if (!text) return null;
   return (
-    <View style={styles.reply}>
+    <View role="alert" style={styles.reply}>
       <AppText ink="strong" align="center">
         {text}
       </AppText>

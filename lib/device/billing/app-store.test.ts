@@ -1,3 +1,4 @@
+import { setConnected } from "@/testing/phone-network";
 import { FakeAppStore } from "@/testing/phone-stores";
 
 import { appStore } from "./app-store";
@@ -82,4 +83,9 @@ test.each([
   ["otherError", "unreachable"],
 ] as const)("a restore whose sync ends as %s says %s", async (syncResult, answer) => {
   expect(await storeWith({ syncResult, afterSync: "verified" }).store.restore()).toBe(answer);
+});
+
+test("offline, a sync that StoreKit calls cancelled is an unreachable store", async () => {
+  setConnected(false);
+  expect(await storeWith({ syncResult: "userCancelled" }).store.restore()).toBe("unreachable");
 });

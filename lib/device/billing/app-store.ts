@@ -1,6 +1,7 @@
 import type { BuyAnswer, Entitlement } from "@/lib/journal/pro/entitlement";
 import type { AppStoreBilling, PurchaseStatus } from "@/modules/store-billing/app-store-billing";
 
+import { isConnected } from "../connection";
 import { PRO_PRODUCT_ID, type ProStore } from "./pro-store";
 
 const BUY_ANSWERS: Record<PurchaseStatus, BuyAnswer> = {
@@ -43,7 +44,8 @@ export function appStore(native: AppStoreBilling): ProStore {
       if ((await entitlement("unreachable")) === "owned") return "owned";
       const synced = await native.sync();
       if (synced === "synced") return entitlement("notOwned");
-      return synced === "userCancelled" ? "cancelled" : "unreachable";
+      // With no network, StoreKit also reports that the user cancelled.
+      return synced === "userCancelled" && (await isConnected()) ? "cancelled" : "unreachable";
     },
     checkEntitlement: () => entitlement("unreachable"),
     watch(onNews) {
