@@ -65,7 +65,7 @@ const NOTHING_TO_RESTORE = "Nothing to restore. This store account has no purcha
 export const STORE_REPLIES = {
   owned: "Pro is unlocked. Thank you.",
   pending:
-    "Your purchase is pending. Pro unlocks once it is approved or paid: open Wheel Life within three days of that.",
+    "Your purchase is pending. Once it is approved or paid, open Wheel Life within three days to unlock Pro.",
   notOwned: NOTHING_TO_RESTORE,
   unlisted: NOTHING_TO_RESTORE,
   unreachable: "Store unavailable, try later",
