@@ -81,7 +81,10 @@ test("presets and pickers change the pair, and a row opens to words and steps", 
   await expect(radio(/^20 Dec 2026/)).toBeChecked();
   await app.press("Go to 2024");
   await radio(/^19 Dec 2024/).click();
-  await expect(radio("A year before")).toBeChecked();
+  await expect(app.button("Later: 19 Dec 2024")).toBeVisible();
+  await expect(radio("First")).toBeChecked();
+  await radio("3 months before").click();
+  await expect(app.button("Earlier: 19 Sep 2024")).toBeVisible();
 });
 
 test("a picker of 500 opens at the chosen one, draws few rows, and bars the other side", async ({
