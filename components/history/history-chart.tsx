@@ -27,6 +27,11 @@ interface HistoryChartProps extends PickProps {
   apart: boolean;
 }
 
+interface PlotPlace {
+  axis: TimeAxis;
+  width: number;
+}
+
 export function HistoryChart(props: HistoryChartProps): ReactElement {
   const { checkIns } = props;
   const width = useWindowShape().pageWidth - 2 * (GAPS.loose + 1);
@@ -47,7 +52,7 @@ export function HistoryChart(props: HistoryChartProps): ReactElement {
 
 /** Holds the date being read, so that a drag redraws the figures and not the lines. */
 function ReadableChart(
-  props: HistoryChartProps & { lines: AreaLine[]; axis: TimeAxis; width: number },
+  props: HistoryChartProps & PlotPlace & { lines: AreaLine[] },
 ): ReactElement | null {
   const { checkIns, apart, picked, onPick, lines, axis, width } = props;
   const [readId, setReadId] = useState<string>();
@@ -111,15 +116,8 @@ function ReadableChart(
   );
 }
 
-function Strip({
-  line,
-  ...place
-}: {
-  line: AreaLine;
-  axis: TimeAxis;
-  width: number;
-}): ReactElement {
-  return <LinePlot lines={[line]} strip {...place} />;
+function Strip({ line, axis, width }: PlotPlace & { line: AreaLine }): ReactElement {
+  return <LinePlot lines={[line]} axis={axis} width={width} strip />;
 }
 
 const styles = StyleSheet.create({

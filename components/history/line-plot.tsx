@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
@@ -26,7 +26,9 @@ interface LinePlotProps {
   strip?: boolean;
 }
 
-export function LinePlot({ lines, axis, width, picked, strip }: LinePlotProps): ReactElement {
+/** Memoised by hand: the compiler would redraw every line at each step of a drag. */
+export const LinePlot = memo(function LinePlot(props: LinePlotProps): ReactElement {
+  const { lines, axis, width, picked, strip } = props;
   const look = useLook();
   const { height, inset, rules } = strip ? STRIP : FULL;
   const yOf = (score: number): number => inset + (1 - score / 10) * (height - 2 * inset);
@@ -72,7 +74,7 @@ export function LinePlot({ lines, axis, width, picked, strip }: LinePlotProps): 
       ))}
     </View>
   );
-}
+});
 
 function describeLine({ area, scores }: AreaLine): string {
   return `${area.name} ${countOf(scores.filter((score) => score !== undefined).length, "point")}`;
