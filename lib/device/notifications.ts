@@ -1,0 +1,86 @@
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  IosAuthorizationStatus,
+  type NotificationPermissionsStatus,
+  type NotificationResponse,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from "expo-notifications";
+import { Linking, Platform } from "react-native";
+
+import type { MonthlyTime } from "@/lib/journal/reminder/timing";
+
+export const CAN_NOTIFY: boolean = true;
+
+/** Names the request and its Android channel. Scheduling under a used name replaces the request. */
+const REMINDER = "monthly-reminder";
+
+/** Android prompts only once a channel exists, and its permission says nothing of a muted one. */
+async function channelIsOpen(): Promise<boolean> {
+  if (Platform.OS !== "android") return true;
+  const channel = await setNotificationChannelAsync(REMINDER, {
+    name: "Monthly reminder",
+    importance: AndroidImportance.DEFAULT,
+  });
+  return channel?.importance !== AndroidImportance.NONE;
+}
+
+/** Goes by `status`, since Android's `granted` stays true when notifications are switched off. */
+function permits({ status, ios }: NotificationPermissionsStatus): boolean {
+  const { PROVISIONAL, EPHEMERAL } = IosAuthorizationStatus;
+  return status === "granted" || ios?.status === PROVISIONAL || ios?.status === EPHEMERAL;
+}
+
+export async function mayNotify({ prompt }: { prompt: boolean }): Promise<boolean> {
+  if (!(await channelIsOpen())) return false;
+  const permission = await getPermissionsAsync();
+  if (permits(permission)) return true;
+  // Android says "denied" of a user who was never asked, so only `canAskAgain` tells.
+  return prompt && permission.canAskAgain && permits(await requestPermissionsAsync());
+}
+
+export async function scheduleMonthly(text: string, time: MonthlyTime): Promise<void> {
+  const type = SchedulableTriggerInputTypes.MONTHLY;
+  await scheduleNotificationAsync({
+    identifier: REMINDER,
+    content: { title: "Wheel Life", body: text },
+    trigger: { type, channelId: REMINDER, ...time },
+  });
+}
+
+export function cancelMonthly(): Promise<void> {
+  return cancelScheduledNotificationAsync(REMINDER);
+}
+
+/** Lets the reminder show over the open app, and reports taps, also the one that launched it. */
+export function watchReminderTaps(listener: () => void): () => void {
+  setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no banner without it.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  const handle = (response: NotificationResponse | null): void => {
+    if (response?.notification.request.identifier !== REMINDER) return;
+    clearLastNotificationResponse();
+    listener();
+  };
+  const watch = addNotificationResponseReceivedListener(handle);
+  handle(getLastNotificationResponse());
+  return () => watch.remove();
+}
+
+export function openSystemSettings(): Promise<void> {
+  return Linking.openSettings();
+}
