@@ -1,3 +1,1 @@
-export default function AffirmationsRoute(): null {
-  return null;
-}
+export { AffirmationsScreen as default } from "@/components/affirmations/affirmations-screen";

@@ -1,3 +1,1 @@
-export default function BreatheRoute(): null {
-  return null;
-}
+export { BreathingScreen as default } from "@/components/breathing/breathing-screen";
