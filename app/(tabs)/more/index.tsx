@@ -1,12 +1,28 @@
 import type { ReactElement } from "react";
 
+import { BackupSection } from "@/components/backup/backup-section";
+import { AppText } from "@/components/kit/app-text";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
+import { Section } from "@/components/kit/panel";
+import { AppearanceSection } from "@/components/more/appearance-section";
+import { JournalLinks } from "@/components/more/journal-links";
+import { ProSection } from "@/components/pro/pro-section";
+import { ReminderSection } from "@/components/reminder/reminder-section";
+import { NOT_MEDICAL } from "@/lib/content/notices";
 
 export default function MoreRoute(): ReactElement {
   return (
     <Page>
       <PageHeading title="More" />
+      <JournalLinks />
+      <BackupSection />
+      <ReminderSection />
+      <AppearanceSection />
+      <ProSection />
+      <Section title="Not medical advice">
+        <AppText>{NOT_MEDICAL}</AppText>
+      </Section>
     </Page>
   );
 }

@@ -1,0 +1,1 @@
+export { AreasScreen as default } from "@/components/areas/areas-screen";

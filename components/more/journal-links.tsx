@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Icon } from "@/components/kit/icon";
+import { ListRow } from "@/components/kit/list-row";
+import { Panel } from "@/components/kit/panel";
+import { useAllows } from "@/lib/state/journal-store";
+
+export function JournalLinks(): ReactElement {
+  const unlocked = useAllows("areas");
+  return (
+    <Panel rows>
+      <ListRow
+        title="Life areas"
+        hint={`Rename, recolour and add areas${unlocked ? "" : " with Pro"}`}
+        after={unlocked ? undefined : <Icon name="lock" ink="quiet" size={16} />}
+        onPress={() => router.navigate("/more/areas")}
+      />
+      <ListRow
+        title="Affirmations"
+        hint="Words of your own to come back to"
+        onPress={() => router.navigate("/more/affirmations")}
+      />
+      <ListRow
+        title="Breathing"
+        hint="A slow minute with your values and affirmations"
+        onPress={() => router.navigate("/more/breathe")}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,95 @@
+import { NEW_JOURNAL, threeYears } from "@/testing/journals";
+
+import { expect, test } from "./app";
+
+test("the theme and palette apply at once and are kept", async ({ app, page }) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/more" });
+  await expect(app.text(/Reminders need the phone app/)).toBeVisible();
+  await expect(app.text(/not a medical device/)).toBeVisible();
+  await app.expectAccessible();
+  await page.getByRole("radio", { name: "Dark" }).click();
+  await page.getByRole("radio", { name: "Tide" }).click();
+  const heading = page.getByRole("heading", { name: "More" });
+  await expect(heading).toHaveCSS("color", "rgb(85, 200, 232)");
+  await expect.poll(() => app.stored("settings")).toMatchObject({ palette: "tide" });
+  await page.reload();
+  await expect(heading).toHaveCSS("color", "rgb(85, 200, 232)");
+});
+
+test("an affirmation is added, limited, edited, toggled and deleted", async ({ app, page }) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/more" });
+  await app.press(/^Affirmations/);
+  await app.expectAccessible();
+  await app.press("Add an affirmation");
+  await app.field("Affirmation").fill("x".repeat(203));
+  await expect(app.text("203/200")).toBeVisible();
+  await expect(app.button("Save")).toBeDisabled();
+  await app.expectAccessible();
+  await app.field("Affirmation").fill("I can rest.");
+  await app.press("Save");
+
+  await app.press("Edit: I can rest.");
+  await app.field("Affirmation").fill("I may rest.");
+  await app.press("Save");
+  await page.getByRole("switch", { name: "Use in breathing: I may rest." }).click();
+  await expect
+    .poll(() => app.stored("affirmations"))
+    .toMatchObject([{ text: "I may rest.", useInBreathing: false }]);
+  await app.expectAccessible();
+
+  await app.press("Delete: I may rest.");
+  await app.press("Delete");
+  await expect(app.text("No affirmations yet")).toBeVisible();
+  await app.press("Back");
+  await expect(page).toHaveURL("/more");
+});
+
+test("acceptance check 12: with no values or affirmations, breathing runs 5 plain cycles of 12 s", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/values/breathe" });
+  await app.expectAccessible();
+  await page.clock.pauseAt("2027-01-06T13:00:00Z");
+  await app.press("Start");
+  for (let cycle = 1; cycle <= 5; cycle++) {
+    for (const [phase, seconds] of [
+      ["Inhale", 4],
+      ["Hold", 2],
+      ["Exhale", 6],
+    ] as const) {
+      await expect(page.locator("#announcements")).toHaveText(phase);
+      await page.clock.fastForward(seconds * 1000 - 100);
+      await expect(page.getByRole("main").last()).toContainText(
+        `Cycle ${cycle} of 5${phase}1Breathe in / Breathe out`,
+      );
+      await page.clock.fastForward(100);
+    }
+  }
+  await expect(app.button("Done")).toBeVisible();
+  await page.clock.resume();
+  await app.expectAccessible();
+});
+
+test("values and affirmations take turns, and another tab pauses them", async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await app.open({ journal: threeYears(), path: "/more/breathe" });
+  await page.clock.pauseAt("2027-01-06T13:00:00Z");
+  await app.press("Start");
+  await expect(app.text(/Saying the true thing kindly/)).toBeVisible();
+  await page.clock.runFor(4500);
+  await expect(page.getByTestId("breath")).toHaveCSS("opacity", "1");
+  await page.clock.runFor(7500);
+  await expect(page.getByTestId("breath")).toHaveCSS("transform", "matrix(1, 0, 0, 1, 0, 0)");
+  await expect(app.text(/^I can do one small thing today/)).toBeVisible();
+
+  await app.tab("Wheel");
+  await page.clock.fastForward(120_000);
+  await page.clock.resume();
+  await app.tab("More");
+  await expect(app.text("Cycle 2 of 5")).toBeVisible();
+  await app.expectAccessible();
+  await app.press("Stop");
+  await app.press("Start");
+  await expect(app.text(/^I can do one small thing today/)).toBeVisible();
+});
