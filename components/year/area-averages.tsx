@@ -10,7 +10,7 @@ import { Section } from "@/components/kit/panel";
 import { averageText } from "@/lib/journal/scores";
 import type { AreaYear, YearFigures } from "@/lib/journal/year/figures";
 import { areaSentence, baselineText, shareText } from "@/lib/journal/year/sentences";
-import { TREND_SIZE, trendPath } from "@/lib/journal/year/trend-geometry";
+import { TREND_SIZE, trendPaths } from "@/lib/journal/year/trend-geometry";
 import { GAPS } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
 
@@ -36,9 +36,8 @@ export function AreaAverages({ figures }: { figures: YearFigures }): ReactElemen
 function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean }): ReactElement {
   const { row, figures, compared } = props;
   const styles = useStyles();
-  const { largeText, columnWidth } = useWindowShape();
+  const { largeText } = useWindowShape();
   const share = shareText(row, figures);
-  const trendScale = columnWidth < 320 ? 0.6 : 1;
   return (
     <Row
       wrap
@@ -54,23 +53,7 @@ function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean
           {share ? <AppText kind="hint">{share}</AppText> : null}
         </Column>
       </Row>
-      {figures.months > 1 && (
-        <Svg
-          width={TREND_SIZE.width * trendScale}
-          height={TREND_SIZE.height * trendScale}
-          viewBox={`0 0 ${TREND_SIZE.width} ${TREND_SIZE.height}`}
-          aria-hidden
-        >
-          <Path
-            d={trendPath(row.monthly)}
-            fill="none"
-            stroke={row.area.color}
-            strokeWidth={2.2}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
-      )}
+      {figures.months > 1 && <TrendLine row={row} />}
       <AppText kind="figure" align="right" style={styles.average}>
         {averageText(row.average)}
       </AppText>
@@ -83,9 +66,33 @@ function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean
   );
 }
 
+function TrendLine({ row: { area, monthly } }: { row: AreaYear }): ReactElement {
+  const { width, height } = TREND_SIZE;
+  const scale = useWindowShape().columnWidth < 320 ? 0.65 : 1;
+  const { solid, faint } = trendPaths(monthly);
+  const pen = {
+    fill: "none",
+    stroke: area.color,
+    strokeLinecap: "round",
+    strokeLinejoin: "round",
+  } as const;
+  return (
+    <Svg
+      width={width * scale}
+      height={height * scale}
+      viewBox={`0 0 ${width} ${height}`}
+      aria-hidden
+    >
+      {faint ? <Path {...pen} d={faint} strokeOpacity={0.45} /> : null}
+      <Path {...pen} d={solid} strokeWidth={2.2} />
+    </Svg>
+  );
+}
+
 const useStyles = themedStyles((look) => ({
   row: {
     minHeight: 46,
+    alignContent: "center",
     paddingVertical: GAPS.tight,
     borderTopWidth: 1,
     borderColor: look.hairline,

@@ -60,7 +60,7 @@ export function ClosingPrompts({ year }: { year: number }): ReactElement {
   return (
     <Panel style={styles.card}>
       <Column gap="tight">
-        <AppText kind="heading" level={2}>{`Close ${year} in your own words`}</AppText>
+        <AppText kind="heading" level={2}>{`${year} in your own words`}</AppText>
         <AppText>{`Answer any or all. They are kept with your reviews, and shown again when you look back on ${year + 1}.`}</AppText>
       </Column>
       {YEAR_PROMPTS.map(({ field, label, hint }) => (

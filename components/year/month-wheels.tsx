@@ -50,7 +50,9 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
           ),
         )}
       </Row>
-      {shown && <MonthSheet month={shown} figures={figures} onClose={() => setOpened(undefined)} />}
+      {shown && (
+        <MonthSheet month={shown} year={figures.year} onClose={() => setOpened(undefined)} />
+      )}
     </Section>
   );
 }
@@ -70,25 +72,19 @@ function MonthFace({ month, slices, average }: MonthFigures): ReactElement {
 
 function MonthSheet(props: {
   month: MonthFigures;
-  figures: YearFigures;
+  year: number;
   onClose: () => void;
 }): ReactElement {
-  const { month, figures, onClose } = props;
+  const { month, year, onClose } = props;
   const size = Math.min(useWindowShape().pageWidth, 360);
-  const slices = month.slices.map((slice, at) => ({
-    ...slice,
-    earlier: figures.areas[at]?.average,
-  }));
   const open = (id: string): void => {
     onClose();
     router.push({ pathname: "/wheel/assessment/[id]", params: { id } }, { withAnchor: true });
   };
   return (
-    <Sheet title={`${monthName(month.month)} ${figures.year}`} onClose={onClose}>
-      <LifeWheel slices={slices} size={size} figures show={averageText} />
-      <AppText kind="hint" align="center">
-        Wedges are the month’s averages, and dashed arcs are the year’s.
-      </AppText>
+    <Sheet title={`${monthName(month.month)} ${year}`} onClose={onClose}>
+      <LifeWheel slices={month.slices} size={size} figures show={averageText} />
+      <AppText align="center">{monthSentence(month)}</AppText>
       <Panel rows>
         {month.checkIns.map(({ item, day }) => (
           <ListRow

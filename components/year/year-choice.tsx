@@ -7,7 +7,6 @@ import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { PillChoice } from "@/components/kit/pills";
 import { Sheet } from "@/components/kit/sheet";
-import { yearOf } from "@/lib/journal/dates";
 import { yearsToOffer } from "@/lib/journal/year/by-year";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
@@ -24,11 +23,10 @@ export function YearChoice({ year, onChoose }: YearChoiceProps): ReactElement {
   const [listing, setListing] = useState(false);
   const values = useJournal((journal) => journal.values);
   const reviews = useJournal((journal) => journal.reviews);
-  const years = yearsToOffer({ ...useYearSource(), values, reviews }, [year, yearOf(useToday())]);
+  const years = yearsToOffer({ ...useYearSource(), values, reviews }, year, useToday());
   const options = years.map((value) => ({ value, label: String(value) }));
-  const room = useWindowShape().hasRail ? 6 : 4;
-  const count = years.length > room ? room - 1 : room;
-  const start = Math.max(0, Math.min(years.indexOf(year) - 1, years.length - count));
+  const count = useWindowShape().hasRail ? 5 : 3;
+  const start = Math.max(0, Math.min(years.indexOf(year) - (count - 1) / 2, years.length - count));
   const chooseFromList = (chosen: number): void => {
     setListing(false);
     onChoose(chosen);

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
@@ -17,12 +17,13 @@ import { GAPS } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
 
 const LARGEST_WHEEL = 420;
+/** The longest name that reads well on a card of half the width. */
+const SHORT_NAME = 18;
 
 /** The year at a glance: its average wheel, its totals, and its best and weakest areas. */
 export function YearOverview({ figures }: { figures: YearFigures }): ReactElement {
   const today = useToday();
-  const { columnWidth, largeText } = useWindowShape();
-  const size = Math.min(columnWidth, LARGEST_WHEEL);
+  const size = Math.min(useWindowShape().columnWidth, LARGEST_WHEEL);
   const coverage = coverageSentence(figures, today);
   const rated = figures.areas.length > 0;
   return (
@@ -42,34 +43,49 @@ export function YearOverview({ figures }: { figures: YearFigures }): ReactElemen
           )}
         </EmptyState>
       )}
-      <Row spread={rated} wrap gap={rated ? "row" : "section"}>
-        {headlineFigures(figures).map((figure) => (
-          <NamedFigure key={figure.label} {...figure} />
-        ))}
-      </Row>
-      {rated && (
-        <Row wrap align="stretch">
-          {standings(figures).map(({ label, text }) => (
-            <Panel
-              key={label}
-              accessible
-              role="group"
-              aria-label={`${label}: ${text}`}
-              style={[styles.standing, largeText && styles.wholeLine]}
-            >
-              <Column gap="none">
-                <AppText kind="hint">{label}</AppText>
-                <AppText kind="strong">{text}</AppText>
-              </Column>
-            </Panel>
-          ))}
-        </Row>
-      )}
+      <Totals figures={figures} />
+      {rated && <Standings figures={figures} />}
     </Column>
   );
 }
 
+function Totals({ figures }: { figures: YearFigures }): ReactElement {
+  const { columnWidth, largeText } = useWindowShape();
+  const inPairs = largeText || columnWidth < 330;
+  return (
+    <Row spread wrap>
+      {headlineFigures(figures).map((figure) => (
+        <View key={figure.label} style={inPairs && styles.half}>
+          <NamedFigure {...figure} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function Standings({ figures }: { figures: YearFigures }): ReactElement {
+  const ends = standings(figures);
+  const stacked = useWindowShape().largeText || ends.some(({ text }) => text.length > SHORT_NAME);
+  return (
+    <Row wrap align="stretch">
+      {ends.map(({ label, text }) => (
+        <Panel
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${text}`}
+          style={[styles.standing, stacked ? styles.whole : styles.half]}
+        >
+          <AppText kind="hint">{label}</AppText>
+          <AppText kind="strong">{text}</AppText>
+        </Panel>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  standing: { flexGrow: 1, flexBasis: "40%", paddingVertical: GAPS.loose },
-  wholeLine: { flexBasis: "100%" },
+  standing: { gap: 0, paddingVertical: GAPS.loose },
+  half: { flexGrow: 1, flexBasis: "40%" },
+  whole: { width: "100%" },
 });

@@ -4,11 +4,11 @@ export const YEAR_PROMPTS: readonly {
   label: string;
   hint: string;
 }[] = [
-  { field: "keep", label: "What to keep", hint: "A habit, a person or a place that did you good." },
-  { field: "letGo", label: "What to let go", hint: "Something you no longer need to carry." },
+  { field: "keep", label: "What to keep", hint: "A habit, person or place that helps" },
+  { field: "letGo", label: "What to let go", hint: "Something you are done carrying" },
   {
     field: "focus",
     label: "One focus for next year",
-    hint: "If only one thing gets your care, what is it?",
+    hint: "Where you want your care to go",
   },
 ];

@@ -7,7 +7,7 @@ import {
   wedgePath,
 } from "@/lib/journal/wheel-geometry";
 import type { Slice } from "@/lib/journal/wheel-slices";
-import { TREND_SIZE, trendPath } from "@/lib/journal/year/trend-geometry";
+import { TREND_SIZE, trendPaths } from "@/lib/journal/year/trend-geometry";
 import { tinted } from "@/lib/look/colour";
 
 import { type Markup, markup } from "./markup";
@@ -16,7 +16,7 @@ import { PAPER_LOOK } from "./page";
 // Colour is drawn in SVG, because browsers leave CSS backgrounds out of a print.
 
 const WHITE = "#FFFFFF";
-const WHEEL_SIZE = 290;
+const WHEEL_SIZE = 320;
 
 /** A wheel with no names. With no slices it is an empty disc. */
 export function wheelShapes(slices: readonly Slice[], size: number, radius = size / 2): Markup {
@@ -51,10 +51,11 @@ export function wheelWithRows(
 }
 
 export function areaName({ name, color }: Pick<Slice, "name" | "color">): Markup {
-  return markup`<svg width="9" height="9"><circle cx="4.5" cy="4.5" r="4.5" fill="${color}"/></svg> <bdi>${name}</bdi>`;
+  return markup`<svg width="14" height="9"><circle cx="4.5" cy="4.5" r="4.5" fill="${color}"/></svg><bdi>${name}</bdi>`;
 }
 
 export function trendLine(monthly: readonly (number | undefined)[], color: string): Markup {
   const { width, height } = TREND_SIZE;
-  return markup`<svg width="${width * 0.75}" height="${height * 0.75}" viewBox="0 0 ${width} ${height}"><path d="${trendPath(monthly)}" fill="none" stroke="${color}" stroke-width="2.2" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
+  const { solid, faint } = trendPaths(monthly);
+  return markup`<svg width="${width * 0.75}" height="${height * 0.75}" viewBox="0 0 ${width} ${height}" fill="none" stroke="${color}" stroke-linecap="round" stroke-linejoin="round"><path d="${faint}" stroke-opacity="0.45"/><path d="${solid}" stroke-width="2.2"/></svg>`;
 }

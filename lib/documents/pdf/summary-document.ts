@@ -2,6 +2,7 @@ import { dateText, dayOf, doneDayOf, inDateOrder } from "@/lib/journal/dates";
 import {
   activeAreas,
   goalMetOn,
+  type HeldValue,
   heldValues,
   latestAssessment,
   stepsByGoal,
@@ -28,14 +29,12 @@ function latestWheel(journal: Journal): Markup[] {
   return [wheelWithRows(slices, rows, hint(`Rated on ${dateText(dayOf(assessment))}, out of 10`))];
 }
 
-function values(journal: Journal): Markup[] {
-  return heldValues(journal).map(
-    ({ value, meaning, inDailyLife }) =>
-      markup`<h3>${value.word}</h3>${[
-        passage({ label: "What it means to me", text: meaning }),
-        passage({ label: "How it shows day to day", text: inDailyLife }),
-      ]}`,
-  );
+function valueEntry({ value, meaning, inDailyLife }: HeldValue): Markup {
+  const words = [
+    passage({ label: "What it means to me", text: meaning }),
+    passage({ label: "How it shows day to day", text: inDailyLife }),
+  ];
+  return markup`<h3>${value.word}</h3>${words.some(Boolean) ? words : hint("Not described yet")}`;
 }
 
 function goalEntry(goal: Goal, journal: Journal): Markup {
@@ -74,10 +73,11 @@ export function summaryDocument(journal: Journal, today: string): PdfDocument {
     journal.goals.filter((goal) => goal.status === status).map((goal) => goalEntry(goal, journal));
   const sections = [
     section("My wheel", latestWheel(journal)),
-    section("My values", values(journal)),
+    section("My values", heldValues(journal).map(valueEntry)),
     section("Active goals", goals("active")),
-    section("Completed goals", goals("done")),
     section("Latest review", inDateOrder(journal.reviews).slice(-1).map(reviewEntry)),
+    // Last and newest first, since this is the one part that grows over the years.
+    section("Completed goals", goals("done").reverse()),
   ];
   const empty = sections.every(({ html }) => html === "");
   return {

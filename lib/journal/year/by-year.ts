@@ -66,15 +66,19 @@ export function openingYear(source: YearSource, today: string, asked?: string): 
   return years.length > 0 ? Math.max(...years) : thisYear;
 }
 
-/** Every year that has something to show, and those in `also`. Oldest first. */
+/** Every year that has something to show, and the one that is open. Oldest first. */
 export function yearsToOffer(
   source: YearSource & Pick<Journal, "values" | "reviews">,
-  also: readonly number[],
+  open: number,
+  today: string,
 ): number[] {
   const valueDays = source.values
     .flatMap(({ spells = [] }) => spells)
     .flatMap(({ chosenOn, letGoOn }) => [chosenOn ?? [], letGoOn ?? []].flat());
-  const closed = source.reviews.flatMap(({ yearEnd }) => yearEnd?.year ?? []);
-  const years = [...yearsWithFigures(source), ...valueDays.map(yearOf), ...closed, ...also];
+  // A year's closing answers are shown again in the next, once that has begun.
+  const closed = source.reviews.flatMap(({ yearEnd }) =>
+    yearEnd ? [yearEnd.year, yearEnd.year + 1].filter((year) => year <= yearOf(today)) : [],
+  );
+  const years = [...yearsWithFigures(source), ...valueDays.map(yearOf), ...closed, open];
   return [...new Set(years)].sort((a, b) => a - b);
 }

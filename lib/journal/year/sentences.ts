@@ -24,8 +24,7 @@ export function coverageSentence({ year, checkIns, months }: YearFigures, today:
   const [first, second] = checkIns;
   if (!first)
     return year > yearOf(today) ? `${year} has not begun.` : `No check-ins in ${year}${soFar}.`;
-  if (!second)
-    return `1 check-in${soFar}, on ${dayText(first.day)}, so these are one day's scores.`;
+  if (!second) return `1 check-in${soFar}, on ${dayText(first.day)}. These are that day's scores.`;
   return `${checkIns.length} check-ins in ${countOf(months, "month")}${soFar}.`;
 }
 
@@ -92,9 +91,7 @@ export function moveTitle({ change }: Move, moves: readonly Move[]): string {
 }
 
 export function moveSentence({ first, last }: Move): string {
-  const [from, to] = [first, last].map(
-    ({ score, day }) => `${scoreText(score)} on ${dayText(day)}`,
-  );
+  const [from, to] = [first, last].map(({ score, day }) => `${scoreText(score)} (${dayText(day)})`);
   const modes = " One was rated with sliders and the other by questions.";
   return `From ${from} to ${to}.${first.mode === last.mode ? "" : modes}`;
 }

@@ -1,0 +1,173 @@
+import {
+  assessmentOn,
+  contextOn,
+  edited,
+  NEW_JOURNAL,
+  testId,
+  threeYears,
+  withPro,
+} from "@/testing/journals";
+
+import type { Assessment, Journal } from "../schema";
+import { openingYear, yearsToOffer } from "./by-year";
+import { closeYear, closingReview } from "./close-year";
+import { yearFigures } from "./figures";
+import { largestMoves, wordsAbout } from "./moves";
+import {
+  baselineText,
+  coverageSentence,
+  missingMoveSentence,
+  moveSentence,
+  standings,
+  turnsSentence,
+} from "./sentences";
+import { valueChangesIn } from "./value-changes";
+
+const TODAY = "2027-01-06";
+const ANSWERS = { year: 2026, keep: " Walks ", letGo: "", focus: "Sleep" };
+const holding = (...assessments: Assessment[]): Journal => withPro({ ...NEW_JOURNAL, assessments });
+const figuresOf = (...assessments: Assessment[]) => yearFigures(holding(...assessments), 2026);
+
+describe("the year that opens", () => {
+  const both = holding(assessmentOn("2026-05-01", [5]), assessmentOn("2027-01-02", [5]));
+  const skipped = holding(assessmentOn("2024-05-01", [5]), assessmentOn("2027-01-02", [5]));
+
+  test.each([
+    ["last year in January", both, "2027-01-31", undefined, 2026],
+    ["the latest from February", both, "2027-02-01", undefined, 2027],
+    ["the latest in January when last year is empty", skipped, TODAY, undefined, 2027],
+    ["the latest after a long pause", both, "2030-06-01", undefined, 2027],
+    ["this year in a new journal", NEW_JOURNAL, TODAY, undefined, 2027],
+    ["the one in the link", both, TODAY, "2019", 2019],
+    ["the usual one for a broken link", both, TODAY, "20x6", 2026],
+  ])("is %s", (_, journal, today, asked, year) => {
+    expect(openingYear(journal, today, asked)).toBe(year);
+  });
+
+  test("the year after a closed one is offered once it has begun", () => {
+    const journal = holding(assessmentOn("2026-05-01", [5]));
+    const closed = edited(journal, closeYear, ANSWERS, "2026-12-30");
+    expect(yearsToOffer(journal, 2026, TODAY)).toEqual([2026]);
+    expect(yearsToOffer(closed, 2026, "2026-12-31")).toEqual([2026]);
+    expect(yearsToOffer(closed, 2019, TODAY)).toEqual([2019, 2026, 2027]);
+  });
+});
+
+describe("sentences claim no more than the data shows", () => {
+  const march = assessmentOn("2026-03-02", [5, 5, 5]);
+  const april = assessmentOn("2026-04-09", [7, 5, 5]);
+
+  test("about how much was rated", () => {
+    expect(coverageSentence(figuresOf(), TODAY)).toBe("No check-ins in 2026.");
+    expect(coverageSentence(figuresOf(), "2025-06-01")).toBe("2026 has not begun.");
+    expect(coverageSentence(figuresOf(march), TODAY)).toBe(
+      "1 check-in, on 2 Mar. These are that day's scores.",
+    );
+    expect(coverageSentence(figuresOf(march, april), "2026-05-01")).toBe(
+      "2 check-ins in 2 months so far.",
+    );
+  });
+
+  test("about ties", () => {
+    const texts = (...list: Assessment[]) => standings(figuresOf(...list)).map(({ text }) => text);
+    expect(texts(march, april)).toEqual(["Health", "Career, Finances"]);
+    expect(texts(march)).toEqual(["All areas are equal, at 5.0"]);
+    expect(texts(assessmentOn("2026-03-02", [5]))).toEqual(["Health is the only area rated"]);
+    expect(texts()).toEqual([]);
+  });
+
+  test("about the year before", () => {
+    const before = assessmentOn("2025-03-02", [4]);
+    expect(baselineText(figuresOf(march), TODAY)).toBeUndefined();
+    expect(baselineText(figuresOf(before, march), TODAY)).toBe("against 2025");
+    expect(baselineText(figuresOf(before, march), "2026-05-01")).toBe("so far, against 2025");
+  });
+
+  test("about what moved", () => {
+    const moves = largestMoves(figuresOf(march, { ...april, mode: "questions" }));
+    expect(moves.map(moveSentence)).toEqual([
+      "From 5 (2 Mar) to 7 (9 Apr). One was rated with sliders and the other by questions.",
+    ]);
+    expect(missingMoveSentence(moves)).toBe("No area's last rating is lower than its first.");
+    expect(missingMoveSentence([])).toBe("No area's last rating is different from its first.");
+  });
+});
+
+test("an area's words are the first and last that the year has", () => {
+  const [model] = threeYears().reflections;
+  const reflections = [
+    ["2026-09-01", "last"],
+    ["2025-12-31", "too early"],
+    ["2026-02-01", "first"],
+    ["2026-05-01", "between"],
+    ["2026-12-01", " "],
+  ].map(([localDate, goingWell]) => ({ ...model, localDate, goingWell, toChange: "" }));
+  const words = (year: number) =>
+    wordsAbout(reflections, model.areaId, year).map(({ goingWell }) => goingWell);
+  expect([words(2024), words(2025), words(2026)]).toEqual([[], ["too early"], ["first", "last"]]);
+});
+
+test("a value that came or went shows what it meant by the end of that year", () => {
+  const journal = {
+    values: [
+      {
+        id: testId(1),
+        word: "Rest",
+        custom: false,
+        pastMeanings: [{ meaning: "Naps", inDailyLife: "", writtenOn: "2025-03-04" }],
+        spells: [{ chosenOn: "2025-03-03", letGoOn: "2025-10-09" }, { chosenOn: "2027-01-02" }],
+      },
+      { id: testId(2), word: "Courage", custom: false, spells: [{ letGoOn: "2025-01-05" }] },
+    ],
+    chosenValues: [
+      { valueId: testId(1), rank: 1, meaning: "Stopping", inDailyLife: "", writtenOn: TODAY },
+    ],
+  };
+  const told = (year: number) =>
+    valueChangesIn(journal, year).map((change) => [
+      change.value.word,
+      turnsSentence(change),
+      change.meaning,
+    ]);
+  expect(told(2025)).toEqual([
+    ["Courage", "Let go on 5 Jan", undefined],
+    ["Rest", "Taken up on 3 Mar, let go on 9 Oct", "Naps"],
+  ]);
+  expect(told(2026)).toEqual([]);
+  expect(told(2027)).toEqual([["Rest", "Taken up on 2 Jan", "Stopping"]]);
+});
+
+describe("closing a year", () => {
+  const december = assessmentOn("2026-12-01", [6]);
+  const journal = holding(december, assessmentOn("2027-01-02", [9]));
+  const closed = edited(journal, closeYear, ANSWERS, TODAY);
+
+  test("saves a review with that year's last wheel", () => {
+    expect(closingReview(closed.reviews, 2026)).toMatchObject({
+      localDate: TODAY,
+      yearEnd: { year: 2026, keep: "Walks", letGo: "", focus: "Sleep" },
+      snapshot: { assessmentId: december.id },
+    });
+  });
+
+  test("again updates the one review, and after January changes only its words", () => {
+    const [first] = closed.reviews;
+    const again = (day: string) =>
+      edited({ ...closed, assessments: [] }, closeYear, { ...ANSWERS, focus: "Rest" }, day).reviews;
+    const yearEnd = { ...first.yearEnd, focus: "Rest" };
+    expect(again("2027-01-31")).toMatchObject([
+      { id: first.id, localDate: "2027-01-31", yearEnd, frozen: { areas: [] } },
+    ]);
+    expect(again("2027-02-01")).toEqual([{ ...first, yearEnd }]);
+  });
+
+  test("needs Pro and at least one answer", () => {
+    expect(closeYear(NEW_JOURNAL, ANSWERS, contextOn())).toEqual({
+      refused: "pro",
+      feature: "year",
+    });
+    expect(closeYear(journal, { ...ANSWERS, keep: " ", focus: "" }, contextOn())).toMatchObject({
+      refused: "rule",
+    });
+  });
+});
