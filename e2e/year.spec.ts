@@ -77,7 +77,7 @@ test("a long journal: any year, a month's wheel, every step, and the closing pro
 
   await app.field("One focus for next year").fill("Sleep");
   await app.button("Save review").dblclick();
-  await expect(app.text("Your 2019 review is saved.")).toBeVisible();
+  await expect(page.locator("#announcements")).toHaveText("Your 2019 review is saved.");
   expect((await app.stored("reviews")).filter(({ yearEnd }) => yearEnd)).toMatchObject([
     { yearEnd: { year: 2019, focus: "Sleep" } },
   ]);
@@ -111,7 +111,7 @@ test("without Pro a link meets the paywall, then a lock that shows no figure", a
 }) => {
   await app.open({ journal: threeYears(), path: "/summary/year?year=2025" });
   await expect(page).toHaveURL("/paywall?feature=year");
-  await page.goBack();
+  await app.press("Back");
   await expect(app.text("36 check-ins are waiting.")).toBeVisible();
   await expect(page.getByLabel(/average|^Wheel:/i)).toHaveCount(0);
   await app.expectAccessible();

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { Row } from "@/components/kit/flow";
+import { Column, Row } from "@/components/kit/flow";
 import { ListRow } from "@/components/kit/list-row";
 import { useWindowShape } from "@/components/kit/look";
 import { Panel, Section } from "@/components/kit/panel";
@@ -58,14 +58,15 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
 }
 
 function MonthFace({ month, slices, average }: MonthFigures): ReactElement {
-  const size = useWindowShape().hasColumns ? 88 : 64;
+  const { hasColumns, largeText } = useWindowShape();
+  const Caption = largeText ? Column : Row;
   return (
     <>
-      <MiniWheel slices={slices} size={size} />
-      <Row gap="tight" wrap style={styles.caption}>
+      <MiniWheel slices={slices} size={hasColumns ? 88 : 64} />
+      <Caption gap="tight" style={styles.caption}>
         <AppText kind="hint">{monthName(month).slice(0, 3)}</AppText>
         {average !== undefined && <AppText kind="figureSmall">{averageText(average)}</AppText>}
-      </Row>
+      </Caption>
     </>
   );
 }
@@ -103,5 +104,5 @@ const styles = StyleSheet.create({
   third: { width: "33.3%" },
   quarter: { width: "25%" },
   sixth: { width: "16.6%" },
-  caption: { justifyContent: "center" },
+  caption: { alignItems: "center" },
 });

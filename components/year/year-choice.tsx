@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
@@ -38,12 +38,14 @@ export function YearChoice({ year, onChoose }: YearChoiceProps): ReactElement {
       </AppText>
       {years.length > 1 && (
         <Row gap="none" wrap style={styles.pills}>
-          <PillChoice
-            label="Year"
-            options={options.slice(start, start + count)}
-            value={year}
-            onChange={onChoose}
-          />
+          <View style={styles.pills}>
+            <PillChoice
+              label="Year"
+              options={options.slice(start, start + count)}
+              value={year}
+              onChange={onChoose}
+            />
+          </View>
           {years.length > count && (
             <IconAction label="All years" icon="down" onPress={() => setListing(true)} />
           )}
@@ -58,4 +60,4 @@ export function YearChoice({ year, onChoose }: YearChoiceProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ pills: { flexShrink: 1 } });
+const styles = StyleSheet.create({ pills: { maxWidth: "100%" } });

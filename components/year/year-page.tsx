@@ -1,6 +1,7 @@
 import { type ReactElement, useDeferredValue } from "react";
 
 import { Column, SideBySide } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
 import { ExportPdfButton } from "@/components/pdf/export-pdf-button";
 import { openingYear } from "@/lib/journal/year/by-year";
@@ -26,13 +27,13 @@ export function YearPage({ asked, onChoose }: YearPageProps): ReactElement {
   const figures = yearFigures(source, year);
   // The story is long and starts out of view, so the first paint does not wait for it.
   const story = useDeferredValue<typeof figures | null>(figures, null);
+  // With large text the bar has room for its title only.
+  const { largeText } = useWindowShape();
+  const exportButton = <ExportPdfButton onExport={() => exportYearPdf(year)} />;
   const overview = <YearOverview figures={figures} />;
   return (
-    <Page
-      title="Year in review"
-      wide
-      action={<ExportPdfButton onExport={() => exportYearPdf(year)} />}
-    >
+    <Page title="Year in review" wide action={!largeText && exportButton}>
+      {largeText && exportButton}
       <Column>
         <YearChoice year={year} onChoose={onChoose} />
         {figures.areas.length > 0 ? (
