@@ -142,7 +142,7 @@ test("after losing Pro, marks stay readable behind the paywall and cannot change
   await app.open({ journal, path: "/values" });
   await app.press("Matrix");
   await expect(page).toHaveURL("/paywall?feature=matrix");
-  await page.goBack();
+  await app.press("Back");
   await app
     .button(/: supports$/)
     .first()

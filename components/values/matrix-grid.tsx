@@ -78,7 +78,7 @@ function AreaRow({ area, values, layout: { nameWidth, cellWidth } }: AreaRowProp
           {area.name}
         </AppText>
       </Row>
-      <Row gap="none">
+      <Row gap="none" align="stretch">
         {values.map((value) => (
           <MarkCell key={value.id} value={value} area={area} width={cellWidth} />
         ))}

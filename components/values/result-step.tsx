@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
@@ -17,7 +17,6 @@ import { clearMoves } from "./use-moves";
 import { useChosenWords } from "./use-values";
 
 export function ResultStep({ ranked }: { ranked: string[] }): ReactElement {
-  const [saving, setSaving] = useState(false);
   const kept = ranked.map(wordKey);
   const leaving = useChosenWords().flatMap(({ word }) =>
     kept.includes(wordKey(word)) ? [] : word,
@@ -26,9 +25,8 @@ export function ResultStep({ ranked }: { ranked: string[] }): ReactElement {
   useEffect(() => announce(spoken), [spoken]);
 
   const accept = async (): Promise<void> => {
-    setSaving(true);
     const { saved } = await apply(acceptRanking, ranked);
-    if (!saved) return setSaving(false);
+    if (!saved) return;
     router.dismissTo("/values");
     await clearMoves();
   };
@@ -53,11 +51,7 @@ export function ResultStep({ ranked }: { ranked: string[] }): ReactElement {
           ? `Using these lets go of ${listOf(leaving)}. Anything you wrote is kept in your past values.`
           : "Nothing changes until you use these. You can reorder or swap them afterwards."}
       </AppText>
-      <ActionButton
-        label="Use these values"
-        disabled={saving || ranked.length === 0}
-        onPress={accept}
-      />
+      <ActionButton label="Use these values" disabled={ranked.length === 0} onPress={accept} />
     </Column>
   );
 }

@@ -45,7 +45,7 @@ function Goals({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
           <ListRow
             title="Add a goal"
             hint="Goals that you link to this value appear here"
-            onPress={() => router.push("/compass/new-goal", { withAnchor: true })}
+            onPress={() => router.push(`/compass/new-goal?value=${id}`, { withAnchor: true })}
           />
         )}
       </Panel>
