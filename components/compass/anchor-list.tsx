@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { ActionButton, IconAction } from "@/components/kit/buttons";
+import { IconAction } from "@/components/kit/buttons";
 import { ListRow } from "@/components/kit/list-row";
 import { type ListExtent, RecordList } from "@/components/kit/record-list";
 import { TextSheet } from "@/components/kit/text-sheet";
@@ -18,7 +18,7 @@ import { ask } from "@/lib/state/prompts";
 export function AnchorList({ kind, whole }: Pick<Anchor, "kind"> & ListExtent): ReactElement {
   const anchors = useJournal((journal) => journal.anchors);
   const [adding, setAdding] = useState(false);
-  const { title, add, question } = ANCHOR_WORDS[kind];
+  const { title, add, question, empty } = ANCHOR_WORDS[kind];
   return (
     <>
       <RecordList
@@ -27,8 +27,9 @@ export function AnchorList({ kind, whole }: Pick<Anchor, "kind"> & ListExtent): 
         items={anchors.filter((anchor) => anchor.kind === kind).reverse()}
         row={anchorRow}
         all={`/compass/anchors/${kind}`}
-        empty={question}
-        action={<ActionButton label={add} tone="plain" onPress={() => setAdding(true)} />}
+        few={5}
+        empty={empty}
+        add={{ label: add, onPress: () => setAdding(true) }}
       />
       {adding && (
         <TextSheet

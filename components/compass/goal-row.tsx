@@ -12,7 +12,7 @@ import { countOf } from "@/lib/journal/wording";
 import { useJournal } from "@/lib/state/journal-store";
 
 export function openGoal(id: string): void {
-  router.push(`/compass/goal/${id}`, { withAnchor: true });
+  router.navigate(`/compass/goal/${id}`, { withAnchor: true });
 }
 
 export function progressText(done: number, total: number): string {

@@ -8,7 +8,6 @@ import { ProLock } from "@/components/pro/pro-page";
 import { goalsInOrder } from "@/lib/journal/compass/goal-lists";
 import { allowsHorizon } from "@/lib/journal/compass/goals";
 import type { Goal } from "@/lib/journal/schema";
-import { countOf } from "@/lib/journal/wording";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
 import { requirePro } from "@/lib/state/pro-gate";
 
@@ -21,6 +20,7 @@ export function HorizonGoals(): ReactElement {
   const open = useJournal((journal) => allowsHorizon(journal, horizon));
   const everyGoal = useJournal((journal) => goalsInOrder(journal.goals));
   const goals = everyGoal.filter((goal) => goal.horizon === horizon);
+  const ahead = horizon === 1 ? "a year" : `${horizon} years`;
 
   const choose = (chosen: Goal["horizon"]): void => {
     setHorizon(chosen);
@@ -33,7 +33,7 @@ export function HorizonGoals(): ReactElement {
       {!open && (
         <ProLock
           feature="goals"
-          title={`Looking ${horizon} years ahead`}
+          title={`Looking ${ahead} ahead`}
           message="Set goals for three and five years, each with its own small steps."
         />
       )}
@@ -42,9 +42,10 @@ export function HorizonGoals(): ReactElement {
           title={`${horizon}-year goals`}
           items={goals.filter((goal) => goal.status !== "archived")}
           total={goals.length}
+          few={5}
           row={goalRow}
           all={`/compass/goals?horizon=${horizon}`}
-          empty={`No goals here yet. What would you like to be true in ${countOf(horizon, "year")}?`}
+          empty={`No goals here yet. Choose something you'd like to be true ${ahead} from now.`}
         />
       )}
       {open && (

@@ -9,9 +9,6 @@ import { ActionButton } from "./buttons";
 import { ListPage } from "./page";
 import { Panel, Section } from "./panel";
 
-/** As many rows as a short list shows, so that a tab opens as quickly in year ten as on day one. */
-const FEW = 3;
-
 interface RecordsProps<Item> {
   title: string;
   items: readonly Item[];
@@ -24,6 +21,8 @@ interface FewRecordsProps<Item> extends RecordsProps<Item> {
   /** The page that has them all, and how many it has if that is more than `items`. */
   all: Href;
   total?: number;
+  /** The most rows to show. Keep it small, so that a tab opens as quickly in year ten as ever. */
+  few?: number;
 }
 
 /** The first few rows in one panel, with a way to the rest. */
@@ -34,8 +33,9 @@ export function FewRecords<Item extends { id: string }>({
   empty,
   all,
   total = items.length,
+  few = 3,
 }: FewRecordsProps<Item>): ReactElement {
-  const shown = items.slice(0, FEW);
+  const shown = items.slice(0, few);
   return (
     <Panel rows>
       {shown.length === 0 && <AppText style={styles.empty}>{empty}</AppText>}
@@ -61,13 +61,11 @@ export function AllRecords<Item extends { id: string }>({
   items,
   row,
   empty,
-  action,
   children,
-}: RecordsProps<Item> & { action?: ReactNode; children?: ReactNode }): ReactElement {
+}: RecordsProps<Item> & { children?: ReactNode }): ReactElement {
   return (
     <ListPage
       title={title}
-      action={action}
       data={items}
       initialNumToRender={12}
       keyExtractor={(item) => item.id}
@@ -88,14 +86,23 @@ export interface ListExtent {
   whole?: boolean;
 }
 
+interface Adding {
+  /** The button that makes another record. */
+  add?: { label: string; onPress: () => unknown };
+}
+
 export function RecordList<Item extends { id: string }>({
   whole,
-  action,
+  add,
   ...list
-}: FewRecordsProps<Item> & ListExtent & { action?: ReactNode }): ReactElement {
-  if (whole) return <AllRecords {...list} action={action} />;
+}: FewRecordsProps<Item> & ListExtent & Adding): ReactElement {
+  if (whole)
+    return <AllRecords {...list}>{add && <ActionButton tone="tinted" {...add} />}</AllRecords>;
   return (
-    <Section title={list.title} aside={action}>
+    <Section
+      title={list.title}
+      aside={add && <ActionButton tone="plain" style={styles.add} {...add} />}
+    >
       <FewRecords {...list} />
     </Section>
   );
@@ -112,6 +119,7 @@ export function RowFigure({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   empty: { paddingVertical: GAPS.loose },
+  add: { margin: -GAPS.row, marginLeft: 0 },
   more: { alignSelf: "flex-start", marginLeft: -GAPS.row },
   figure: { maxWidth: "35%" },
 });

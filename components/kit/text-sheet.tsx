@@ -16,7 +16,7 @@ interface TextSheetProps {
   /** The name of the draft that keeps the text if the sheet is closed without saving. */
   draft: string;
   initial?: string;
-  /** Makes it one required line. Without a limit it is prose, and may be left empty. */
+  /** Makes the text required, and Enter saves it. Without a limit it is prose, and may be left empty. */
   limit?: number;
   onSave: (text: string) => Promise<Outcome>;
   onClose: () => void;
@@ -56,9 +56,14 @@ export function TextSheet({
         value={text}
         onChangeText={setText}
         limit={limit}
-        multiline={isProse}
+        multiline
         autoFocus
-        onSubmitEditing={isProse ? undefined : save}
+        {...(!isProse && {
+          lines: 2,
+          blurOnSubmit: true,
+          returnKeyType: "done",
+          onSubmitEditing: save,
+        })}
       />
       {children}
     </Sheet>

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ActionButton } from "@/components/kit/buttons";
 import { ListRow } from "@/components/kit/list-row";
 import { type ListExtent, RecordList } from "@/components/kit/record-list";
 import { dateText, localDateAt } from "@/lib/journal/dates";
@@ -20,7 +19,7 @@ export function NoteList({ whole }: ListExtent): ReactElement {
       row={noteRow}
       all="/summary/all/notes"
       empty="A place for any thought you'd like to keep."
-      action={<ActionButton label="New note" tone="plain" onPress={startNote} />}
+      add={{ label: "New note", onPress: startNote }}
     />
   );
 }

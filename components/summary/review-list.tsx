@@ -27,10 +27,11 @@ export function ReviewList({ whole }: ListExtent): ReactElement {
 }
 
 function reviewRow(review: Review): ReactElement {
+  const words = openingOf(review.comment);
   return (
     <ListRow
-      title={reviewTitle(review)}
-      hint={openingOf(review.comment)}
+      title={words || reviewTitle(review)}
+      hint={words && reviewTitle(review)}
       after={false}
       onPress={() => router.navigate(`/summary/review/${review.id}`)}
     />

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import { AnchorList } from "@/components/compass/anchor-list";
 import { HorizonGoals } from "@/components/compass/horizon-goals";
-import { Column } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { ANCHOR_KINDS } from "@/lib/journal/compass/anchors";
@@ -10,13 +9,11 @@ import { ANCHOR_KINDS } from "@/lib/journal/compass/anchors";
 export default function CompassRoute(): ReactElement {
   return (
     <Page>
-      <PageHeading title="Compass" lead="Where you are heading, and the anchors that steady you." />
+      <PageHeading title="Compass" lead="Your goals, and the anchors that steady you." />
       <HorizonGoals />
-      <Column>
-        {ANCHOR_KINDS.map((kind) => (
-          <AnchorList key={kind} kind={kind} />
-        ))}
-      </Column>
+      {ANCHOR_KINDS.map((kind) => (
+        <AnchorList key={kind} kind={kind} />
+      ))}
     </Page>
   );
 }

@@ -34,5 +34,5 @@ export function openingOf(text: string): string {
   const line = text.trim().replace(/\s+/g, " ");
   const start = [...line.slice(0, 2 * OPENING_LENGTH)].slice(0, OPENING_LENGTH).join("");
   if (start === line) return line;
-  return `${start.replace(/ \S{0,20}$/, "")}…`;
+  return `${start.replace(/[.,]? \S{0,20}$/, "")}…`;
 }
