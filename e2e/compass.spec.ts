@@ -1,0 +1,136 @@
+import { GOAL_ID, withGoal } from "@/testing/goals";
+import { NEW_JOURNAL, testId, threeYears } from "@/testing/journals";
+
+import { expect, test } from "./app";
+
+test("acceptance check 5: ticking both steps completes a goal in Summary", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/compass" });
+  await app.expectAccessible();
+  await app.press("Add a goal");
+  await app.field("Title").fill("Run 5 km");
+  await app.press("Save");
+  for (const step of ["Buy shoes", "Jog twice"]) {
+    await app.field("New step").fill(step);
+    await app.field("New step").press("Enter");
+    await expect(app.field("New step")).toBeEmpty();
+  }
+  await page.getByRole("checkbox", { name: "Buy shoes" }).click();
+  await app.expectAccessible();
+  expect(await app.stored("goals")).toMatchObject([{ status: "active" }]);
+  await page.getByRole("checkbox", { name: "Jog twice" }).click();
+  await expect.poll(() => app.stored("goals")).toMatchObject([{ status: "done" }]);
+
+  await app.tab("Summary");
+  const completed = page.getByRole("heading", { name: "Completed goals" }).locator("../..");
+  await completed.getByRole("button", { name: "Run 5 km, 2 of 2 steps done" }).click();
+  await expect(app.button("Reopen")).toBeVisible();
+});
+
+test("acceptance check 6: without Pro the 3y tab shows a lock and the paywall", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: withGoal([], { horizon: 3 }), path: "/compass" });
+  await page.getByRole("radio", { name: "3y, locked" }).click();
+  await expect(app.button(/^Buy Pro/)).toBeVisible();
+  await app.press("Back");
+  await expect(app.text("Looking 3 years ahead is part of Pro")).toBeVisible();
+  await expect(app.button("Add a goal")).toBeHidden();
+  await app.expectAccessible();
+
+  // A goal made with Pro stays readable, and a new step waits for the purchase.
+  await app.press(/^Run 5 km/);
+  await app.field("New step").fill("Find a club");
+  await app.press("Add step");
+  await app.press(/^Buy Pro/);
+  await expect(page.getByRole("checkbox", { name: "Find a club" })).toBeVisible();
+});
+
+test("a reflection becomes a goal, whole, with links that can be changed", async ({
+  app,
+  page,
+}) => {
+  const journal = { ...threeYears(), goals: [], steps: [] };
+  const reflection = { ...journal.reflections[0], id: testId(5), toChange: "z".repeat(130) };
+  await app.open({
+    journal: { ...journal, reflections: [reflection] },
+    path: `/compass/new-goal?reflection=${reflection.id}`,
+  });
+  await expect(app.field("Title")).toHaveValue(reflection.toChange);
+  await expect(app.text("10 over the limit")).toBeVisible();
+  await expect(app.button("Save")).toBeDisabled();
+  await app.field("Title").fill("Sleep more");
+  await page.getByRole("checkbox", { name: "Rest" }).click();
+  await page.getByLabel("Target date").fill("2027-06-30");
+  await app.expectAccessible();
+  await app.press("Save");
+  await expect(app.text("Values: Rest")).toBeVisible();
+  expect(await app.stored("goals")).toMatchObject([
+    { title: "Sleep more", areaId: reflection.areaId, targetDate: "2027-06-30" },
+  ]);
+
+  await app.press("Edit goal");
+  await app.press("Clear the date");
+  await page.getByRole("radio", { name: "No area" }).click();
+  await app.press("Save");
+  await expect(app.button("Edit goal")).toBeVisible();
+  const [goal] = await app.stored("goals");
+  expect([goal.areaId, goal.targetDate]).toEqual([undefined, undefined]);
+});
+
+test("steps are edited and deleted, and a goal archived, restored and deleted", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: withGoal(["Buy shoes", "Jog"]), path: `/compass/goal/${GOAL_ID}` });
+  await app.press("Edit Buy shoes");
+  await app.field("Step").fill("Borrow shoes");
+  await app.expectAccessible();
+  await app.press("Save");
+  await app.press("Edit Borrow shoes");
+  await app.press("Delete step");
+  await app.press("Undo");
+  await expect(page.getByRole("checkbox")).toHaveText(["Borrow shoes", "Jog"]);
+
+  await app.press("Archive");
+  await app.press("Back");
+  await app.press(/^See all 1/);
+  await expect(page.getByRole("radio", { name: "Archived" })).toBeChecked();
+  await app.expectAccessible();
+  await app.press(/^Run 5 km/);
+  await app.press("Restore");
+  await expect(app.text("1-year goal · Active")).toBeVisible();
+
+  await app.press("Delete goal");
+  await expect(app.text("Its 2 steps will be deleted too.")).toBeVisible();
+  await app.press("Delete");
+  await expect.poll(() => app.stored("steps")).toEqual([]);
+  await page.goto(`/compass/goal/${GOAL_ID}`);
+  await app.press("Go to Compass");
+  await expect(app.text("No goals here yet")).toBeVisible();
+});
+
+test("an anchor's draft is kept, and deleting one asks first", async ({ app, page }) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/compass" });
+  await app.press("Add a place");
+  await app.field("Where do you feel well?").fill("The lake");
+  await app.press("Close");
+  await app.press("Add a place");
+  await expect(app.text("8/120")).toBeVisible();
+  await app.expectAccessible();
+  await app.field("Where do you feel well?").press("Enter");
+
+  await app.press("Delete The lake");
+  await app.press("Cancel");
+  expect(await app.stored("anchors")).toMatchObject([{ kind: "places", text: "The lake" }]);
+  await app.press("Delete The lake");
+  await app.press("Delete");
+  await expect.poll(() => app.stored("anchors")).toEqual([]);
+
+  await page.goto("/compass/anchors/places");
+  await expect(app.button("Add a place")).toBeVisible();
+  await app.expectAccessible();
+});
