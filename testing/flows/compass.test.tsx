@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { currentJournal } from "@/lib/state/journal-store";
 
 import { GOAL_ID, withGoal } from "../goals";
-import { NEW_JOURNAL } from "../journals";
+import { NEW_JOURNAL, threeYears } from "../journals";
 import { launchApp, press, relaunchApp, settle } from "../launch-app";
 import { phoneStorage } from "../phone-storage";
 import { pickWhen } from "../pick-when";
@@ -41,6 +41,13 @@ test("a goal survives a kill as a draft, saves once, and is completed by its ste
   const row = /^Run 5 km, 1 of 1 step done, Health, Completed/;
   expect(screen.getByRole("button", { name: row })).toBeOnTheScreen();
   expect(currentJournal().goals).toHaveLength(1);
+});
+
+test("a goal begun from a value starts with that value linked", async () => {
+  const journal = threeYears();
+  const courage = journal.values.find(({ word }) => word === "Courage");
+  await launchApp(journal, `/compass/new-goal?value=${courage?.id}`);
+  expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent("Courage");
 });
 
 test("a tick shows before its write ends, and is taken back if the write fails", async () => {
