@@ -6,19 +6,11 @@ import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { themedStyles } from "@/components/kit/look";
-import { COLLECTION_WORDS } from "@/lib/content/notices";
-import type { CollectionName } from "@/lib/journal/schema";
-import { listOf } from "@/lib/journal/wording";
+import { collectionsText } from "@/lib/journal/collection-words";
 import { GAPS } from "@/lib/look/scales";
 import { useJournalStore } from "@/lib/state/journal-store";
 import { ask } from "@/lib/state/prompts";
 import { acceptDamage, goOnWithoutUnreadable, retryUnreadable } from "@/lib/state/session";
-
-function named(collections: readonly CollectionName[]): string {
-  return collections.length > 4
-    ? "journal"
-    : listOf(collections.map((collection) => COLLECTION_WORDS[collection]));
-}
 
 /** Says what could not be read at launch. It sits below the screens, and covers nothing. */
 export function StorageNotice({ children }: { children: ReactNode }): ReactElement {
@@ -35,11 +27,11 @@ export function StorageNotice({ children }: { children: ReactNode }): ReactEleme
       {showing && (
         <Column role="alert" style={[styles.notice, { paddingBottom: insets.bottom + GAPS.loose }]}>
           {unreadable.length > 0 ? (
-            <Unreadable what={named(unreadable)} />
+            <Unreadable what={collectionsText(unreadable)} />
           ) : (
             <Row>
               <AppText ink="strong" fill>
-                {`Some of your ${named(damaged)} could not be read. The damaged text is set aside, and goes into your next backup.`}
+                {`Some of your ${collectionsText(damaged)} could not be read. The damaged text is set aside, and goes into your next backup.`}
               </AppText>
               <ActionButton label="OK" tone="outline" onPress={acceptDamage} />
             </Row>
