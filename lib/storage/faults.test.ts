@@ -20,15 +20,13 @@ const ANSWERED = Object.fromEntries(
 
 /** Edits of every shape that storage treats differently: one head or many, growing, split, shrinking. */
 const change = fc.oneof(
-  fc
-    .constantFrom("slider", "questions")
-    .map(
-      (mode) => (journal) =>
-        edited(journal, saveAssessment, {
-          draft: { ...BLANK_DRAFT, mode, answers: ANSWERED },
-          replace: true,
-        }),
-    ),
+  fc.constantFrom("slider", "questions").map(
+    (mode) => (journal) =>
+      edited(journal, saveAssessment, {
+        draft: { ...BLANK_DRAFT, mode, answers: ANSWERED },
+        replace: true,
+      }),
+  ),
   fc.constantFrom(5, 50_000).map((length) => (journal) => {
     const form = {
       ...BLANK_REFLECTION,
