@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
-import * as v from "valibot";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { ListPage } from "@/components/kit/page";
 import { EmptyState, Panel } from "@/components/kit/panel";
-import { TextSheet } from "@/components/kit/text-sheet";
+import { discardText, TextSheet } from "@/components/kit/text-sheet";
 import { ToggleRow } from "@/components/kit/toggle-row";
 import {
   deleteAffirmation,
@@ -18,7 +17,6 @@ import { TEXT_LIMITS } from "@/lib/journal/fields";
 import type { Affirmation } from "@/lib/journal/schema";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
-import { commitSlot, draftSlot } from "@/lib/state/drafts";
 import { useJournal } from "@/lib/state/journal-store";
 import { ask } from "@/lib/state/prompts";
 
@@ -66,8 +64,7 @@ export function AffirmationsScreen(): ReactElement {
 async function confirmDelete({ id, text }: Affirmation): Promise<void> {
   const question = { title: "Delete this affirmation?", message: text, action: "Delete" };
   if (!(await ask({ ...question, destructive: true }))) return;
-  if ((await apply(deleteAffirmation, id)).saved)
-    await commitSlot(draftSlot(draftName(id), v.string()), undefined);
+  if ((await apply(deleteAffirmation, id)).saved) await discardText(draftName(id));
 }
 
 interface CardProps {

@@ -3,7 +3,7 @@ import * as v from "valibot";
 
 import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/fields";
 import type { Outcome } from "@/lib/state/apply";
-import { draftSlot, useDraft } from "@/lib/state/drafts";
+import { commitSlot, draftSlot, type Slot, useDraft } from "@/lib/state/drafts";
 
 import { ActionButton } from "./buttons";
 import { Sheet } from "./sheet";
@@ -18,10 +18,19 @@ interface TextSheetProps {
   initial?: string;
   /** Makes the text required, and Enter saves it. Without a limit it is prose, and may be left empty. */
   limit?: number;
+  /** Why this text cannot be saved. It is shown beside the field, and Save waits. */
+  errorFor?: (text: string) => string | undefined;
   onSave: (text: string) => Promise<Outcome>;
   onClose: () => void;
   /** Shown under the field. */
   children?: ReactNode;
+}
+
+const textSlot = (draft: string): Slot<string> => draftSlot(draft, v.string());
+
+/** Forgets a sheet's unsaved text, once the record that it belongs to is gone. */
+export function discardText(draft: string): Promise<void> {
+  return commitSlot(textSlot(draft), undefined);
 }
 
 /** A sheet that asks for one piece of text. */
@@ -31,13 +40,15 @@ export function TextSheet({
   draft,
   initial = "",
   limit,
+  errorFor,
   onSave,
   onClose,
   children,
 }: TextSheetProps): ReactElement {
-  const [text, setText, clear] = useDraft(draftSlot(draft, v.string()), initial);
+  const [text, setText, clear] = useDraft(textSlot(draft), initial);
   const isProse = limit === undefined;
-  const ready = (isProse || hasText(text)) && fitsLimit(text, limit ?? TEXT_LIMITS.prose);
+  const error = errorFor?.(text);
+  const ready = (isProse || hasText(text)) && fitsLimit(text, limit ?? TEXT_LIMITS.prose) && !error;
   const save = useOnce(async () => {
     if (!ready || !(await onSave(text)).saved) return false;
     clear();
@@ -54,12 +65,14 @@ export function TextSheet({
       <TextField
         label={label}
         value={text}
-        onChangeText={setText}
+        // A short text wraps as it is typed, but a pasted line break is not part of it.
+        onChangeText={(typed) => setText(isProse ? typed : typed.replace(/[\r\n]+/g, " "))}
         limit={limit}
+        error={error}
         multiline
         autoFocus
         {...(!isProse && {
-          lines: 2,
+          lines: limit > TEXT_LIMITS.valueWord ? 2 : 1,
           blurOnSubmit: true,
           returnKeyType: "done",
           onSubmitEditing: save,

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { BreathingLinks } from "@/components/breathing/breathing-links";
 import { Icon } from "@/components/kit/icon";
 import { ListRow } from "@/components/kit/list-row";
 import { Panel } from "@/components/kit/panel";
@@ -16,16 +17,7 @@ export function JournalLinks(): ReactElement {
         after={unlocked ? undefined : <Icon name="lock" ink="quiet" size={16} />}
         onPress={() => router.navigate("/more/areas")}
       />
-      <ListRow
-        title="Affirmations"
-        hint="Words of your own to come back to"
-        onPress={() => router.navigate("/more/affirmations")}
-      />
-      <ListRow
-        title="Breathing"
-        hint="A slow minute with your values and affirmations"
-        onPress={() => router.navigate("/more/breathe")}
-      />
+      <BreathingLinks tab="more" />
     </Panel>
   );
 }
