@@ -33,6 +33,12 @@ const PUSH = [
 ];
 const DOWNLOADS = ["sendBeacon", "downloadFileAsync", "createDownloadTask", "createUploadTask"];
 const HERMES = "Hermes lacks this, so it would throw on a phone.";
+const UNBUNDLED = "metro.config.js leaves this out of the bundle.";
+const PRESETS = {
+  group: ["react-native-reanimated"],
+  importNamePattern: "^[A-Z].*(In|Out|Transition)",
+  message: UNBUNDLED,
+};
 
 const bannedImports = (...extra) => [
   "error",
@@ -45,8 +51,15 @@ const bannedImports = (...extra) => [
         importNames: ["Alert"],
         message: "Use `ask`: browsers show no Alert.",
       },
+      { name: "expo-router", importNames: ["Tabs", "ExperimentalStack"], message: UNBUNDLED },
+      {
+        name: "react-native-gesture-handler",
+        allowImportNames: ["Gesture", "GestureDetector", "GestureHandlerRootView"],
+        allowTypeImports: true,
+        message: UNBUNDLED,
+      },
     ],
-    patterns: extra,
+    patterns: [PRESETS, ...extra],
   },
 ];
 const NETINFO = {
