@@ -21,6 +21,20 @@ test("the tabs become a rail on a wide window", async ({ app, page }) => {
   await expect.poll(async () => (await more.boundingBox()).x).toBe(0);
 });
 
+test("a tab keeps its place, and a second press goes to its first screen", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: threeYears() });
+  await app.press(/^Health/);
+  await app.tab("More");
+  await expect(app.button("Back")).toHaveCount(0);
+  await app.tab("Wheel");
+  await expect(page.getByRole("heading", { name: "Health", level: 1 })).toBeVisible();
+  await app.tab("Wheel");
+  await expect(page).toHaveURL("/wheel");
+});
+
 test("an unknown link has a way back", async ({ app, page }) => {
   await app.open({ journal: NEW_JOURNAL, path: "/nowhere/at/all" });
   await app.expectAccessible();

@@ -1,6 +1,4 @@
-import { Redirect } from "expo-router";
-import type { ReactElement } from "react";
-
-export default function StartRoute(): ReactElement {
-  return <Redirect href="/wheel" />;
+/** Makes "/" an address. The layout leaves it out, so a launch opens the first tab directly. */
+export default function StartRoute(): null {
+  return null;
 }

@@ -1,12 +1,11 @@
-import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/kit/app-text";
 import { Icon, type IconName } from "@/components/kit/icon";
 import { RAIL_WIDTH, themedStyles, useWindowShape } from "@/components/kit/look";
 import { Tap } from "@/components/kit/tap";
-import { haptic } from "@/lib/device/haptics";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { FACES } from "@/lib/look/type";
 
@@ -20,22 +19,17 @@ export const MAIN_TABS: readonly { route: string; label: string; icon: IconName 
   { route: "more", label: "More", icon: "sliders" },
 ];
 
+interface MainTabsProps {
+  current: string | undefined;
+  onOpen: (route: string) => void;
+}
+
 /** The bar at the bottom of a phone, or the rail at the left of a wide window. */
-export function MainTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function MainTabs({ current, onOpen }: MainTabsProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { hasRail, width } = useWindowShape();
-  const current = state.routes[state.index]?.name;
   const index = MAIN_TABS.findIndex(({ route }) => route === current);
-
-  const open = (name: string): void => {
-    const target = state.routes.find((route) => route.name === name)?.key;
-    // The tab's stack hears this, and returns to its first screen if the tab is already open.
-    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
-    if (name === current) return;
-    haptic("tick");
-    navigation.navigate(name);
-  };
-
   const edge = hasRail
     ? [styles.rail, { paddingTop: insets.top + GAPS.inset, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: insets.bottom }];
@@ -50,26 +44,39 @@ export function MainTabs({ state, navigation, insets }: BottomTabBarProps): Reac
         >
           <View style={styles.marker} />
         </Sliding>
-        {MAIN_TABS.map(({ route, label, icon }) => (
-          <Tap
-            key={route}
-            role="tab"
-            aria-selected={route === current}
-            onPress={() => open(route)}
-            style={slot}
-          >
-            <Icon name={icon} ink={route === current ? "accent" : "quiet"} />
-            <AppText
-              ink={route === current ? "strong" : "quiet"}
-              maxFontSizeMultiplier={1.2}
-              style={[styles.label, route === current && styles.currentLabel]}
-            >
-              {label}
-            </AppText>
-          </Tap>
+        {MAIN_TABS.map((tab) => (
+          <Tab
+            key={tab.route}
+            tab={tab}
+            chosen={tab.route === current}
+            slot={slot}
+            onOpen={onOpen}
+          />
         ))}
       </View>
     </View>
+  );
+}
+
+interface TabProps extends Pick<MainTabsProps, "onOpen"> {
+  tab: (typeof MAIN_TABS)[number];
+  chosen: boolean;
+  slot: ViewStyle;
+}
+
+function Tab({ tab, chosen, slot, onOpen }: TabProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tap role="tab" aria-selected={chosen} onPress={() => onOpen(tab.route)} style={slot}>
+      <Icon name={tab.icon} ink={chosen ? "accent" : "quiet"} />
+      <AppText
+        ink={chosen ? "strong" : "quiet"}
+        maxFontSizeMultiplier={1.2}
+        style={[styles.label, chosen && styles.chosenLabel]}
+      >
+        {tab.label}
+      </AppText>
+    </Tap>
   );
 }
 
@@ -86,6 +93,6 @@ const useStyles = themedStyles((look) => {
     markerPlace: { position: "absolute", paddingTop: 8 },
     marker: { width: 54, height: 30, borderRadius: CORNERS.pill, backgroundColor: look.tintLine },
     label: { fontSize: 11, lineHeight: 14 },
-    currentLabel: { fontFamily: FACES.strong },
+    chosenLabel: { fontFamily: FACES.strong },
   };
 });
