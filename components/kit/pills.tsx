@@ -17,6 +17,8 @@ interface PillProps extends Omit<TapProps, "children" | "role"> {
   icon?: IconName;
   /** An area's colour, shown before the label. */
   dot?: string;
+  /** Grows to share its row, and gives up its padding before the row wraps. */
+  fill?: boolean;
 }
 
 export function Pill({
@@ -25,6 +27,7 @@ export function Pill({
   role = "checkbox",
   icon,
   dot,
+  fill,
   ...rest
 }: PillProps): ReactElement {
   const styles = useStyles();
@@ -34,7 +37,7 @@ export function Pill({
     <Tap
       role={role}
       aria-checked={role === "button" ? undefined : chosen}
-      style={[styles.pill, chosen && styles.chosen]}
+      style={[styles.pill, chosen && styles.chosen, fill && styles.fill]}
       {...rest}
     >
       {dot && <Dot colour={dot} />}
@@ -58,8 +61,10 @@ export function PillChoice<Value extends string | number>({
   options,
   value,
   onChange,
+  fill,
 }: ChoiceProps<Value> & {
-  options: readonly ({ value: Value } & Pick<PillProps, "label" | "icon" | "dot" | "aria-label">)[];
+  options: readonly ({ value: Value } & Omit<PillProps, "onPress">)[];
+  fill?: boolean;
 }): ReactElement {
   return (
     <Row role="radiogroup" aria-label={label} wrap>
@@ -68,6 +73,7 @@ export function PillChoice<Value extends string | number>({
           key={option}
           role="radio"
           chosen={option === value}
+          fill={fill}
           onPress={() => onChange(option)}
           {...pill}
         />
@@ -128,6 +134,7 @@ const useStyles = themedStyles((look) => ({
     borderColor: look.hairline,
     backgroundColor: look.card,
   },
+  fill: { flexGrow: 1, paddingHorizontal: 2 },
   point: {
     width: "20%",
     flexShrink: 1,
