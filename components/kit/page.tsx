@@ -57,10 +57,13 @@ export function ListPage<Item>({
         <RevealField value={reveal}>
           <FlatList
             ref={list}
-            contentContainerStyle={[content, styles.rows]}
+            contentContainerStyle={content}
+            ItemSeparatorComponent={RowGap}
             ListHeaderComponent={children ? <Column gap="section">{children}</Column> : null}
+            ListHeaderComponentStyle={styles.header}
             ListEmptyComponent={empty}
             ListFooterComponent={footer}
+            ListFooterComponentStyle={styles.footer}
             initialNumToRender={8}
             windowSize={5}
             removeClippedSubviews={false}
@@ -73,8 +76,15 @@ export function ListPage<Item>({
   );
 }
 
+/** Not a `gap`: a list whose window ends between two cells draws every row to its end. */
+function RowGap(): ReactElement {
+  return <View style={styles.rowGap} />;
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sections: { gap: GAPS.section },
-  rows: { gap: GAPS.row },
+  header: { paddingBottom: GAPS.row },
+  rowGap: { height: GAPS.row },
+  footer: { paddingTop: GAPS.row },
 });
