@@ -21,8 +21,12 @@ export function usePaywallOnArrival(feature: ProFeature): void {
   const asked = useRef(false);
   useEffect(() => {
     if (!focused || asked.current) return;
-    asked.current = true;
-    void requirePro(feature);
+    // A browser records this screen first. Two moves in one turn would share a history entry.
+    const opening = setTimeout(() => {
+      asked.current = true;
+      void requirePro(feature);
+    });
+    return () => clearTimeout(opening);
   }, [feature, focused]);
 }
 
