@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import * as v from "valibot";
 
 import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/fields";
@@ -27,12 +27,24 @@ export function useAutosave(
   const slot = draftSlot(name, v.string());
   const turn = `autosave:${name}`;
   const typed = useSlot(slot);
-  useEffect(() => () => void saveNow(turn), [turn]);
 
   const store = async (text: string): Promise<void> => {
     const stored = fitsLimit(text, TEXT_LIMITS.prose) && (await save(text)).saved;
     if (readSlot(slot) === text) await commitSlot(slot, stored ? undefined : text);
   };
+
+  const saveDraft = (): Promise<void> => {
+    const unsaved = readSlot(slot);
+    if (unsaved !== undefined) saveSoon(turn, () => store(unsaved));
+    return saveNow(turn);
+  };
+
+  // Words that could not be saved last time get another try.
+  const retry = useEffectEvent(saveDraft);
+  useEffect(() => {
+    void retry();
+    return () => void saveNow(turn);
+  }, [turn]);
 
   return {
     value: typed ?? saved,
@@ -40,10 +52,6 @@ export function useAutosave(
       useSideStore.setState({ [slot.key]: text });
       saveSoon(turn, () => store(text));
     },
-    onBlur: () => {
-      const unsaved = readSlot(slot);
-      if (unsaved !== undefined) saveSoon(turn, () => store(unsaved));
-      return saveNow(turn);
-    },
+    onBlur: saveDraft,
   };
 }
