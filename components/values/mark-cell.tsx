@@ -11,7 +11,9 @@ import type { LifeArea, Value } from "@/lib/journal/schema";
 import { cycleMark, type Mark, markAt } from "@/lib/journal/values/matrix";
 import { capitalised } from "@/lib/journal/wording";
 import { tinted } from "@/lib/look/colour";
-import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
+import type { Ink } from "@/lib/look/look";
+import { CORNERS, TOUCH_SIZE } from "@/lib/look/scales";
+import { TYPE } from "@/lib/look/type";
 import { apply } from "@/lib/state/apply";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
 
@@ -39,6 +41,7 @@ export function MarkCell({ value, area, width }: MarkCellProps): ReactElement {
   const styles = useStyles();
   const place = { valueId: value.id, areaId: area.id };
   const mark = useJournal(({ matrixCells }) => markAt(matrixCells, place));
+  const shown = shownAs(mark);
   const cycle = async (): Promise<void> => {
     haptic("tick");
     const { saved } = await apply(cycleMark, place);
@@ -48,9 +51,9 @@ export function MarkCell({ value, area, width }: MarkCellProps): ReactElement {
     <Tap
       aria-label={`${value.word} in ${area.name}: ${nameOf(mark)}`}
       onPress={cycle}
-      style={[styles.cell, { width }]}
+      style={[styles.tile, styles[shown?.name ?? "unmarked"], styles.cell, { width }]}
     >
-      <Tile mark={mark} />
+      {shown && <Sign {...shown} />}
     </Tap>
   );
 }
@@ -60,10 +63,10 @@ export function MarkKey(): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="loose" wrap>
-      {MARKS.map(({ mark, name }) => (
+      {MARKS.map(({ name, symbol, ink }) => (
         <Row key={name} gap="tight">
-          <View aria-hidden style={styles.sample}>
-            <Tile mark={mark} />
+          <View aria-hidden style={[styles.tile, styles[name], styles.sample]}>
+            <Sign symbol={symbol} ink={ink} />
           </View>
           <AppText kind="hint">{capitalised(name)}</AppText>
         </Row>
@@ -72,25 +75,18 @@ export function MarkKey(): ReactElement {
   );
 }
 
-function Tile({ mark }: { mark: Mark }): ReactElement {
-  const styles = useStyles();
-  const shown = shownAs(mark);
+function Sign({ symbol, ink }: { symbol: string; ink: Ink }): ReactElement {
   return (
-    <View style={[styles.tile, styles[shown?.name ?? "unmarked"]]}>
-      {shown && (
-        <AppText kind="heading" ink={shown.ink} maxFontSizeMultiplier={1.4}>
-          {shown.symbol}
-        </AppText>
-      )}
-    </View>
+    <AppText kind="heading" ink={ink} maxFontSizeMultiplier={1.4}>
+      {symbol}
+    </AppText>
   );
 }
 
 const useStyles = themedStyles((look) => ({
-  cell: { minHeight: TOUCH_SIZE + GAPS.tight, padding: 2 },
-  sample: { minWidth: 28 },
+  cell: { minHeight: TOUCH_SIZE },
+  sample: { minWidth: (TYPE.heading.lineHeight ?? 0) + 2 },
   tile: {
-    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: CORNERS.small,

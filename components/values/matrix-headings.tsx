@@ -7,7 +7,7 @@ import type { Value } from "@/lib/journal/schema";
 import { GAPS } from "@/lib/look/scales";
 import { TYPE } from "@/lib/look/type";
 
-import type { MatrixLayout } from "./matrix-layout";
+import { CELL_GAP, type MatrixLayout } from "./matrix-layout";
 
 /** A generous letter, as a share of the type size. */
 const LETTER_WIDTH = 0.58;
@@ -40,7 +40,7 @@ export function MatrixHeadings(props: { values: Value[]; layout: MatrixLayout })
 
 const useStyles = themedStyles((look) => ({
   bar: { paddingVertical: GAPS.row, backgroundColor: look.ground },
-  words: { flexDirection: "row" },
+  words: { flexDirection: "row", gap: CELL_GAP },
   place: { alignItems: "center", justifyContent: "center" },
-  turned: { transform: [{ rotate: "-90deg" }] },
+  turned: { alignItems: "flex-start", transform: [{ rotate: "-90deg" }] },
 }));

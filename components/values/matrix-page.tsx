@@ -27,7 +27,7 @@ export function MatrixPage(): ReactElement {
           title="Choose your values first"
           message="The matrix sets each of your values against each area of your life."
         >
-          <ActionButton label="Choose values" onPress={() => router.push("/values/choose")} />
+          <ActionButton label="Choose values" onPress={() => router.navigate("/values/choose")} />
         </EmptyState>
       ) : (
         <ProLock

@@ -2,7 +2,7 @@ import { heldValues, latestAssessment } from "../lookups";
 import type { Journal } from "../schema";
 import { scoreText } from "../scores";
 import { countOf, listOf } from "../wording";
-import { areasMarked, markAt, matrixAreas } from "./matrix";
+import { type Mark, markAt, matrixAreas } from "./matrix";
 
 // What the matrix shows, in sentences.
 
@@ -14,8 +14,10 @@ function some(count: number, noun: string): string {
 
 /** Least support is the fewest supporting areas, then the most conflicts. Ties are all named. */
 export function supportFinding(journal: Journal): string {
-  const tallies = heldValues(journal).map(({ value }) => {
-    const count = (mark: -1 | 0 | 1): number => areasMarked(journal, value.id, mark).length;
+  const areas = matrixAreas(journal);
+  const tallies = heldValues(journal).map(({ valueId, value }) => {
+    const marks = areas.map(({ id }) => markAt(journal.matrixCells, { valueId, areaId: id }));
+    const count = (mark: Mark): number => marks.filter((each) => each === mark).length;
     const [supports, conflicts] = [count(1), count(-1)];
     return { word: value.word, supports, conflicts, marked: supports + conflicts + count(0) > 0 };
   });
