@@ -9,6 +9,7 @@ import type { Journal } from "../schema";
 import { recordEntitlement } from "../settings";
 import {
   acceptRanking,
+  clashFor,
   correctWord,
   letGo,
   placeWord,
@@ -69,6 +70,7 @@ describe("choosing", () => {
     const hidden = edited(wrote(fresh, "Élan", "Spark"), removeWord, idOf(fresh, "Élan"));
     expect(wordsIn(wordGroups(hidden.values))).toHaveLength(60);
     expect(pastValues(hidden)).toMatchObject([{ word: "Élan" }]);
+    expect(clashFor(hidden, testId(1), "élan")).toMatch(/^You removed Élan/);
     expect(heldValues(edited(hidden, placeWord, { word: "élan" }))).toMatchObject([
       { meaning: "Spark", value: { hidden: undefined } },
     ]);

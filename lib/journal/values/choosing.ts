@@ -99,7 +99,9 @@ export const shortlistWord: Edit<{ word: string; shortlisted: boolean }> = (
 /** Why a value cannot take this spelling, if it cannot. */
 export function clashFor(journal: Journal, valueId: string, word: string): string | undefined {
   const other = valueFor(journal, word);
-  const taken = other?.id === valueId ? undefined : (other ?? builtInWord(word));
+  if (other?.id === valueId) return undefined;
+  if (other?.hidden) return `You removed ${other.word} earlier. Search for it to add it again.`;
+  const taken = other ?? builtInWord(word);
   return taken && `${taken.word} is already one of the words.`;
 }
 
