@@ -1,6 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { NEW_JOURNAL, testId, threeYears } from "@/testing/journals";
+import { rendersOutside, watchRenders } from "@/testing/renders";
 import { twelveByTwelve } from "@/testing/twelve-values";
 
 import { expect, test } from "./app";
@@ -109,6 +110,27 @@ test("a meaning keeps its past, through a change and a letting go", async ({ app
     await app.press(button);
   await expect(app.button(/Honesty.*No white lies.*Let go 6 Jan 2027/)).toBeVisible();
   await app.expectAccessible();
+});
+
+test("typing a meaning, and saving it, renders nothing outside its field", async ({
+  app,
+  page,
+}) => {
+  await watchRenders(page);
+  await app.open({ journal: threeYears(), path: "/summary" });
+  await app.tab("Values");
+  await app.press(/Honesty/);
+  // The day's first change also files a version, which the page shows.
+  await app.field(MEANING).fill("No");
+  await expect(app.text("Earlier versions")).toBeVisible();
+  await app.button("Next value").click({ trial: true });
+  const outside = await rendersOutside(page.getByTestId("meaning"), async () => {
+    await app.field(MEANING).pressSequentially(" lies");
+    await expect.poll(async () => (await app.stored("chosenValues"))[0]?.meaning).toBe("No lies");
+  });
+  expect(outside).toBe(0);
+  await app.press("Done");
+  await expect(app.button(/Honesty.*No lies/)).toBeVisible();
 });
 
 test("every cell of a 12 by 12 matrix is a thumb wide on a 320-wide phone", async ({

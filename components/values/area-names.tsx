@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { Row } from "@/components/kit/flow";
 import { Dot } from "@/components/kit/marks";
 import type { LifeArea } from "@/lib/journal/schema";
 import { GAPS } from "@/lib/look/scales";
@@ -16,19 +15,19 @@ interface AreaNamesProps {
 
 export function AreaNames({ areas, kind, note }: AreaNamesProps): ReactElement {
   return (
-    <Row gap="none" wrap style={styles.line}>
+    <View style={styles.line}>
       {areas.map(({ id, color, name }) => (
-        <Row key={id} gap="none" style={styles.name}>
+        <View key={id} style={styles.name}>
           <Dot colour={color} />
           <AppText kind={kind}>{name}</AppText>
-        </Row>
+        </View>
       ))}
       {note ? <AppText kind={kind}>{note}</AppText> : null}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: GAPS.loose, rowGap: GAPS.tight },
-  name: { gap: 6, maxWidth: "100%" },
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: GAPS.loose, rowGap: GAPS.tight },
+  name: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
 });

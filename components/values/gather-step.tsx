@@ -20,6 +20,10 @@ const LARGE_PILE = 15;
 /** A last look at the top pile, to fill one that is thin or thin one that is very full. */
 export function GatherStep({ top, others, finalists }: Gathering): ReactElement {
   const [wanted, setWanted] = useState(Math.max(USUAL_PLACES, useChosenWords().length));
+  // With enough essentials, the middle pile would only push the button off the screen.
+  const [widened, setWidened] = useState(
+    top.length < USUAL_PLACES || others.some((word) => finalists.includes(word)),
+  );
   const count = finalists.length;
   const most = Math.min(count, useValueLimit());
   const places = Math.min(wanted, most);
@@ -33,7 +37,14 @@ export function GatherStep({ top, others, finalists }: Gathering): ReactElement 
         <AppText>{adviceFor(top.length)}</AppText>
       </Column>
       <Ticks title="Essential" words={top} ticked={finalists} />
-      <Ticks title="Others to consider" words={others} ticked={finalists} />
+      {widened && <Ticks title="Others to consider" words={others} ticked={finalists} />}
+      {!widened && others.length > 0 && (
+        <ActionButton
+          label={`Show ${countOf(others.length, "other")} to consider`}
+          tone="outline"
+          onPress={() => setWidened(true)}
+        />
+      )}
       {sizes.length > 1 && (
         <Section title="How many to keep">
           <PillChoice
@@ -67,7 +78,7 @@ function adviceFor(essentials: number): string {
   }
   return essentials > LARGE_PILE
     ? "A lot matters to you. Untick the words that you could live without, and the next step gets shorter."
-    : "These are your essentials. Untick any that don't belong, or tick one that you missed.";
+    : "These are your essentials. Untick any that don't belong.";
 }
 
 function Ticks(props: { title: string; words: string[]; ticked: string[] }): ReactElement | null {

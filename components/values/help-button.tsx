@@ -10,7 +10,7 @@ export function HelpButton({ tone }: { tone: "tinted" | "outline" }): ReactEleme
     <ActionButton
       label={useSortUnderWay() ? "Help me choose: carry on" : "Help me choose"}
       tone={tone}
-      onPress={() => router.push("/values/sort")}
+      onPress={() => router.navigate("/values/sort")}
     />
   );
 }

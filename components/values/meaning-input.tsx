@@ -16,9 +16,11 @@ import { useAutosave } from "@/lib/state/use-autosave";
 interface MeaningInputProps {
   valueId: string;
   field: MeaningField;
+  /** Differs between values, so that five blank pages don't all ask the same question. */
+  firstPrompt: number;
 }
 
-export function MeaningInput({ valueId, field }: MeaningInputProps): ReactElement {
+export function MeaningInput({ valueId, field, firstPrompt }: MeaningInputProps): ReactElement {
   const { label, placeholder } = MEANING_FIELDS[field];
   const saved = useJournal((journal) => heldValue(journal, valueId)?.[field] ?? "");
   const typing = useAutosave(`value:${valueId}:${field}`, saved, (text) =>
@@ -27,17 +29,17 @@ export function MeaningInput({ valueId, field }: MeaningInputProps): ReactElemen
   // The question stays while it is being answered.
   const [beganBlank] = useState(!hasText(typing.value));
   return (
-    <Column gap="tight">
+    <Column gap="tight" testID={field}>
       <TextField label={label} placeholder={placeholder} multiline {...typing} />
-      {(beganBlank || !hasText(typing.value)) && <Prompt field={field} />}
+      {(beganBlank || !hasText(typing.value)) && <Prompt field={field} first={firstPrompt} />}
     </Column>
   );
 }
 
-function Prompt({ field }: { field: MeaningField }): ReactElement {
+function Prompt({ field, first }: { field: MeaningField; first: number }): ReactElement {
   const { label, prompts } = MEANING_FIELDS[field];
   const { largeText } = useWindowShape();
-  const [at, setAt] = useState(0);
+  const [at, setAt] = useState(first % prompts.length);
   const showNext = (): void => {
     const next = (at + 1) % prompts.length;
     setAt(next);

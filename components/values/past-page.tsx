@@ -31,7 +31,7 @@ function PastCard({ value }: { value: Value }): ReactElement {
   const meaning = earlierWordings(value)[0]?.meaning.trim();
   const spell = spellText(value.spells?.at(-1));
   return (
-    <Panel onPress={() => router.push(`/values/value/${value.id}`)}>
+    <Panel onPress={() => router.navigate(`/values/value/${value.id}`)}>
       <AppText kind="heading">{value.word}</AppText>
       {meaning ? <Excerpt text={meaning} /> : null}
       {spell ? <AppText kind="hint">{spell}</AppText> : null}

@@ -5,6 +5,7 @@ import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { EmptyState, Panel, Section } from "@/components/kit/panel";
+import { Settling } from "@/components/kit/settling";
 import { announce } from "@/lib/device/announce";
 import { placeWord } from "@/lib/journal/values/choosing";
 import { GAPS } from "@/lib/look/scales";
@@ -27,9 +28,11 @@ export function RankList(): ReactElement {
   }
   return (
     <Section title="Most important first">
-      {chosen.map(({ id, word }, at) => (
-        <RankRow key={id} word={word} rank={at + 1} total={chosen.length} />
-      ))}
+      <Settling turn={chosen.length}>
+        {chosen.map(({ id, word }, at) => (
+          <RankRow key={id} word={word} rank={at + 1} total={chosen.length} />
+        ))}
+      </Settling>
     </Section>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Page } from "@/components/kit/page";
-import { sortStep } from "@/lib/journal/values/card-sort";
+import { Settling } from "@/components/kit/settling";
+import { sortStep, turnsIn } from "@/lib/journal/values/card-sort";
 import { useJournal } from "@/lib/state/journal-store";
 import { ask } from "@/lib/state/prompts";
 
@@ -29,11 +30,13 @@ export function SortPage(): ReactElement {
         <IconAction label="Undo" icon="undo" ink="accent" disabled={!begun} onPress={undoMove} />
       }
     >
-      {now.step === "sort" && <PileStep {...now} />}
-      {now.step === "gather" && <GatherStep {...now} />}
-      {now.step === "weigh" && <WeighStep {...now} />}
-      {now.step === "result" && <ResultStep ranked={now.ranked} />}
-      {begun && <ActionButton label="Start again" tone="plain" onPress={startAgain} />}
+      <Settling turn={turnsIn(moves)} gap="section">
+        {now.step === "sort" && <PileStep {...now} />}
+        {now.step === "gather" && <GatherStep {...now} />}
+        {now.step === "weigh" && <WeighStep {...now} />}
+        {now.step === "result" && <ResultStep ranked={now.ranked} />}
+        {begun && <ActionButton label="Start again" tone="plain" onPress={startAgain} />}
+      </Settling>
     </Page>
   );
 }

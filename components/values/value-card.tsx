@@ -13,7 +13,7 @@ import { useJournal } from "@/lib/state/journal-store";
 import { AreaNames } from "./area-names";
 import { Excerpt } from "./excerpt";
 import { RankBadge } from "./rank-badge";
-import { useJournalList } from "./use-values";
+import { useJournalInView, useJournalList } from "./use-values";
 
 interface ValueCardProps {
   id: string;
@@ -23,7 +23,7 @@ interface ValueCardProps {
 
 export function ValueCard({ id, word, rank }: ValueCardProps): ReactElement {
   return (
-    <Panel featured onPress={() => router.push(`/values/value/${id}`)}>
+    <Panel featured onPress={() => router.navigate(`/values/value/${id}`)}>
       <Row>
         <RankBadge rank={rank} />
         <AppText kind="heading">{word}</AppText>
@@ -35,7 +35,7 @@ export function ValueCard({ id, word, rank }: ValueCardProps): ReactElement {
 }
 
 function Meaning({ id }: { id: string }): ReactElement {
-  const text = useJournal((journal) => heldValue(journal, id)?.meaning.trim());
+  const text = useJournalInView((journal) => heldValue(journal, id)?.meaning.trim());
   return text ? (
     <Excerpt text={text} />
   ) : (

@@ -41,10 +41,10 @@ function Goals({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
             />
           )}
         </FirstFew>
-        {goals.length === 0 && (
+        {chosen && goals[0]?.status !== "active" && (
           <ListRow
             title="Add a goal"
-            hint="Goals that you link to this value appear here"
+            hint="Something to do this year because of this value"
             onPress={() => router.push(`/compass/new-goal?value=${id}`, { withAnchor: true })}
           />
         )}
@@ -79,7 +79,7 @@ function Areas({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
             label="Open the matrix"
             tone="tinted"
             icon={open ? undefined : "lock"}
-            onPress={() => router.push("/values/matrix")}
+            onPress={() => router.navigate("/values/matrix")}
           />
         )}
       </Panel>

@@ -8,6 +8,7 @@ import { useWindowShape } from "@/components/kit/look";
 import { MissingPage } from "@/components/kit/missing-page";
 import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
+import { Settling } from "@/components/kit/settling";
 import { heldValues } from "@/lib/journal/lookups";
 import {
   finishDescribing,
@@ -24,6 +25,9 @@ import { choose, release } from "./choice-actions";
 import { MeaningInput } from "./meaning-input";
 import { ValueLinks } from "./value-links";
 import { ValuePast } from "./value-past";
+
+/** The most letters that the largest type fits on one line of a small phone. */
+const LONGEST_LARGE = 14;
 
 /** A chosen value's editor, or what is kept of one that was let go. */
 export function ValuePage({ id }: { id: string }): ReactElement {
@@ -43,13 +47,17 @@ export function ValuePage({ id }: { id: string }): ReactElement {
       action={<ActionButton label="Done" tone="tinted" onPress={() => goBack("/values")} />}
     >
       <Column gap="none">
-        <AppText kind={largeText ? "heading" : "display"} ink="accent" level={2}>
+        <AppText
+          kind={largeText ? "heading" : word.length > LONGEST_LARGE ? "headline" : "display"}
+          ink="accent"
+          level={2}
+        >
           {word}
         </AppText>
         <AppText>{glossOf(word)}</AppText>
       </Column>
       {chosen ? (
-        <Editor key={id} id={id} />
+        <Editor key={id} id={id} rank={rank} />
       ) : (
         <ActionButton label="Choose again" onPress={() => choose(word)} />
       )}
@@ -62,13 +70,13 @@ export function ValuePage({ id }: { id: string }): ReactElement {
   );
 }
 
-function Editor({ id }: { id: string }): ReactElement {
+function Editor({ id, rank }: { id: string; rank: number }): ReactElement {
   // A new function here would count as leaving, so it cannot be left to the compiler.
   useFocusEffect(useCallback(() => watchVisit(id), [id]));
   return (
     <>
-      <MeaningInput valueId={id} field="meaning" />
-      <MeaningInput valueId={id} field="inDailyLife" />
+      <MeaningInput valueId={id} field="meaning" firstPrompt={rank - 1} />
+      <MeaningInput valueId={id} field="inDailyLife" firstPrompt={rank - 1} />
       <NextValue id={id} />
     </>
   );
@@ -90,7 +98,12 @@ function NextValue({ id }: { id: string }): ReactElement {
     <Row spread wrap>
       <AppText kind="hint">Saves as you type</AppText>
       {next && (
-        <ActionButton label="Next value" onPress={() => router.replace(`/values/value/${next}`)} />
+        <Settling>
+          <ActionButton
+            label="Next value"
+            onPress={() => router.replace(`/values/value/${next}`)}
+          />
+        </Settling>
       )}
     </Row>
   );

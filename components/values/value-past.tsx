@@ -13,19 +13,25 @@ import { useJournal } from "@/lib/state/journal-store";
 import { FirstFew } from "./first-few";
 
 /** When a value was held, and how it was put on earlier days. */
-export function ValuePast({ id, chosen }: { id: string; chosen: boolean }): ReactElement | null {
+export function ValuePast({ id, chosen }: { id: string; chosen: boolean }): ReactElement {
   const value = useJournal(({ values }) => values.find((each) => each.id === id));
   const wordings = value ? earlierWordings(value) : [];
   const spells = (value?.spells ?? []).map(spellText).filter(hasText).reverse();
-  if (wordings.length + spells.length === 0) return null;
-  const writing = chosen ? "Earlier versions" : "What you wrote";
   return (
-    <Section title={wordings.length > 0 ? writing : "Over time"}>
-      {spells.length > 0 && <AppText>{spells.join("\n")}</AppText>}
-      <FirstFew items={wordings} more="Show older versions">
-        {(wording, at) => <Version key={at} {...wording} />}
-      </FirstFew>
-    </Section>
+    <>
+      {wordings.length > 0 && (
+        <Section title={chosen ? "Earlier versions" : "What you wrote"}>
+          <FirstFew items={wordings} more="Show older versions">
+            {(wording, at) => <Version key={at} {...wording} />}
+          </FirstFew>
+        </Section>
+      )}
+      {spells.length > 0 && (
+        <Section title="Over time">
+          <AppText>{spells.join("\n")}</AppText>
+        </Section>
+      )}
+    </>
   );
 }
 

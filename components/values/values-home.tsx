@@ -1,6 +1,7 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 
+import { BreathingLinks } from "@/components/breathing/breathing-links";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { ListRow } from "@/components/kit/list-row";
@@ -14,11 +15,15 @@ import { countOf } from "@/lib/journal/wording";
 import { useAllows, useJournal } from "@/lib/state/journal-store";
 
 import { HelpButton } from "./help-button";
-import { useChosenWords } from "./use-values";
+import { useChosenWords, useJournalInView } from "./use-values";
 import { ValueCard } from "./value-card";
+
+/** About a screenful. The rest of the page follows without holding up the first frame. */
+const FIRST_CARDS = 5;
 
 export function ValuesHome(): ReactElement {
   const chosen = useChosenWords();
+  const whole = useDeferredValue(true, chosen.length < FIRST_CARDS);
   return (
     <Page>
       <Column gap="loose">
@@ -27,17 +32,17 @@ export function ValuesHome(): ReactElement {
           above={chosen.length > 0 && <DescribedTag total={chosen.length} />}
         />
         {chosen.length > 0 ? <Actions /> : <Invitation />}
-        {chosen.map((value, at) => (
+        {chosen.slice(0, whole ? undefined : FIRST_CARDS).map((value, at) => (
           <ValueCard key={value.id} id={value.id} word={value.word} rank={at + 1} />
         ))}
       </Column>
-      <Elsewhere canReorder={chosen.length > 1} />
+      {whole && <Elsewhere canReorder={chosen.length > 1} />}
     </Page>
   );
 }
 
 function DescribedTag({ total }: { total: number }): ReactElement {
-  return <Tag text={`${useJournal(describedCount)} of ${total} described`} />;
+  return <Tag text={`${useJournalInView(describedCount)} of ${total} described`} />;
 }
 
 function Actions(): ReactElement {
@@ -48,14 +53,14 @@ function Actions(): ReactElement {
         label="Change"
         tone="tinted"
         fill
-        onPress={() => router.push("/values/choose")}
+        onPress={() => router.navigate("/values/choose")}
       />
       <ActionButton
         label="Matrix"
         tone="tinted"
         icon={open ? undefined : "lock"}
         fill
-        onPress={() => router.push("/values/matrix")}
+        onPress={() => router.navigate("/values/matrix")}
       />
     </Row>
   );
@@ -67,7 +72,7 @@ function Invitation(): ReactElement {
       title="What matters most to you?"
       message="Choose five words to steer by, then say what each one means in a sentence of your own. It takes about ten minutes, and you can change them whenever you change."
     >
-      <ActionButton label="Choose values" onPress={() => router.push("/values/choose")} />
+      <ActionButton label="Choose values" onPress={() => router.navigate("/values/choose")} />
       <HelpButton tone="outline" />
     </EmptyState>
   );
@@ -78,28 +83,19 @@ function Elsewhere({ canReorder }: { canReorder: boolean }): ReactElement {
   return (
     <Section title="Keep them close">
       <Panel rows>
-        <ListRow
-          title="Breathe"
-          hint="A slow minute with your own words"
-          onPress={() => router.push("/values/breathe")}
-        />
-        <ListRow
-          title="Affirmations"
-          hint="Sentences you want to hear again"
-          onPress={() => router.push("/values/affirmations")}
-        />
+        <BreathingLinks tab="values" />
         {canReorder && (
           <ListRow
             title="Reorder"
             hint="Put what matters most first"
-            onPress={() => router.push("/values/choose?show=chosen")}
+            onPress={() => router.navigate("/values/choose?show=chosen")}
           />
         )}
         {past > 0 && (
           <ListRow
             title="Past values"
             hint={`${countOf(past, "word")} that you once chose`}
-            onPress={() => router.push("/values/past")}
+            onPress={() => router.navigate("/values/past")}
           />
         )}
       </Panel>

@@ -3,7 +3,6 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
-import { Row } from "@/components/kit/flow";
 import { themedStyles } from "@/components/kit/look";
 import { Tap } from "@/components/kit/tap";
 import type { Value } from "@/lib/journal/schema";
@@ -40,12 +39,18 @@ export function WordCard({ word, gloss, width, onEdit }: WordCardProps): ReactEl
         onPress={() => (chosen ? release(word) : choose(word))}
         style={[styles.card, own && styles.own, chosen && styles.chosen]}
       >
-        <Row gap="tight" align="top" style={[styles.title, !chosen && styles.clear]}>
-          <AppText kind="strong" ink={chosen ? "accent" : "strong"} fill>
+        {chosen ? (
+          <View style={styles.ranked}>
+            <AppText kind="strong" ink="accent" fill>
+              {word}
+            </AppText>
+            <RankBadge rank={rank} />
+          </View>
+        ) : (
+          <AppText kind="strong" style={[styles.title, styles.clear]}>
             {word}
           </AppText>
-          {chosen && <RankBadge rank={rank} />}
-        </Row>
+        )}
         <AppText kind="hint" ink={chosen ? "soft" : "quiet"} style={own && styles.clear}>
           {about}
         </AppText>
@@ -85,7 +90,9 @@ const useStyles = themedStyles((look) => ({
   },
   own: { minHeight: 2 * TOUCH_SIZE + 2 },
   chosen: { borderColor: look.accent, backgroundColor: look.tint },
+  // As tall as a badge, so that choosing a word moves nothing.
   title: { minHeight: 25 },
+  ranked: { flexDirection: "row", alignItems: "flex-start", gap: GAPS.tight },
   clear: { paddingRight: 24 },
   bookmark: { position: "absolute", top: 2, right: 0 },
   edit: { position: "absolute", bottom: 0, right: 0 },

@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
 import { TextField } from "@/components/kit/text-field";
 import { announce } from "@/lib/device/announce";
 import { countCharacters, hasText, TEXT_LIMITS } from "@/lib/journal/fields";
@@ -16,17 +17,20 @@ import { useJournal } from "@/lib/state/journal-store";
 
 import { WordGrid } from "./word-grid";
 
+const LABEL = "Search, or add your own word";
+
 /** The search field. Its results stand in for `children`, which stay mounted and untouched. */
 export function WordSearch({ children }: { children: ReactNode }): ReactElement {
   const [typed, setTyped] = useState("");
+  const { largeText } = useWindowShape();
   const query = tidyWord(useDeferredValue(typed));
   return (
-    <Column gap="loose">
+    <Column gap="loose" testID="word-search">
       <Row gap="tight">
         <Column fill>
           <TextField
-            label="Search, or add your own word"
-            placeholder="Search, or add your own word"
+            label={LABEL}
+            placeholder={largeText ? "Search or add" : LABEL}
             hideLabel
             autoCorrect={false}
             enterKeyHint="search"
@@ -51,11 +55,14 @@ function Results({ query }: { query: string }): ReactElement {
   );
   const found = wordsIn(groups);
   const known = found.some(({ word }) => wordKey(word) === wordKey(query));
+  const outcome =
+    found.length > 0
+      ? `${countOf(found.length, "word")} found. Tap a word to choose it.`
+      : "No word here matches that.";
+  useEffect(() => announce(outcome), [outcome]);
   return (
     <>
-      <AppText kind="hint" aria-live="polite">
-        {found.length > 0 ? `${countOf(found.length, "word")} found` : "No word here matches that."}
-      </AppText>
+      <AppText kind="hint">{outcome}</AppText>
       {!known && <AddWord word={query} />}
       <WordGrid groups={groups} />
     </>

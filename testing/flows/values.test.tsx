@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { SETTLING_MS } from "@/components/kit/settling";
 import { currentJournal } from "@/lib/state/journal-store";
 import { usePrompts } from "@/lib/state/prompts";
 
@@ -15,6 +16,14 @@ async function type(label: string, text: string, pause = 0): Promise<void> {
   await settle(pause);
 }
 
+/** Presses each button after a moment's reading. */
+async function pressInTurn(...buttons: (string | RegExp)[]): Promise<void> {
+  for (const button of buttons) {
+    await settle(SETTLING_MS);
+    await press(button);
+  }
+}
+
 test("values are chosen and described, and confetti waits for leaving the last editor", async () => {
   await launchApp(NEW_JOURNAL, "/values");
   await press("Choose values");
@@ -25,7 +34,7 @@ test("values are chosen and described, and confetti waits for leaving the last e
 
   await press(/Honesty/);
   await type(MEANING, "No white lies");
-  await press("Next value");
+  await pressInTurn("Next value");
   await type(MEANING, "Patience first", 1000);
   expect(bursts()).toBe(0);
   await press("Done");
@@ -40,7 +49,7 @@ test("values are chosen and described, and confetti waits for leaving the last e
   expect(bursts()).toBe(0);
 });
 
-test("steady typing makes at most two writes a second, and a failed one keeps the text", async () => {
+test("steady typing makes at most two writes a second, and a failed one is tried again", async () => {
   await launchApp(threeYears(), "/values");
   await press(/Honesty/);
   await type(MEANING, "A new day", 1000);
@@ -53,6 +62,12 @@ test("steady typing makes at most two writes a second, and a failed one keeps th
   await type(MEANING, "Still here", 1000);
   expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
   expect(screen.getByLabelText(MEANING)).toHaveDisplayValue("Still here");
+
+  await press("Done");
+  phoneStorage.restart();
+  await press(/Honesty/);
+  await relaunchApp("/values");
+  expect(screen.getByText("Still here")).toBeOnTheScreen();
 });
 
 test("letting a value go keeps the last keystrokes, and Undo puts it back in its place", async () => {
@@ -68,16 +83,25 @@ test("letting a value go keeps the last keystrokes, and Undo puts it back in its
 
 test("Help me choose resumes after a kill and changes nothing until it is accepted", async () => {
   await launchApp(NEW_JOURNAL, "/values/sort");
-  for (const button of ["Essential", "Essential", "Not now", "Undo", "Matters"])
-    await press(button);
+  await pressInTurn("Essential", "Essential", "Not now", "Undo", "Matters");
   await settle(1000);
   await relaunchApp("/values/sort");
   expect(screen.getByText("3 of 60 sorted")).toBeOnTheScreen();
-  for (const button of ["Finish sorting", "Rank 2 words", /Curiosity/]) await press(button);
+  await pressInTurn("Finish sorting", "Rank 2 words", /Curiosity/);
   expect(currentJournal().values).toEqual([]);
-  await press("Use these values");
+  await pressInTurn("Use these values");
   await press(/Curiosity/);
   expect(screen.getByText("Value 1 of 2")).toBeOnTheScreen();
+});
+
+test("a double tap sorts one word, and a full top pile keeps the middle one folded", async () => {
+  await launchApp(threeYears(), "/values/sort");
+  await pressInTurn("Matters");
+  await press("Matters");
+  await pressInTurn("Finish sorting");
+  expect(screen.getAllByRole("checkbox")).toHaveLength(7);
+  await pressInTurn("Show 1 other to consider");
+  expect(screen.getAllByRole("checkbox")).toHaveLength(8);
 });
 
 test("a matrix cell cycles with each tap", async () => {

@@ -88,6 +88,11 @@ function gathering(deck: string[], piles: Sorting["piles"], moves: readonly Move
   };
 }
 
+/** How many moves put a new question. A tick leaves the same one standing. */
+export function turnsIn(moves: readonly Move[]): number {
+  return moves.filter(({ did }) => did !== "toggle").length;
+}
+
 /** Where these moves have led. A word that has since been removed drops out. */
 export function sortStep(journal: Journal, moves: readonly Move[]): SortStep {
   const deck = deckOf(journal);

@@ -1,0 +1,32 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import type { GAPS } from "@/lib/look/scales";
+
+import { Column } from "./flow";
+
+/** Longer than the gap in a double tap, and shorter than it takes to read a word. */
+export const SETTLING_MS = 300;
+
+interface SettlingProps {
+  /** Changes whenever a tap puts something new under the finger. */
+  turn?: number;
+  gap?: keyof typeof GAPS;
+  children: ReactNode;
+}
+
+/** A column that ignores touches as it appears or changes, so that a double tap acts once. */
+export function Settling({ turn = 0, gap, children }: SettlingProps): ReactElement {
+  const [settled, setSettled] = useState<number>();
+  useEffect(() => {
+    const wait = setTimeout(() => setSettled(turn), SETTLING_MS);
+    return () => clearTimeout(wait);
+  }, [turn]);
+  return (
+    <Column gap={gap} style={settled !== turn && styles.untouchable}>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: "none" } });
