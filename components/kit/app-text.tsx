@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 
 import type { Ink } from "@/lib/look/look";
-import { type TextKind, TYPE } from "@/lib/look/type";
+import { heldTo, type TextKind, TYPE } from "@/lib/look/type";
 
 import { themedStyles } from "./look";
 
@@ -24,6 +24,7 @@ export function AppText({
   align,
   fill,
   level,
+  maxFontSizeMultiplier = 2,
   style,
   ...rest
 }: AppTextProps): ReactElement {
@@ -31,8 +32,15 @@ export function AppText({
   return (
     <Text
       {...(level && { role: "heading", "aria-level": level })}
-      maxFontSizeMultiplier={2}
-      style={[kinds[kind], inks[ink], fill ? flow.fill : flow.shrink, align && flow[align], style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[
+        kinds[kind],
+        heldTo(kind, maxFontSizeMultiplier),
+        inks[ink],
+        fill ? flow.fill : flow.shrink,
+        align && flow[align],
+        style,
+      ]}
       {...rest}
     />
   );

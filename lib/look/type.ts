@@ -37,3 +37,10 @@ export const TYPE = {
 } satisfies Record<string, TextStyle>;
 
 export type TextKind = keyof typeof TYPE;
+
+/** Holds text to `most` times its usual size in a browser, which has no `maxFontSizeMultiplier`. */
+export function heldTo(kind: TextKind, most: number | null): TextStyle | undefined {
+  if (!most || sizeFactor <= most) return undefined;
+  const { fontSize = 0, lineHeight = 0 } = TYPE[kind];
+  return { fontSize: (fontSize * most) / sizeFactor, lineHeight: (lineHeight * most) / sizeFactor };
+}
