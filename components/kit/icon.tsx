@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import Svg, { Path } from "react-native-svg";
 
 import type { Ink } from "@/lib/look/look";
 
 import { useLook } from "./look";
+import { Path, Svg } from "./plain-svg";
 
 const RING = "M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0";
 

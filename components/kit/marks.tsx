@@ -17,11 +17,9 @@ export function Dot({ colour }: { colour: string }): ReactElement {
 /** A small fact above a heading, such as a date. */
 export function Tag({ text }: { text: string }): ReactElement {
   return (
-    <View style={useStyles().tag}>
-      <AppText kind="small" ink="soft">
-        {text}
-      </AppText>
-    </View>
+    <AppText kind="small" ink="soft" style={useStyles().tag}>
+      {text}
+    </AppText>
   );
 }
 
@@ -30,11 +28,9 @@ export function ChangePill({ change, show }: { change: number; show?: FigureText
   const styles = useStyles();
   const ink = change > 0 ? "gain" : "dip";
   return (
-    <View style={[styles.change, styles[ink]]}>
-      <AppText kind="figureSmall" ink={ink}>
-        {changeText(change, show)}
-      </AppText>
-    </View>
+    <AppText kind="figureSmall" ink={ink} style={[styles.change, styles[ink]]}>
+      {changeText(change, show)}
+    </AppText>
   );
 }
 
@@ -62,13 +58,19 @@ const useStyles = themedStyles((look) => ({
   dot: { width: 10, height: 10, borderRadius: CORNERS.pill },
   tag: {
     alignSelf: "flex-start",
-    maxWidth: "100%",
+    overflow: "hidden",
     paddingHorizontal: 11,
     paddingVertical: 4,
     borderRadius: CORNERS.control,
     backgroundColor: look.well,
   },
-  change: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: CORNERS.pill },
+  change: {
+    flexShrink: 0,
+    overflow: "hidden",
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    borderRadius: CORNERS.pill,
+  },
   gain: { backgroundColor: tinted(look.card, look.gain, 0.12) },
   dip: { backgroundColor: tinted(look.card, look.dip, 0.12) },
 }));

@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
@@ -8,6 +7,7 @@ import { AppText } from "./app-text";
 import { Column, Row } from "./flow";
 import { themedStyles, useLook } from "./look";
 import { Tap } from "./tap";
+import { Wash } from "./wash";
 
 interface PanelProps extends ViewProps {
   /** Washed with the accent, for the user's own words and the thing to do next. */
@@ -30,9 +30,7 @@ export function Panel({
   const frame = [styles.panel, featured && styles.featured, rows && styles.rows, style];
   const content = (
     <>
-      {featured && (
-        <LinearGradient colors={[look.tint, look.card]} {...DIAGONAL} style={styles.wash} />
-      )}
+      {featured && <Wash from={look.tint} to={look.card} style={styles.wash} />}
       {children}
     </>
   );
@@ -92,8 +90,6 @@ export function EmptyState({ title, message, children }: EmptyProps): ReactEleme
     </Panel>
   );
 }
-
-const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 0.8, y: 1 } };
 
 const spacing = StyleSheet.create({ actions: { marginTop: GAPS.row } });
 
