@@ -110,6 +110,16 @@ describe("iOS", () => {
     expect(textOf("ios/WheelLife/Info.plist")).not.toContain("UIBackgroundModes");
   });
 
+  test("only a release build writes a source map, and outside the app", () => {
+    const configurations = textOf("ios/WheelLife.xcodeproj/project.pbxproj").split(
+      "isa = XCBuildConfiguration;",
+    );
+    const mapped = configurations.filter((text) => text.includes("SOURCEMAP_FILE"));
+    const names = mapped.map((text) => /name = (\w+);/.exec(text)?.[1]);
+    expect(new Set(names)).toEqual(new Set(["Release"]));
+    expect(mapped[0]).toContain('SOURCEMAP_FILE = "$(CONFIGURATION_TEMP_DIR)/main.jsbundle.map";');
+  });
+
   test("the journal is kept out of iCloud backups", () => {
     expect(textOf("ios/WheelLife/Info.plist")).toContain(
       "<key>RCTAsyncStorageExcludeFromBackup</key><true/>",
