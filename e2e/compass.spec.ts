@@ -26,7 +26,11 @@ test("acceptance check 5: ticking both steps completes a goal in Summary", async
   await app.tab("Summary");
   const completed = page.getByRole("heading", { name: "Completed goals" }).locator("../..");
   await completed.getByRole("button", { name: "Run 5 km, 2 of 2 steps done" }).click();
+  await app.press("Edit goal");
+  await app.press("Save");
   await expect(app.button("Reopen")).toBeVisible();
+  await app.press("Back");
+  await expect(page).toHaveURL("/summary");
 });
 
 test("acceptance check 6: without Pro the 3y tab shows a lock and the paywall", async ({
@@ -62,9 +66,9 @@ test("a reflection becomes a goal, whole, with links that can be changed", async
   await expect(app.field("Title")).toHaveValue(reflection.toChange);
   await expect(app.text("10 over the limit")).toBeVisible();
   await expect(app.button("Save")).toBeDisabled();
-  await app.field("Title").fill("Sleep more");
+  await app.field("Title").fill("Sleep\nmore");
   await page.getByRole("checkbox", { name: "Rest" }).click();
-  await page.getByLabel("Target date").fill("2027-06-30");
+  await page.getByLabel("Target date").pressSequentially("06302027");
   await app.expectAccessible();
   await app.press("Save");
   await expect(app.text("Values: Rest")).toBeVisible();
@@ -104,20 +108,41 @@ test("steps are edited and deleted, and a goal archived, restored and deleted", 
   await app.press("Restore");
   await expect(app.text("1-year goal · Active")).toBeVisible();
 
+  await app.field("New step").fill("Never added");
   await app.press("Delete goal");
   await expect(app.text("Its 2 steps will be deleted too.")).toBeVisible();
   await app.press("Delete");
   await expect.poll(() => app.stored("steps")).toEqual([]);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Never");
   await page.goto(`/compass/goal/${GOAL_ID}`);
   await app.press("Go to Compass");
   await expect(app.text("No goals here yet")).toBeVisible();
 });
 
+test("an area's goals open inside the Wheel tab", async ({ app, page }) => {
+  const journal = threeYears();
+  const areaId = journal.lifeAreas[0].id;
+  const goals = journal.goals.map((goal) => ({ ...goal, areaId }));
+  await app.open({ journal: { ...journal, goals }, path: `/wheel/area/${areaId}` });
+  await app.press(/^See all \d+: Goals/);
+  await app
+    .button(/steps? done/)
+    .first()
+    .click();
+  await expect(page).toHaveURL(/\/wheel\/goal\//);
+  await app.press("Back");
+  await app.press("Back");
+  await expect(page).toHaveURL(`/wheel/area/${areaId}`);
+});
+
 test("an anchor's draft is kept, and deleting one asks first", async ({ app, page }) => {
-  await app.open({ journal: NEW_JOURNAL, path: "/compass" });
+  await app.open({ journal: NEW_JOURNAL });
+  await app.tab("Compass");
   await app.press("Add a place");
   await app.field("Where do you feel well?").fill("The lake");
-  await app.press("Close");
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await app.tab("Compass");
   await app.press("Add a place");
   await expect(app.text("8/120")).toBeVisible();
   await app.expectAccessible();

@@ -29,12 +29,19 @@ test("an affirmation is added, limited, edited, toggled and deleted", async ({ a
   await app.press("Save");
 
   await app.press("Edit: I can rest.");
+  await app.field("Affirmation").fill("Second thoughts");
+  await app.press("Close");
+  await app.press("Edit: I can rest.");
+  await app.press("Discard changes");
+  await expect(app.field("Affirmation")).toHaveValue("I can rest.");
   await app.field("Affirmation").fill("I may rest.");
   await app.press("Save");
   await page.getByRole("switch", { name: "Use in breathing: I may rest." }).click();
   await expect
     .poll(() => app.stored("affirmations"))
     .toMatchObject([{ text: "I may rest.", useInBreathing: false }]);
+  await app.text("Use in breathing").click();
+  await expect(page.getByRole("switch")).toBeChecked();
   await app.expectAccessible();
 
   await app.press("Delete: I may rest.");

@@ -18,7 +18,7 @@ import type { Affirmation } from "@/lib/journal/schema";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
-import { ask } from "@/lib/state/prompts";
+import { askToDelete } from "@/lib/state/prompts";
 
 const draftName = (id = "new"): string => `affirmation:${id}`;
 
@@ -62,8 +62,7 @@ export function AffirmationsScreen(): ReactElement {
 }
 
 async function confirmDelete({ id, text }: Affirmation): Promise<void> {
-  const question = { title: "Delete this affirmation?", message: text, action: "Delete" };
-  if (!(await ask({ ...question, destructive: true }))) return;
+  if (!(await askToDelete("this affirmation", text))) return;
   if ((await apply(deleteAffirmation, id)).saved) await discardText(draftName(id));
 }
 

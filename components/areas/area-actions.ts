@@ -7,12 +7,12 @@ import {
   removeArea,
   restyleArea,
 } from "@/lib/journal/areas/edits";
-import { tidyName } from "@/lib/journal/areas/rules";
 import { colour } from "@/lib/journal/fields";
+import { oneLine } from "@/lib/journal/one-line";
 import type { LifeArea } from "@/lib/journal/schema";
 import { apply } from "@/lib/state/apply";
 import { commitSlot, draftSlot, type Slot } from "@/lib/state/drafts";
-import { ask } from "@/lib/state/prompts";
+import { ask, askToDelete } from "@/lib/state/prompts";
 
 const LOOK = v.object({ name: v.string(), color: colour });
 
@@ -29,7 +29,7 @@ export async function saveArea(area: LifeArea | undefined, look: AreaLook): Prom
   if (!needsAnswer) return saved;
   const confirmed = await ask({
     title: `Rename ${area.name}?`,
-    message: `Its history is renamed too: past scores and reflections will show as ${tidyName(look.name)}. For a different part of life, add a new area instead.`,
+    message: `Its history is renamed too: past scores and reflections will show as ${oneLine(look.name)}. For a different part of life, add a new area instead.`,
     action: "Rename",
   });
   return confirmed && (await apply(restyleArea, { ...change, confirmed })).saved;
@@ -42,13 +42,10 @@ export async function reactivate({ id }: LifeArea): Promise<boolean> {
 export async function takeOffWheel(area: LifeArea, how: Omit<Removal, "id">): Promise<boolean> {
   const confirmed =
     !how.forGood ||
-    (await ask({
-      title: `Delete ${area.name}?`,
-      message:
-        "It has no scores or reflections. Its matrix marks and your words on what a 10 looks like go with it. Its goals stay.",
-      action: "Delete",
-      destructive: true,
-    }));
+    (await askToDelete(
+      area.name,
+      "It has no scores or reflections. Its matrix marks and your words on what a 10 looks like go with it. Its goals stay.",
+    ));
   const saved = confirmed && (await apply(removeArea, { ...how, id: area.id })).saved;
   if (saved && how.forGood) void commitSlot(areaDraft(area.id), undefined);
   return saved;

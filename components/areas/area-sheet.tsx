@@ -7,6 +7,7 @@ import { Section } from "@/components/kit/panel";
 import { Sheet } from "@/components/kit/sheet";
 import { SwatchChoice } from "@/components/kit/swatch-choice";
 import { TextField } from "@/components/kit/text-field";
+import { UnsavedNotice } from "@/components/kit/unsaved-notice";
 import { useOnce } from "@/components/kit/use-once";
 import {
   freshColour,
@@ -46,7 +47,7 @@ export function AreaSheet({ area, onClose }: AreaSheetProps): ReactElement {
   };
   const [look, setLook, clear] = useDraft(areaDraft(edited?.id), start);
   const spare = inactiveAreas(journal);
-
+  const changed = look.name !== start.name || look.color !== start.color;
   const ready = hasText(look.name) && fitsLimit(look.name, TEXT_LIMITS.areaName);
 
   const closeAfter = async (change: Promise<boolean>): Promise<void> => {
@@ -115,6 +116,7 @@ export function AreaSheet({ area, onClose }: AreaSheetProps): ReactElement {
           onChange={(color) => setLook({ ...look, color })}
         />
       </Section>
+      {edited && <UnsavedNotice differs={changed} onDiscard={clear} />}
       {edited && (
         <Standing
           active={edited.active}

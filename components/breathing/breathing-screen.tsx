@@ -39,13 +39,13 @@ export function BreathingScreen(): ReactElement {
         </AppText>
       </BreathCircle>
       <Column gap="inset">
+        <CycleStepper cycles={cycles} onChange={setCycles} />
+        <ActionButton label="Start" onPress={() => setStarted(true)} />
         <AppText align="center">
           {cues.length > 0
             ? "Each cycle shows one of your values or affirmations, in turn. Go gently, and stop whenever you like."
             : "Once you have values or affirmations, each cycle shows one. Go gently, and stop whenever you like."}
         </AppText>
-        <CycleStepper cycles={cycles} onChange={setCycles} />
-        <ActionButton label="Start" onPress={() => setStarted(true)} />
       </Column>
     </Page>
   );

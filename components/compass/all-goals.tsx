@@ -7,13 +7,14 @@ import { GOAL_STATUSES, goalsInOrder } from "@/lib/journal/compass/goal-lists";
 import type { Goal } from "@/lib/journal/schema";
 import { useJournal } from "@/lib/state/journal-store";
 
-import { goalRow } from "./goal-row";
+import { GoalRow, type InTab } from "./goal-row";
 
 /** Every goal of one horizon or one area, by status. */
 export function AllGoals({
+  tab,
   horizon,
   areaId,
-}: Partial<Pick<Goal, "horizon" | "areaId">>): ReactElement {
+}: InTab & Partial<Pick<Goal, "horizon" | "areaId">>): ReactElement {
   const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === areaId));
   const goals = useJournal((journal) => goalsInOrder(journal.goals)).filter(
     (goal) => (!horizon || goal.horizon === horizon) && (!area || goal.areaId === area.id),
@@ -26,7 +27,7 @@ export function AllGoals({
     <AllRecords
       title={area ? `Goals: ${area.name}` : horizon ? `${horizon}-year goals` : "Goals"}
       items={withStatus(status)}
-      row={goalRow}
+      row={(goal) => <GoalRow goal={goal} tab={tab} />}
       empty={`No ${STATUS_WORDS[status].toLowerCase()} goals here.`}
     >
       <PillChoice

@@ -12,7 +12,7 @@ import type { Anchor } from "@/lib/journal/schema";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
-import { ask } from "@/lib/state/prompts";
+import { askToDelete } from "@/lib/state/prompts";
 
 /** The anchors of one kind, newest first. */
 export function AnchorList({ kind, whole }: Pick<Anchor, "kind"> & ListExtent): ReactElement {
@@ -47,10 +47,7 @@ export function AnchorList({ kind, whole }: Pick<Anchor, "kind"> & ListExtent): 
 
 function anchorRow({ id, text }: Anchor): ReactElement {
   const remove = async (): Promise<void> => {
-    const title = "Delete this anchor?";
-    if (await ask({ title, message: text, action: "Delete", destructive: true })) {
-      await apply(deleteAnchor, id);
-    }
+    if (await askToDelete("this anchor", text)) await apply(deleteAnchor, id);
   };
   const bin = (
     <IconAction

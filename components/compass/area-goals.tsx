@@ -4,7 +4,7 @@ import { RecordList } from "@/components/kit/record-list";
 import { goalsInOrder } from "@/lib/journal/compass/goal-lists";
 import { useJournal } from "@/lib/state/journal-store";
 
-import { goalRow } from "./goal-row";
+import { GoalRow } from "./goal-row";
 
 export function AreaGoals({ areaId }: { areaId: string }): ReactElement {
   const goals = useJournal((journal) => goalsInOrder(journal.goals));
@@ -12,8 +12,8 @@ export function AreaGoals({ areaId }: { areaId: string }): ReactElement {
     <RecordList
       title="Goals"
       items={goals.filter((goal) => goal.areaId === areaId)}
-      row={goalRow}
-      all={`/compass/goals?area=${areaId}`}
+      row={(goal) => <GoalRow goal={goal} tab="wheel" />}
+      all={`/wheel/goals?area=${areaId}`}
       empty="Goals that you link to this area show here."
     />
   );

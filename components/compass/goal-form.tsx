@@ -65,6 +65,8 @@ export function GoalForm({ title, draft, initial, onSave, onSaved }: GoalFormPro
         limit={TEXT_LIMITS.goalTitle}
         multiline
         lines={2}
+        blurOnSubmit
+        returnKeyType="done"
       />
       <Section title="Horizon">
         <HorizonChoice value={goal.horizon} onChange={chooseHorizon} />

@@ -5,12 +5,13 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
 import { Dot, Tag } from "@/components/kit/marks";
-import { MissingPage } from "@/components/kit/missing-page";
 import { ListPage } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
 import { Panel, Section } from "@/components/kit/panel";
 import { doneCount, stepsOf } from "@/lib/journal/compass/goal-lists";
+import { progressText, statusText } from "@/lib/journal/compass/goal-words";
 import {
   archiveGoal,
   deleteGoal,
@@ -23,18 +24,19 @@ import type { Goal } from "@/lib/journal/schema";
 import { countOf, listOf } from "@/lib/journal/wording";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
-import { useJournal } from "@/lib/state/journal-store";
-import { ask } from "@/lib/state/prompts";
+import { currentJournal, useJournal } from "@/lib/state/journal-store";
+import { askToDelete } from "@/lib/state/prompts";
 
-import { progressText, useStatusText } from "./goal-row";
+import { discardGoalDrafts } from "./goal-drafts";
+import type { InTab } from "./goal-row";
 import { NewStep, StepRow, StepSheet } from "./steps";
 
-export function GoalPage({ goal }: { goal: Goal }): ReactElement {
+export function GoalPage({ goal, tab }: InTab & { goal: Goal }): ReactElement {
   const steps = useJournal((journal) => stepsOf(journal, goal.id));
   const [editingId, setEditingId] = useState<string>();
   const editing = steps.find((step) => step.id === editingId);
   const archived = goal.status === "archived";
-  const edit = (): void => router.navigate(`/compass/edit-goal/${goal.id}`);
+  const edit = (): void => router.navigate(`/${tab}/edit-goal/${goal.id}`);
 
   return (
     <>
@@ -50,7 +52,7 @@ export function GoalPage({ goal }: { goal: Goal }): ReactElement {
         footer={
           <Column gap="section" style={styles.footer}>
             {!archived && <NewStep goalId={goal.id} />}
-            <GoalActions goal={goal} stepCount={steps.length} />
+            <GoalActions goal={goal} tab={tab} />
           </Column>
         }
       >
@@ -62,19 +64,16 @@ export function GoalPage({ goal }: { goal: Goal }): ReactElement {
   );
 }
 
-export function MissingGoal(): ReactElement {
-  return <MissingPage what="goal" home="/compass" homeLabel="Go to Compass" />;
-}
-
 function GoalFacts({ goal }: { goal: Goal }): ReactElement {
   const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === goal.areaId));
   const values = useJournal((journal) => journal.values);
   const words = goal.valueIds.flatMap((id) => values.find((value) => value.id === id)?.word ?? []);
-  const status = useStatusText(goal);
+  const status = useJournal(({ steps }) => statusText(goal, steps));
+  const { largeText } = useWindowShape();
   return (
     <Panel featured>
       <Tag text={`${goal.horizon}-year goal · ${status}`} />
-      <AppText kind="headline" level={2}>
+      <AppText kind={largeText ? "subheading" : "headline"} level={2}>
         {goal.title}
       </AppText>
       {area && (
@@ -98,14 +97,14 @@ const STATUS_ACTIONS = {
   archived: [{ label: "Restore", edit: restoreGoal }],
 };
 
-function GoalActions({ goal, stepCount }: { goal: Goal; stepCount: number }): ReactElement {
+function GoalActions({ goal, tab }: InTab & { goal: Goal }): ReactElement {
   const remove = async (): Promise<void> => {
-    const steps = stepCount > 0 ? `Its ${countOf(stepCount, "step")} will be deleted too. ` : "";
-    const message = `${steps}This can't be undone.`;
-    if (await ask({ title: "Delete this goal?", message, action: "Delete", destructive: true })) {
-      goBack("/compass");
-      await apply(deleteGoal, goal.id);
-    }
+    const steps = stepsOf(currentJournal(), goal.id);
+    const too =
+      steps.length > 0 ? `Its ${countOf(steps.length, "step")} will be deleted too. ` : "";
+    if (!(await askToDelete("this goal", `${too}This can't be undone.`))) return;
+    goBack(`/${tab}`);
+    if ((await apply(deleteGoal, goal.id)).saved) discardGoalDrafts(goal.id, steps);
   };
   return (
     <Column>

@@ -3,46 +3,34 @@ import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/kit/list-row";
 import { RowFigure } from "@/components/kit/record-list";
-import { STATUS_WORDS } from "@/lib/content/compass";
 import { doneCount, stepsOf } from "@/lib/journal/compass/goal-lists";
+import { progressText, statusText } from "@/lib/journal/compass/goal-words";
 import { dateText } from "@/lib/journal/dates";
-import { goalMetOn } from "@/lib/journal/lookups";
 import type { Goal } from "@/lib/journal/schema";
-import { countOf } from "@/lib/journal/wording";
 import { useJournal } from "@/lib/state/journal-store";
 
-export function openGoal(id: string): void {
-  router.navigate(`/compass/goal/${id}`, { withAnchor: true });
+export interface InTab {
+  /** A goal opens inside the tab that lists it, so that Back returns to that list. */
+  tab: "compass" | "summary" | "wheel";
 }
 
-export function progressText(done: number, total: number): string {
-  return total === 0 ? "No steps" : `${done} of ${countOf(total, "step")} done`;
-}
-
-/** "Active", "Completed 6 Jan 2027" or "Archived". */
-export function useStatusText(goal: Goal): string {
-  const metOn = useJournal(({ steps }) => goal.status === "done" && goalMetOn(goal, steps));
-  return STATUS_WORDS[goal.status] + (metOn ? ` ${dateText(metOn)}` : "");
-}
-
-function GoalRow({ goal }: { goal: Goal }): ReactElement {
-  const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === goal.areaId));
+export function GoalRow({ goal, tab }: InTab & { goal: Goal }): ReactElement {
   const total = useJournal((journal) => stepsOf(journal, goal.id).length);
   const done = useJournal((journal) => doneCount(stepsOf(journal, goal.id)));
-  const status = useStatusText(goal);
-  const target = goal.targetDate && `By ${dateText(goal.targetDate)}`;
-  const facts = [area?.name, goal.status === "active" ? target : status].filter(Boolean);
+  const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === goal.areaId));
+  const when = useJournal(({ steps }) =>
+    goal.status === "active"
+      ? goal.targetDate && `By ${dateText(goal.targetDate)}`
+      : statusText(goal, steps),
+  );
+  const facts = [area?.name, when].filter(Boolean);
   return (
     <ListRow
       title={goal.title}
       hint={facts.join(" · ")}
       after={total > 0 ? <RowFigure text={`${done}/${total}`} /> : undefined}
       aria-label={[goal.title, progressText(done, total), ...facts].join(", ")}
-      onPress={() => openGoal(goal.id)}
+      onPress={() => router.navigate(`/${tab}/goal/${goal.id}`)}
     />
   );
-}
-
-export function goalRow(goal: Goal): ReactElement {
-  return <GoalRow goal={goal} />;
 }

@@ -11,7 +11,7 @@ import type { Goal } from "@/lib/journal/schema";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
 import { requirePro } from "@/lib/state/pro-gate";
 
-import { goalRow } from "./goal-row";
+import { GoalRow } from "./goal-row";
 import { HorizonChoice } from "./horizon-choice";
 
 /** Goals under 1y, 3y and 5y. Those made with Pro stay readable beneath the lock. */
@@ -43,7 +43,7 @@ export function HorizonGoals(): ReactElement {
           items={goals.filter((goal) => goal.status !== "archived")}
           total={goals.length}
           few={5}
-          row={goalRow}
+          row={(goal) => <GoalRow goal={goal} tab="compass" />}
           all={`/compass/goals?horizon=${horizon}`}
           empty={`No goals here yet. Choose something you'd like to be true ${ahead} from now.`}
         />

@@ -10,7 +10,7 @@ import { themedStyles } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
 import { TextField } from "@/components/kit/text-field";
-import { TextSheet } from "@/components/kit/text-sheet";
+import { discardText, TextSheet } from "@/components/kit/text-sheet";
 import { useOnce } from "@/components/kit/use-once";
 import { haptic } from "@/lib/device/haptics";
 import {
@@ -27,6 +27,8 @@ import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { draftSlot, readSlot, useDraft } from "@/lib/state/drafts";
 import { showMessage } from "@/lib/state/prompts";
+
+import { newStepDraft, stepDraft } from "./goal-drafts";
 
 interface StepRowProps {
   step: Step;
@@ -63,7 +65,7 @@ export function StepRow({ step, onEdit }: StepRowProps): ReactElement {
 }
 
 export function NewStep({ goalId }: { goalId: string }): ReactElement {
-  const slot = draftSlot(`new-step:${goalId}`, v.string());
+  const slot = draftSlot(newStepDraft(goalId), v.string());
   const [text, setText, clear] = useDraft(slot, "");
   const ready = hasText(text) && fitsLimit(text, TEXT_LIMITS.step);
   const add = useOnce(async () => {
@@ -93,13 +95,14 @@ export function StepSheet({ step, onClose }: { step: Step; onClose: () => void }
   const remove = async (): Promise<void> => {
     onClose();
     if (!(await apply(deleteStep, step.id)).saved) return;
+    void discardText(stepDraft(step.id));
     showMessage("Step deleted", { label: "Undo", onPress: () => void apply(putStepBack, step) });
   };
   return (
     <TextSheet
       title="Edit step"
       label="Step"
-      draft={`step:${step.id}`}
+      draft={stepDraft(step.id)}
       initial={step.text}
       limit={TEXT_LIMITS.step}
       onSave={(text) => apply(rewordStep, { id: step.id, text })}

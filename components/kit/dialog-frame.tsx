@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
 import { themedStyles } from "./look";
+import { useDismissal } from "./use-dismissal";
 
 interface DialogFrameProps {
   label: string;
@@ -28,6 +29,7 @@ export function DialogFrame({
 }: DialogFrameProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useDismissal(onClose);
   return (
     <Modal
       visible={visible}

@@ -47,7 +47,7 @@ export function FewRecords<Item extends { id: string }>({
           label={`See all ${total}`}
           aria-label={`See all ${total}: ${title}`}
           tone="plain"
-          onPress={() => router.navigate(all, { withAnchor: true })}
+          onPress={() => router.navigate(all)}
           style={styles.more}
         />
       )}

@@ -8,6 +8,7 @@ import { commitSlot, draftSlot, type Slot, useDraft } from "@/lib/state/drafts";
 import { ActionButton } from "./buttons";
 import { Sheet } from "./sheet";
 import { TextField } from "./text-field";
+import { UnsavedNotice } from "./unsaved-notice";
 import { useOnce } from "./use-once";
 
 interface TextSheetProps {
@@ -28,7 +29,7 @@ interface TextSheetProps {
 
 const textSlot = (draft: string): Slot<string> => draftSlot(draft, v.string());
 
-/** Forgets a sheet's unsaved text, once the record that it belongs to is gone. */
+/** Forgets unsaved text, once the record that it belongs to is gone. */
 export function discardText(draft: string): Promise<void> {
   return commitSlot(textSlot(draft), undefined);
 }
@@ -78,6 +79,7 @@ export function TextSheet({
           onSubmitEditing: save,
         })}
       />
+      <UnsavedNotice differs={initial !== "" && text !== initial} onDiscard={clear} />
       {children}
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Pressable } from "react-native";
 import { Switch } from "react-native-paper";
 
 import { ListRow } from "./list-row";
@@ -9,7 +10,6 @@ interface ToggleRowProps {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
-  disabled?: boolean;
   /** Needed when several rows have the same title. */
   label?: string;
 }
@@ -18,18 +18,22 @@ export function ToggleRow({
   title,
   hint,
   label = title,
+  value,
   onChange,
-  ...state
 }: ToggleRowProps): ReactElement {
   const theme = usePaperTheme();
   const control = (
     <Switch
       theme={theme}
       aria-label={label}
-      hitSlop={12}
       onValueChange={(value) => void onChange(value)}
-      {...state}
+      value={value}
     />
   );
-  return <ListRow title={title} hint={hint} after={control} />;
+  // The whole row is the target for a thumb. A keyboard or a screen reader finds only the switch.
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => void onChange(!value)}>
+      <ListRow title={title} hint={hint} after={control} />
+    </Pressable>
+  );
 }

@@ -11,6 +11,7 @@ import { AppText } from "./app-text";
 import { Column } from "./flow";
 import { themedStyles, useLook } from "./look";
 import { Tap } from "./tap";
+import { useDismissal } from "./use-dismissal";
 
 export interface WhenFieldProps {
   label: string;
@@ -26,6 +27,7 @@ export function WhenField({ label, mode, value, onChange }: WhenFieldProps): Rea
   const look = useLook();
   const today = useToday();
   const [open, setOpen] = useState(false);
+  useDismissal(() => setOpen(false));
   const isDate = mode === "date";
   const shown = value === undefined ? `Choose a ${mode}` : isDate ? dateText(value) : value;
   // Noon, because a clock change can skip midnight.

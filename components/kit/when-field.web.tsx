@@ -11,7 +11,7 @@ import type { WhenFieldProps } from "./when-field";
 
 export function WhenField({ label, mode, value, onChange }: WhenFieldProps): ReactElement {
   const look = useLook();
-  // A half-typed date reads as empty. It is held here, so the caller gets only whole values.
+  // A half-typed date reads as empty, or as the year 20. It is held here, so the caller gets only whole values.
   const [typed, setTyped] = useState<string>();
   return (
     <Column>
@@ -21,11 +21,12 @@ export function WhenField({ label, mode, value, onChange }: WhenFieldProps): Rea
       <input
         type={mode}
         aria-label={label}
-        max={mode === "date" ? "9999-12-31" : undefined}
+        {...(mode === "date" && { min: "1000-01-01", max: "9999-12-31" })}
         value={typed ?? value ?? ""}
         onChange={({ target }) => {
-          setTyped(target.value ? undefined : "");
-          if (target.value) onChange(target.value);
+          const whole = target.value !== "" && target.validity.valid;
+          setTyped(whole ? undefined : target.value);
+          if (whole) onChange(target.value);
         }}
         onBlur={() => setTyped(undefined)}
         style={inputStyle(look)}

@@ -4,20 +4,22 @@ import type { ReactElement } from "react";
 import { BreathingLinks } from "@/components/breathing/breathing-links";
 import { Icon } from "@/components/kit/icon";
 import { ListRow } from "@/components/kit/list-row";
-import { Panel } from "@/components/kit/panel";
+import { Panel, Section } from "@/components/kit/panel";
 import { useAllows } from "@/lib/state/journal-store";
 
 export function JournalLinks(): ReactElement {
   const unlocked = useAllows("areas");
   return (
-    <Panel rows>
-      <ListRow
-        title="Life areas"
-        hint={`Rename, recolour and add areas${unlocked ? "" : " with Pro"}`}
-        after={unlocked ? undefined : <Icon name="lock" ink="quiet" size={16} />}
-        onPress={() => router.navigate("/more/areas")}
-      />
-      <BreathingLinks tab="more" />
-    </Panel>
+    <Section title="Your journal">
+      <Panel rows>
+        <ListRow
+          title="Life areas"
+          hint={`Rename, recolour and add areas${unlocked ? "" : " with Pro"}`}
+          after={unlocked ? undefined : <Icon name="lock" ink="quiet" size={16} />}
+          onPress={() => router.navigate("/more/areas")}
+        />
+        <BreathingLinks tab="more" />
+      </Panel>
+    </Section>
   );
 }

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useEffectEvent } from "react";
-import * as v from "valibot";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
@@ -7,12 +6,13 @@ import { Column } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
 import { TextField } from "@/components/kit/text-field";
+import { discardText } from "@/components/kit/text-sheet";
 import { dateText, dayOf } from "@/lib/journal/dates";
 import { deleteNote, writeNote } from "@/lib/journal/notes/notes";
 import type { Note } from "@/lib/journal/schema";
 import { apply } from "@/lib/state/apply";
-import { commitSlot, draftSlot, readSlot } from "@/lib/state/drafts";
-import { ask } from "@/lib/state/prompts";
+import { commitSlot, readSlot } from "@/lib/state/drafts";
+import { askToDelete } from "@/lib/state/prompts";
 import { useAutosave } from "@/lib/state/use-autosave";
 
 import { UNSAVED_NOTE } from "./new-note";
@@ -28,9 +28,8 @@ export function NotePage({ id, note }: { id: string; note: Note | undefined }): 
   const remove = async (): Promise<void> => {
     // A save that ran after the deletion would bring the note back.
     await field.onBlur();
-    const question = { title: "Delete this note?", message: "This can't be undone." };
-    if (!(await ask({ ...question, action: "Delete", destructive: true }))) return;
-    void commitSlot(draftSlot(draft, v.string()), undefined);
+    if (!(await askToDelete("this note", "This can't be undone."))) return;
+    void discardText(draft);
     if (readSlot(UNSAVED_NOTE) === id) void commitSlot(UNSAVED_NOTE, undefined);
     goBack("/summary");
     await apply(deleteNote, id);

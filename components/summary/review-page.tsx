@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { progressText } from "@/components/compass/goal-row";
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
@@ -13,16 +12,20 @@ import { Panel, Section } from "@/components/kit/panel";
 import { ProLock } from "@/components/pro/pro-page";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { YEAR_PROMPTS } from "@/lib/content/year-prompts";
+import { progressText } from "@/lib/journal/compass/goal-words";
 import { dateText } from "@/lib/journal/dates";
 import { hasText } from "@/lib/journal/fields";
-import { deleteReview, type ReviewContents, reviewContents } from "@/lib/journal/reviews/reviews";
+import {
+  deleteReview,
+  type ReviewContents,
+  reviewContents,
+  reviewTitle,
+} from "@/lib/journal/reviews/reviews";
 import type { Review } from "@/lib/journal/schema";
 import { scoreText } from "@/lib/journal/scores";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
-import { ask } from "@/lib/state/prompts";
-
-import { reviewTitle } from "./review-list";
+import { askToDelete } from "@/lib/state/prompts";
 
 export function ReviewPage({ review }: { review: Review }): ReactElement {
   const journal = useJournal((whole) => whole);
@@ -31,7 +34,7 @@ export function ReviewPage({ review }: { review: Review }): ReactElement {
 
   const remove = async (): Promise<void> => {
     const message = "Your assessments, goals and values stay as they are.";
-    if (await ask({ title: "Delete this review?", message, action: "Delete", destructive: true })) {
+    if (await askToDelete("this review", message)) {
       goBack("/summary");
       await apply(deleteReview, review.id);
     }

@@ -24,9 +24,11 @@ interface Prompts {
   confetti: number;
   /** Open sheets, topmost last. Prompts are drawn inside the top one, or it would cover them. */
   sheets: readonly string[];
+  /** Counts up to tell every open modal to close. */
+  sweeps: number;
 }
 
-export const usePrompts = create<Prompts>(() => ({ confetti: 0, sheets: [] }));
+export const usePrompts = create<Prompts>(() => ({ confetti: 0, sheets: [], sweeps: 0 }));
 
 /** Asks before something that cannot be taken back. Dismissing is a no. */
 export function ask(question: Question): Promise<boolean> {
@@ -38,6 +40,16 @@ export function ask(question: Question): Promise<boolean> {
     };
     usePrompts.setState({ question: { ...question, answer } });
   });
+}
+
+/** `what` follows the verb in the title: "Delete this goal?" */
+export function askToDelete(what: string, message: string): Promise<boolean> {
+  return ask({ title: `Delete ${what}?`, message, action: "Delete", destructive: true });
+}
+
+/** Closes every sheet and picker, and answers no to a question. What was typed stays in its draft. */
+export function closeModals(): void {
+  usePrompts.setState(({ sweeps }) => ({ sweeps: sweeps + 1 }));
 }
 
 export function showMessage(text: string, action?: Message["action"]): void {

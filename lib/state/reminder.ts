@@ -18,7 +18,8 @@ import { changePreferences } from "@/lib/journal/settings";
 import { apply } from "./apply";
 import { commitSlot, deviceSlot, readSlot } from "./drafts";
 import { currentJournal, useJournalStore } from "./journal-store";
-import { showMessage } from "./prompts";
+import { usePaywallWait } from "./pro-gate";
+import { closeModals, showMessage } from "./prompts";
 import { mayWrite } from "./session";
 
 const REMINDER_TEXT = "Time for your monthly check-in";
@@ -92,6 +93,13 @@ function sync(): void {
   lastSync = lastSync.then(matchSettings).catch(() => undefined);
 }
 
+function openAssessment(): void {
+  closeModals();
+  // Or a second set of tabs would open over the paywall, with its action waiting for ever.
+  if (usePaywallWait.getState().release) router.back();
+  router.navigate("/wheel/assess", { withAnchor: true });
+}
+
 /** Keeps the one notification in step with the settings, the permission and the time zone. */
 export function watchReminder(): () => void {
   if (!CAN_NOTIFY) return () => undefined;
@@ -102,7 +110,7 @@ export function watchReminder(): () => void {
       if (!turningOff && wishOf(journal.settings) !== wishOf(before.journal.settings)) sync();
     }),
     watchPresence(sync),
-    watchReminderTaps(() => router.navigate("/wheel/assess", { withAnchor: true })),
+    watchReminderTaps(openAssessment),
   ];
   return () => stops.forEach((stop) => stop());
 }

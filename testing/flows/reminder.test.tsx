@@ -5,7 +5,9 @@ import { Linking, Platform } from "react-native";
 import type { Edit } from "@/lib/journal/edit";
 import type { Journal } from "@/lib/journal/schema";
 import { apply } from "@/lib/state/apply";
+import { currentJournal } from "@/lib/state/journal-store";
 
+import { GOAL_ID, withGoal } from "../goals";
 import { NEW_JOURNAL } from "../journals";
 import { launchApp, press, relaunchApp, settle } from "../launch-app";
 import { moveApp } from "../move-app";
@@ -17,6 +19,7 @@ const REMINDED: Journal = {
   ...NEW_JOURNAL,
   settings: { ...NEW_JOURNAL.settings, reminderOn: true, reminderDay: 12, reminderTime: "08:05" },
 };
+const HIDDEN_TOO = { includeHiddenElements: true };
 const HINT = /Notifications are off for Wheel Life/;
 
 // The native switch calls its state `on` on Android, which the `checked` query does not read.
@@ -27,6 +30,13 @@ const nextAlarm = (): Date | undefined => [...phone.alarms.values()][0]?.at;
 async function turn(on: boolean): Promise<void> {
   fireEvent(screen.getByLabelText("Monthly reminder"), "valueChange", on);
   await settle();
+}
+
+async function tapReminder(): Promise<void> {
+  act(() => phone.tap());
+  await settle();
+  // iOS's picker slides away.
+  await settle(1000);
 }
 
 afterEach(() => jest.setSystemTime(jest.getRealSystemTime()));
@@ -67,6 +77,16 @@ test("there is exactly one notification, which follows the day and time until it
   ]);
   await turn(false);
   expect(phone.requests).toEqual([]);
+});
+
+test("the time picker opens at the set time, and a tap on the reminder closes it unchanged", async () => {
+  await launchApp(REMINDED, "/more");
+  await press("Time: 08:05");
+  const { mode, value } = screen.getByTestId("picker").props;
+  expect([mode, value.getHours(), value.getMinutes()]).toEqual(["time", 8, 5]);
+  await tapReminder();
+  expect(screen.queryByTestId("picker", HIDDEN_TOO)).toBeNull();
+  expect(phone.requests).toMatchObject([{ trigger: { hour: 8, minute: 5 } }]);
 });
 
 test("imported settings ask for permission and set the reminder", async () => {
@@ -138,8 +158,7 @@ test("a refusal that cannot be saved is not tried over and over", async () => {
 
 test("a tap opens a new assessment, from a cold start too, and only once", async () => {
   await launchApp(REMINDED, "/more");
-  act(() => phone.tap());
-  await settle();
+  await tapReminder();
   expect(routes).toHavePathname("/wheel/assess");
 
   await cleanupAsync();
@@ -148,4 +167,33 @@ test("a tap opens a new assessment, from a cold start too, and only once", async
   expect(routes).toHavePathname("/wheel/assess");
   await relaunchApp("/");
   expect(routes).toHavePathname("/wheel");
+});
+
+test("a tap closes an open sheet, keeping its text, and answers no to a question", async () => {
+  await launchApp({ ...withGoal(["Jog"]), settings: REMINDED.settings }, `/compass/goal/${GOAL_ID}`);
+  await press("Edit Jog");
+  fireEvent.changeText(screen.getByLabelText("Step"), "Jog twice");
+  await tapReminder();
+  expect(screen.queryByLabelText("Step", HIDDEN_TOO)).toBeNull();
+
+  await press("Compass", "tab");
+  await press("Edit Jog");
+  expect(screen.getByLabelText("Step")).toHaveDisplayValue("Jog twice");
+  await press("Close");
+  await press("Delete goal");
+  await tapReminder();
+  expect(screen.queryByText("Delete this goal?", HIDDEN_TOO)).toBeNull();
+  expect(routes).toHavePathname("/wheel/assess");
+  expect(currentJournal().goals).toHaveLength(1);
+});
+
+test("a tap closes the paywall, so that nothing is left waiting behind it", async () => {
+  await launchApp(REMINDED, "/compass");
+  await press("3y, locked", "radio");
+  expect(routes).toHavePathname("/paywall");
+  await tapReminder();
+  expect(routes).toHavePathname("/wheel/assess");
+  await press("Compass", "tab");
+  await press("Add a place");
+  expect(screen.getByLabelText("Where do you feel well?")).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { BackupSection } from "@/components/backup/backup-section";
 import { AppText } from "@/components/kit/app-text";
+import { BelowFold } from "@/components/kit/below-fold";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { Section } from "@/components/kit/panel";
@@ -17,12 +18,14 @@ export default function MoreRoute(): ReactElement {
       <PageHeading title="More" />
       <JournalLinks />
       <BackupSection />
-      <ReminderSection />
-      <AppearanceSection />
       <ProSection />
-      <Section title="Not medical advice">
-        <AppText>{NOT_MEDICAL}</AppText>
-      </Section>
+      <BelowFold>
+        <ReminderSection />
+        <AppearanceSection />
+        <Section title="Not medical advice">
+          <AppText>{NOT_MEDICAL}</AppText>
+        </Section>
+      </BelowFold>
     </Page>
   );
 }

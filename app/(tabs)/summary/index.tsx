@@ -1,15 +1,14 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { BelowFold } from "@/components/kit/below-fold";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
-import { NoteList } from "@/components/notes/note-list";
 import { ExportSummaryButton } from "@/components/pdf/export-summary-button";
-import { ActiveGoals, CompletedGoals, RecentSteps } from "@/components/summary/progress-lists";
-import { ReviewList } from "@/components/summary/review-list";
 import { SaveReviewButton } from "@/components/summary/save-review-button";
+import { SummaryList } from "@/components/summary/summary-lists";
 import { useAllows } from "@/lib/state/journal-store";
 
 export default function SummaryRoute(): ReactElement {
@@ -30,11 +29,13 @@ export default function SummaryRoute(): ReactElement {
           <ExportSummaryButton />
         </Row>
       </Column>
-      <ActiveGoals />
-      <CompletedGoals />
-      <RecentSteps />
-      <NoteList />
-      <ReviewList />
+      <SummaryList name="goals" />
+      <SummaryList name="completed" />
+      <BelowFold>
+        <SummaryList name="steps" />
+        <SummaryList name="notes" />
+        <SummaryList name="reviews" />
+      </BelowFold>
     </Page>
   );
 }

@@ -1,8 +1,9 @@
 import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edit";
 import { activeAreas } from "../lookups";
+import { oneLine } from "../one-line";
 import { allows, PLANS } from "../plans";
 import type { LifeArea } from "../schema";
-import { isDeletable, isRated, nameProblem, needsReplacement, tidyName } from "./rules";
+import { isDeletable, isRated, nameProblem, needsReplacement } from "./rules";
 
 export type AreaLook = Pick<LifeArea, "name" | "color">;
 
@@ -30,7 +31,7 @@ export const addToWheel = withPro<Newcomer>((journal, newcomer, { newId }) => {
   if (problem) return refuse(problem);
   const added: LifeArea = {
     id: newId(),
-    name: tidyName(newcomer.name),
+    name: oneLine(newcomer.name),
     color: newcomer.color,
     order: Math.max(-1, ...lifeAreas.map(({ order }) => order)) + 1,
     active: true,
@@ -44,10 +45,10 @@ export const restyleArea = withPro<AreaLook & { id: string; confirmed?: boolean 
   (journal, { id, color, confirmed, ...input }) => {
     const area = journal.lifeAreas.find((candidate) => candidate.id === id);
     if (!area) return NO_CHANGE;
-    const name = tidyName(input.name);
+    const name = oneLine(input.name);
     const problem = nameProblem(journal.lifeAreas, name, id);
     if (problem) return refuse(problem);
-    const renamed = name !== tidyName(area.name);
+    const renamed = name !== oneLine(area.name);
     if (renamed && !confirmed && isRated(journal, id)) return { refused: "needsAnswer" };
     return { changes: { lifeAreas: patchRecord(journal.lifeAreas, id, { name, color }) } };
   },

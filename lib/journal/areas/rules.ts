@@ -2,6 +2,7 @@ import { AREA_COLOURS } from "@/lib/look/palettes";
 
 import { hasText } from "../fields";
 import { activeAreas, areasInOrder, reflectionsByArea } from "../lookups";
+import { oneLine } from "../one-line";
 import { PLANS } from "../plans";
 import type { Journal, LifeArea } from "../schema";
 
@@ -32,10 +33,6 @@ export function needsReplacement(journal: Journal, area: LifeArea): boolean {
   return wheel.length <= PLANS.pro.minAreas && wheel.some(({ id }) => id === area.id);
 }
 
-export function tidyName(name: string): string {
-  return name.trim().replace(/\s+/g, " ");
-}
-
 /** Why a name cannot be used. Sliders and rows go by name, so two areas may not share one. */
 export function nameProblem(
   areas: readonly LifeArea[],
@@ -43,8 +40,8 @@ export function nameProblem(
   ownId?: string,
 ): string | undefined {
   if (!hasText(name)) return "Give the area a name.";
-  const folded = tidyName(name).toLowerCase();
-  const namesakes = areas.filter((area) => tidyName(area.name).toLowerCase() === folded);
+  const folded = oneLine(name).toLowerCase();
+  const namesakes = areas.filter((area) => oneLine(area.name).toLowerCase() === folded);
   const [first] = namesakes;
   // A backup may hold two of a name, and either may keep it.
   if (!first || namesakes.some(({ id }) => id === ownId)) return undefined;

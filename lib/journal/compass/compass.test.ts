@@ -154,13 +154,13 @@ describe("steps", () => {
 describe("lists", () => {
   test("recent steps are latest first, and skip a step whose goal is gone", () => {
     const orphan = { ...FINISHED.steps[0], id: testId(7), goalId: testId(8) };
-    const steps = recentSteps(FINISHED.goals, [...FINISHED.steps, orphan]);
+    const steps = recentSteps({ ...FINISHED, steps: [...FINISHED.steps, orphan] });
     expect(steps.map((step) => step.text)).toEqual(["Buy shoes", "Jog"]);
   });
 
   test("completed goals go by the day they were met, and all goals by status and age", () => {
     const { goals, steps } = threeYears();
-    const days = completedGoals(goals, steps).map((goal) => goalMetOn(goal, steps));
+    const days = completedGoals({ goals, steps }).map((goal) => goalMetOn(goal, steps));
     expect(days).toHaveLength(7);
     expect(days).toEqual([...days].sort().reverse());
     const ordered = goalsInOrder(goals);

@@ -26,6 +26,10 @@ export const goalsInOrder = remembered((goals: Journal["goals"]): readonly Goal[
     ),
 );
 
+export const activeGoals = remembered((goals: Journal["goals"]): readonly Goal[] =>
+  goalsInOrder(goals).filter((goal) => goal.status === "active"),
+);
+
 /** Latest day first, then latest instant. Anything without a day comes last. */
 function latestDoneFirst<Item extends { doneAt?: string }>(
   items: readonly Item[],
@@ -38,14 +42,26 @@ function latestDoneFirst<Item extends { doneAt?: string }>(
     .reverse();
 }
 
-export function completedGoals(goals: Journal["goals"], steps: Journal["steps"]): Goal[] {
-  const done = goals.filter((goal) => goal.status === "done");
-  return latestDoneFirst(done, (goal) => goalMetOn(goal, steps));
+type Plans = Pick<Journal, "goals" | "steps">;
+
+/** As `remembered`, for a list that depends on both collections. */
+function rememberedForPlans<Item>(
+  derive: (plans: Plans) => readonly Item[],
+): (plans: Plans) => readonly Item[] {
+  const lookUp = remembered((goals: Plans["goals"]) =>
+    remembered((steps: Plans["steps"]) => derive({ goals, steps })),
+  );
+  return ({ goals, steps }) => lookUp(goals)(steps);
 }
 
+export const completedGoals = rememberedForPlans(({ goals, steps }) => {
+  const done = goals.filter((goal) => goal.status === "done");
+  return latestDoneFirst(done, (goal) => goalMetOn(goal, steps));
+});
+
 /** A step whose goal is gone is skipped. */
-export function recentSteps(goals: Journal["goals"], steps: Journal["steps"]): Step[] {
+export const recentSteps = rememberedForPlans(({ goals, steps }) => {
   const known = new Set(goals.map((goal) => goal.id));
   const done = steps.filter((step) => step.done && known.has(step.goalId));
   return latestDoneFirst(done, doneDayOf);
-}
+});

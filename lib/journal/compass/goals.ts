@@ -1,6 +1,7 @@
 import type { Moment } from "../dates";
 import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edit";
 import { goalMetOn } from "../lookups";
+import { oneLine } from "../one-line";
 import { planOf } from "../plans";
 import type { Goal, Journal } from "../schema";
 
@@ -26,7 +27,7 @@ export function allowsHorizon({ settings }: Journal, horizon: Goal["horizon"]): 
 
 /** Names every field, so that one which the form left out is cleared. */
 function tidied({ title, horizon, areaId, valueIds, targetDate }: GoalDetails): GoalDetails {
-  return { title: title.trim(), horizon, areaId, valueIds, targetDate };
+  return { title: oneLine(title), horizon, areaId, valueIds, targetDate };
 }
 
 export const addGoal: Edit<GoalDetails> = (journal, details, { now, newId }) => {

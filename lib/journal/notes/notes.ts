@@ -1,6 +1,7 @@
 import { compareInstants } from "../dates";
 import { type Edit, NO_CHANGE, patchRecord, withoutRecord } from "../edit";
 import { hasText } from "../fields";
+import { oneLine } from "../one-line";
 import { remembered } from "../remembered";
 import type { Journal, Note } from "../schema";
 
@@ -31,7 +32,7 @@ const OPENING_LENGTH = 70;
 
 /** The start of a text on one line, to stand for it in a list. */
 export function openingOf(text: string): string {
-  const line = text.trim().replace(/\s+/g, " ");
+  const line = oneLine(text);
   const start = [...line.slice(0, 2 * OPENING_LENGTH)].slice(0, OPENING_LENGTH).join("");
   if (start === line) return line;
   return `${start.replace(/[.,]? \S{0,20}$/, "")}…`;

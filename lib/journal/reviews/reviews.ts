@@ -1,4 +1,4 @@
-import { dayOf, inDateOrder } from "../dates";
+import { dateText, dayOf, inDateOrder } from "../dates";
 import { type Edit, withoutRecord } from "../edit";
 import { areasInOrder, latestAssessment } from "../lookups";
 import { allows } from "../plans";
@@ -26,6 +26,10 @@ export const deleteReview: Edit<string> = ({ reviews }, id) => ({
 export const reviewsInOrder = remembered((reviews: Journal["reviews"]): readonly Review[] =>
   inDateOrder(reviews).reverse(),
 );
+
+export function reviewTitle(review: Review): string {
+  return review.yearEnd ? `Closing ${review.yearEnd.year}` : `Review of ${dateText(dayOf(review))}`;
+}
 
 export interface ReviewContents {
   assessedOn?: string;
