@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent } from "react";
+import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
@@ -21,9 +21,6 @@ import { UNSAVED_NOTE } from "./new-note";
 export function NotePage({ id, note }: { id: string; note: Note | undefined }): ReactElement {
   const draft = `note:${id}`;
   const field = useAutosave(draft, note?.text ?? "", (text) => apply(writeNote, { id, text }));
-  // Words that could not be saved last time get another try.
-  const retry = useEffectEvent(field.onBlur);
-  useEffect(() => void retry(), []);
 
   const remove = async (): Promise<void> => {
     // A save that ran after the deletion would bring the note back.

@@ -170,7 +170,10 @@ test("a tap opens a new assessment, from a cold start too, and only once", async
 });
 
 test("a tap closes an open sheet, keeping its text, and answers no to a question", async () => {
-  await launchApp({ ...withGoal(["Jog"]), settings: REMINDED.settings }, `/compass/goal/${GOAL_ID}`);
+  await launchApp(
+    { ...withGoal(["Jog"]), settings: REMINDED.settings },
+    `/compass/goal/${GOAL_ID}`,
+  );
   await press("Edit Jog");
   fireEvent.changeText(screen.getByLabelText("Step"), "Jog twice");
   await tapReminder();
