@@ -4,6 +4,7 @@ const CACHE = "file:///cache";
 const DOCUMENTS = "file:///documents";
 
 interface SharedFile {
+  uri: string;
   name: string;
   mimeType: string | undefined;
   bytes: Buffer;
@@ -70,6 +71,8 @@ class PhoneFiles {
     this.expectRunning();
     if (!this.files.delete(uri) && !this.folders.delete(uri)) throw new Error(`Nothing at ${uri}`);
     for (const inside of this.under(uri)) this.files.delete(inside);
+    for (const inside of this.folders)
+      if (inside.startsWith(`${uri}/`)) this.folders.delete(inside);
   }
 
   under(folder: string): string[] {
@@ -140,8 +143,11 @@ class Directory extends Entry {
     return phoneFiles.folders.has(this.uri);
   }
 
-  create({ idempotent = false } = {}): void {
+  create({ idempotent = false, intermediates = false } = {}): void {
     if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
+    const parent = new Directory(posix.dirname(this.uri));
+    if (!parent.exists && !intermediates) throw new Error(`No folder for ${this.uri}`);
+    if (!parent.exists) parent.create({ intermediates });
     phoneFiles.folders.add(this.uri);
   }
 
@@ -159,7 +165,12 @@ export const fileSystem = {
 
 export const sharing = {
   async shareAsync(uri: string, { mimeType }: { mimeType?: string } = {}): Promise<void> {
-    phoneFiles.shared.push({ name: posix.basename(uri), mimeType, bytes: phoneFiles.read(uri) });
+    phoneFiles.shared.push({
+      uri,
+      name: posix.basename(uri),
+      mimeType,
+      bytes: phoneFiles.read(uri),
+    });
   },
 };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { IconAction } from "@/components/kit/buttons";
+import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
 import { Busy } from "@/components/kit/progress";
@@ -24,6 +24,7 @@ export function BackupStatus({ inSheet = false }: { inSheet?: boolean }): ReactE
         <IconAction label="Dismiss" icon="close" onPress={dismiss} style={styles.dismiss} />
       </Row>
       <AppText>{notice.text}</AppText>
+      {notice.action && <ActionButton {...notice.action} />}
     </Panel>
   );
 }

@@ -7,7 +7,8 @@ import { Sheet } from "@/components/kit/sheet";
 import { contentsText, hasEntries } from "@/lib/documents/backup-contents";
 import { replaceWith } from "@/lib/state/backup-import";
 import { type Proposal, useBackupStatus } from "@/lib/state/backup-status";
-import { useJournalStore } from "@/lib/state/journal-store";
+import { currentJournal } from "@/lib/state/journal-store";
+import { incompleteCollections } from "@/lib/state/session";
 
 import { BackupContents } from "./backup-contents";
 import { BackupStatus } from "./backup-status";
@@ -15,8 +16,8 @@ import { ExportButton } from "./export-button";
 
 /** What would be lost, in words. Nothing on a device whose journal is new. */
 function atStake(): string | undefined {
-  const { journal, damaged, unreadable } = useJournalStore.getState();
-  if (damaged.length + unreadable.length > 0) {
+  const journal = currentJournal();
+  if (incompleteCollections().length > 0) {
     return `${contentsText(journal)}, and what could not be read`;
   }
   return hasEntries(journal) ? contentsText(journal) : undefined;
@@ -24,7 +25,7 @@ function atStake(): string | undefined {
 
 /** Shows what would come and what would go, before a backup or a copy replaces the journal. */
 export function ReplaceSheet({ title, backup, answer }: Proposal): ReactElement {
-  // Read once, because the new journal shows in the store while it is still being saved.
+  // Read once, because the new journal is in the store a moment before the sheet closes.
   const [current] = useState(atStake);
   const busy = useBackupStatus((status) => status.busy !== undefined);
   const cancel = (): void => void (busy || answer(false));

@@ -5,7 +5,6 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
-import { sweepCache } from "@/lib/device/files";
 import { exportCopy } from "@/lib/state/backup-export";
 import { showNotice, useBackupStatus } from "@/lib/state/backup-status";
 import { useJournalStore } from "@/lib/state/journal-store";
@@ -23,14 +22,12 @@ import { ReplaceSheet } from "./replace-sheet";
  */
 export function RestoreOffer({ children }: { children: ReactNode }): ReactElement {
   const troubled = useJournalStore(
-    ({ wasEmpty, damaged, unreadable }) => wasEmpty || damaged.length + unreadable.length > 0,
+    ({ wasEmpty, journal, damaged, unreadable }) =>
+      (wasEmpty && !journal.settings.onboarded) || damaged.length + unreadable.length > 0,
   );
   const [copy, setCopy] = useState(() => (troubled ? openNewestCopy() : undefined));
   const proposal = useBackupStatus((status) => status.proposal);
-  useEffect(() => {
-    sweepCache();
-    return watchForLosses();
-  }, []);
+  useEffect(() => watchForLosses(), []);
   return (
     <>
       {copy && troubled ? <OfferPage copy={copy} onDone={() => setCopy(undefined)} /> : children}

@@ -9,8 +9,13 @@ import { themedStyles } from "@/components/kit/look";
 import { collectionsText } from "@/lib/journal/collection-words";
 import { GAPS } from "@/lib/look/scales";
 import { useJournalStore } from "@/lib/state/journal-store";
-import { ask } from "@/lib/state/prompts";
-import { acceptDamage, goOnWithoutUnreadable, retryUnreadable } from "@/lib/state/session";
+import { ask, showMessage } from "@/lib/state/prompts";
+import {
+  acceptDamage,
+  goOnWithoutUnreadable,
+  mayWrite,
+  retryUnreadable,
+} from "@/lib/state/session";
 
 /** Says what could not be read at launch. It sits below the screens, and covers nothing. */
 export function StorageNotice({ children }: { children: ReactNode }): ReactElement {
@@ -51,7 +56,11 @@ function Unreadable({ what }: { what: string }): ReactElement {
       action: "Go on without",
       destructive: true,
     });
-    if (sure) goOnWithoutUnreadable();
+    if (sure) await goOnWithoutUnreadable();
+  };
+  const retry = async (): Promise<void> => {
+    await retryUnreadable();
+    if (!mayWrite()) showMessage("It still can't be read. Restarting this device may help.");
   };
   return (
     <>
@@ -59,7 +68,7 @@ function Unreadable({ what }: { what: string }): ReactElement {
         {`Your ${what} could not be read. Saving is paused, so that nothing is written over.`}
       </AppText>
       <Row wrap>
-        <ActionButton label="Try again" fill onPress={retryUnreadable} />
+        <ActionButton label="Try again" fill onPress={retry} />
         <ActionButton label="Go on without" tone="outline" fill onPress={goOn} />
       </Row>
     </>

@@ -8,8 +8,8 @@ import { OUTBOX_FOLDER, shareFromOutbox } from "./outbox";
 
 let picking = false;
 
-export function handOverJson(name: string, text: string): Promise<void> {
-  return shareFromOutbox(name, "application/json", (file) => file.write(text));
+export function handOverFile(name: string, type: string, text: string): Promise<void> {
+  return shareFromOutbox(name, type, (file) => file.write(text));
 }
 
 /** Has the user choose a file, and lends it to `read`. Nothing comes back if they cancel. */

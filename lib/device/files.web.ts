@@ -5,9 +5,9 @@ import type { ChosenFile } from "@/lib/documents/backup-reader";
 /** The last download. Safari reads it only once the user has agreed, so it lives until the next. */
 let downloadUrl = "";
 
-export async function handOverJson(name: string, text: string): Promise<void> {
+export async function handOverFile(name: string, type: string, text: string): Promise<void> {
   URL.revokeObjectURL(downloadUrl);
-  downloadUrl = URL.createObjectURL(new Blob([text], { type: "application/json" }));
+  downloadUrl = URL.createObjectURL(new Blob([text], { type }));
   Object.assign(document.createElement("a"), { href: downloadUrl, download: name }).click();
 }
 

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { BLANK_JOURNAL } from "@/lib/journal/blank";
 import { type Fault, identityOf, recordFault, settingsFault } from "@/lib/journal/checks";
 import { timestamp } from "@/lib/journal/fields";
 import {
@@ -8,9 +9,11 @@ import {
   type Journal,
   LIST_NAMES,
   type ListName,
+  type Settings,
 } from "@/lib/journal/schema";
 
-import { BACKUP_FORMAT, BACKUP_VERSION, LARGEST_BACKUP_BYTES } from "./backup";
+import { BACKUP_FORMAT, BACKUP_VERSION } from "./backup";
+import { excessOf, LARGEST_BACKUP, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";
 
 export interface Backup {
   /** Never has Pro, whatever the file says. */
@@ -34,8 +37,7 @@ export interface ChosenFile {
 const DEEPEST = 32;
 const TOO_DEEP: Refused = { cause: "The file is nested too deeply." };
 const FOREIGN: Refused = { cause: "The file is not from Wheel Life. It may be another app's." };
-/** Settings are never split over several keys, and Android must be able to read them back. */
-const LONGEST_SETTINGS = 160_000;
+const LONGEST_SETTINGS = 180_000;
 
 function isRecord(input: unknown): input is Record<string, unknown> {
   return typeof input === "object" && input !== null && !Array.isArray(input);
@@ -65,6 +67,15 @@ function listRefusal(name: ListName, list: unknown): Refused | undefined {
   return undefined;
 }
 
+/**
+ * Settings are never split over several keys, and Android must be able to read them back.
+ * The fields that the app changes are measured apart, so no change can tip a file over.
+ */
+function areTooLarge(settings: Settings): boolean {
+  const unchanging = JSON.stringify({ ...settings, ...BLANK_JOURNAL.settings });
+  return Math.max(unchanging.length, settings.palette.length) > LONGEST_SETTINGS;
+}
+
 /** Checks a backup's `data`. The records are the file's own, with any fields that we do not know. */
 export function readBackupData(data: unknown): { journal: Journal } | Refused {
   if (!isRecord(data)) return { cause: "The file holds no data." };
@@ -73,9 +84,7 @@ export function readBackupData(data: unknown): { journal: Journal } | Refused {
   const settings = { ...data.settings, isPro: false };
   const fault = settingsFault(settings);
   if (fault) return faultIn("settings", fault);
-  if (JSON.stringify(settings).length > LONGEST_SETTINGS) {
-    return { cause: "The settings are too large." };
-  }
+  if (areTooLarge(settings as Settings)) return { cause: "The settings are too large." };
   for (const name of LIST_NAMES) {
     const refused = listRefusal(name, data[name]);
     if (refused) return refused;
@@ -117,6 +126,10 @@ export function readBackup(bytes: Uint8Array): Backup | Refused {
   if (!v.is(timestamp, exportedAt)) return { cause: "exportedAt must be a real date and time." };
   const read = readBackupData(data);
   if ("cause" in read) return read;
+  // Written out again, a number such as 1e20 is five times as long.
+  if (!surelyFits(2 * bytes.length) && excessOf(read.journal) > 0) {
+    return { cause: `Its journal would be over ${LARGEST_BACKUP}.` };
+  }
   const named: unknown[] = Array.isArray(incomplete) ? incomplete : [];
   return {
     ...read,
@@ -127,6 +140,6 @@ export function readBackup(bytes: Uint8Array): Backup | Refused {
 
 /** A file that is too large is refused before any of it is read. */
 export async function readBackupFile(file: ChosenFile): Promise<Backup | Refused> {
-  if (file.size > LARGEST_BACKUP_BYTES) return { cause: "The file is over 50 MB." };
+  if (file.size > LARGEST_BACKUP_BYTES) return { cause: `The file is over ${LARGEST_BACKUP}.` };
   return readBackup(await file.bytes());
 }

@@ -1,4 +1,6 @@
+import { LARGEST_BACKUP } from "@/lib/documents/backup-size";
 import type { Edit } from "@/lib/journal/edit";
+import { JOURNAL_FULL } from "@/lib/storage/journal-storage";
 
 import { requirePro } from "./pro-gate";
 import { celebrate, showMessage } from "./prompts";
@@ -24,11 +26,7 @@ export async function apply<Input>(edit: Edit<Input>, input: Input): Promise<Out
     return { saved: true, id: result.id };
   }
   if ("failed" in result) {
-    showMessage(
-      mayWrite()
-        ? "Couldn't save that. Check that this device has free space, then try again."
-        : "Couldn't save that. Saving is paused until the whole journal can be read.",
-    );
+    showMessage(`Couldn't save that. ${remedyFor(result.failed)}`);
   } else if (result.refused === "rule") {
     showMessage(result.message);
   } else if (result.refused === "needsAnswer") {
@@ -37,4 +35,13 @@ export async function apply<Input>(edit: Edit<Input>, input: Input): Promise<Out
     return apply(edit, input);
   }
   return { saved: false };
+}
+
+function remedyFor(failure: unknown): string {
+  if (failure === JOURNAL_FULL) {
+    return `Your journal has reached ${LARGEST_BACKUP}, the most that a backup holds. Delete something to make room.`;
+  }
+  return mayWrite()
+    ? "Check that this device has free space, then try again."
+    : "Saving is paused until the whole journal can be read.";
 }

@@ -1,30 +1,30 @@
 import { withChosenFile } from "@/lib/device/files";
-import { replaceJournal } from "@/lib/documents/backup-contents";
 import { type Backup, readBackupFile } from "@/lib/documents/backup-reader";
+import { LARGEST_BACKUP } from "@/lib/documents/backup-size";
 import type { Journal } from "@/lib/journal/schema";
+import { JOURNAL_FULL } from "@/lib/storage/journal-storage";
 
 import { showNotice, useBackupStatus, whileBusy } from "./backup-status";
 import { clearDrafts } from "./drafts";
 import { dropWaitingSaves, saveAllNow } from "./paced-saves";
 import { showMessage } from "./prompts";
-import { acceptDamage, goOnWithoutUnreadable, queueEdit, retryUnreadable } from "./session";
+import { queueReplacement } from "./session";
 
 /** All or nothing. Drafts go only once the new journal is saved, so a failure loses none. */
 export async function replaceWith(journal: Journal): Promise<boolean> {
   const replaced = await whileBusy("Restoring…", async () => {
-    // What can be read by now can also be put back if the change fails.
-    await retryUnreadable();
-    goOnWithoutUnreadable();
     await saveAllNow();
-    if (!("changes" in (await queueEdit(replaceJournal, journal)))) {
-      showNotice({
-        title: "Couldn't restore",
-        text: "Nothing was changed. Check that this device has room for both journals, then try again.",
-      });
+    const settled = await queueReplacement(journal);
+    if (!("changes" in settled)) {
+      const remedy =
+        "failed" in settled && settled.failed === JOURNAL_FULL
+          ? `It is over ${LARGEST_BACKUP}, the most that a journal holds.`
+          : "Check that this device has room for both journals, then try again.";
+      showNotice({ title: "Couldn't restore", text: `Nothing was changed. ${remedy}` });
       return false;
     }
     dropWaitingSaves();
-    await Promise.all([clearDrafts(), acceptDamage()]);
+    await clearDrafts();
     return true;
   });
   return replaced === true;

@@ -6,6 +6,7 @@ import type { Backup } from "@/lib/documents/backup-reader";
 export interface Notice {
   title: string;
   text: string;
+  action?: { label: string; onPress: () => unknown };
 }
 
 /** A journal that would replace this one, waiting for the user's answer. */

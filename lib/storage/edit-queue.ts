@@ -33,6 +33,20 @@ export class EditQueue {
   }
 
   add<Input>(edit: Edit<Input>, input: Input, now: Moment): Promise<Settled> {
+    const waiting = this.waiting.length;
+    const settled = this.join(edit, input, now);
+    if (this.waiting.length > waiting) this.options.show(this.shown);
+    return settled;
+  }
+
+  /** For a change that the app must not act on until it is safe, such as a whole new journal. */
+  async addUnseen<Input>(edit: Edit<Input>, input: Input, now: Moment): Promise<Settled> {
+    const settled = await this.join(edit, input, now);
+    this.options.show(this.shown);
+    return settled;
+  }
+
+  private join<Input>(edit: Edit<Input>, input: Input, now: Moment): Promise<Settled> {
     // A second run must make the same ids, since later edits may already point at them.
     const ids: string[] = [];
     const run = (journal: Journal): EditResult => {
@@ -42,9 +56,7 @@ export class EditQueue {
     };
     return new Promise((settle) => {
       const wasIdle = this.waiting.length === 0;
-      if (!this.enqueue({ run, settle })) return;
-      this.options.show(this.shown);
-      if (wasIdle) void this.drain();
+      if (this.enqueue({ run, settle }) && wasIdle) void this.drain();
     });
   }
 

@@ -2,23 +2,40 @@ import * as v from "valibot";
 
 import { COLLECTION_NAMES, type CollectionName } from "@/lib/journal/schema";
 
-import { headKey, type KeyValueStore, parseJson, UNDO_MARKER, undoKey } from "./keys";
+import { type Found, headKey, type KeyValueStore, parseJson, UNDO_MARKER, undoKey } from "./keys";
+import type { Read } from "./read-collection";
 
-export interface HeadChange {
+interface HeadChange {
   name: CollectionName;
-  before: string | null;
+  before: Found;
   after: string;
 }
 
-type OldHead = Omit<HeadChange, "after">;
-
-/** For each collection in an unfinished change: whether it had a head, now under its undo key. */
+/** For each collection that it names: true if its head is under its undo key, false if it has none. */
 const markerSchema = v.record(v.picklist(COLLECTION_NAMES), v.boolean());
-export type UndoMarker = v.InferOutput<typeof markerSchema>;
+type Marker = v.InferOutput<typeof markerSchema>;
 
-export function parseMarker(text: string | null | undefined): UndoMarker {
-  const marker = text ? parseJson(text) : undefined;
-  return v.is(markerSchema, marker) ? marker : {};
+/** The collections that the marker names, each with its true head. */
+type Marked = Map<CollectionName, Found>;
+
+/** No marker at all means that every head is under its own key. */
+export async function readMarker(
+  read: Read,
+  allKeys: readonly string[] | undefined,
+  failedKeys: ReadonlySet<string>,
+): Promise<{ marker?: Marker; readFailed: boolean }> {
+  const text = allKeys?.includes(UNDO_MARKER) === false ? null : await read(UNDO_MARKER);
+  if (text === null) return { readFailed: false };
+  const parsed = text && parseJson(text);
+  const named = v.is(markerSchema, parsed) ? parsed : undefined;
+  const marker: Marker = {};
+  for (const name of COLLECTION_NAMES) {
+    const hasCopy = allKeys?.includes(undoKey(name)) || failedKeys.has(undoKey(name));
+    // The copies stand in for a marker that cannot be read, and a head for a copy that is gone.
+    if (named?.[name] === false) marker[name] = false;
+    else if (named ? named[name] && (hasCopy || !allKeys) : hasCopy) marker[name] = true;
+  }
+  return { marker, readFailed: text === undefined };
 }
 
 /** iOS deletes a long value's file before it records the short value that replaces it. */
@@ -28,56 +45,96 @@ function crossesInlineLimit({ before, after }: HeadChange): boolean {
 }
 
 /**
- * Replaces heads all or nothing. The old heads are copied and a marker is set; removing the marker
- * is the moment of commit. A launch that finds the marker reads the copies.
+ * Replaces heads all or nothing. A head has two keys, and the marker says which of them is true.
+ * A change writes only to the other one, and commits by changing the marker. So nothing, not even
+ * a head that could not be read, is written over before the change is certain.
  */
 export class HeadWriter {
-  /** A change that failed or was cut short, and must be taken back before the next one. */
-  private unfinished?: { heads: readonly OldHead[]; marked: boolean };
+  private marked: Marked = new Map();
+  /** Whether the stored marker is known to say what `marked` says. */
+  private markerAgrees = true;
+  /** A write made without the marker. Even one that rejects may have taken effect on iOS. */
+  private doubted?: HeadChange;
+  private copies = new Set<CollectionName>();
 
   constructor(private readonly store: KeyValueStore) {}
 
-  foundUnfinished(heads: readonly OldHead[]): void {
-    this.unfinished = heads.length > 0 ? { heads, marked: true } : undefined;
+  found(
+    marker: Marker | undefined,
+    heads: readonly { name: CollectionName; head: Found }[],
+    allKeys: readonly string[],
+  ): void {
+    const named = heads.filter(({ name }) => marker && name in marker);
+    this.marked = new Map(named.map(({ name, head }) => [name, head]));
+    this.markerAgrees = marker === undefined;
+    this.doubted = undefined;
+    this.copies = new Set(COLLECTION_NAMES.filter((name) => allKeys.includes(undoKey(name))));
   }
 
-  /** `onCopy` hears of each copy, which the caller removes once the outcome is settled. */
-  async write(changes: readonly HeadChange[], onCopy: (key: string) => void): Promise<void> {
-    const marked = changes.length > 1 || changes.some(crossesInlineLimit);
-    if (marked) {
-      for (const { name, before } of changes) {
-        if (before === null) continue;
-        onCopy(undoKey(name));
-        await this.store.setItem(undoKey(name), before);
+  /** Call `settle` before and after. */
+  async write(changes: readonly HeadChange[]): Promise<void> {
+    const [first] = changes;
+    if (!first) return;
+    const inPlace = first.before !== undefined && !this.marked.has(first.name);
+    if (changes.length > 1 || !inPlace || crossesInlineLimit(first)) return this.commit(changes);
+    this.doubted = first;
+    await this.putHead(first.name, first.after);
+    this.doubted = undefined;
+  }
+
+  private async commit(changes: readonly HeadChange[]): Promise<void> {
+    const during = new Map(this.marked);
+    const committed = new Map(this.marked);
+    for (const { name, before, after } of changes) {
+      if (committed.delete(name)) continue;
+      // A head that was never read cannot be copied, so it is the new one that goes aside.
+      const aside = before === undefined ? after : before;
+      (before === undefined ? committed : during).set(name, aside);
+      if (aside === null) continue;
+      this.copies.add(name);
+      await this.store.setItem(undoKey(name), aside);
+    }
+    this.marked = during;
+    await this.storeMarker(during);
+    for (const { name, after } of changes) if (during.has(name)) await this.putHead(name, after);
+    await this.storeMarker(committed);
+    this.marked = committed;
+  }
+
+  /** Takes back a change that failed, and brings the true heads back under their own keys. */
+  async settle(): Promise<void> {
+    if (this.doubted) await this.putHead(this.doubted.name, this.doubted.before ?? null);
+    this.doubted = undefined;
+    if (!this.markerAgrees) await this.storeMarker(this.marked);
+    // In reverse, so that each step returns to a total size that was known to fit.
+    for (const [name, head] of [...this.marked].reverse()) {
+      if (head === undefined) continue;
+      try {
+        await this.putHead(name, head);
+        this.marked.delete(name);
+        this.markerAgrees = false;
+      } catch {
+        // It is safe where it is, and a full disk must not stop the save that would make room.
       }
     }
-    // Even a write that rejects may have taken effect on iOS, so it counts as touched.
-    const touched: OldHead[] = [];
-    this.unfinished = { heads: touched, marked };
-    if (marked) await this.setMarker(changes);
-    for (const change of changes) {
-      touched.push(change);
-      await this.store.setItem(headKey(change.name), change.after);
+    if (!this.markerAgrees) await this.storeMarker(this.marked);
+    for (const name of this.copies) {
+      if (this.marked.has(name)) continue;
+      await this.store.removeItem(undoKey(name));
+      this.copies.delete(name);
     }
-    if (marked) await this.store.removeItem(UNDO_MARKER);
-    this.unfinished = undefined;
   }
 
-  async takeBackUnfinished(): Promise<void> {
-    if (!this.unfinished) return;
-    const { heads, marked } = this.unfinished;
-    if (marked && heads.length > 0) await this.setMarker(heads);
-    // In reverse, so that each step returns to a total size that was known to fit.
-    for (const { name, before } of [...heads].reverse()) {
-      if (before === null) await this.store.removeItem(headKey(name));
-      else await this.store.setItem(headKey(name), before);
-    }
-    if (marked) await this.store.removeItem(UNDO_MARKER);
-    this.unfinished = undefined;
+  private putHead(name: CollectionName, head: string | null): Promise<void> {
+    const key = headKey(name);
+    return head === null ? this.store.removeItem(key) : this.store.setItem(key, head);
   }
 
-  private async setMarker(heads: readonly OldHead[]): Promise<void> {
-    const marker = Object.fromEntries(heads.map(({ name, before }) => [name, before !== null]));
-    await this.store.setItem(UNDO_MARKER, JSON.stringify(marker));
+  private async storeMarker(marked: Marked): Promise<void> {
+    const marker = Object.fromEntries([...marked].map(([name, head]) => [name, head !== null]));
+    this.markerAgrees = false;
+    if (marked.size === 0) await this.store.removeItem(UNDO_MARKER);
+    else await this.store.setItem(UNDO_MARKER, JSON.stringify(marker));
+    this.markerAgrees = true;
   }
 }

@@ -130,6 +130,23 @@ describe("damage", () => {
     const { journal, damaged } = await launch(phone);
     expect(damaged).toEqual(["notes"]);
     expect(journal.notes).toEqual(notes);
+
+    // Without the list of keys the parts cannot be found, and a save would orphan them.
+    phone.fault = (call) => (call === "getAllKeys" ? "fail" : undefined);
+    expect((await new JournalStorage(phone, randomUUID).open()).unreadable).toEqual(["notes"]);
+  });
+
+  test("a marker whose copy is gone, or which is damaged itself, loses no collection", async () => {
+    const notes = [note(1, "Mine")];
+    const gone = holding({ ...NEW_JOURNAL, notes }, { "wheel-life:undo": '{"notes":true}' });
+    const broken = holding(NEW_JOURNAL, {
+      "wheel-life:undo": '{"no',
+      "wheel-life:undo:notes": JSON.stringify(notes),
+    });
+    for (const phone of [gone, broken]) {
+      await (await launch(phone)).storage.tidy();
+      expect(phone.entries).toEqual(storageEntries({ ...NEW_JOURNAL, notes }));
+    }
   });
 });
 

@@ -8,8 +8,11 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
+/** A key's text, `null` if it has none, or `undefined` if the read failed. */
+export type Found = string | null | undefined;
+
 export const KEY_PREFIX = "wheel-life:";
-/** Present only while several collections are being changed together. */
+/** Names the collections to read from their undo keys. Absent when no change is under way. */
 export const UNDO_MARKER = `${KEY_PREFIX}undo`;
 export const SET_ASIDE_PREFIX = `${KEY_PREFIX}set-aside:`;
 

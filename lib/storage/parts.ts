@@ -1,5 +1,7 @@
 import * as v from "valibot";
 
+import { byteLength, jsonBytes } from "@/lib/documents/backup-size";
+
 import { SLICE_LENGTH, sliceText } from "./keys";
 
 /** A run of records stored as one JSON list. Its keys are never written twice. */
@@ -8,23 +10,52 @@ export interface Part {
   keys: readonly string[];
   records: readonly unknown[];
   length: number;
+  /** Kept in the head, so that no save has to measure the parts that it leaves alone. */
+  bytes?: number;
 }
 
 /** How one collection is, or is about to be, stored. */
 export interface Packed {
   head: string;
   parts: readonly Part[];
+  /** Of the collection's JSON. */
+  length: number;
   /** The values to write before the head may point at them. */
   newValues: readonly (readonly [key: string, text: string])[];
 }
 
-export const splitHeadSchema = v.object({ parts: v.array(v.array(v.string())) });
+export const splitHeadSchema = v.object({
+  parts: v.array(v.array(v.string())),
+  bytes: v.optional(v.array(v.number())),
+});
+export type SplitHead = v.InferOutput<typeof splitHeadSchema>;
 
 const PLAIN_LIMIT_BYTES = 500_000;
 
 function fitsOneKey(text: string): boolean {
   if (text.length > PLAIN_LIMIT_BYTES) return false;
-  return text.length <= SLICE_LENGTH || new TextEncoder().encode(text).length <= PLAIN_LIMIT_BYTES;
+  return text.length <= SLICE_LENGTH || byteLength(text) <= PLAIN_LIMIT_BYTES;
+}
+
+function plain(collection: object): Packed {
+  const head = JSON.stringify(collection);
+  return { head, parts: [], length: head.length, newValues: [] };
+}
+
+function sumOf<Item>(items: readonly Item[], figureOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + figureOf(item), 0);
+}
+
+function partBytes({ bytes, records }: Part): number {
+  return bytes ?? jsonBytes(records);
+}
+
+/** The size of a collection's JSON, from its parts if they hold all of it. */
+export function collectionBytes(collection: object, parts: readonly Part[]): number {
+  const held = sumOf(parts, ({ records }) => records.length);
+  if (held === 0 || held !== (collection as unknown[]).length) return jsonBytes(collection);
+  // Where two parts meet, one comma takes the place of two brackets.
+  return sumOf(parts, partBytes) - (parts.length - 1);
 }
 
 /** Finds the stored parts that `records` still holds whole, and the loose runs between them. */
@@ -65,15 +96,12 @@ function batchesOf(records: readonly unknown[]): { records: unknown[]; text: str
 }
 
 /** Packs a collection, writing anew only the parts whose records changed. */
-export function pack(collection: unknown, stored: readonly Part[], newKey: () => string): Packed {
-  if (!Array.isArray(collection)) {
-    return { head: JSON.stringify(collection), parts: [], newValues: [] };
-  }
+export function pack(collection: object, stored: readonly Part[], newKey: () => string): Packed {
+  if (!Array.isArray(collection)) return plain(collection);
   const runs = runsOf(collection, stored);
-  const kept = runs.reduce((sum: number, run) => sum + (Array.isArray(run) ? 0 : run.length), 0);
-  if (kept <= PLAIN_LIMIT_BYTES) {
-    const head = JSON.stringify(collection);
-    if (fitsOneKey(head)) return { head, parts: [], newValues: [] };
+  if (sumOf(runs, (run) => (Array.isArray(run) ? 0 : run.length)) <= PLAIN_LIMIT_BYTES) {
+    const packed = plain(collection);
+    if (fitsOneKey(packed.head)) return packed;
   }
   const newValues: [string, string][] = [];
   const parts = runs.flatMap((run): Part[] => {
@@ -81,8 +109,17 @@ export function pack(collection: unknown, stored: readonly Part[], newKey: () =>
     return batchesOf(run).map(({ records, text }) => {
       const values = sliceText(text).map((slice): [string, string] => [newKey(), slice]);
       newValues.push(...values);
-      return { keys: values.map(([key]) => key), records, length: text.length };
+      return {
+        keys: values.map(([key]) => key),
+        records,
+        length: text.length,
+        bytes: byteLength(text),
+      };
     });
   });
-  return { head: JSON.stringify({ parts: parts.map((part) => part.keys) }), parts, newValues };
+  const head = JSON.stringify({
+    parts: parts.map(({ keys }) => keys),
+    bytes: parts.map(partBytes),
+  });
+  return { head, parts, length: sumOf(parts, ({ length }) => length), newValues };
 }

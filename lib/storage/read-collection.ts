@@ -10,16 +10,17 @@ import {
   settingsSchema,
 } from "@/lib/journal/schema";
 
-import { parseJson, partPrefix } from "./keys";
-import { type Part, splitHeadSchema } from "./parts";
+import { type Found, parseJson, partPrefix } from "./keys";
+import { type Part, type SplitHead, splitHeadSchema } from "./parts";
 
-/** A key's text, `null` if it has none, or `undefined` if the read failed. */
-export type Read = (key: string) => Promise<string | null | undefined>;
+export type Read = (key: string) => Promise<Found>;
 
 export interface StoredCollection {
   /** Everything that could be read. Nothing when the collection was never saved. */
   value?: Journal[CollectionName];
-  head: string | null;
+  head: Found;
+  /** Of all the text that `value` came from. */
+  length: number;
   /** The parts that are whole, and so can be pointed at again. */
   parts: readonly Part[];
   partKeys: readonly string[];
@@ -30,6 +31,7 @@ export interface StoredCollection {
 
 const NOTHING: StoredCollection = {
   head: null,
+  length: 0,
   parts: [],
   partKeys: [],
   damagedTexts: [],
@@ -50,6 +52,7 @@ function readSettings(head: string): StoredCollection {
     ...NOTHING,
     value: settings as Settings,
     head,
+    length: head.length,
     damagedTexts: wrong.length ? [head] : [],
   };
 }
@@ -74,7 +77,7 @@ function soundRecords(
 async function readParts(
   name: ListName,
   head: string,
-  keyGroups: readonly string[][],
+  { parts: keyGroups, bytes }: SplitHead,
   read: Read,
 ): Promise<StoredCollection> {
   const groups = await Promise.all(
@@ -84,17 +87,20 @@ async function readParts(
   const lists: AnyRecord[][] = [];
   const parts: Part[] = [];
   const damagedTexts: string[] = [];
-  for (const { keys, slices } of groups) {
+  let length = 0;
+  for (const [at, { keys, slices }] of groups.entries()) {
     if (slices.includes(undefined)) continue;
     const text = slices.join("");
     const { records, whole } = soundRecords(name, parseJson(text), seen);
     lists.push(records);
-    if (whole) parts.push({ keys, records, length: text.length });
+    length += text.length;
+    if (whole) parts.push({ keys, records, length: text.length, bytes: bytes?.[at] });
     else damagedTexts.push(text || head);
   }
   return {
     value: lists.flat() as Journal[ListName],
     head,
+    length,
     parts,
     partKeys: keyGroups.flat(),
     damagedTexts,
@@ -107,27 +113,26 @@ export async function readCollection(
   name: CollectionName,
   key: string | null,
   read: Read,
-  allKeys: readonly string[],
+  allKeys: readonly string[] | undefined,
 ): Promise<StoredCollection> {
   const head = key === null ? null : await read(key);
-  if (typeof head !== "string") return { ...NOTHING, readFailed: head === undefined };
+  if (typeof head !== "string") return { ...NOTHING, head, readFailed: head === undefined };
   if (name === "settings") return readSettings(head);
 
   const parsed = parseJson(head);
   if (Array.isArray(parsed)) {
     const { records, whole } = soundRecords(name, parsed, new Set());
     const value = records as Journal[ListName];
-    return { ...NOTHING, value, head, damagedTexts: whole ? [] : [head] };
+    return { ...NOTHING, value, head, length: head.length, damagedTexts: whole ? [] : [head] };
   }
-  if (v.is(splitHeadSchema, parsed)) return readParts(name, head, parsed.parts, read);
+  if (v.is(splitHeadSchema, parsed)) return readParts(name, head, parsed, read);
 
   // A broken head may have been the list of parts, and those still hold the records.
-  const strays = allKeys.filter((stored) => stored.startsWith(partPrefix(name)));
-  const rescued = await readParts(
-    name,
-    head,
-    strays.map((stray) => [stray]),
-    read,
-  );
-  return { ...rescued, damagedTexts: [head, ...rescued.damagedTexts] };
+  const parts = (allKeys ?? []).flatMap((key) => (key.startsWith(partPrefix(name)) ? [[key]] : []));
+  const rescued = await readParts(name, head, { parts }, read);
+  return {
+    ...rescued,
+    damagedTexts: [head, ...rescued.damagedTexts],
+    readFailed: rescued.readFailed || !allKeys,
+  };
 }

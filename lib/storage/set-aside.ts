@@ -25,10 +25,12 @@ export async function setAside(
 export async function readSetAside(store: KeyValueStore): Promise<SetAside[]> {
   const keys = (await store.getAllKeys()).filter((key) => key.startsWith(SET_ASIDE_PREFIX)).sort();
   const texts = groupedBy(keys, (key) => key.slice(SET_ASIDE_PREFIX.length, key.lastIndexOf(":")));
+  // A slice that cannot be read today must not keep the others out of an export.
+  const read = (key: string): Promise<string | null> => store.getItem(key).catch(() => null);
   return Promise.all(
     [...texts].map(async ([label, sliceKeys]) => ({
       collection: label.slice(0, label.indexOf(":")),
-      text: (await Promise.all(sliceKeys.map((key) => store.getItem(key)))).join(""),
+      text: (await Promise.all(sliceKeys.map(read))).join(""),
     })),
   );
 }

@@ -1,15 +1,17 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import * as v from "valibot";
 
 import { backupText } from "@/lib/documents/backup";
 import type { Journal } from "@/lib/journal/schema";
+import { apply } from "@/lib/state/apply";
 import { commitSlot, draftSlot } from "@/lib/state/drafts";
-import { currentJournal } from "@/lib/state/journal-store";
+import { currentJournal, useJournalStore } from "@/lib/state/journal-store";
 import { usePrompts } from "@/lib/state/prompts";
 import { JournalStorage } from "@/lib/storage/journal-storage";
 
+import { fullJournal } from "../full-journal";
 import { NEW_JOURNAL, storageEntries, threeYears, withPro } from "../journals";
 import { launchApp, press, relaunchApp, settle } from "../launch-app";
 import { phoneFiles } from "../phone-files";
@@ -30,6 +32,19 @@ async function importFile(bytes: Uint8Array): Promise<void> {
 
 async function stored(): Promise<Journal> {
   return (await new JournalStorage(phoneStorage, randomUUID).open()).journal;
+}
+
+async function launchUnableToRead(name: string): Promise<void> {
+  phoneStorage.fault = (call, key) =>
+    call === "getItem" && key === `wheel-life:${name}` ? "fail" : undefined;
+  await relaunchApp("/more");
+}
+
+function crash(): void {
+  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  act(() => usePrompts.setState({ message: { text: { cannot: "be drawn" } as never } }));
+  jest.mocked(console.error).mockRestore();
+  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
 }
 
 function exported(): ReturnType<typeof JSON.parse> {
@@ -98,9 +113,7 @@ test("an import asks first, offers an export, and clears drafts only once it is 
 
 test("with part of the journal unreadable, an export says so and an import mends it", async () => {
   phoneStorage.reset({ ...storageEntries(threeYears()), "wheel-life:notes": '[{"text":"half' });
-  phoneStorage.fault = (call, key) =>
-    call === "getItem" && key === "wheel-life:goals" ? "fail" : undefined;
-  await relaunchApp("/more");
+  await launchUnableToRead("goals");
   await pressAndWait("Export backup");
   expect(screen.getByText("Exported, but incomplete")).toBeOnTheScreen();
   expect(exported()).toMatchObject({
@@ -114,6 +127,71 @@ test("with part of the journal unreadable, an export says so and an import mends
   expect(screen.queryByText(/could not be read/)).toBeNull();
   phoneStorage.restart();
   expect(await stored()).toEqual(threeYears());
+});
+
+test("an import that fails leaves what could not be read, keeps saving paused and never shows", async () => {
+  phoneStorage.reset(storageEntries(threeYears()));
+  await launchUnableToRead("goals");
+  await importFile(CLEAN);
+  const { fault, entries } = phoneStorage;
+  phoneStorage.fault = (call, key) =>
+    call === "setItem" && key === "wheel-life:reviews" ? "fail" : fault(call, key);
+  const shown = new Set<number>();
+  const stop = useJournalStore.subscribe(({ journal }) => shown.add(journal.assessments.length));
+  await pressAndWait("Replace");
+  stop();
+  expect(screen.getByText("Couldn't restore")).toBeOnTheScreen();
+  expect([...shown]).toEqual([36]);
+
+  await press("Cancel");
+  await act(() => apply(() => ({ changes: { goals: [] } }), undefined));
+  expect(screen.getByText(/^Couldn't save that. Saving is paused/)).toBeOnTheScreen();
+  phoneStorage.restart();
+  await press("Try again");
+  expect([currentJournal(), phoneStorage.entries]).toEqual([threeYears(), entries]);
+});
+
+test("an export is still incomplete after going on without a collection", async () => {
+  phoneStorage.reset(storageEntries(threeYears()));
+  await launchUnableToRead("goals");
+  await press("Try again");
+  expect(screen.getByText(/^It still can't be read/)).toBeOnTheScreen();
+  await press("Go on without");
+  fireEvent.press(screen.getAllByRole("button", { name: "Go on without" }).at(-1));
+  await settle();
+  await pressAndWait("Export backup");
+  expect(screen.queryByText(/Saving is paused/)).toBeNull();
+  expect(exported().incomplete).toEqual(["goals"]);
+});
+
+test("a full journal refuses more words, keeps them, and exports a file that imports", async () => {
+  const journal = fullJournal();
+  const last = journal.notes.at(-1);
+  phoneStorage.reset({ "wheel-life:set-aside:goals:1:0000": "Half a goal. ".repeat(100) });
+  const storage = new JournalStorage(phoneStorage, randomUUID);
+  await storage.open();
+  await storage.save(journal);
+  await relaunchApp(`/summary/note/${last.id}`);
+  fireEvent.changeText(screen.getByLabelText("Note"), `${last.text}!`);
+  await settle(1000);
+  expect(screen.getByText(/Your journal has reached 50 MB/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue(`${last.text}!`);
+  expect(currentJournal().notes.at(-1)).toEqual(last);
+
+  await relaunchApp("/more");
+  await pressAndWait("Export backup");
+  await press("Export the rest");
+  const [backup, rest] = phoneFiles.shared;
+  expect(rest.bytes.toString()).toMatch(/^goals\nHalf a goal/);
+  await importFile(backup.bytes);
+  expect(screen.getByText(/^8\slife areas and 1108\snotes/)).toBeOnTheScreen();
+});
+
+test("an export leaves the two before it as they were, and no more", async () => {
+  await launchApp(NEW_JOURNAL, "/more");
+  for (let count = 0; count < 5; count++) await pressAndWait("Export backup");
+  const lastThree = phoneFiles.shared.slice(-3).map(({ uri, bytes }) => [uri, bytes] as const);
+  expect([phoneFiles.files.size, phoneFiles.files]).toEqual([3, new Map(lastThree)]);
 });
 
 test("a failed export says so, and a later launch clears what exports left behind", async () => {
@@ -132,15 +210,23 @@ test("a failed export says so, and a later launch clears what exports left behin
   expect([...phoneFiles.files.keys()]).toEqual(["file:///cache/safety-copies/file"]);
 });
 
-test("after a crash the journal can be exported, and the app started again", async () => {
-  const logged = jest.spyOn(console, "error").mockImplementation(() => undefined);
+test("after a crash the journal can be exported, and starting again leaves that file", async () => {
   await launchApp(threeYears(), "/more");
-  act(() => usePrompts.setState({ message: { text: { cannot: "be drawn" } as never } }));
-  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  crash();
   await pressAndWait("Export backup");
   expect(withPro(exported().data, false)).toEqual(threeYears());
 
   await pressAndWait("Try again");
   expect(screen.getAllByRole("tab")).toHaveLength(5);
-  logged.mockRestore();
+  expect([...phoneFiles.files.keys()]).toEqual([phoneFiles.shared[0].uri]);
+});
+
+test("starting again after a crash does not take a failed read for an empty list", async () => {
+  phoneStorage.reset(storageEntries(threeYears()));
+  await launchUnableToRead("goals");
+  // iOS answers `null` from then on.
+  await phoneStorage.restart().removeItem("wheel-life:goals");
+  crash();
+  await pressAndWait("Try again");
+  expect(screen.getByText(/Saving is paused/)).toBeOnTheScreen();
 });

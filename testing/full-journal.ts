@@ -1,0 +1,21 @@
+import { excessOf } from "@/lib/documents/backup-size";
+import type { Journal, Note } from "@/lib/journal/schema";
+
+import { NEW_JOURNAL, testId } from "./journals";
+
+const AT = "2027-01-06T12:00:00.000Z";
+
+function note(number: number, text: string): Note {
+  return { id: testId(number), text, createdAt: AT, updatedAt: AT };
+}
+
+/** Notes that fill a backup to the last byte, in characters of three bytes. */
+export function fullJournal(): Journal {
+  const page = "語".repeat(15_000);
+  const notes = Array.from({ length: 1107 }, (_, number) => note(number, page));
+  const withLast = (text: string): Journal => ({
+    ...NEW_JOURNAL,
+    notes: [...notes, note(notes.length, text)],
+  });
+  return withLast("a".repeat(-excessOf(withLast(""))));
+}
