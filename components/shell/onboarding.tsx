@@ -40,12 +40,12 @@ const EMBLEM = DEFAULT_AREAS.map((area, index) => ({
 
 export function Onboarding(): ReactElement {
   const styles = useStyles();
-  const { height, gutter } = useWindowShape();
+  const { height, gutter, largeText } = useWindowShape();
   const paddingBottom = useSafeAreaInsets().bottom + GAPS.section;
   const [index, setIndex] = useState(0);
   const card = CARDS[index] ?? CARDS[0];
   const isLast = index === CARDS.length - 1;
-  const size = Math.min(240, height * 0.3);
+  const size = Math.min(240, height * (largeText ? 0.15 : 0.3));
 
   const turnTo = (next: number): void => {
     setIndex(next);
@@ -54,7 +54,10 @@ export function Onboarding(): ReactElement {
 
   return (
     <PageFrame>
-      <Scroller contentContainerStyle={[styles.page, { padding: gutter, paddingBottom }]}>
+      <Scroller
+        key={index}
+        contentContainerStyle={[styles.column, styles.card, { padding: gutter }]}
+      >
         <View style={styles.picture}>
           {card.icon ? (
             <View style={[styles.disc, { width: size, height: size }]}>
@@ -72,25 +75,28 @@ export function Onboarding(): ReactElement {
           <AppText kind="words" ink="soft">
             {card.text}
           </AppText>
+          {isLast && <ImportButton />}
         </Column>
-        <Row wrap>
-          {index > 0 && (
-            <ActionButton label="Back" tone="tinted" fill onPress={() => turnTo(index - 1)} />
-          )}
-          <ActionButton
-            label={isLast ? "Start" : "Next"}
-            fill
-            onPress={() => (isLast ? apply(finishOnboarding, undefined) : turnTo(index + 1))}
-          />
-        </Row>
-        {isLast && <ImportButton />}
       </Scroller>
+      <Row
+        style={[styles.column, { paddingHorizontal: gutter, paddingTop: GAPS.row, paddingBottom }]}
+      >
+        {index > 0 && (
+          <ActionButton label="Back" tone="tinted" fill onPress={() => turnTo(index - 1)} />
+        )}
+        <ActionButton
+          label={isLast ? "Start" : "Next"}
+          fill
+          onPress={() => (isLast ? apply(finishOnboarding, undefined) : turnTo(index + 1))}
+        />
+      </Row>
     </PageFrame>
   );
 }
 
 const useStyles = themedStyles((look) => ({
-  page: { flexGrow: 1, width: "100%", maxWidth: 520, alignSelf: "center", gap: GAPS.section },
+  column: { width: "100%", maxWidth: 520, alignSelf: "center" },
+  card: { flexGrow: 1, gap: GAPS.section },
   picture: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
   disc: {
     alignItems: "center",
@@ -98,5 +104,6 @@ const useStyles = themedStyles((look) => ({
     borderRadius: CORNERS.pill,
     backgroundColor: look.tint,
   },
-  words: { minHeight: 210 },
+  // The longest card's height, so that the heading stays put from card to card.
+  words: { minHeight: 244 },
 }));
