@@ -1,5 +1,7 @@
 import { radiusWithNames, wedgePoint } from "@/lib/journal/wheel-geometry";
+import { areaRenders } from "@/testing/area-renders";
 import { assessmentOn, NEW_JOURNAL, threeYears, TWELVE_AREAS, withPro } from "@/testing/journals";
+import { watchRenders } from "@/testing/renders";
 
 import { expect, test } from "./app";
 
@@ -114,6 +116,51 @@ test("a drag stays with its wedge, a slider follows a finger, and scrolling move
   expect(await wheel(page).boundingBox()).toEqual(wheelBefore);
 });
 
+test("a drag re-renders at whole scores only, and only its own area", async ({ app, page }) => {
+  await watchRenders(page);
+  await app.open({ journal: NEW_JOURNAL, path: "/wheel/assess" });
+  const sweep = (...through) =>
+    areaRenders(page, NEW_JOURNAL.lifeAreas, async () => {
+      await app.drag(...(await Promise.all(through.map((score) => onWheel(page, 1, score)))));
+      await expect.poll(async () => (await scores(page))[1]).toBe(Math.round(through.at(-1)));
+    });
+  await sweep(2);
+  expect((await sweep(1.7, 1.9, 2.1, 2.3)).components).toBe(0);
+  expect((await sweep(3, 4, 5, 6)).areas).toEqual(["Career"]);
+});
+
+test("at 200% text a touch rates on the wheel, and a scroll that begins there does not", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/wheel/assess", textScale: 2 });
+  await app.drag(await onWheel(page, 1, 8));
+  await expect.poll(() => scores(page)).toEqual([5, 8, 5, 5, 5, 5, 5, 5]);
+
+  const { x, y } = await onWheel(page, 4, 9);
+  await app.drag(...[0, 20, 70, 140].map((up) => ({ x, y: y - up })));
+  await expect.poll(async () => (await onWheel(page, 4, 9)).y).toBeLessThan(y - 60);
+  expect(await scores(page)).toEqual([5, 8, 5, 5, 5, 5, 5, 5]);
+});
+
+test("the keyboard keeps its place through a change of mode, and follows Next", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/wheel/assess" });
+  const questions = page.getByRole("radio", { name: "Questions" });
+  await questions.press("Space");
+  await expect(app.text("Area 1 of 8")).toBeVisible();
+  await expect(questions).toBeFocused();
+
+  await app.button("Next").press("Enter");
+  await expect(page.locator(":focus")).toContainText("Area 2 of 8");
+  await page.keyboard.press("Tab");
+  await expect(
+    page.getByRole("radiogroup", { name: "My work feels worth doing." }).getByRole("radio").first(),
+  ).toBeFocused();
+});
+
 test("a draft resumes after leaving and after a reload, until Start again", async ({
   app,
   page,
@@ -185,6 +232,30 @@ test("only Pro shows the change since last time", async ({ app }) => {
   await expect(app.button("Health 3, down 1")).toBeVisible();
   await expect(app.text("−0.2")).toBeVisible();
   await app.expectAccessible();
+});
+
+test("the first screen runs none of Reanimated, the gesture handler or Paper", async ({
+  app,
+  page,
+}) => {
+  const LIBRARIES = ["[Reanimated]", "onGestureHandlerEvent", "MD3LightTheme"];
+  /** The libraries of which a module ran, each known by a text that only it holds. */
+  const librariesRun = async (work) => {
+    await page.coverage.startJSCoverage();
+    await work();
+    const modules = (await page.coverage.stopJSCoverage()).flatMap(({ source, functions }) =>
+      functions
+        .map(({ ranges }) => ranges[0])
+        .filter(({ count, startOffset }) => count > 0 && source.endsWith("__d(", startOffset))
+        .map(({ startOffset, endOffset }) => source.slice(startOffset, endOffset)),
+    );
+    return LIBRARIES.filter((text) => modules.some((module) => module.includes(text)));
+  };
+  const journal = withPro(threeYears());
+  expect(await librariesRun(() => app.open({ journal }))).toEqual([]);
+  expect(await librariesRun(() => app.open({ journal, path: "/wheel/assess" }))).toEqual(
+    expect.arrayContaining(LIBRARIES.slice(0, 2)),
+  );
 });
 
 test("twelve long names at 320 wide and 200% text stay inside the window", async ({

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
 import { PillChoice } from "@/components/kit/pills";
 import { useOnce } from "@/components/kit/use-once";
 import { areasLeft, isUnderWay } from "@/lib/journal/assessment/draft";
@@ -20,7 +21,9 @@ const MODES = [
 export function ModeBar(): ReactElement {
   const mode = useAssessmentDraft((draft) => draft.mode);
   const underWay = useAssessmentDraft(isUnderWay);
-  // Always takes its place: appearing at the first touch could wrap the row and move the wheel.
+  // "Start again" always takes its place, since appearing at the first touch could move the wheel.
+  // Large text gives it a line of its own, and there it shows, so that the line is never blank.
+  const unseen = !useWindowShape().largeText && !underWay;
   return (
     <Row spread wrap gap="none">
       <PillChoice
@@ -29,7 +32,7 @@ export function ModeBar(): ReactElement {
         value={mode}
         onChange={(next) => changeDraft((draft) => ({ ...draft, mode: next }))}
       />
-      <View aria-hidden={!underWay} style={!underWay && styles.unseen}>
+      <View aria-hidden={unseen} style={unseen && styles.unseen}>
         <ActionButton
           label="Start again"
           tone="plain"
@@ -45,6 +48,7 @@ export function ModeBar(): ReactElement {
 export function SaveAssessment(): ReactElement {
   const areas = useJournal(activeAreas);
   const left = useAssessmentDraft((draft) => areasLeft(draft, areas).length);
+  const { largeText } = useWindowShape();
   const save = useOnce(async () => {
     const saved = await saveDraft();
     if (saved) router.replace("/wheel/reflect");
@@ -53,11 +57,9 @@ export function SaveAssessment(): ReactElement {
   return (
     <Row>
       {left > 0 && (
-        <AppText
-          kind="figureSmall"
-          ink="soft"
-          maxFontSizeMultiplier={1.3}
-        >{`${left} left`}</AppText>
+        <AppText kind="figureSmall" ink="soft" align="right" maxFontSizeMultiplier={1.3}>
+          {`${left}${largeText ? "\n" : " "}left`}
+        </AppText>
       )}
       <ActionButton label="Save" disabled={left > 0} onPress={save} />
     </Row>

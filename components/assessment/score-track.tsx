@@ -1,99 +1,123 @@
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { keyHandlers } from "@/components/kit/keys";
 import { themedStyles } from "@/components/kit/look";
+import type { Point } from "@/lib/journal/wheel-geometry";
 import { CORNERS, TOUCH_SIZE } from "@/lib/look/scales";
 
-interface ScoreTrackProps {
-  label: string;
-  score: number;
-  /** Read out with the score. */
-  words: string;
+import { scrollSafe } from "./scroll-safe-gesture";
+
+interface TrackProps {
   previous?: number;
   colour: string;
   width: number;
   onChange: (score: number) => void;
 }
 
+interface ScoreTrackProps extends TrackProps {
+  label: string;
+  score: number;
+  /** Read out with the score. */
+  words: string;
+}
+
 const THUMB = 26;
 const SETTLE = { duration: 110 };
 
-/** A slider from 0 to 10. The thumb follows the finger on the UI thread; React hears whole numbers. */
+/** A slider from 0 to 10, for fingers, keys and screen readers. */
 export function ScoreTrack(props: ScoreTrackProps): ReactElement {
   const { label, score, words, previous, colour, width, onChange } = props;
+  const shown = useSharedValue(score);
+  const dragged = useSharedValue(-1);
+  useEffect(() => {
+    const away = Math.abs(score - shown.get());
+    // A single step is not animated, so a drag on the wheel draws nothing between its steps.
+    if (dragged.get() < 0 && away > 0) shown.set(away > 1 ? withTiming(score, SETTLE) : score);
+  }, [dragged, score, shown]);
+
+  const up = (): void => onChange(score + 1);
+  const down = (): void => onChange(score - 1);
+  return (
+    <View
+      accessible
+      // Not `role="slider"`, which iOS does not let VoiceOver adjust. Browsers get a slider from this.
+      accessibilityRole="adjustable"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={10}
+      aria-valuenow={score}
+      aria-valuetext={`${score}, ${words}`}
+      accessibilityActions={STEPS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === "increment" ? up() : down()
+      }
+      {...keyHandlers({
+        ArrowRight: up,
+        ArrowUp: up,
+        ArrowLeft: down,
+        ArrowDown: down,
+        Home: () => onChange(0),
+        End: () => onChange(10),
+      })}
+      style={useStyles().slider}
+    >
+      <Track {...{ shown, dragged, previous, colour, width, onChange }} />
+    </View>
+  );
+}
+
+interface Thumb {
+  /** Where the thumb is, from 0 to 10. */
+  shown: SharedValue<number>;
+  /** The whole number under a dragging finger, or −1. */
+  dragged: SharedValue<number>;
+}
+
+/** Follows the finger on the UI thread and reports whole numbers. No prop of it changes in a drag. */
+function Track(props: TrackProps & Thumb): ReactElement {
+  const { shown, dragged, previous, colour, width, onChange } = props;
   const styles = useStyles();
   const length = width - THUMB;
-  const shown = useSharedValue(score);
-  /** The whole number under a dragging finger, or −1. */
-  const dragged = useSharedValue(-1);
-
-  useEffect(() => {
-    if (dragged.get() < 0 && shown.get() !== score) shown.set(withTiming(score, SETTLE));
-  }, [dragged, score, shown]);
 
   const scoreAtX = (x: number): number => {
     "worklet";
     return Math.min(10, Math.max(0, ((x - THUMB / 2) / length) * 10));
   };
-  const follow = ({ x }: { x: number }): void => {
+  const follow = ({ x }: Point): void => {
     "worklet";
     shown.set(scoreAtX(x));
     const whole = Math.round(scoreAtX(x));
     if (whole !== dragged.get()) scheduleOnRN(onChange, whole);
     dragged.set(whole);
   };
-  // A finger that sets off up or down is scrolling, and never moves the thumb.
+  const jump = ({ x }: Point): void => {
+    "worklet";
+    scheduleOnRN(onChange, Math.round(scoreAtX(x)));
+  };
   const drag = Gesture.Pan()
-    .activeOffsetX([-7, 7])
-    .failOffsetY([-7, 7])
     .onStart(follow)
     .onUpdate(follow)
     .onEnd(() => {
       shown.set(withTiming(dragged.get(), SETTLE));
       dragged.set(-1);
     });
-  const touch = Gesture.Tap()
-    .maxDistance(7)
-    .onEnd(({ x }, completed) => {
-      if (completed) scheduleOnRN(onChange, Math.round(scoreAtX(x)));
-    });
-
   const slid = useAnimatedStyle(() => ({
     transform: [{ translateX: (shown.get() / 10) * length }],
   }));
-  const up = (): void => onChange(score + 1);
-  const down = (): void => onChange(score - 1);
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, touch)} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        tabIndex={0}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={10}
-        aria-valuenow={score}
-        aria-valuetext={`${score}, ${words}`}
-        accessibilityActions={STEPS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === "increment" ? up() : down()
-        }
-        {...keyHandlers({
-          ArrowRight: up,
-          ArrowUp: up,
-          ArrowLeft: down,
-          ArrowDown: down,
-          Home: () => onChange(0),
-          End: () => onChange(10),
-        })}
-        collapsable={false}
-        style={[styles.target, { width }]}
-      >
+    <GestureDetector gesture={scrollSafe(drag, jump)} touchAction="pan-y">
+      <View collapsable={false} style={[styles.target, { width }]}>
         <View style={styles.track}>
           <Animated.View style={[styles.fill, { backgroundColor: colour }, slid]} />
         </View>
@@ -109,7 +133,8 @@ export function ScoreTrack(props: ScoreTrackProps): ReactElement {
 const STEPS = [{ name: "increment" }, { name: "decrement" }];
 
 const useStyles = themedStyles((look) => ({
-  target: { height: TOUCH_SIZE, justifyContent: "center", borderRadius: CORNERS.small },
+  slider: { borderRadius: CORNERS.small },
+  target: { height: TOUCH_SIZE, justifyContent: "center", cursor: "pointer" },
   track: {
     height: 8,
     marginHorizontal: THUMB / 2,

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
+import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
 import { changeIn } from "@/lib/journal/assessment/standing";
@@ -15,10 +16,22 @@ export function openArea(id: string): void {
 }
 
 export function AreaRows({ slices }: { slices: readonly Slice[] }): ReactElement[] {
-  return slices.map((slice) => <AreaRow key={slice.id} slice={slice} />);
+  const { largeText } = useWindowShape();
+  const compared = slices.some((slice) => changeIn(slice) !== undefined);
+  return slices.map((slice) => (
+    <AreaRow key={slice.id} slice={slice} compared={compared} stacked={compared && largeText} />
+  ));
 }
 
-function AreaRow({ slice }: { slice: Slice }): ReactElement {
+interface AreaRowProps {
+  slice: Slice;
+  /** Keeps a column for the change, so that the scores line up whatever it holds. */
+  compared: boolean;
+  /** Puts the figures under the name, which they would otherwise squeeze. */
+  stacked: boolean;
+}
+
+function AreaRow({ slice, compared, stacked }: AreaRowProps): ReactElement {
   const { id, name, color, score } = slice;
   const change = changeIn(slice);
   const moved = change === undefined ? "" : `, ${changeWords(change)}`;
@@ -26,14 +39,18 @@ function AreaRow({ slice }: { slice: Slice }): ReactElement {
     <Panel
       aria-label={`${name} ${scoreText(score)}${moved}`}
       onPress={() => openArea(id)}
-      style={styles.row}
+      style={[styles.row, stacked && styles.stacked]}
     >
       <Dot colour={color} />
-      <AppText kind="strong" fill>
+      <AppText kind="strong" style={stacked ? styles.nameLine : styles.name}>
         {name}
       </AppText>
-      <AppText kind={score === undefined ? "hint" : "figure"}>{scoreText(score)}</AppText>
-      {change !== undefined && <ChangePill change={change} />}
+      <AppText kind={score === undefined ? "hint" : "figure"} style={styles.score}>
+        {scoreText(score)}
+      </AppText>
+      {compared && (
+        <View style={styles.change}>{change !== undefined && <ChangePill change={change} />}</View>
+      )}
     </Panel>
   );
 }
@@ -45,4 +62,10 @@ const styles = StyleSheet.create({
     paddingVertical: GAPS.loose,
     borderRadius: CORNERS.control,
   },
+  stacked: { flexWrap: "wrap", rowGap: 0 },
+  // Not `fill`, which would set a right-to-left name far from its dot.
+  name: { marginRight: "auto" },
+  nameLine: { width: "92%" },
+  score: { flexShrink: 0 },
+  change: { minWidth: 44, alignItems: "flex-end" },
 });

@@ -1,25 +1,45 @@
-import { memo, type ReactElement, useId } from "react";
+import { type ReactElement, type ReactNode, useId } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from "react-native-svg";
 
 import { useLook } from "@/components/kit/look";
-import { arcPath, reachOf, spokesPath, wedgePath } from "@/lib/journal/wheel-geometry";
+import {
+  arcPath,
+  radiusWithNames,
+  reachOf,
+  spokesPath,
+  wedgePath,
+} from "@/lib/journal/wheel-geometry";
 import type { Slice } from "@/lib/journal/wheel-slices";
 import { tinted } from "@/lib/look/colour";
 
-interface WheelArtProps {
-  slices: readonly Slice[];
+/** Which wedge of how many, on a wheel whose square has this side. */
+export interface WedgePlace {
+  index: number;
+  count: number;
   size: number;
-  radius: number;
-  /** The wedge whose ghost is brighter. */
-  focusId?: string;
 }
 
-/** The shapes of a full-size wheel: halo, ghosts, wedges, rings and earlier scores. */
-export function WheelArt({ slices, size, radius, focusId }: WheelArtProps): ReactElement {
+interface WheelArtProps {
+  slices: readonly Pick<Slice, "earlier">[];
+  size: number;
+  /** A `Wedge` for each slice. They are the caller's, so that one can change alone. */
+  children: ReactNode;
+}
+
+/** The shapes of a full-size wheel: a halo under the wedges, and rings and earlier scores over them. */
+export function WheelArt({ slices, size, children }: WheelArtProps): ReactElement {
   const look = useLook();
   const halo = `halo${useId().replace(/\W/g, "")}`;
-  const place = { count: slices.length, radius };
+  const count = slices.length;
+  const radius = radiusWithNames(size, count);
+  const rings = [2, 4, 6, 8].map((score) => arcPath(0, 1, reachOf(score, radius))).join("");
+  const arcs = slices
+    .map(({ earlier }, index) =>
+      // An earlier 0 still gets a small arc, or it would read as "not rated".
+      earlier === undefined ? "" : arcPath(index, count, Math.max(4, reachOf(earlier, radius))),
+    )
+    .join("");
   return (
     <Svg
       width={size}
@@ -39,42 +59,20 @@ export function WheelArt({ slices, size, radius, focusId }: WheelArtProps): Reac
         </RadialGradient>
       </Defs>
       <Circle r={size / 2} fill={`url(#${halo})`} />
-      {slices.map(({ id, color, score }, index) => (
-        <Wedge key={id} {...place} {...{ index, color, score }} focused={id === focusId} />
-      ))}
-      {[2, 4, 6, 8].map((ring) => (
-        <Circle
-          key={ring}
-          r={reachOf(ring, radius)}
-          fill="none"
-          stroke={look.ground}
-          strokeOpacity={0.22}
-        />
-      ))}
-      <Path d={spokesPath(slices.length, radius)} stroke={look.ground} strokeWidth={3} />
-      <EarlierArcs
-        path={slices
-          .map(({ earlier }, index) =>
-            // An earlier 0 still gets a small arc, or it would read as "not rated".
-            earlier === undefined
-              ? ""
-              : arcPath(index, slices.length, Math.max(4, reachOf(earlier, radius))),
-          )
-          .join("")}
-      />
+      {children}
+      <Path d={rings} fill="none" stroke={look.ground} strokeOpacity={0.22} />
+      <Path d={spokesPath(count, radius)} stroke={look.ground} strokeWidth={3} />
+      {arcs ? <EarlierArcs path={arcs} /> : null}
     </Svg>
   );
 }
 
-interface WedgeProps extends Pick<Slice, "color" | "score"> {
-  index: number;
-  count: number;
-  radius: number;
-  focused: boolean;
-}
-
-const Wedge = memo(function Wedge(props: WedgeProps): ReactElement {
-  const { index, count, radius, color, score, focused } = props;
+/** A score over the ghost of a 10, which is brighter when `focused`. */
+export function Wedge(
+  props: WedgePlace & Pick<Slice, "color" | "score"> & { focused: boolean },
+): ReactElement {
+  const { index, count, size, color, score, focused } = props;
+  const radius = radiusWithNames(size, count);
   const ghost = tinted(useLook().ground, color, focused ? 0.32 : 0.15);
   return (
     <>
@@ -82,12 +80,11 @@ const Wedge = memo(function Wedge(props: WedgeProps): ReactElement {
       {score ? <Path d={wedgePath(index, count, reachOf(score, radius))} fill={color} /> : null}
     </>
   );
-});
+}
 
 /** Ink dashes on a line of the ground's colour, so that they show on any wedge and in greyscale. */
-function EarlierArcs({ path }: { path: string }): ReactElement | null {
+function EarlierArcs({ path }: { path: string }): ReactElement {
   const look = useLook();
-  if (!path) return null;
   return (
     <>
       <Path d={path} fill="none" stroke={look.ground} strokeOpacity={0.45} strokeWidth={3.5} />

@@ -1,29 +1,35 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Column, Row } from "@/components/kit/flow";
+import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, NamedFigure } from "@/components/kit/marks";
 import { figuresOf } from "@/lib/journal/assessment/standing";
 import { averageText, changeWords, scoreText } from "@/lib/journal/scores";
+import { cornerDepth } from "@/lib/journal/wheel-geometry";
 import type { Slice } from "@/lib/journal/wheel-slices";
+import { sizeFactor } from "@/lib/look/text-platform";
 
 import { openArea } from "./area-rows";
 import { LifeWheel } from "./life-wheel";
 
 const LARGEST_WHEEL = 480;
+/** A corner figure with its name, at the usual text size. */
+const CORNER = { width: 56, height: 42 };
 
 /** The wheel with a figure in each corner that the circle leaves empty. */
 export function WheelHero({ slices }: { slices: readonly Slice[] }): ReactElement {
-  const { columnWidth, largeText, height } = useWindowShape();
+  const { columnWidth, height } = useWindowShape();
+  const textScale = useWindowDimensions().fontScale * sizeFactor;
   const size = Math.min(columnWidth, LARGEST_WHEEL, Math.max(300, height - 340));
+  const overlap = Math.min(CORNER.height, cornerDepth(size, CORNER.width * textScale));
   const figures = figuresOf(slices);
   const change = figures?.averageChange;
   return (
-    <Column gap="none" aria-hidden={!figures}>
+    <View aria-hidden={!figures} style={styles.hero}>
       {figures && (
-        <Row spread wrap align="top" style={!largeText && styles.above}>
-          <Column gap="none" style={styles.average}>
+        <Row spread align="top" style={[styles.corners, { marginBottom: -overlap }]}>
+          <View style={styles.average}>
             <NamedFigure label="Average" value={averageText(figures.average)} />
             {change !== undefined && (
               <View
@@ -34,7 +40,7 @@ export function WheelHero({ slices }: { slices: readonly Slice[] }): ReactElemen
                 <ChangePill change={change} show={averageText} />
               </View>
             )}
-          </Column>
+          </View>
           <NamedFigure label="Highest" value={scoreText(figures.highest)} align="right" />
         </Row>
       )}
@@ -45,17 +51,18 @@ export function WheelHero({ slices }: { slices: readonly Slice[] }): ReactElemen
         onPressArea={openArea}
       />
       {figures && (
-        <Row spread wrap style={!largeText && styles.below}>
+        <Row spread style={[styles.corners, { marginTop: -overlap }]}>
           <NamedFigure label="Lowest" value={scoreText(figures.lowest)} />
           <NamedFigure label="Spread" value={scoreText(figures.spread)} align="right" />
         </Row>
       )}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  above: { height: 62, marginBottom: -42, zIndex: 1, pointerEvents: "none" },
-  below: { marginTop: -26, pointerEvents: "none" },
+  // Capped, so that on a tablet the figures stay beside the wheel.
+  hero: { width: "100%", maxWidth: LARGEST_WHEEL + CORNER.width, alignSelf: "center" },
+  corners: { zIndex: 1, pointerEvents: "none" },
   average: { alignItems: "flex-start" },
 });

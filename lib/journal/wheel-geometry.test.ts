@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
 import {
+  cornerDepth,
   figurePlace,
   NAME_HEIGHT,
   namePlace,
@@ -89,5 +90,30 @@ test("a figure stands wholly on its wedge's colour or wholly off it", () => {
       expect(wedgeAt({ x, y }, count)).toBe(index);
     }),
     { numRuns: 1000 },
+  );
+});
+
+test("neighbouring figures never touch, down to the wheel of a 320-wide phone", () => {
+  const tenths = fc.integer({ min: 0, max: 100 });
+  fc.assert(
+    fc.property(wheel, tenths, tenths, ({ count, size, index }, ...pair) => {
+      const radius = radiusWithNames(Math.max(size, 284), count);
+      const [a, b] = pair.map((each, next) => {
+        const width = String(each / 10).length * 7.8;
+        return { width, ...figurePlace(index + next, count, radius, each / 10, width) };
+      });
+      const across = Math.abs(a.x - b.x) - (a.width + b.width) / 2;
+      expect(Math.max(across, Math.abs(a.y - b.y) - 12)).toBeGreaterThan(2);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test("a corner block reaches the circle of names and never enters it", () => {
+  fc.assert(
+    fc.property(wheel, fc.integer({ min: 20, max: 115 }), ({ size }, width) => {
+      const half = size / 2;
+      expect(Math.hypot(half - width, half - cornerDepth(size, width))).toBeCloseTo(half);
+    }),
   );
 });

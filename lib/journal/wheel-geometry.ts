@@ -92,8 +92,15 @@ export function figurePlace(
   const inside = reach - clearance >= nearest;
   const distance = inside
     ? Math.max(nearest, reach - clearance - 6)
-    : Math.min(Math.max(nearest, reach + clearance), radius - clearance);
+    : // Low scores stand out from the hub, where their figures would read as one number.
+      Math.min(Math.max(nearest + 8, radius / 3, reach + clearance), radius - clearance);
   return { ...wedgePoint(index, count, distance), inside };
+}
+
+/** How far down a corner of the wheel's square a block this wide can reach without meeting a name. */
+export function cornerDepth(size: number, width: number): number {
+  const half = size / 2;
+  return half - Math.sqrt(half ** 2 - Math.max(0, half - width) ** 2);
 }
 
 /** The wedge under a point, however far it is from the centre. */

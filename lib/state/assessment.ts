@@ -1,8 +1,11 @@
+import { haptic } from "@/lib/device/haptics";
 import {
   type AssessmentDraft,
   assessmentDraftSchema,
   BLANK_DRAFT,
   mostRecentScores,
+  sliderScore,
+  withSlider,
 } from "@/lib/journal/assessment/draft";
 import { saveAssessment } from "@/lib/journal/assessment/save";
 import { type Standing, standingOf } from "@/lib/journal/assessment/standing";
@@ -41,8 +44,20 @@ export function useAssessmentDraft<Part>(select: (draft: AssessmentDraft) => Par
   return useSlotPart(DRAFT, (draft) => select(draft ?? BLANK_DRAFT));
 }
 
+/** Where one area's slider and wedge stand. Rating another area re-renders neither. */
+export function useDraftScore(areaId: string): number {
+  const recent = useRecentScores();
+  return useAssessmentDraft((draft) => sliderScore(draft, areaId, recent));
+}
+
 export function changeDraft(change: (draft: AssessmentDraft) => AssessmentDraft): void {
   writeSlot(DRAFT, change(readSlot(DRAFT) ?? BLANK_DRAFT));
+}
+
+/** What the wheel and the sliders both do, which is what makes them one draft. */
+export function rateArea(areaId: string, score: number): void {
+  haptic("tick");
+  changeDraft((draft) => withSlider(draft, areaId, score));
 }
 
 export function startAgain(): void {

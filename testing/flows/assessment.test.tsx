@@ -1,10 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { NEW_JOURNAL } from "../journals";
 import { launchApp, press, relaunchApp, settle } from "../launch-app";
 import { phoneStorage } from "../phone-storage";
 
-const slider = (name) => screen.getByRole("slider", { name });
+// VoiceOver can move only what has this role.
+const slider = (name) => screen.getByRole("adjustable", { name });
 const stored = (name) => JSON.parse(phoneStorage.entries[`wheel-life:${name}`]);
 
 function step(name, actionName) {
@@ -32,6 +34,20 @@ test("a screen reader rates, saves and reflects, and the wheel is there after a 
   expect(
     screen.getByRole("img", { name: /^Wheel: Health 7, Career 4, Finances 5/ }),
   ).toBeOnTheScreen();
+});
+
+test("Questions takes the screen reader to each area, and saves the answers", async () => {
+  await launchApp(NEW_JOURNAL, "/wheel/assess");
+  await press("Questions", "radio");
+  for (let area = 1; area <= 8; area++) {
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+    for (const at of [0, 1, 2]) fireEvent.press(screen.getAllByLabelText("4, Mostly true")[at]);
+    await press("Next");
+    await settle(20);
+  }
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledTimes(7);
+  await press("Save");
+  expect(Object.values(stored("assessments")[0].scores)).toEqual(Array(8).fill(7.5));
 });
 
 test("a draft survives a kill, and a double tap saves it once", async () => {

@@ -25,8 +25,8 @@ type Scores = Partial<Record<string, number>>;
 export const BLANK_DRAFT: AssessmentDraft = { mode: "slider", sliders: {}, answers: {} };
 const UNANSWERED = [0, 0, 0];
 
-export function isUnderWay(draft: AssessmentDraft | undefined): boolean {
-  return draft !== undefined && Object.keys({ ...draft.sliders, ...draft.answers }).length > 0;
+export function isUnderWay(draft: AssessmentDraft): boolean {
+  return Object.keys({ ...draft.sliders, ...draft.answers }).length > 0;
 }
 
 /** Each area's most recent score, from whichever assessment rated it last. */
@@ -66,6 +66,21 @@ export function withAnswer(
 export function questionScore(draft: AssessmentDraft, area: LifeArea): number | undefined {
   const answers = answersIn(draft, area);
   return answers.includes(0) ? undefined : scoreFromAnswers(answers);
+}
+
+/** The area showing in Questions, and where Back and Next lead. */
+export function questionTurn(
+  draft: AssessmentDraft,
+  areas: readonly LifeArea[],
+): Partial<Record<"area" | "before" | "next", LifeArea>> {
+  const index = Math.max(
+    0,
+    areas.findIndex(({ id }) => id === draft.askedId),
+  );
+  const area = areas[index];
+  // From the last area, Next goes round to the first that was passed over.
+  const next = areas[index + 1] ?? areasLeft(draft, areas).find((left) => left !== area);
+  return { area, before: areas[index - 1], next };
 }
 
 /** The areas that still hold Save back, in the mode that is showing. */

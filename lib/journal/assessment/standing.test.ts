@@ -1,4 +1,4 @@
-import { assessmentOn, NEW_JOURNAL, withPro } from "@/testing/journals";
+import { assessmentOn, NEW_JOURNAL, TWELVE_AREAS, withPro } from "@/testing/journals";
 
 import { figuresOf, standingOf, standingSentence, suggestedAreas } from "./standing";
 
@@ -32,10 +32,18 @@ test.each([
   expect(standingSentence(slicesFor(scores))).toBe(sentence);
 });
 
+test("long names that tie are counted, so that the sentence stays short", () => {
+  const slices = TWELVE_AREAS.slice(0, 3).map((area, at) => ({ ...area, score: at < 2 ? 9 : 1 }));
+  expect(standingSentence(slices)).toMatch(
+    /^Fullest in Health of body, mind and sleep and 1 other\./,
+  );
+});
+
 test("reflection starts with the lowest area and, with Pro, offers the one that moved most", () => {
   const reasons = (...given) =>
     suggestedAreas(slicesFor(...given)).map(({ name, reason }) => `${reason}: ${name}`);
   expect(reasons([7, 0, 4], [6, 1, 9])).toEqual(["Lowest: Career", "Moved most: Finances"]);
   expect(reasons([7, 0, 4], [6, 1, 9], false)).toEqual(["Lowest: Career"]);
   expect(reasons([7, 2], [7, 2])).toEqual(["Lowest: Career"]);
+  expect(reasons([10, 10], [10, 8])).toEqual(["Moved most: Career"]);
 });

@@ -62,13 +62,19 @@ export function standingSentence(slices: readonly Slice[]): string {
   const figures = figuresOf(slices);
   if (!figures) return "The areas on your wheel now were not rated that day.";
   if (figures.spread === 0) return `Every area you rated stands at ${scoreText(figures.highest)}.`;
-  const namesAt = (score: number): string => {
-    const names = slices.filter((slice) => slice.score === score).map((slice) => slice.name);
-    return listOf(
-      names.length > 3 ? [...names.slice(0, 2), countOf(names.length - 2, "other")] : names,
-    );
-  };
+  const namesAt = (score: number): string =>
+    shortList(slices.filter((slice) => slice.score === score).map((slice) => slice.name));
   return `Fullest in ${namesAt(figures.highest)}. Most room in ${namesAt(figures.lowest)}.`;
+}
+
+/** About a line on a phone. Any longer, and the sentence pushes the wheel down the screen. */
+const LIST_LENGTH = 42;
+
+/** As many of the names as fit, and always the first: "Health, Career and 3 others". */
+function shortList(names: readonly string[], shown = names.length): string {
+  const rest = names.length - shown;
+  const list = listOf(rest > 0 ? [...names.slice(0, shown), countOf(rest, "other")] : names);
+  return shown > 1 && list.length > LIST_LENGTH ? shortList(names, shown - 1) : list;
 }
 
 export interface Suggestion {
@@ -77,11 +83,13 @@ export interface Suggestion {
   reason: "Lowest" | "Moved most";
 }
 
-/** Where to start reflecting: the lowest area, then the one that moved most. Ties go by wheel order. */
+/**
+ * Where to start reflecting: the lowest area, then the one that moved most. Ties go by wheel order,
+ * and a level wheel has no lowest.
+ */
 export function suggestedAreas(slices: readonly Slice[]): Suggestion[] {
-  const lowest = slices.find(
-    ({ score }) => score !== undefined && score === figuresOf(slices)?.lowest,
-  );
+  const figures = figuresOf(slices);
+  const lowest = figures?.spread ? slices.find(({ score }) => score === figures.lowest) : undefined;
   const moves = slices.map((slice) => Math.abs(changeIn(slice) ?? 0));
   const moved = slices.find((_, at) => moves[at] && moves[at] === Math.max(...moves));
   const suggestions: Suggestion[] = [];

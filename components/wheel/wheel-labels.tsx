@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { Text } from "react-native";
+
+import { themedStyles, useLook } from "@/components/kit/look";
+import { type FigureText, scoreText } from "@/lib/journal/scores";
+import { figurePlace, NAME_HEIGHT, namePlace, radiusWithNames } from "@/lib/journal/wheel-geometry";
+import type { Slice } from "@/lib/journal/wheel-slices";
+import { inkOn } from "@/lib/look/colour";
+import { FACES } from "@/lib/look/type";
+
+import type { WedgePlace } from "./wheel-art";
+
+// The wheel cannot grow with the system's text size, so neither do these. Its rows do.
+
+export function RimName(props: WedgePlace & { name: string; focused: boolean }): ReactElement {
+  const { index, count, size, name, focused } = props;
+  const styles = useStyles();
+  const { x, y, width, degrees } = namePlace(index, count, radiusWithNames(size, count));
+  const box = { left: size / 2 + x - width / 2, top: size / 2 + y - NAME_HEIGHT / 2, width };
+  return (
+    <Text
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[
+        styles.name,
+        width < 100 && styles.narrowName,
+        focused && styles.focusedName,
+        { ...box, transform: [{ rotate: `${degrees}deg` }] },
+      ]}
+    >
+      {name}
+    </Text>
+  );
+}
+
+const FIGURE = { width: 40, height: 18, digitWidth: 7.8 };
+
+export function WedgeFigure(
+  props: WedgePlace & Pick<Slice, "color" | "score"> & { show?: FigureText },
+): ReactElement {
+  const { index, count, size, color, score, show = scoreText } = props;
+  const styles = useStyles();
+  const look = useLook();
+  const text = score === undefined ? "–" : show(score);
+  const radius = radiusWithNames(size, count);
+  const width = text.length * FIGURE.digitWidth;
+  const { x, y, inside } = figurePlace(index, count, radius, score ?? 0, width);
+  const box = { left: (size - FIGURE.width) / 2 + x, top: (size - FIGURE.height) / 2 + y };
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[styles.figure, { ...box, color: inside ? inkOn(color) : look.strong }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((look) => ({
+  name: {
+    position: "absolute",
+    fontFamily: FACES.strong,
+    fontSize: 12,
+    lineHeight: NAME_HEIGHT,
+    textAlign: "center",
+    color: look.soft,
+  },
+  narrowName: { fontSize: 10.5 },
+  focusedName: { color: look.strong },
+  figure: {
+    position: "absolute",
+    width: FIGURE.width,
+    fontFamily: FACES.figure,
+    fontSize: 13,
+    lineHeight: FIGURE.height,
+    textAlign: "center",
+  },
+}));
