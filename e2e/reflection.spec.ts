@@ -21,7 +21,7 @@ test("reflection starts with the lowest area, and words begun for another are no
   await app.expectAccessible();
   await page.getByRole("radio", { name: /^Finances/ }).click();
   await page.getByRole("checkbox", { name: "Chest" }).click();
-  await app.press("Tense");
+  await page.getByRole("radio", { name: "Tense" }).click();
   await page.getByRole("radio", { name: /^4/ }).click();
   await app.press("Save");
 
@@ -41,6 +41,8 @@ test("a reflection survives a reload unsaved, and is then saved, edited and dele
   await app.open({ journal: NEW_JOURNAL, path: HEALTH });
   await app.field("Want to change").fill("Walk at lunch");
   await page.reload();
+  // An intensity that is pressed again is taken back.
+  await page.getByRole("radio", { name: /^2/ }).click({ clickCount: 2 });
   await app.press("Save");
   await expect(app.text("Body check-in skipped")).toBeVisible();
   await app.expectAccessible();

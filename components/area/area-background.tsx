@@ -4,7 +4,7 @@ import { AppText } from "@/components/kit/app-text";
 import { ListRow } from "@/components/kit/list-row";
 import { Panel, Section } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
-import { ANSWER_WORDS, statementsFor } from "@/lib/content/statements";
+import { ANSWER_WORDS } from "@/lib/content/statements";
 import { answersBehind } from "@/lib/journal/assessment/standing";
 import { latestAssessment } from "@/lib/journal/lookups";
 import { describeTen } from "@/lib/journal/reflection/edits";
@@ -41,9 +41,9 @@ export function AreaVision({ area }: { area: LifeArea }): ReactElement {
   return (
     <TextField
       label="What a 10 looks like for me"
-      placeholder={`${statementsFor(area.name).covers} Optional, and shown again when you rate.`}
+      placeholder="Optional. Saved as you type, and shown when you rate."
       multiline
-      lines={3}
+      lines={2}
       {...vision}
     />
   );

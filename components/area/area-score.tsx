@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { scoreBand } from "@/lib/content/statements";
@@ -15,6 +16,7 @@ import { useToday } from "@/lib/state/surroundings";
 /** An area's latest score, beside its place on the wheel. */
 export function AreaScore({ area }: { area: Pick<LifeArea, "id" | "color"> }): ReactElement {
   const today = useToday();
+  const { largeText } = useWindowShape();
   const { latest, previous, slices } = useStanding();
   const score = latest?.scores[area.id];
   const change = changeIn({ score, earlier: previous?.scores[area.id] });
@@ -50,11 +52,14 @@ export function AreaScore({ area }: { area: Pick<LifeArea, "id" | "color"> }): R
         </Row>
         <AppText>{caption}</AppText>
       </Column>
-      <MiniWheel
-        slices={slices.map((slice) => (slice.id === area.id ? slice : { ...slice, score: 0 }))}
-        size={68}
-        ghosts
-      />
+      {!largeText && (
+        <MiniWheel
+          slices={slices.map((slice) => (slice.id === area.id ? slice : { ...slice, score: 0 }))}
+          size={68}
+          ghosts
+          focusId={area.id}
+        />
+      )}
     </Row>
   );
 }

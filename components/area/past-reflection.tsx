@@ -5,15 +5,14 @@ import { StyleSheet } from "react-native";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { ReflectionCard } from "@/components/reflection/reflection-card";
-import { reflectionDraft } from "@/components/reflection/reflection-fields";
 import { dateText, dayOf } from "@/lib/journal/dates";
 import { hasText } from "@/lib/journal/fields";
 import { deleteReflection } from "@/lib/journal/reflection/edits";
 import type { Reflection } from "@/lib/journal/schema";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
-import { commitSlot } from "@/lib/state/drafts";
-import { ask } from "@/lib/state/prompts";
+import { ask, showMessage } from "@/lib/state/prompts";
+import { discardReflectionDraft } from "@/lib/state/reflection";
 
 export function PastReflection({ reflection }: { reflection: Reflection }): ReactElement {
   const { id, toChange } = reflection;
@@ -26,8 +25,9 @@ export function PastReflection({ reflection }: { reflection: Reflection }): Reac
       action: "Delete",
       destructive: true,
     });
-    if (sure && (await apply(deleteReflection, id)).saved)
-      await commitSlot(reflectionDraft(id), undefined);
+    if (!sure || !(await apply(deleteReflection, id)).saved) return;
+    showMessage("Reflection deleted.");
+    await discardReflectionDraft(id);
   };
 
   return (

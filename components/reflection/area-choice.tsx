@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { Row } from "@/components/kit/flow";
-import { Pill, PillChoice } from "@/components/kit/pills";
+import { Pill } from "@/components/kit/pills";
 import { Sheet } from "@/components/kit/sheet";
 import { suggestedAreas } from "@/lib/journal/assessment/standing";
 import { scoreText } from "@/lib/journal/scores";
@@ -10,7 +10,7 @@ import type { Slice } from "@/lib/journal/wheel-slices";
 interface AreaChoiceProps {
   slices: readonly Slice[];
   areaId: string;
-  onChange: (areaId: string) => void;
+  onChange: (area: Pick<Slice, "id" | "name">) => void;
 }
 
 /** The one or two areas most worth a thought, and a way to any other. */
@@ -22,28 +22,29 @@ export function AreaChoice({ slices, areaId, onChange }: AreaChoiceProps): React
         <Pill
           key={id}
           role="button"
-          label={reason}
-          aria-label={`${reason}: ${name}`}
+          label={`${reason}: ${name}`}
           chosen={id === areaId}
-          onPress={() => onChange(id)}
+          onPress={() => onChange({ id, name })}
         />
       ))}
       <Pill role="button" label="Another area" icon="down" onPress={() => setPicking(true)} />
       {picking && (
         <Sheet title="Reflect on" onClose={() => setPicking(false)}>
-          <PillChoice
-            label="Area"
-            options={slices.map(({ id, name, color, score }) => ({
-              value: id,
-              label: `${name} · ${scoreText(score)}`,
-              dot: color,
-            }))}
-            value={areaId}
-            onChange={(id) => {
-              setPicking(false);
-              onChange(id);
-            }}
-          />
+          <Row role="radiogroup" aria-label="Area" wrap>
+            {slices.map((slice) => (
+              <Pill
+                key={slice.id}
+                role="radio"
+                label={`${slice.name} · ${scoreText(slice.score)}`}
+                dot={slice.color}
+                chosen={slice.id === areaId}
+                onPress={() => {
+                  setPicking(false);
+                  onChange(slice);
+                }}
+              />
+            ))}
+          </Row>
         </Sheet>
       )}
     </Row>

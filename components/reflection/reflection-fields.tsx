@@ -1,57 +1,42 @@
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
-import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { Section } from "@/components/kit/panel";
-import { Pill, ScaleChoice } from "@/components/kit/pills";
+import { Pill, PillChoice, ScaleChoice } from "@/components/kit/pills";
 import { TextField } from "@/components/kit/text-field";
-import { FEELING_WORDS, INTENSITY_WORDS } from "@/lib/content/check-in";
+import { changePrompt, FEELING_WORDS, INTENSITY_WORDS } from "@/lib/content/check-in";
 import {
   BLANK_REFLECTION,
-  canSaveReflection,
   hasCheckIn,
   type ReflectionForm,
-  reflectionFormSchema,
   toggleSpot,
   USUAL_INTENSITY,
 } from "@/lib/journal/reflection/form";
 import { BODY_SPOTS } from "@/lib/journal/schema";
 import { capitalised } from "@/lib/journal/wording";
-import type { Outcome } from "@/lib/state/apply";
-import {
-  commitSlot,
-  draftSlot,
-  readSlot,
-  type Slot,
-  useDraft,
-  useSlotPart,
-} from "@/lib/state/drafts";
+import { readSlot, useSlot, writeSlot } from "@/lib/state/drafts";
+import { reflectionDraft } from "@/lib/state/reflection";
 
-/** The draft of a new reflection on an area, or of changes to a saved one, by its id. */
-export function reflectionDraft(id: string): Slot<ReflectionForm> {
-  return draftSlot(`reflection:${id}`, reflectionFormSchema);
-}
-
-interface FormProps {
-  slot: Slot<ReflectionForm>;
+interface ReflectionFieldsProps {
+  draftId: string;
   initial?: ReflectionForm;
+  /** The area's score, for the prompt. */
+  score?: number;
 }
 
-export function ReflectionFields({
-  slot,
-  initial = BLANK_REFLECTION,
-  score,
-}: FormProps & { score?: number }): ReactElement {
-  const [form, setForm] = useDraft(slot, initial);
-  const change = (patch: Partial<ReflectionForm>): void =>
-    setForm({ ...(readSlot(slot) ?? initial), ...patch });
-  const next = score === undefined || score >= 10 ? undefined : Math.floor(score) + 1;
+export function ReflectionFields(props: ReflectionFieldsProps): ReactElement {
+  const { draftId, initial = BLANK_REFLECTION, score } = props;
+  const form = useSlot(reflectionDraft(draftId)) ?? initial;
+  const change = (patch: Partial<ReflectionForm>): void => {
+    const slot = reflectionDraft(draftId);
+    writeSlot(slot, { ...(readSlot(slot) ?? initial), ...patch });
+  };
   return (
     <Column gap="inset">
       <TextField
         label="Going well"
-        placeholder="What would you like more of?"
+        placeholder="What has been good here lately?"
         multiline
         lines={2}
         value={form.goingWell}
@@ -59,11 +44,7 @@ export function ReflectionFields({
       />
       <TextField
         label="Want to change"
-        placeholder={
-          next
-            ? `What would make this ${next === 8 ? "an" : "a"} ${next}?`
-            : "Is there anything you would change?"
-        }
+        placeholder={changePrompt(score)}
         multiline
         lines={2}
         value={form.toChange}
@@ -71,11 +52,7 @@ export function ReflectionFields({
       />
       <BodySpots spots={form.bodySpots} change={change} />
       <Feeling feeling={form.feeling} change={change} />
-      <Intensity
-        // The middle is shown as soon as it would be stored, so nothing is saved unseen.
-        intensity={hasCheckIn(form) ? (form.intensity ?? USUAL_INTENSITY) : undefined}
-        change={change}
-      />
+      <Intensity picked={form.intensity} begun={hasCheckIn(form)} change={change} />
     </Column>
   );
 }
@@ -102,61 +79,42 @@ function BodySpots({ spots, change }: PartProps & { spots: string[] }): ReactEle
   );
 }
 
+const FEELINGS = FEELING_WORDS.map((word) => ({ value: word, label: word }));
+
 function Feeling({ feeling, change }: PartProps & { feeling: string }): ReactElement {
   return (
     <Column>
       <TextField
         label="Feeling word"
         placeholder="Your own word, or one of these"
+        returnKeyType="done"
         value={feeling}
         onChangeText={(text) => change({ feeling: text })}
       />
-      <Row wrap>
-        {FEELING_WORDS.map((word) => (
-          <Pill
-            key={word}
-            role="button"
-            label={word}
-            chosen={word === feeling}
-            onPress={() => change({ feeling: word === feeling ? "" : word })}
-          />
-        ))}
-      </Row>
+      <PillChoice
+        label="Suggested words"
+        options={FEELINGS}
+        value={feeling}
+        onChange={(word) => change({ feeling: word === feeling ? "" : word })}
+      />
     </Column>
   );
 }
 
-function Intensity({ intensity, change }: PartProps & { intensity?: number }): ReactElement {
+/** A second press takes the choice back, so that a check-in begun by a slip can still be skipped. */
+function Intensity(props: PartProps & { picked?: number; begun: boolean }): ReactElement {
+  const { picked, begun, change } = props;
   return (
     <Section title="Intensity">
       <ScaleChoice
         label="Intensity"
         words={INTENSITY_WORDS}
-        value={intensity}
-        onChange={(picked) => change({ intensity: picked })}
+        // The middle is shown as soon as it would be stored, so nothing is saved unseen.
+        value={begun ? (picked ?? USUAL_INTENSITY) : undefined}
+        onChange={(intensity) =>
+          change({ intensity: intensity === picked ? undefined : intensity })
+        }
       />
     </Section>
   );
-}
-
-interface SaveProps extends FormProps {
-  save: (form: ReflectionForm) => Promise<Outcome>;
-  onSaved: () => void;
-}
-
-/** The draft is cleared only once it is saved, and only if nothing was typed meanwhile. */
-export function SaveReflection({
-  slot,
-  initial = BLANK_REFLECTION,
-  save,
-  onSaved,
-}: SaveProps): ReactElement {
-  const ready = useSlotPart(slot, (form) => canSaveReflection(form ?? initial));
-  const press = async (): Promise<void> => {
-    const form = readSlot(slot);
-    if (!(await save(form ?? initial)).saved) return;
-    if (readSlot(slot) === form) void commitSlot(slot, undefined);
-    onSaved();
-  };
-  return <ActionButton label="Save" disabled={!ready} onPress={press} />;
 }
