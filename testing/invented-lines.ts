@@ -1,4 +1,4 @@
-/** What the invented person writes about each default area, in wheel order. */
+/** Invented writing about each default area, in wheel order. */
 export const AREA_LINES = [
   {
     goingWell: [
