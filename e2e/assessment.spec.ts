@@ -238,7 +238,7 @@ test("the first screen runs none of Reanimated, the gesture handler or Paper", a
   app,
   page,
 }) => {
-  const LIBRARIES = ["[Reanimated]", "onGestureHandlerEvent", "MD3LightTheme"];
+  const LIBRARIES = ["[Reanimated]", "onGestureHandlerEvent", "useInternalTheme"];
   /** The libraries of which a module ran, each known by a text that only it holds. */
   const librariesRun = async (work) => {
     await page.coverage.startJSCoverage();
@@ -252,10 +252,37 @@ test("the first screen runs none of Reanimated, the gesture handler or Paper", a
     return LIBRARIES.filter((text) => modules.some((module) => module.includes(text)));
   };
   const journal = withPro(threeYears());
-  expect(await librariesRun(() => app.open({ journal }))).toEqual([]);
-  expect(await librariesRun(() => app.open({ journal, path: "/wheel/assess" }))).toEqual(
-    expect.arrayContaining(LIBRARIES.slice(0, 2)),
-  );
+  const launch = async () => {
+    await app.open({ journal });
+    await expect(app.button(/^Spirit/)).toBeAttached();
+  };
+  expect(await librariesRun(launch)).toEqual([]);
+
+  const startAgain = async () => {
+    await app.open({ journal, path: "/wheel/assess" });
+    await slider(page, "Health").press("End");
+    await app.press("Start again");
+    await app.press("Undo");
+    await expect(slider(page, "Health")).toHaveAttribute("aria-valuenow", "10");
+  };
+  expect(await librariesRun(startAgain)).toEqual(LIBRARIES);
+});
+
+test("at 1024 wide the wheel stands beside its sliders, and beside the questions", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await app.open({ journal: NEW_JOURNAL, path: "/wheel/assess" });
+  await app.drag(await onWheel(page, 7, 9));
+  await expect(slider(page, "Environment")).toHaveAttribute("aria-valuenow", "9");
+  const picture = await wheel(page).boundingBox();
+  expect((await slider(page, "Health").boundingBox()).x).toBeGreaterThan(picture.x + picture.width);
+
+  await page.getByRole("radio", { name: "Questions" }).click();
+  for (const at of [0, 1, 2]) await page.getByRole("radio", { name: /^5/ }).nth(at).click();
+  await expect(wheel(page)).toHaveAccessibleName(/^Wheel: Health 10, Career not rated/);
+  await app.expectAccessible();
 });
 
 test("twelve long names at 320 wide and 200% text stay inside the window", async ({
@@ -276,4 +303,8 @@ test("twelve long names at 320 wide and 200% text stay inside the window", async
     await app.open({ journal, path, textScale: 2 });
     expect(await app.overflowing(), path).toEqual([]);
   }
+  await app.open({ journal, path: "/wheel/assess", textScale: 2 });
+  await page.getByRole("radio", { name: "Questions" }).click();
+  await expect(app.button("Next")).toBeInViewport({ ratio: 1 });
+  expect(await app.overflowing()).toEqual([]);
 });

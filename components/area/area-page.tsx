@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { AreaGoals } from "@/components/compass/area-goals";
 import { AppText } from "@/components/kit/app-text";
+import { BelowFold } from "@/components/kit/below-fold";
 import { Column } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { MissingPage } from "@/components/kit/missing-page";
@@ -40,7 +41,7 @@ export function AreaPage({ id }: { id: string }): ReactElement {
       data={reflections?.toReversed()}
       keyExtractor={(reflection) => reflection.id}
       renderItem={({ item }) => <PastReflection reflection={item} />}
-      initialNumToRender={2}
+      initialNumToRender={1}
       empty={<AppText>What you save above is kept here, with its date.</AppText>}
     >
       <Column gap="none">
@@ -61,7 +62,9 @@ export function AreaPage({ id }: { id: string }): ReactElement {
         <LastWish areaId={id} />
         <ReflectionFields draftId={id} score={score} />
       </Column>
-      <AreaGoals areaId={id} />
+      <BelowFold>
+        <AreaGoals areaId={id} />
+      </BelowFold>
       <Section title="Your reflections" aside={reflections && String(reflections.length)} />
     </ListPage>
   );

@@ -11,7 +11,7 @@ import { deleteReflection } from "@/lib/journal/reflection/edits";
 import type { Reflection } from "@/lib/journal/schema";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
-import { ask, showMessage } from "@/lib/state/prompts";
+import { askToDelete, showMessage } from "@/lib/state/prompts";
 import { discardReflectionDraft } from "@/lib/state/reflection";
 
 export function PastReflection({ reflection }: { reflection: Reflection }): ReactElement {
@@ -19,12 +19,10 @@ export function PastReflection({ reflection }: { reflection: Reflection }): Reac
   const date = dateText(dayOf(reflection));
 
   const remove = async (): Promise<void> => {
-    const sure = await ask({
-      title: "Delete this reflection?",
-      message: `What you wrote on ${date} will be gone for good.`,
-      action: "Delete",
-      destructive: true,
-    });
+    const sure = await askToDelete(
+      "this reflection",
+      `What you wrote on ${date} will be gone for good.`,
+    );
     if (!sure || !(await apply(deleteReflection, id)).saved) return;
     showMessage("Reflection deleted.");
     await discardReflectionDraft(id);

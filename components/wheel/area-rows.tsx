@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
+import { BelowFold } from "@/components/kit/below-fold";
 import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
@@ -15,12 +16,24 @@ export function openArea(id: string): void {
   router.navigate({ pathname: "/wheel/area/[id]", params: { id } });
 }
 
-export function AreaRows({ slices }: { slices: readonly Slice[] }): ReactElement[] {
-  const { largeText } = useWindowShape();
+/** About where the first row starts under the wheel, and the height of one. */
+const ROWS = { top: 660, height: 54 };
+
+export function AreaRows({ slices }: { slices: readonly Slice[] }): ReactElement {
+  const { largeText, hasColumns, height } = useWindowShape();
   const compared = slices.some((slice) => changeIn(slice) !== undefined);
-  return slices.map((slice) => (
+  const rows = slices.map((slice) => (
     <AreaRow key={slice.id} slice={slice} compared={compared} stacked={compared && largeText} />
   ));
+  const inView = hasColumns
+    ? rows.length
+    : Math.max(0, Math.ceil((height - ROWS.top) / ROWS.height));
+  return (
+    <>
+      {rows.slice(0, inView)}
+      <BelowFold>{rows.slice(inView)}</BelowFold>
+    </>
+  );
 }
 
 interface AreaRowProps {
