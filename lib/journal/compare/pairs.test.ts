@@ -68,3 +68,17 @@ test.each([
   };
   expect([presetWith(tooFar), presetWith(near)]).toEqual([undefined, near]);
 });
+
+test("the year preset agrees with a search of every earlier assessment", () => {
+  fc.assert(
+    fc.property(fc.uniqueArray(fc.integer({ min: 1, max: 800 })), (ages) => {
+      const dayAt = (age) => new Date(Date.UTC(2026, 11, 20 - age)).toISOString().slice(0, 10);
+      const checkIns = on(...[0, ...ages].map(dayAt));
+      const miss = (age) => Math.abs(age - 365);
+      const [nearest] = ages
+        .filter((age) => miss(age) <= 92)
+        .sort((a, b) => miss(a) - miss(b) || a - b);
+      expect(presetsFor(checkIns, checkIns.at(-1)).year?.day).toBe(nearest && dayAt(nearest));
+    }),
+  );
+});

@@ -7,6 +7,8 @@ export interface Pair {
   later: CheckIn;
 }
 
+export const SIDES = ["earlier", "later"] as const;
+
 /** The ids in a link. Either may be missing, unknown or out of order. */
 export interface PairRequest {
   from?: string;
@@ -48,9 +50,11 @@ function nearestTo(
   months: number,
   slack: number,
 ): CheckIn | undefined {
-  const target = dayNumber(monthsBefore(day, months));
-  const distances = candidates.map((checkIn) => Math.abs(dayNumber(checkIn.day) - target));
-  return candidates[distances.lastIndexOf(Math.min(slack, ...distances))];
+  const target = monthsBefore(day, months);
+  const at = candidates.findLastIndex((checkIn) => checkIn.day <= target);
+  const around = candidates.slice(Math.max(0, at), at + 2);
+  const distances = around.map((checkIn) => Math.abs(dayNumber(checkIn.day) - dayNumber(target)));
+  return around[distances.lastIndexOf(Math.min(slack, ...distances))];
 }
 
 /** Each preset's earlier check-in, counted back from `later`. One with none near its date has none. */
@@ -58,7 +62,7 @@ export function presetsFor(
   checkIns: readonly CheckIn[],
   later: CheckIn,
 ): Record<PresetName, CheckIn | undefined> {
-  const before = checkIns.slice(0, checkIns.indexOf(later));
+  const before = checkIns.slice(0, checkIns.lastIndexOf(later));
   return {
     previous: before.at(-1),
     quarter: nearestTo(before, later.day, 3, 45),

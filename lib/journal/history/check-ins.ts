@@ -36,17 +36,21 @@ export function averageOf(areas: readonly LifeArea[], { scores }: Assessment): n
   return meanScore(areas.flatMap(({ id }) => scores[id] ?? []));
 }
 
+/** Under their assessment's id, or else under their day. */
+const reflectionsByOccasion = remembered((assessments: Journal["assessments"]) => {
+  const known = new Set(assessments.map(({ id }) => id));
+  return remembered((reflections: Journal["reflections"]) =>
+    groupedBy(reflections, (each) =>
+      each.assessmentId && known.has(each.assessmentId) ? each.assessmentId : dayOf(each),
+    ),
+  );
+});
+
 /** Those linked to it, and those of its day that have no assessment of their own. Oldest first. */
 export function reflectionsWith(
   { assessments, reflections }: Pick<Journal, "assessments" | "reflections">,
-  checkIn: CheckIn,
+  { id, day }: CheckIn,
 ): Reflection[] {
-  const known = new Set<string | undefined>(assessments.map(({ id }) => id));
-  return inDateOrder(
-    reflections.filter((reflection) =>
-      known.has(reflection.assessmentId)
-        ? reflection.assessmentId === checkIn.id
-        : dayOf(reflection) === checkIn.day,
-    ),
-  );
+  const groups = reflectionsByOccasion(assessments)(reflections);
+  return inDateOrder([id, day].flatMap((key) => groups.get(key) ?? []));
 }

@@ -10,51 +10,59 @@ export interface OnDay<Item> {
   day: string;
 }
 
-/** Leaves out whatever has no day. */
-function byYear<Item>(
-  items: readonly Item[],
-  dayOfItem: (item: Item) => string | undefined,
-): Map<number, OnDay<Item>[]> {
-  const dated = items.flatMap((item) => {
-    const day = dayOfItem(item);
-    return day ? { item, day } : [];
-  });
-  return groupedBy(dated, ({ day }) => yearOf(day));
+type DayOf<Item> = (item: Item) => string | undefined;
+
+/** One pass that makes nothing for each record. Whatever has no day stands under the year 0. */
+function byYear<Item>(items: readonly Item[], dayOfItem: DayOf<Item>): Map<number, Item[]> {
+  return groupedBy(items, (item) => yearOf(dayOfItem(item) ?? "0"));
 }
+
+function datedIn<Item>(year: number, dayOfItem: DayOf<Item>, items?: Item[]): OnDay<Item>[] {
+  return (items ?? [])
+    .map((item) => ({ item, day: dayOfItem(item) ?? "0" }))
+    .filter(({ day }) => yearOf(day) === year);
+}
+
+const tickedOn: DayOf<Step> = (step) => (step.done ? doneDayOf(step) : undefined);
 
 const checkInsByYear = remembered((list: Journal["assessments"]) =>
   byYear(assessmentsInOrder(list), dayOf),
 );
 
-const stepsByYear = remembered((steps: Journal["steps"]) =>
-  byYear(steps, (step) => (step.done ? doneDayOf(step) : undefined)),
-);
+const stepsByYear = remembered((steps: Journal["steps"]) => byYear(steps, tickedOn));
 
+/** By their own dates. A goal that has none was met in the year of one of its steps. */
 const goalsByYear = remembered((goals: Journal["goals"]) =>
-  remembered((steps: Journal["steps"]) => byYear(goals, (goal) => goalMetOn(goal, steps))),
+  byYear(goals, (goal) => (goal.status === "active" ? undefined : doneDayOf(goal))),
 );
 
 export type YearSource = Pick<Journal, "assessments" | "lifeAreas" | "goals" | "steps">;
 
 /** Oldest first. */
-export function checkInsIn(source: YearSource, year: number): readonly OnDay<Assessment>[] {
-  return checkInsByYear(source.assessments).get(year) ?? [];
+export function checkInsIn(source: YearSource, year: number): OnDay<Assessment>[] {
+  return datedIn<Assessment>(year, dayOf, checkInsByYear(source.assessments).get(year));
 }
 
-export function stepsDoneIn(source: YearSource, year: number): readonly OnDay<Step>[] {
-  return stepsByYear(source.steps).get(year) ?? [];
+export function stepsDoneIn(source: YearSource, year: number): OnDay<Step>[] {
+  return datedIn(year, tickedOn, stepsByYear(source.steps).get(year));
 }
 
-export function goalsMetIn(source: YearSource, year: number): readonly OnDay<Goal>[] {
-  return goalsByYear(source.goals)(source.steps).get(year) ?? [];
+export function goalsMetIn({ goals, steps }: YearSource, year: number): OnDay<Goal>[] {
+  const moved = new Set(
+    stepsByYear(steps)
+      .get(year)
+      ?.map(({ goalId }) => goalId),
+  );
+  const candidates = goals.filter((goal) => moved.has(goal.id) || doneDayOf(goal));
+  return datedIn(year, (goal) => goalMetOn(goal, steps), candidates);
 }
 
 function yearsWithFigures({ assessments, goals, steps }: YearSource): number[] {
   return [
     ...checkInsByYear(assessments).keys(),
     ...stepsByYear(steps).keys(),
-    ...goalsByYear(goals)(steps).keys(),
-  ];
+    ...goalsByYear(goals).keys(),
+  ].filter((year) => year > 0);
 }
 
 /** The year that a link asks for. Otherwise last year in January, or the latest year with data. */

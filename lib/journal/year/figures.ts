@@ -53,11 +53,12 @@ function meanOf(ratings: readonly Rating[] = []): number | undefined {
 
 export function yearFigures(source: YearSource, year: number): YearFigures {
   const checkIns = checkInsIn(source, year);
+  const yearBefore = checkInsIn(source, year - 1);
   const areas = areasInOrder(source.lifeAreas).flatMap((area): AreaYear | [] => {
     const ratings = ratingsOf(area, checkIns);
     const average = meanOf(ratings);
     if (average === undefined) return [];
-    const before = meanOf(ratingsOf(area, checkInsIn(source, year - 1)));
+    const before = meanOf(ratingsOf(area, yearBefore));
     const byMonth = groupedBy(ratings, ({ day }) => monthOf(day));
     return {
       area,

@@ -1,6 +1,5 @@
-import { dayOf, yearOf } from "../dates";
+import { dayOf, inDateOrder, yearOf } from "../dates";
 import { hasText } from "../fields";
-import { reflectionsByArea } from "../lookups";
 import type { Journal, LifeArea, Reflection } from "../schema";
 import { scoreChange } from "../scores";
 import type { Rating, YearFigures } from "./figures";
@@ -33,8 +32,10 @@ export function wordsAbout(
   areaId: string,
   year: number,
 ): Reflection[] {
-  const written = (reflectionsByArea(reflections).get(areaId) ?? []).filter(
-    (each) => yearOf(dayOf(each)) === year && (hasText(each.goingWell) || hasText(each.toChange)),
+  const written = inDateOrder(
+    reflections
+      .filter((each) => each.areaId === areaId && yearOf(dayOf(each)) === year)
+      .filter(({ goingWell, toChange }) => hasText(goingWell) || hasText(toChange)),
   );
   return written.filter((_, at) => at === 0 || at === written.length - 1);
 }

@@ -78,10 +78,10 @@ export function areaSentence({ area, average, change, ratings }: AreaYear, year:
   return `${area.name}: average ${averageText(average)}${against}, from ${countOf(ratings.length, "rating")}`;
 }
 
-/** "March: 2 check-ins, average 6.1". */
-export function monthSentence({ month, checkIns, average }: MonthFigures): string {
+/** "March: 2 check-ins, average 6.1". A month that is `ahead` has not been missed. */
+export function monthSentence({ month, checkIns, average }: MonthFigures, ahead = false): string {
   return checkIns.length === 0
-    ? `${monthName(month)}: no check-in`
+    ? `${monthName(month)}: ${ahead ? "still to come" : "no check-in"}`
     : `${monthName(month)}: ${countOf(checkIns.length, "check-in")}, average ${averageText(average)}`;
 }
 
