@@ -46,7 +46,8 @@ for (const timezoneId of ["America/Los_Angeles", "Asia/Tokyo"]) {
           page.getByRole("button", { expanded: false, name: /: .+ to / }).evaluateAll((all) =>
             all.map((row) => ({
               said: row.ariaLabel.split(". ")[0],
-              shown: [...row.children].find((part) => part.textContent.includes("→")).textContent,
+              shown: [...row.firstChild.children].find((part) => part.textContent.includes("→"))
+                .textContent,
             })),
           );
         await expect.poll(read).toEqual(rows);
@@ -122,4 +123,17 @@ test("odd links and short journals still make sense", async ({ app, page }) => {
   });
   await expect(app.text("One assessment so far")).toBeVisible();
   await app.expectAccessible();
+});
+
+test("at 320 wide the presets and the ranges each keep to one line", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  for (const [path, name] of [
+    ["/wheel/compare", "Compare with"],
+    [`/wheel/compare?to=${journal.assessments[20].id}`, "Compare with"],
+    ["/wheel/history", "Range"],
+  ]) {
+    await app.open({ journal, path });
+    await expect(page.getByRole("radiogroup", { name })).toHaveCSS("height", "44px");
+    expect(await app.overflowing()).toEqual([]);
+  }
 });

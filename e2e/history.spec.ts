@@ -41,7 +41,11 @@ test("a touch, a drag or a button reads a date, and areas and ranges narrow the 
   const across = (share) => ({ x: x + share * width, y: y + 100 });
   await app.drag(across(0.1));
   await expect(health).toHaveAccessibleName("Health: 5");
-  await app.drag(across(0.1), across(0.3), across(0.5), across(0.6));
+  // A sideways drag goes on reading when it drifts downwards.
+  await app.drag(across(0.1), across(0.3), across(0.5), { ...across(0.6), y: y + 180 });
+  await expect(health).toHaveAccessibleName("Health: 6");
+  // One that sets off upright is a scroll.
+  await app.drag(across(0.1), { ...across(0.1), y: y + 110 }, { ...across(0.1), y: y + 160 });
   await expect(health).toHaveAccessibleName("Health: 6");
   await app.press("Later date");
   await expect(health).toHaveAccessibleName("Health: 7");
@@ -64,8 +68,8 @@ test("a long range parts the areas, and the same figures can be read as a list",
 
   await page.getByRole("radio", { name: "List" }).click();
   await expect(page.getByRole("group", { name: /^Health: / })).toContainText([
-    "Health3",
-    "Health4",
+    /^Health\s*3$/,
+    /^Health\s*4$/,
   ]);
   await app.expectAccessible();
 });
@@ -102,8 +106,10 @@ test("without Pro, a link to the past shows the paywall over a lock, and no scor
   page,
 }) => {
   const journal = threeYears();
-  for (const path of ["history", "compare", `assessment/${journal.assessments[0].id}`]) {
-    await app.open({ journal, path: `/wheel/${path}` });
+  const pages = ["compare", `assessment/${journal.assessments[0].id}`];
+  const paths = pages.flatMap((name) => [`/wheel/${name}`, `/summary/${name}`]);
+  for (const path of ["/wheel/history", ...paths]) {
+    await app.open({ journal, path });
     await expect(page).toHaveURL(/\/paywall/);
     await app.press(/^(Close|Back|Not now)$/);
     await expect(app.text("36 check-ins are waiting")).toBeVisible();

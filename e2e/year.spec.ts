@@ -84,7 +84,10 @@ test("a long journal: any year, a month's wheel, every step, and the closing pro
   await app.expectAccessible();
 
   await app.press("Compare first and last check-in");
-  await expect(page).toHaveURL(/\/wheel\/compare\?from=.+&to=.+/);
+  await expect(app.button(/^Earlier: \d+ Jan 2019/)).toBeVisible();
+  await expect(app.button(/^Later: \d+ Dec 2019/)).toBeVisible();
+  await app.press("Back");
+  await expect(page).toHaveURL("/summary/year?year=2019");
 });
 
 test("a year with no check-in still shows its steps", async ({ app, page }) => {
@@ -96,13 +99,14 @@ test("a year with no check-in still shows its steps", async ({ app, page }) => {
   await app.expectAccessible();
 });
 
-test("one check-in in a year under way claims no movement", async ({ app }) => {
+test("one check-in in a year under way claims no movement", async ({ app, page }) => {
   const assessments = [assessmentOn("2027-01-02", [5, 5, 5, 5, 5, 5, 5, 5])];
   await app.open({ journal: withPro({ ...NEW_JOURNAL, assessments }), path: "/summary/year" });
   await expect(app.text("1 check-in so far, on 2 Jan.")).toBeVisible();
   await expect(app.text("All areas are equal, at 5.0")).toBeVisible();
   await expect(app.text("2027 in your own words")).toBeVisible();
   await expect(app.text("What moved most")).toHaveCount(0);
+  await expect(page.getByLabel(/: still to come$/)).toHaveCount(11);
 });
 
 test("without Pro a link meets the paywall, then a lock that shows no figure", async ({

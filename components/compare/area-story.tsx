@@ -5,72 +5,80 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
 import { useWindowShape } from "@/components/kit/look";
-import type { Pair } from "@/lib/journal/compare/pairs";
-import { type AreaStory, type DoneStep, passagesOf } from "@/lib/journal/compare/stories";
+import { OwnWords } from "@/components/kit/own-words";
+import { type Pair, SIDES } from "@/lib/journal/compare/pairs";
+import {
+  type AreaStory,
+  type DoneStep,
+  excerptOf,
+  passagesOf,
+} from "@/lib/journal/compare/stories";
 import { dateText, dayOf } from "@/lib/journal/dates";
+import { openingOf } from "@/lib/journal/opening";
 import type { Reflection } from "@/lib/journal/schema";
 
 import { SIDE_NAMES, SideName } from "./side-name";
 
 const FIELD_NAMES = { goingWell: "Going well", toChange: "Want to change", feeling: "Feeling" };
-const SIDES = [
-  { side: "earlier", words: "before", leadsWith: "toChange" },
-  { side: "later", words: "after", leadsWith: "goingWell" },
-] as const;
 /** Longer passages read badly in half of a phone's width. */
 const SHORT_PASSAGE = 90;
 const STEPS_AT_FIRST = 5;
 const MORE_STEPS = 20;
+/** The narrowest column in which two short passages, or two long ones, read well side by side. */
+const ROOM_FOR_TWO = { short: 330, long: 520 };
 
-/** What the user wanted to change then, beside what is going well now. */
-export function StoryExcerpt({ story }: { story: AreaStory }): ReactElement {
-  const { largeText } = useWindowShape();
-  const sides = SIDES.map(({ side, words, leadsWith }) => {
-    const passages = story[words].flatMap(passagesOf);
-    const passage = passages.find(({ field }) => field === leadsWith) ?? passages[0];
-    return (
-      passage && (
-        <Column key={side} gap="none" fill={!largeText}>
-          <AppText kind="hint">{`${SIDE_NAMES[side]} · ${FIELD_NAMES[passage.field].toLowerCase()}`}</AppText>
+export function StoryExcerpt(props: { story: AreaStory; change?: number }): ReactElement {
+  return (
+    <TwoSides room={ROOM_FOR_TWO.short}>
+      {excerptOf(props.story, props.change).map(({ side, field, text }) => (
+        <Column key={side} gap="none">
+          <AppText kind="hint">{`${SIDE_NAMES[side]} · ${FIELD_NAMES[field].toLowerCase()}`}</AppText>
           <AppText kind="words" numberOfLines={3}>
-            {passage.text}
+            {openingOf(text)}
           </AppText>
         </Column>
-      )
-    );
-  });
-  return <TwoSides stacked={largeText} sides={sides} />;
+      ))}
+    </TwoSides>
+  );
 }
 
 export function WholeStory({ pair, story }: { pair: Pair; story: AreaStory }): ReactElement {
-  const { largeText, columnWidth } = useWindowShape();
-  const passages = [...story.before, ...story.after].flatMap(passagesOf);
+  const passages = [...story.earlier, ...story.later].flatMap(passagesOf);
   const wordy = passages.some(({ text }) => text.length > SHORT_PASSAGE);
-  const lopsided = story.before.length === 0 || story.after.length === 0;
-  const stacked = largeText || lopsided || columnWidth < (wordy ? 520 : 320);
-  const sides = SIDES.map(({ side, words }) => (
-    <Column key={side} fill={!stacked}>
-      <SideName side={side} date={pair[side].label} />
-      {story[words].length === 0 && <AppText>Nothing written about this area.</AppText>}
-      {story[words].map((reflection) => (
-        <Words key={reflection.id} reflection={reflection} assessedOn={pair[side].day} />
-      ))}
-    </Column>
-  ));
+  const lopsided = SIDES.some((side) => story[side].length === 0);
   return (
     <>
-      <TwoSides stacked={stacked} sides={sides} />
+      {passages.length === 0 ? (
+        <AppText>Nothing written about it at either date.</AppText>
+      ) : (
+        <TwoSides room={lopsided ? Infinity : ROOM_FOR_TWO[wordy ? "long" : "short"]}>
+          {SIDES.map((side) => (
+            <Column key={side}>
+              <SideName side={side} date={pair[side].label} />
+              {story[side].length === 0 && <AppText>Nothing written about this area.</AppText>}
+              {story[side].map((reflection) => (
+                <Words key={reflection.id} reflection={reflection} assessedOn={pair[side].day} />
+              ))}
+            </Column>
+          ))}
+        </TwoSides>
+      )}
       <StepsBetween key={pair.earlier.id + pair.later.id} steps={story.steps} />
     </>
   );
 }
 
-function TwoSides(props: { stacked: boolean; sides: (ReactElement | undefined)[] }): ReactElement {
-  return props.stacked ? (
-    <Column gap="inset">{props.sides}</Column>
-  ) : (
+/** Side by side in a column at least as wide as `room`, and otherwise one under the other. */
+function TwoSides({ room, children }: { room: number; children: ReactElement[] }): ReactElement {
+  const { largeText, columnWidth } = useWindowShape();
+  if (largeText || columnWidth < room) return <Column gap="inset">{children}</Column>;
+  return (
     <Row gap="inset" align="top">
-      {props.sides}
+      {children.map((side) => (
+        <Column key={side.key} fill>
+          {side}
+        </Column>
+      ))}
     </Row>
   );
 }
@@ -79,10 +87,7 @@ function Words(props: { reflection: Reflection; assessedOn: string }): ReactElem
   const day = dayOf(props.reflection);
   const when = day === props.assessedOn ? "" : ` · ${dateText(day, props.assessedOn)}`;
   return passagesOf(props.reflection).map(({ field, text }) => (
-    <Column key={field} gap="none">
-      <AppText kind="hint">{FIELD_NAMES[field] + when}</AppText>
-      <AppText kind="words">{text}</AppText>
-    </Column>
+    <OwnWords key={field} label={FIELD_NAMES[field] + when} text={text} />
   ));
 }
 

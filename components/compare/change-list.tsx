@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
@@ -12,7 +12,7 @@ import { Tap } from "@/components/kit/tap";
 import { type AreaChange, byLargestChange } from "@/lib/journal/compare/comparison";
 import type { Pair } from "@/lib/journal/compare/pairs";
 import { methodNote, rowLabel } from "@/lib/journal/compare/sentences";
-import { type AreaStory, storiesBetween } from "@/lib/journal/compare/stories";
+import { type AreaStory, reflectionCount, storiesBetween } from "@/lib/journal/compare/stories";
 import { scoreText } from "@/lib/journal/scores";
 import { countOf } from "@/lib/journal/wording";
 import { GAPS } from "@/lib/look/scales";
@@ -55,10 +55,6 @@ export function ChangeList({ pair, rows }: { pair: Pair; rows: AreaChange[] }): 
   );
 }
 
-function reflectionCount({ before, after }: AreaStory): number {
-  return before.length + after.length;
-}
-
 interface ChangeRowProps {
   row: AreaChange;
   pair: Pair;
@@ -69,7 +65,8 @@ interface ChangeRowProps {
 
 function ChangeRow({ row, pair, story, featured }: ChangeRowProps): ReactElement {
   const { area, before, after, change } = row;
-  const { largeText } = useWindowShape();
+  const { largeText, columnWidth } = useWindowShape();
+  const stacked = largeText || columnWidth < 320;
   const [open, setOpen] = useState(false);
   const contents = Object.entries({
     reflection: reflectionCount(story),
@@ -91,31 +88,43 @@ function ChangeRow({ row, pair, story, featured }: ChangeRowProps): ReactElement
         onPress={() => setOpen(!open)}
         style={styles.head}
       >
-        <Dot colour={area.color} />
-        <Column gap="none" fill>
-          <AppText kind="strong">{area.name}</AppText>
-          {largeText && figures}
-          {contents.length > 0 && <AppText kind="hint">{contents.join(" · ")}</AppText>}
-        </Column>
-        {!largeText && figures}
-        <Icon name={open ? "up" : "down"} ink="quiet" size={14} />
+        <Row>
+          <Dot colour={area.color} />
+          <AppText kind="strong" fill>
+            {area.name}
+          </AppText>
+          {!stacked && figures}
+          <Icon name={open ? "up" : "down"} ink="quiet" size={14} />
+        </Row>
+        {(stacked || contents.length > 0) && (
+          <Row wrap style={styles.detail}>
+            {stacked && figures}
+            {contents.length > 0 && <AppText kind="hint">{contents.join(" · ")}</AppText>}
+          </Row>
+        )}
       </Tap>
-      {(open || featured) && (
+      {open && (
         <Column gap="inset" style={styles.body}>
-          {open ? <WholeStory pair={pair} story={story} /> : <StoryExcerpt story={story} />}
+          <WholeStory pair={pair} story={story} />
         </Column>
+      )}
+      {featured && !open && (
+        // A larger target for a finger. Screen readers and keys have the row above.
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => setOpen(true)}
+          style={styles.body}
+        >
+          <StoryExcerpt story={story} change={change} />
+        </Pressable>
       )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  head: {
-    minHeight: 48,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: GAPS.row,
-    paddingVertical: GAPS.tight,
-  },
+  head: { minHeight: 48, justifyContent: "center", paddingVertical: GAPS.tight },
+  detail: { rowGap: 0, paddingLeft: 18 },
   body: { paddingTop: GAPS.tight, paddingBottom: GAPS.loose },
 });

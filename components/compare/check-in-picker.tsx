@@ -12,7 +12,9 @@ import type { CheckIn } from "@/lib/journal/history/check-ins";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { sizeFactor } from "@/lib/look/text-platform";
 
-const ROWS_IN_VIEW = 7;
+const MOST_IN_VIEW = 7;
+/** About what the title, the years and the margins take. */
+const FRAME_HEIGHT = 200;
 
 interface PickerProps {
   title: string;
@@ -29,8 +31,10 @@ export function CheckInPicker(props: PickerProps): ReactElement {
   const { title, checkIns, chosen, taken, onPick, onClose } = props;
   const styles = useStyles();
   const list = useRef<FlatList<CheckIn>>(null);
-  const textScale = Math.min(useWindowDimensions().fontScale, 2) * sizeFactor;
+  const { fontScale, height: room } = useWindowDimensions();
+  const textScale = Math.min(fontScale, 2) * sizeFactor;
   const height = Math.round(20 + 40 * Math.max(1, textScale));
+  const inView = Math.max(1, Math.min(MOST_IN_VIEW, Math.floor((room - FRAME_HEIGHT) / height)));
   const newestFirst = checkIns.toReversed();
   const chosenAt = newestFirst.indexOf(chosen);
   const years = [...new Set(newestFirst.map(({ day }) => yearOf(day)))];
@@ -40,7 +44,7 @@ export function CheckInPicker(props: PickerProps): ReactElement {
   };
   return (
     <Sheet title={title} onClose={onClose} holdsList>
-      {years.length > 1 && checkIns.length > ROWS_IN_VIEW && (
+      {years.length > 1 && checkIns.length > inView && (
         <ScrollView horizontal style={styles.yearBar} contentContainerStyle={styles.years}>
           {years.map((year) => (
             <Pill
@@ -59,10 +63,10 @@ export function CheckInPicker(props: PickerProps): ReactElement {
         aria-label={title}
         data={newestFirst}
         getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
-        initialScrollIndex={chosenAt < ROWS_IN_VIEW ? 0 : chosenAt - 2}
-        initialNumToRender={ROWS_IN_VIEW + 1}
+        initialScrollIndex={chosenAt < inView ? 0 : chosenAt - Math.floor(inView / 3)}
+        initialNumToRender={inView + 1}
         windowSize={5}
-        style={[styles.list, { maxHeight: (ROWS_IN_VIEW + 0.5) * height }]}
+        style={[styles.list, { maxHeight: (inView + 0.5) * height }]}
         renderItem={({ item }) => (
           <Tap
             role="radio"

@@ -6,12 +6,13 @@ import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
-import { Pill } from "@/components/kit/pills";
+import { PillChoice } from "@/components/kit/pills";
 import {
   type Pair,
   type PairRequest,
   type PresetName,
   presetsFor,
+  SIDES,
 } from "@/lib/journal/compare/pairs";
 import type { CheckIn } from "@/lib/journal/history/check-ins";
 import { GAPS } from "@/lib/look/scales";
@@ -40,7 +41,7 @@ export function PairChoice(props: PairChoiceProps): ReactElement {
     <>
       <Presets {...props} />
       <Sides style={styles.sides}>
-        {(["earlier", "later"] as const).map((side) => (
+        {SIDES.map((side) => (
           <Panel
             key={side}
             aria-label={`${SIDE_NAMES[side]}: ${pair[side].label}`}
@@ -75,34 +76,32 @@ function Presets({ checkIns, pair, onRequest }: PairChoiceProps): ReactElement {
   const [pressed, setPressed] = useState<PresetName>("previous");
   const found = presetsFor(checkIns, pair.later);
   const ago = pair.later === checkIns.at(-1) ? "ago" : "before";
-  const presets: { name: PresetName; label: string; spoken?: string }[] = [
-    { name: "previous", label: "Previous" },
-    { name: "quarter", label: "3 months", spoken: `3 months ${ago}` },
-    { name: "year", label: `A year ${ago}` },
-    { name: "first", label: "First" },
+  const presets: { value: PresetName; label: string; "aria-label"?: string }[] = [
+    { value: "previous", label: "Previous" },
+    { value: "quarter", label: "3 months", "aria-label": `3 months ${ago}` },
+    {
+      value: "year",
+      label: ago === "ago" ? "A year ago" : "A year",
+      "aria-label": `A year ${ago}`,
+    },
+    { value: "first", label: "First" },
   ];
-  const chosen = [pressed, ...presets.map(({ name }) => name)].find(
+  const chosen = [pressed, ...presets.map(({ value }) => value)].find(
     (name) => found[name] === pair.earlier,
   );
   const missing = [!found.quarter && "3 months", !found.year && "a year"].filter(Boolean);
   return (
     <>
-      <Row role="radiogroup" aria-label="Compare with" wrap style={styles.presets}>
-        {presets.map(({ name, label, spoken }) => (
-          <Pill
-            key={name}
-            role="radio"
-            label={label}
-            aria-label={spoken}
-            chosen={name === chosen}
-            disabled={!found[name]}
-            onPress={() => {
-              setPressed(name);
-              onRequest({ from: found[name]?.id, to: pair.later.id });
-            }}
-          />
-        ))}
-      </Row>
+      <PillChoice
+        label="Compare with"
+        options={presets.map((preset) => ({ ...preset, disabled: !found[preset.value] }))}
+        value={chosen}
+        onChange={(name) => {
+          setPressed(name);
+          onRequest({ from: found[name]?.id, to: pair.later.id });
+        }}
+        fill
+      />
       {missing.length > 0 && (
         <AppText kind="hint">{`No assessment from around ${missing.join(" or ")} ${ago}.`}</AppText>
       )}
@@ -111,7 +110,6 @@ function Presets({ checkIns, pair, onRequest }: PairChoiceProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  presets: { gap: 6 },
   sides: { alignItems: "stretch" },
   side: { flexDirection: "row", alignItems: "center", gap: GAPS.tight, padding: GAPS.loose },
   half: { flex: 1 },

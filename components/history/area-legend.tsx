@@ -10,7 +10,7 @@ import { type AreaLine, isHollow, markerShape } from "@/lib/journal/history/line
 import { scoreText } from "@/lib/journal/scores";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 
-import { useCellWidth } from "./score-list";
+import { ScoreFigure, useTwoAbreast } from "./score-list";
 
 export interface PickProps {
   picked: readonly string[];
@@ -21,38 +21,46 @@ export interface PickProps {
 export function AreaLegend(props: PickProps & { lines: AreaLine[]; at: number }): ReactElement {
   const { lines, at, picked, onPick } = props;
   const styles = useStyles();
-  const cell = useCellWidth();
   return (
     <>
-      <Row role="group" aria-label="Pick areas out" wrap spread align="stretch" style={styles.grid}>
-        {lines.map(({ area, marker, scores }) => {
-          const chosen = picked.includes(area.id);
-          const others = picked.filter((id) => id !== area.id);
-          const score = scores[at];
-          return (
-            <Tap
-              key={area.id}
-              role="checkbox"
-              aria-checked={chosen}
-              aria-label={`${area.name}: ${scoreText(score)}`}
-              onPress={() => onPick(chosen ? others : [...others, area.id])}
-              style={[styles.entry, cell, chosen && styles.chosen]}
-            >
-              <Marker marker={marker} colour={area.color} />
-              <AppText kind="small" ink={chosen ? "strong" : "soft"} fill>
-                {area.name}
-              </AppText>
-              <AppText kind="figureSmall" style={styles.score}>
-                {score === undefined ? "–" : scoreText(score)}
-              </AppText>
-            </Tap>
-          );
-        })}
+      <Row role="group" aria-label="Pick areas out" wrap align="stretch" style={styles.grid}>
+        {lines.map((line) => (
+          <Entry
+            key={line.area.id}
+            line={line}
+            score={line.scores[at]}
+            picked={picked}
+            onPick={onPick}
+          />
+        ))}
       </Row>
-      {picked.length > 0 && (
+      {lines.some(({ area }) => picked.includes(area.id)) && (
         <ActionButton label="Show all areas" tone="plain" onPress={() => onPick([])} />
       )}
     </>
+  );
+}
+
+function Entry(props: PickProps & { line: AreaLine; score?: number }): ReactElement {
+  const { line, score, picked, onPick } = props;
+  const { area, marker } = line;
+  const styles = useStyles();
+  const cell = useTwoAbreast() ? styles.half : styles.whole;
+  const chosen = picked.includes(area.id);
+  return (
+    <Tap
+      role="checkbox"
+      aria-checked={chosen}
+      aria-label={`${area.name}: ${scoreText(score)}`}
+      onPress={() => onPick(chosen ? picked.filter((id) => id !== area.id) : [...picked, area.id])}
+      style={[styles.entry, cell, chosen && styles.chosen]}
+    >
+      <Marker marker={marker} colour={area.color} />
+      <AppText kind="small" ink={chosen ? "strong" : "soft"} fill>
+        {area.name}
+      </AppText>
+      <ScoreFigure score={score} />
+    </Tap>
   );
 }
 
@@ -72,19 +80,20 @@ function Marker({ marker, colour }: { marker: number; colour: string }): ReactEl
 }
 
 const useStyles = themedStyles((look) => ({
-  grid: { columnGap: 0, rowGap: 6, marginTop: GAPS.row },
+  grid: { gap: 6, marginTop: GAPS.row },
   entry: {
     minHeight: TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",
-    gap: 6,
+    gap: GAPS.tight,
     paddingHorizontal: GAPS.row,
     paddingVertical: 2,
     borderRadius: CORNERS.control,
     borderWidth: 1,
     borderColor: look.hairline,
   },
-  score: { flexShrink: 0 },
+  half: { flexGrow: 1, flexBasis: "40%", maxWidth: "49.5%" },
+  whole: { width: "100%" },
   chosen: {
     borderWidth: 2,
     paddingHorizontal: GAPS.row - 1,

@@ -22,17 +22,18 @@ import { slicesOf } from "@/lib/journal/wheel-slices";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-import { askToDelete, compareCheckIn } from "./check-in-actions";
+import { askToDelete, type HomeTab, openCompare } from "./check-in-actions";
 import { ScoreList } from "./score-list";
 import { useAreas } from "./use-areas";
 
 interface AssessmentPageProps {
   checkIn: CheckIn;
+  tab: HomeTab;
   /** Called once the user has agreed, just before the assessment goes. */
   onDeleting: () => void;
 }
 
-export function AssessmentPage({ checkIn, onDeleting }: AssessmentPageProps): ReactElement {
+export function AssessmentPage({ checkIn, tab, onDeleting }: AssessmentPageProps): ReactElement {
   const areas = useAreas();
   const assessments = useJournal((journal) => journal.assessments);
   const reflections = useJournal((journal) => journal.reflections);
@@ -65,7 +66,11 @@ export function AssessmentPage({ checkIn, onDeleting }: AssessmentPageProps): Re
             />
             <Row wrap>
               {assessments.length > 1 && (
-                <ActionButton label="Compare" fill onPress={() => compareCheckIn(checkIn)} />
+                <ActionButton
+                  label="Compare"
+                  fill
+                  onPress={() => openCompare(tab, { from: checkIn.id })}
+                />
               )}
               <ActionButton
                 label="Delete"

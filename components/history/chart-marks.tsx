@@ -9,7 +9,7 @@ const LABEL = { width: 42, height: 16 };
 
 /** The line through the date being read. */
 export function Cursor({ x }: { x: number }): ReactElement {
-  return <View style={[useStyles().cursor, { left: x - 0.75 }]} />;
+  return <View style={[useStyles().cursor, { transform: [{ translateX: x }] }]} />;
 }
 
 export function TickLabels({ ticks, width }: { ticks: Tick[]; width: number }): ReactElement {
@@ -42,7 +42,14 @@ export function ScoreLabel({ score, y }: { score: number; y: number }): ReactEle
 }
 
 const useStyles = themedStyles((look) => ({
-  cursor: { position: "absolute", top: 0, bottom: 0, width: 1.5, backgroundColor: look.soft },
+  cursor: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: -0.75,
+    width: 1.5,
+    backgroundColor: look.soft,
+  },
   ticks: { height: LABEL.height },
   label: {
     position: "absolute",

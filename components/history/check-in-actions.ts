@@ -1,18 +1,22 @@
 import { router } from "expo-router";
 
+import type { PairRequest } from "@/lib/journal/compare/pairs";
 import type { CheckIn } from "@/lib/journal/history/check-ins";
 import { deleteAssessment } from "@/lib/journal/history/delete-assessment";
 import { apply } from "@/lib/state/apply";
 import { requirePro } from "@/lib/state/pro-gate";
 import { ask, showMessage } from "@/lib/state/prompts";
 
-export function openCheckIn({ id }: CheckIn): void {
-  router.navigate({ pathname: "/wheel/assessment/[id]", params: { id } });
+/** Both tabs have these screens, so that Back returns to History or to the year. */
+export type HomeTab = "wheel" | "summary";
+
+export function openCheckIn(tab: HomeTab, id: string): void {
+  router.navigate({ pathname: `/${tab}/assessment/[id]`, params: { id } });
 }
 
-/** With the latest, or, for the latest itself, with the one before. */
-export function compareCheckIn({ id }: CheckIn): void {
-  router.navigate({ pathname: "/wheel/compare", params: { from: id } });
+/** One assessment alone is set beside the latest, and the latest beside the one before. */
+export function openCompare(tab: HomeTab, request: PairRequest): void {
+  router.navigate({ pathname: `/${tab}/compare`, params: { ...request } });
 }
 
 export async function askToDelete(checkIn: CheckIn, onAgreed?: () => void): Promise<void> {

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
-import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
+import { Row } from "@/components/kit/flow";
+import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { announce } from "@/lib/device/announce";
 import { haptic } from "@/lib/device/haptics";
@@ -20,6 +20,9 @@ import { LinePlot, PLOT_MARGIN } from "./line-plot";
 import { AreaScore } from "./score-list";
 import { Scrubber } from "./scrubber";
 import { useAreas } from "./use-areas";
+
+/** With more, the date above is out of view while the last are read, so it is repeated below. */
+const STRIPS_IN_VIEW = 8;
 
 interface HistoryChartProps extends PickProps {
   checkIns: readonly CheckIn[];
@@ -55,6 +58,7 @@ function ReadableChart(
   props: HistoryChartProps & PlotPlace & { lines: AreaLine[] },
 ): ReactElement | null {
   const { checkIns, apart, picked, onPick, lines, axis, width } = props;
+  const styles = useStyles();
   const [readId, setReadId] = useState<string>();
   const found = checkIns.findIndex(({ id }) => id === readId);
   const at = found < 0 ? checkIns.length - 1 : found;
@@ -73,7 +77,6 @@ function ReadableChart(
     const areas = lines.map(({ area }) => area);
     announce(`${next.label}. ${describeWheel(slicesOf(areas, next.scores))}`);
   };
-  const cursor = <Cursor x={axis.xs[at] ?? 0} />;
   const labels = <TickLabels ticks={axis.ticks} width={width} />;
   return (
     <Panel style={styles.panel}>
@@ -90,36 +93,47 @@ function ReadableChart(
         />
       </Row>
       <Scrubber onScrub={scrub}>
-        {apart ? (
-          <Column gap="tight">
-            {labels}
-            {lines.map((line) => (
-              <View key={line.area.id}>
-                <AreaScore area={line.area} score={line.scores[at]} />
-                <View>
-                  <Strip line={line} axis={axis} width={width} />
-                  {cursor}
-                </View>
-              </View>
-            ))}
-          </Column>
-        ) : (
-          <View>
-            {cursor}
+        {apart && labels}
+        <View>
+          <Cursor x={axis.xs[at] ?? 0} />
+          {apart ? (
+            lines.map((line) => (
+              <Strip
+                key={line.area.id}
+                line={line}
+                score={line.scores[at]}
+                axis={axis}
+                width={width}
+              />
+            ))
+          ) : (
             <LinePlot lines={lines} picked={picked} axis={axis} width={width} />
-          </View>
-        )}
+          )}
+        </View>
         {labels}
       </Scrubber>
+      {apart && lines.length > STRIPS_IN_VIEW && (
+        <AppText kind="subheading" align="center" aria-hidden>
+          {reading.label}
+        </AppText>
+      )}
       {!apart && <AreaLegend lines={lines} at={at} picked={picked} onPick={onPick} />}
     </Panel>
   );
 }
 
-function Strip({ line, axis, width }: PlotPlace & { line: AreaLine }): ReactElement {
-  return <LinePlot lines={[line]} axis={axis} width={width} strip />;
+function Strip(props: PlotPlace & { line: AreaLine; score?: number }): ReactElement {
+  const { line, score, axis, width } = props;
+  return (
+    <>
+      <AreaScore area={line.area} score={score} style={useStyles().stripName} />
+      <LinePlot lines={[line]} axis={axis} width={width} strip />
+    </>
+  );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((look) => ({
   panel: { gap: GAPS.tight, padding: GAPS.loose, paddingTop: GAPS.tight },
-});
+  // The cursor passes behind it.
+  stripName: { paddingTop: 6, paddingBottom: 2, backgroundColor: look.card },
+}));

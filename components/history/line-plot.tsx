@@ -36,6 +36,7 @@ export const LinePlot = memo(function LinePlot(props: LinePlotProps): ReactEleme
     ...rules.map((score) => `M${PLOT_MARGIN.left - 4} ${yOf(score)}H${width}`),
     ...axis.ticks.map(({ x }) => `M${x} ${yOf(10)}V${yOf(0)}`),
   ];
+  const ghost = `M${PLOT_MARGIN.left - 4} ${yOf(10)}H${width}V${yOf(0)}H${PLOT_MARGIN.left - 4}z`;
   const chosen = lines.filter(({ area }) => picked?.includes(area.id));
   const shown = chosen.length > 0 ? chosen : lines;
   const roomy = width / axis.xs.length > 12;
@@ -53,6 +54,7 @@ export const LinePlot = memo(function LinePlot(props: LinePlotProps): ReactEleme
   return (
     <View accessible role="img" aria-label={`Chart: ${shown.map(describeLine).join(", ")}`}>
       <Svg width={width} height={height} aria-hidden>
+        {strip && <Path d={ghost} fill={lines[0]?.area.color} fillOpacity={0.08} />}
         <Path d={grid.join("")} stroke={look.hairline} />
         {faded.length > 0 && (
           <Path d={faded.join("")} fill="none" stroke={look.quiet} strokeOpacity={0.2} />

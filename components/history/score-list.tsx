@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type ViewProps } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Row } from "@/components/kit/flow";
@@ -9,22 +9,34 @@ import type { Assessment, LifeArea } from "@/lib/journal/schema";
 import { scoreText } from "@/lib/journal/scores";
 import { GAPS } from "@/lib/look/scales";
 
-/** The width of one cell in a grid of areas: two to a line when there is room. */
-export function useCellWidth(): { width: `${number}%` } {
+/** Whether a grid of areas has room for two to a line. */
+export function useTwoAbreast(): boolean {
   const { largeText, pageWidth } = useWindowShape();
-  return largeText || pageWidth < 330 ? styles.whole : styles.half;
+  return !largeText && pageWidth >= 330;
 }
 
-export function AreaScore({ area, score }: { area: LifeArea; score?: number }): ReactElement {
+/** Always as wide as "8.3", so that a drag never moves the name beside it. */
+export function ScoreFigure({ score }: { score?: number }): ReactElement {
   return (
-    <Row accessible role="group" aria-label={`${area.name}: ${scoreText(score)}`}>
+    <AppText kind="figureSmall" style={styles.score}>
+      {(score === undefined ? "–" : scoreText(score)).padStart(3, "\u00A0")}
+    </AppText>
+  );
+}
+
+interface AreaScoreProps extends Pick<ViewProps, "style"> {
+  area: LifeArea;
+  score?: number;
+}
+
+export function AreaScore({ area, score, style }: AreaScoreProps): ReactElement {
+  return (
+    <Row accessible role="group" aria-label={`${area.name}: ${scoreText(score)}`} style={style}>
       <Dot colour={area.color} />
       <AppText kind="small" ink="soft" fill>
         {area.name}
       </AppText>
-      <AppText kind="figureSmall" style={styles.score}>
-        {scoreText(score)}
-      </AppText>
+      <ScoreFigure score={score} />
     </Row>
   );
 }
@@ -32,13 +44,11 @@ export function AreaScore({ area, score }: { area: LifeArea; score?: number }): 
 export function ScoreList(
   props: { areas: readonly LifeArea[] } & Pick<Assessment, "scores">,
 ): ReactElement {
-  const cell = useCellWidth();
+  const cell = useTwoAbreast() ? styles.half : styles.whole;
   return (
     <Row wrap spread align="top" style={styles.list}>
       {props.areas.map((area) => (
-        <View key={area.id} style={cell}>
-          <AreaScore area={area} score={props.scores[area.id]} />
-        </View>
+        <AreaScore key={area.id} area={area} score={props.scores[area.id]} style={cell} />
       ))}
     </Row>
   );

@@ -9,35 +9,45 @@ interface ScrubberProps {
   children: ReactNode;
 }
 
-/** Reports a touch or a sideways drag, and leaves an upright drag to scroll the page. */
+/**
+ * Reports a touch or a sideways drag, and leaves an upright drag to scroll the page. The inner view
+ * holds a touch loosely. The outer takes it over once it goes sideways, and its `true` stops
+ * Android's scroll view from ending the drag as soon as the finger drifts.
+ */
 export function Scrubber({ onScrub, children }: ScrubberProps): ReactElement {
-  const touch = useRef({ left: 0, x: 0, y: 0, way: "unknown" as "unknown" | "across" | "upright" });
+  const touch = useRef({ left: 0, x: 0, y: 0, settled: true });
   const begin = ({ nativeEvent: { pageX, pageY, locationX } }: GestureResponderEvent): void => {
-    touch.current = { left: pageX - locationX, x: pageX, y: pageY, way: "unknown" };
+    touch.current = { left: pageX - locationX, x: pageX, y: pageY, settled: false };
   };
-  const move = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {
-    const { left, x, y, way } = touch.current;
+  const setsOffSideways = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean => {
+    const { x, y, settled } = touch.current;
     const [across, upright] = [Math.abs(pageX - x), Math.abs(pageY - y)];
-    if (way === "unknown" && Math.max(across, upright) > SLOP) {
-      touch.current.way = across > upright ? "across" : "upright";
-    }
-    if (touch.current.way === "across") onScrub(pageX - left);
+    if (settled || Math.max(across, upright) <= SLOP) return false;
+    touch.current.settled = true;
+    return across > upright;
   };
-  const end = (): void => {
-    const { left, x, way } = touch.current;
-    if (way === "unknown") onScrub(x - left);
+  const read = ({ nativeEvent }: GestureResponderEvent): void =>
+    onScrub(nativeEvent.pageX - touch.current.left);
+  const end = (event: GestureResponderEvent): void => {
+    if (!touch.current.settled) read(event);
+    touch.current.settled = true;
   };
   return (
     <View
-      testID="scrubber"
-      style={styles.surface}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={begin}
-      onResponderMove={move}
-      onResponderRelease={end}
-      onResponderTerminationRequest={() => touch.current.way !== "across"}
+      onMoveShouldSetResponder={setsOffSideways}
+      onResponderGrant={() => true}
+      onResponderMove={read}
+      onResponderTerminationRequest={() => false}
     >
-      {children}
+      <View
+        testID="scrubber"
+        style={styles.surface}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={begin}
+        onResponderRelease={end}
+      >
+        {children}
+      </View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { Path, Rect } from "react-native-svg";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
@@ -53,7 +53,7 @@ function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean
           {share ? <AppText kind="hint">{share}</AppText> : null}
         </Column>
       </Row>
-      {figures.months > 1 && <TrendLine row={row} />}
+      {figures.months > 1 && <TrendLine row={row} gappy={figures.months < 12} />}
       <AppText kind="figure" align="right" style={styles.average}>
         {averageText(row.average)}
       </AppText>
@@ -66,7 +66,14 @@ function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean
   );
 }
 
-function TrendLine({ row: { area, monthly } }: { row: AreaYear }): ReactElement {
+/** In a year with gaps, a ghost of the twelve months shows where a short line stands. */
+function TrendLine({
+  row: { area, monthly },
+  gappy,
+}: {
+  row: AreaYear;
+  gappy: boolean;
+}): ReactElement {
   const { width, height } = TREND_SIZE;
   const scale = useWindowShape().columnWidth < 320 ? 0.65 : 1;
   const { solid, faint } = trendPaths(monthly);
@@ -83,6 +90,7 @@ function TrendLine({ row: { area, monthly } }: { row: AreaYear }): ReactElement 
       viewBox={`0 0 ${width} ${height}`}
       aria-hidden
     >
+      {gappy && <Rect width={width} height={height} rx={6} fill={area.color} fillOpacity={0.08} />}
       {faint ? <Path {...pen} d={faint} strokeOpacity={0.45} /> : null}
       <Path {...pen} d={solid} strokeWidth={2.2} />
     </Svg>

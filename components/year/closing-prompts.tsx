@@ -5,6 +5,7 @@ import * as v from "valibot";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
+import { OwnWords } from "@/components/kit/own-words";
 import { Panel, Section } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
 import { YEAR_PROMPTS } from "@/lib/content/year-prompts";
@@ -20,8 +21,6 @@ import { apply } from "@/lib/state/apply";
 import { draftSlot, readSlot, useDraft } from "@/lib/state/drafts";
 import { useJournal } from "@/lib/state/journal-store";
 import { showMessage } from "@/lib/state/prompts";
-
-import { OwnWords } from "./own-words";
 
 const ANSWERS = v.object({ keep: v.string(), letGo: v.string(), focus: v.string() });
 const UNANSWERED: YearAnswers = { keep: "", letGo: "", focus: "" };
@@ -50,6 +49,7 @@ export function ClosingPrompts({ year }: { year: number }): ReactElement {
   const [answers, change, clear] = useDraft(slot, saved ?? UNANSWERED);
   const changed = YEAR_PROMPTS.some(({ field }) => answers[field].trim() !== saved?.[field].trim());
   const fits = YEAR_PROMPTS.every(({ field }) => fitsLimit(answers[field], TEXT_LIMITS.prose));
+  const answered = answeredPrompts(answers).length > 0;
   const save = async (): Promise<void> => {
     const outcome = await apply(closeYear, { ...answers, year });
     if (!outcome.saved) return;
@@ -74,16 +74,14 @@ export function ClosingPrompts({ year }: { year: number }): ReactElement {
           onChangeText={(text) => change({ ...answers, [field]: text })}
         />
       ))}
-      <ActionButton
-        label="Save review"
-        disabled={!changed || !fits || answeredPrompts(answers).length === 0}
-        onPress={save}
-      />
-      {saved && (
+      <ActionButton label="Save review" disabled={!changed || !fits || !answered} onPress={save} />
+      {(saved || answered) && (
         <AppText kind="hint" align="center">
-          {changed
-            ? "Your changes are a draft until you save them."
-            : "Saved with your reviews in Summary."}
+          {!answered
+            ? "A review needs one answer. To remove this one, delete it in Summary."
+            : changed
+              ? "Kept as a draft until you save it."
+              : "Saved with your reviews in Summary."}
         </AppText>
       )}
     </Panel>

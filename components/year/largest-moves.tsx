@@ -1,12 +1,15 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { openCompare } from "@/components/history/check-in-actions";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { ChangePill, Dot } from "@/components/kit/marks";
+import { OwnWords } from "@/components/kit/own-words";
 import { Panel, Section } from "@/components/kit/panel";
+import { groupedBy } from "@/lib/journal/remembered";
+import type { Reflection } from "@/lib/journal/schema";
 import { changeWords } from "@/lib/journal/scores";
 import type { YearFigures } from "@/lib/journal/year/figures";
 import { largestMoves, type Move, wordsAbout } from "@/lib/journal/year/moves";
@@ -20,24 +23,18 @@ import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
 
 import { CardGrid } from "./card-grid";
-import { OwnWords } from "./own-words";
 
 /** The areas that moved most from their first check-in to their last, in the user's own words. */
 export function LargestMoves({ figures }: { figures: YearFigures }): ReactElement {
   const moves = largestMoves(figures);
   const missing = missingMoveSentence(moves);
-  const params = { from: figures.checkIns[0]?.item.id, to: figures.checkIns.at(-1)?.item.id };
+  const request = { from: figures.checkIns[0]?.item.id, to: figures.checkIns.at(-1)?.item.id };
   return (
     <Section title="What moved most">
       {moves.length > 0 && (
         <CardGrid>
-          {moves.map((move) => (
-            <MoveCard
-              key={move.area.id}
-              move={move}
-              title={moveTitle(move, moves)}
-              year={figures.year}
-            />
+          {[...groupedBy(moves, (move) => moveTitle(move, moves))].map(([title, tied]) => (
+            <MovesCard key={title} title={title} moves={tied} year={figures.year} />
           ))}
         </CardGrid>
       )}
@@ -45,29 +42,41 @@ export function LargestMoves({ figures }: { figures: YearFigures }): ReactElemen
       <ActionButton
         tone="outline"
         label="Compare first and last check-in"
-        onPress={() => router.push({ pathname: "/wheel/compare", params }, { withAnchor: true })}
+        onPress={() => openCompare("summary", request)}
       />
     </Section>
   );
 }
 
-function MoveCard({
-  move,
-  title,
-  year,
-}: {
-  move: Move;
-  title: string;
-  year: number;
-}): ReactElement {
-  const { area, change } = move;
+/** The rise or the dip. Areas that tie share its card. */
+function MovesCard(props: { title: string; moves: Move[]; year: number }): ReactElement {
+  const { title, moves, year } = props;
   const reflections = useJournal((journal) => journal.reflections);
-  const words = wordsAbout(reflections, area.id, year);
-  const label = `${title}: ${area.name}, ${changeWords(change)}. ${moveSentence(move)}`;
+  const told = moves.map((move) => ({ move, words: wordsAbout(reflections, move.area.id, year) }));
   return (
     <Panel featured style={styles.card}>
-      <Column gap="tight" accessible role="group" aria-label={label}>
-        <AppText kind="caps">{title}</AppText>
+      <AppText kind="caps" aria-hidden>
+        {title}
+      </AppText>
+      <Column gap="inset">
+        {told.map((each) => (
+          <AreaMove key={each.move.area.id} title={title} {...each} />
+        ))}
+      </Column>
+      {told.every(({ words }) => words.length === 0) && (
+        <AppText kind="hint">{`Nothing written about ${moves.length > 1 ? "them" : "it"} in ${year}.`}</AppText>
+      )}
+    </Panel>
+  );
+}
+
+function AreaMove(props: { title: string; move: Move; words: Reflection[] }): ReactElement {
+  const { title, move, words } = props;
+  const { area, change } = move;
+  const label = `${title}: ${area.name}, ${changeWords(change)}. ${moveSentence(move)}`;
+  return (
+    <>
+      <Column gap="none" accessible role="group" aria-label={label}>
         <Row>
           <Dot colour={area.color} />
           <AppText kind="heading" fill>
@@ -84,14 +93,11 @@ function MoveCard({
           ))}
         </Column>
       ))}
-      {words.length === 0 && (
-        <AppText kind="hint">{`Nothing written about it in ${year}.`}</AppText>
-      )}
-    </Panel>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: GAPS.inset },
+  card: { flexGrow: 1 },
   quote: { borderLeftWidth: 2, paddingLeft: GAPS.loose },
 });

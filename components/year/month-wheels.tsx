@@ -1,27 +1,31 @@
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
+import { openCheckIn } from "@/components/history/check-in-actions";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
 import { ListRow } from "@/components/kit/list-row";
-import { useWindowShape } from "@/components/kit/look";
+import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Panel, Section } from "@/components/kit/panel";
 import { Sheet } from "@/components/kit/sheet";
 import { Tap } from "@/components/kit/tap";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
-import { dateText, monthName } from "@/lib/journal/dates";
+import { dateText, monthName, monthOf, yearOf } from "@/lib/journal/dates";
 import { averageText } from "@/lib/journal/scores";
 import { type MonthFigures, monthFigures, type YearFigures } from "@/lib/journal/year/figures";
 import { monthSentence } from "@/lib/journal/year/sentences";
-import { GAPS } from "@/lib/look/scales";
+import { CORNERS, GAPS } from "@/lib/look/scales";
+import { useToday } from "@/lib/state/surroundings";
 
 /** Twelve small wheels. One that has a check-in opens at full size. */
 export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement {
+  const styles = useStyles();
   const [opened, setOpened] = useState<number>();
   const { hasRail, largeText } = useWindowShape();
   const months = monthFigures(figures);
+  const today = useToday();
+  const monthsBegun = 12 * (yearOf(today) - figures.year) + monthOf(today);
   const shown = months.find(({ month, checkIns }) => month === opened && checkIns.length > 0);
   const cell = [styles.cell, hasRail ? styles.sixth : largeText ? styles.third : styles.quarter];
   return (
@@ -42,10 +46,10 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
               key={month.month}
               accessible
               role="group"
-              aria-label={monthSentence(month)}
+              aria-label={monthSentence(month, month.month > monthsBegun)}
               style={cell}
             >
-              <MonthFace {...month} slices={[]} />
+              <MonthFace {...month} slices={[]} ahead={month.month > monthsBegun} />
             </View>
           ),
         )}
@@ -57,12 +61,18 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
   );
 }
 
-function MonthFace({ month, slices, average }: MonthFigures): ReactElement {
-  const { hasColumns, largeText } = useWindowShape();
-  const Caption = largeText ? Column : Row;
+function MonthFace(props: MonthFigures & { ahead?: boolean }): ReactElement {
+  const { month, slices, average, ahead } = props;
+  const styles = useStyles();
+  const size = useWindowShape().hasColumns ? 88 : 64;
+  const Caption = useWindowShape().largeText ? Column : Row;
   return (
     <>
-      <MiniWheel slices={slices} size={hasColumns ? 88 : 64} />
+      {ahead ? (
+        <View style={[styles.ahead, { width: size, height: size }]} />
+      ) : (
+        <MiniWheel slices={slices} size={size} />
+      )}
       <Caption gap="tight" style={styles.caption}>
         <AppText kind="hint">{monthName(month).slice(0, 3)}</AppText>
         {average !== undefined && <AppText kind="figureSmall">{averageText(average)}</AppText>}
@@ -80,7 +90,7 @@ function MonthSheet(props: {
   const size = Math.min(useWindowShape().pageWidth, 360);
   const open = (id: string): void => {
     onClose();
-    router.push({ pathname: "/wheel/assessment/[id]", params: { id } }, { withAnchor: true });
+    openCheckIn("summary", id);
   };
   return (
     <Sheet title={`${monthName(month.month)} ${year}`} onClose={onClose}>
@@ -99,10 +109,11 @@ function MonthSheet(props: {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((look) => ({
   cell: { alignItems: "center", gap: GAPS.tight, paddingVertical: GAPS.row },
   third: { width: "33.3%" },
   quarter: { width: "25%" },
   sixth: { width: "16.6%" },
   caption: { alignItems: "center" },
-});
+  ahead: { borderRadius: CORNERS.pill, borderWidth: 1, borderColor: look.hairline },
+}));

@@ -3,13 +3,12 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
+import { OwnWords } from "@/components/kit/own-words";
 import { Panel, Section } from "@/components/kit/panel";
 import { turnsSentence } from "@/lib/journal/year/sentences";
 import { valueChangesIn } from "@/lib/journal/year/value-changes";
 import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
-
-import { OwnWords } from "./own-words";
 
 /** The values taken up and let go, with what each meant at the time. */
 export function YearValues({ year }: { year: number }): ReactElement | null {

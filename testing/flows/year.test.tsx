@@ -9,13 +9,19 @@ test("the year opens from Summary, tells its story, and another can be chosen", 
   await press("Year in review");
   expect(screen.getByText(/^14 check-ins in 12 months/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Largest dip: Family & Friends, down 6/)).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/^Joint largest rise: /)).toHaveLength(2);
   expect(screen.getByText("Met on 20 Jul · 6 steps done")).toBeOnTheScreen();
 
   await press("2025", "radio");
   expect(screen.getByLabelText("Weakest area: Relationships, Environment")).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/: no check-in$/)).toHaveLength(3);
   await press(/^December: /);
-  expect(screen.getByRole("button", { name: "Check-in on 31 Dec 2025" })).toBeOnTheScreen();
+  await press("Check-in on 31 Dec 2025");
+  await press("Compare");
+  expect(screen.getByRole("button", { name: "Earlier: 31 Dec 2025" })).toBeOnTheScreen();
+  await press("Back");
+  await press("Back");
+  expect(screen.getByText(/^10 check-ins in 9 months/)).toBeOnTheScreen();
 });
 
 test("closing answers survive a kill and a failed save, and return the next year", async () => {

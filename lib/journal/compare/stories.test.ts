@@ -1,7 +1,7 @@
 import { assessmentOn, NEW_JOURNAL, testId } from "@/testing/journals";
 
 import { DEFAULT_AREAS } from "../blank";
-import { storiesBetween } from "./stories";
+import { excerptOf, storiesBetween } from "./stories";
 import { checkInsOf } from "../history/check-ins";
 
 const [health, career] = DEFAULT_AREAS;
@@ -17,7 +17,7 @@ test("the words at a date are those linked to it, or written that day with no li
     ...{ goingWell, localDate, assessmentId, areaId },
     ...{ toChange: " ", feeling: "", createdAt: `${localDate}T13:00:00.000Z` },
   });
-  const { before, after } = storyIn({
+  const { earlier: before, later: after } = storyIn({
     reflections: [
       reflection("a week on", "2026-01-17", earlier.id),
       reflection("unlinked", "2026-01-10"),
@@ -54,4 +54,15 @@ test("steps count from just after the earlier assessment up to the later one", (
     ],
   });
   expect(steps.map(({ text }) => text)).toEqual(["first evening", "between", "last morning"]);
+});
+
+test("an excerpt leads with what was going well on the higher side, or with what there is", () => {
+  const wrote = (goingWell, toChange) => [{ goingWell, toChange, feeling: "Calm" }];
+  const both = { earlier: wrote("ran", "sleep"), later: wrote("sleeping", "run again") };
+  const texts = (story, change) => excerptOf(story, change).map(({ text }) => text);
+  expect(texts(both, 2)).toEqual(["sleep", "sleeping"]);
+  expect(texts(both, -2)).toEqual(["ran", "run again"]);
+  expect(excerptOf({ earlier: [], later: wrote("sleeping", " ") }, -2)).toEqual([
+    { side: "later", field: "goingWell", text: "sleeping" },
+  ]);
 });

@@ -1,8 +1,8 @@
 import { compareInstants, compareText, doneDayOf } from "../dates";
 import { type CheckIn, reflectionsWith } from "../history/check-ins";
 import { groupedBy } from "../remembered";
-import type { Journal, Reflection } from "../schema";
-import type { Pair } from "./pairs";
+import type { Journal, Reflection, Step } from "../schema";
+import { type Pair, SIDES } from "./pairs";
 
 export interface DoneStep {
   id: string;
@@ -12,31 +12,34 @@ export interface DoneStep {
 }
 
 /** What lies behind one area's two scores. Each list is oldest first. */
-export interface AreaStory {
-  before: Reflection[];
-  after: Reflection[];
+export interface AreaStory extends Record<keyof Pair, Reflection[]> {
   steps: DoneStep[];
 }
 
 type Sources = Pick<Journal, "assessments" | "reflections" | "goals" | "steps">;
 
 /** On a check-in's own day the time decides, so a step falls between only one pair of neighbours. */
-function isAfter(checkIn: CheckIn, day: string, at: string | undefined): boolean {
+function doneAfter(checkIn: CheckIn, step: Step): boolean {
+  const day = doneDayOf(step) ?? "";
   if (day !== checkIn.day) return day > checkIn.day;
-  return at !== undefined && compareInstants(at, checkIn.createdAt) > 0;
+  return step.doneAt !== undefined && compareInstants(step.doneAt, checkIn.createdAt) > 0;
 }
 
 function stepsBetween({ goals, steps }: Sources, pair: Pair): (DoneStep & { areaId: string })[] {
-  const goalsById = new Map(goals.map((goal) => [goal.id, goal]));
-  return steps
-    .flatMap((step) => {
-      const { id, text, doneAt } = step;
-      const goal = goalsById.get(step.goalId);
-      const day = step.done ? doneDayOf(step) : undefined;
-      if (!goal?.areaId || !day) return [];
-      const between = isAfter(pair.earlier, day, doneAt) && !isAfter(pair.later, day, doneAt);
-      return between ? { id, text, day, goalTitle: goal.title, areaId: goal.areaId } : [];
-    })
+  const between = groupedBy(
+    steps.filter(
+      (step) => step.done && doneAfter(pair.earlier, step) && !doneAfter(pair.later, step),
+    ),
+    ({ goalId }) => goalId,
+  );
+  return goals
+    .filter(({ id }) => between.has(id))
+    .flatMap(({ id, areaId, title }) =>
+      (between.get(id) ?? []).flatMap((step) => {
+        const day = doneDayOf(step);
+        return areaId && day ? { id: step.id, text: step.text, day, goalTitle: title, areaId } : [];
+      }),
+    )
     .sort((a, b) => compareText(a.day, b.day));
 }
 
@@ -52,6 +55,24 @@ export function passagesOf(reflection: Reflection): Passage[] {
     .filter(({ text }) => text);
 }
 
+/**
+ * One passage from each side that has any. A dip sets what was going well beside what the user now
+ * wants to change, and anything else sets the earlier wish beside what is going well now.
+ */
+export function excerptOf(story: AreaStory, change = 0): (Passage & { side: keyof Pair })[] {
+  return SIDES.flatMap((side) => {
+    const higher = side === (change < 0 ? "earlier" : "later");
+    const passages = story[side].flatMap(passagesOf);
+    const passage =
+      passages.find(({ field }) => field === (higher ? "goingWell" : "toChange")) ?? passages[0];
+    return passage ? { ...passage, side } : [];
+  });
+}
+
+export function reflectionCount({ earlier, later }: AreaStory): number {
+  return earlier.length + later.length;
+}
+
 /** Reads the journal once, and then gives any area's story. */
 export function storiesBetween(journal: Sources, pair: Pair): (areaId: string) => AreaStory {
   const wordsAt = (checkIn: CheckIn): Map<string, Reflection[]> =>
@@ -59,12 +80,12 @@ export function storiesBetween(journal: Sources, pair: Pair): (areaId: string) =
       reflectionsWith(journal, checkIn).filter((each) => passagesOf(each).length > 0),
       ({ areaId }) => areaId,
     );
-  const before = wordsAt(pair.earlier);
-  const after = wordsAt(pair.later);
+  const earlier = wordsAt(pair.earlier);
+  const later = wordsAt(pair.later);
   const steps = groupedBy(stepsBetween(journal, pair), ({ areaId }) => areaId);
   return (areaId) => ({
-    before: before.get(areaId) ?? [],
-    after: after.get(areaId) ?? [],
+    earlier: earlier.get(areaId) ?? [],
+    later: later.get(areaId) ?? [],
     steps: steps.get(areaId) ?? [],
   });
 }

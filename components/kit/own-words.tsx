@@ -1,27 +1,23 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/kit/app-text";
-import { ActionButton } from "@/components/kit/buttons";
-import { Column } from "@/components/kit/flow";
-import { hasText } from "@/lib/journal/fields";
+import { openingOf } from "@/lib/journal/opening";
 import { GAPS } from "@/lib/look/scales";
 
-const FOLDS_FROM = 320;
+import { AppText } from "./app-text";
+import { ActionButton } from "./buttons";
+import { Column } from "./flow";
 
 /** Something the user wrote, under a small label. A long passage starts folded. */
 export function OwnWords({ label, text = "" }: { label: string; text?: string }): ReactElement {
   const [unfolded, setUnfolded] = useState(false);
-  const long = text.length > FOLDS_FROM;
+  const whole = text.trim();
+  const opening = openingOf(whole);
   return (
     <Column gap="none">
       <AppText kind="hint">{label}</AppText>
-      {hasText(text) && (
-        <AppText kind="words" numberOfLines={long && !unfolded ? 4 : undefined}>
-          {text.trim()}
-        </AppText>
-      )}
-      {long && (
+      {whole ? <AppText kind="words">{unfolded ? whole : opening}</AppText> : null}
+      {opening !== whole && (
         <ActionButton
           tone="plain"
           label={unfolded ? "Show less" : "Read all"}
