@@ -5,5 +5,7 @@ install();
 const bytecode = process.platform === "linux" && process.arch !== "x64" ? "--no-bytecode" : "";
 // With source maps, as both release builds have, the bytecode is the size that ships.
 for (const platform of ["ios", "android"]) {
-  run(`expo export --platform ${platform} --output-dir .build/${platform} --source-maps ${bytecode}`);
+  run(
+    `expo export --platform ${platform} --output-dir .build/${platform} --source-maps ${bytecode}`,
+  );
 }
