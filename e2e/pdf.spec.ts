@@ -1,5 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { pageHtml } from "@/lib/documents/pdf/page";
+import { summaryDocument } from "@/lib/documents/pdf/summary-document";
+import { yearDocument } from "@/lib/documents/pdf/year-document";
 import { threeYears, withPro } from "@/testing/journals";
 
 import { expect, test } from "./app";
@@ -43,6 +46,33 @@ test("a browser prints the document and not the app, and markup stays text", asy
     );
   });
   expect(loads).toBe(false);
+});
+
+test("nothing runs off the paper, and empty lines make no empty page", async ({ page }) => {
+  const journal = withPro(threeYears());
+  const word = "W".repeat(120);
+  const hard = {
+    ...journal,
+    lifeAreas: journal.lifeAreas.map((area) => ({ ...area, name: word.slice(0, 30) })),
+    steps: journal.steps.map((step) => ({ ...step, text: word })),
+    chosenValues: journal.chosenValues.map((chosen) => ({
+      ...chosen,
+      meaning: `${word}${"\r\n".repeat(200)}${word}`,
+    })),
+  };
+  // A4 less its margins.
+  await page.setViewportSize({ width: 676, height: 1005 });
+  for (const printed of [
+    summaryDocument(hard, "2027-01-06"),
+    yearDocument(hard, 2026, "2027-01-06"),
+  ]) {
+    await page.setContent(pageHtml(printed));
+    expect(await page.evaluate(() => document.body.scrollWidth <= innerWidth)).toBe(true);
+    const heights = await page
+      .locator(".words")
+      .evaluateAll((all) => all.map((words) => words.clientHeight));
+    expect(Math.max(...heights)).toBeLessThan(200);
+  }
 });
 
 test("without Pro, Export PDF opens the paywall and prints after a purchase", async ({

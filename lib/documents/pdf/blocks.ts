@@ -27,11 +27,16 @@ export function hint(text: Content): Markup {
   return markup`<p class="hint">${text}</p>`;
 }
 
+/** A run of empty lines prints as one, since enough of them would make an empty page. */
+function closedUp(text: string): string {
+  return text.trim().replace(/\n\s*\n/g, "\n\n");
+}
+
 /** The user's words under an optional label, or nothing if there are none. */
 export function passage({ label, text }: { label?: string; text?: string }): Content {
   return (
     hasText(text) &&
-    markup`<div class="passage">${label && hint(label)}<p class="words">${text.trim()}</p></div>`
+    markup`<div class="passage">${label && hint(label)}<p class="words">${closedUp(text)}</p></div>`
   );
 }
 

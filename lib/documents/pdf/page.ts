@@ -19,10 +19,10 @@ const { strong, soft, quiet, accent, gain, dip, hairline } = PAPER_LOOK;
 // System fonts, since they cover every script and the app's own may miss the print.
 const STYLES = markup`
 * { box-sizing: border-box; margin: 0; padding: 0 }
-body { font: 10.5pt/1.45 system-ui, sans-serif; color: ${strong}; overflow-wrap: anywhere; word-wrap: break-word }
+body { font: 10.5pt/1.45 system-ui, sans-serif; color: ${strong}; overflow-wrap: anywhere }
 h1 { font-size: 24pt; line-height: 1.2; color: ${accent} }
 h2 { margin: 20pt 0 8pt; padding-bottom: 3pt; border-bottom: 0.75pt solid ${hairline}; font-size: 14pt }
-h3 { font-size: 11.5pt }
+h3 { font-size: 11.5pt; text-align: left }
 h2, h3, .passage .hint { break-after: avoid }
 h3, .words { unicode-bidi: plaintext }
 table { width: 100%; border-collapse: collapse }
@@ -30,7 +30,7 @@ td, th { padding: 3pt 0 3pt 8pt; text-align: left; font-weight: normal }
 td:first-child, th:first-child { padding-left: 0 }
 svg { vertical-align: middle }
 .whole, tr { break-inside: avoid; page-break-inside: avoid }
-.entry { margin-bottom: 9pt }
+.entry { margin-bottom: 12pt }
 .lead { color: ${soft} }
 .hint { font-size: 8.5pt; color: ${quiet} }
 .words { white-space: pre-wrap }
