@@ -3,6 +3,7 @@ import * as v from "valibot";
 import { BLANK_JOURNAL } from "@/lib/journal/blank";
 import { type Fault, identityOf, recordFault, settingsFault } from "@/lib/journal/checks";
 import { timestamp } from "@/lib/journal/fields";
+import { soundRecordTest } from "@/lib/journal/quick-check";
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -55,9 +56,10 @@ function faultIn(place: string, { field, problem }: Fault): Refused {
 
 function listRefusal(name: ListName, list: unknown): Refused | undefined {
   if (!Array.isArray(list)) return { cause: `The list of ${name} is missing.` };
+  const isSound = soundRecordTest(name);
   const firstAt = new Map<string, number>();
   for (const [at, record] of list.entries()) {
-    const fault = recordFault(name, record);
+    const fault = !isSound(record) && recordFault(name, record);
     if (fault) return faultIn(`${name}, record ${at + 1}`, fault);
     const identity = identityOf(name, record);
     const first = firstAt.get(identity);
@@ -122,8 +124,10 @@ export function readBackup(bytes: Uint8Array): Backup | Refused {
   if (typeof version === "number" && version > BACKUP_VERSION) {
     return { cause: "The file is from a newer version of Wheel Life. Update the app to open it." };
   }
-  if (version !== BACKUP_VERSION) return { cause: `The version must be ${BACKUP_VERSION}.` };
-  if (!v.is(timestamp, exportedAt)) return { cause: "exportedAt must be a real date and time." };
+  if (version !== BACKUP_VERSION)
+    return { cause: `The version must be the number ${BACKUP_VERSION}.` };
+  if (!v.is(timestamp, exportedAt))
+    return { cause: "exportedAt must be a real date and time such as 2026-01-31T19:00:00Z." };
   const read = readBackupData(data);
   if ("cause" in read) return read;
   // Written out again, a number such as 1e20 is five times as long.

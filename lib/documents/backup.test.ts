@@ -88,8 +88,11 @@ describe("reading", () => {
     ["The settings are missing.", ({ data }) => delete data.settings],
     ["The settings are too large.", ({ data }) => (data.settings.extra = "x".repeat(200_000))],
     ["The file holds no data.", (file) => (file.data = [])],
-    ["The version must be 1.", (file) => (file.version = "1")],
-    ["exportedAt must be a real date and time.", (file) => (file.exportedAt = "2027-02-30T12:00Z")],
+    ["The version must be the number 1.", (file) => (file.version = "1")],
+    [
+      "exportedAt must be a real date and time such as 2026-01-31T19:00:00Z.",
+      (file) => (file.exportedAt = "2027-02-30T12:00Z"),
+    ],
   ])("%s", (cause, spoil) => {
     const file = JSON.parse(CLEAN);
     spoil(file);

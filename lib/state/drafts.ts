@@ -23,8 +23,14 @@ export function deviceSlot<Value>(name: string, schema: v.GenericSchema<Value>):
   return { key: `device:${name}`, schema };
 }
 
+/** Every selector runs on every change to any slot, so an object is checked only once. */
+const passed = new WeakSet<object>();
+
 function checked<Value>({ schema }: Slot<Value>, value: unknown): Value | undefined {
-  return v.is(schema, value) ? value : undefined;
+  if (value === undefined || passed.has(value as object)) return value as Value | undefined;
+  if (!v.is(schema, value)) return undefined;
+  if (typeof value === "object" && value !== null) passed.add(value);
+  return value;
 }
 
 export function readSlot<Value>(slot: Slot<Value>): Value | undefined {

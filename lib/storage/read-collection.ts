@@ -1,7 +1,8 @@
 import * as v from "valibot";
 
 import { BLANK_JOURNAL } from "@/lib/journal/blank";
-import { identityOf, recordFault } from "@/lib/journal/checks";
+import { identityOf } from "@/lib/journal/checks";
+import { soundRecordTest } from "@/lib/journal/quick-check";
 import {
   type CollectionName,
   type Journal,
@@ -66,8 +67,9 @@ function soundRecords(
   seen: Set<string>,
 ): { records: AnyRecord[]; whole: boolean } {
   if (!Array.isArray(parsed)) return { records: [], whole: false };
+  const isSound = soundRecordTest(name);
   const records = parsed.filter((record): record is AnyRecord => {
-    if (recordFault(name, record)) return false;
+    if (!isSound(record)) return false;
     const before = seen.size;
     return seen.add(identityOf(name, record)).size > before;
   });
