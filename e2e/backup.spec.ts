@@ -1,6 +1,8 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 
+import { backupText } from "@/lib/documents/backup";
 import { COLLECTION_NAMES } from "@/lib/journal/schema";
+import { inventJournal } from "@/testing/invent-journal";
 import { threeYears, withPro } from "@/testing/journals";
 
 import { type App, expect, test } from "./app";
@@ -69,6 +71,35 @@ test("an import closes the screens that other tabs had open on the old journal",
   await expect(page).toHaveURL("/more");
   await app.tab("Compass");
   await expect(page).toHaveURL("/compass");
+});
+
+test("a backup that a browser has no room for says so and changes nothing", async ({
+  app,
+}, run) => {
+  const file = run.outputPath("large.json");
+  writeFileSync(file, backupText(inventJournal("heavy", 7), "2027-01-01T12:00:00Z"));
+  await app.open({ journal: threeYears(), path: "/more" });
+  await choose(app, file);
+  await app.press("Replace");
+  await expect(app.text(/^Nothing was changed. A browser has room for only/)).toBeVisible();
+  expect(await everything(app)).toEqual(threeYears());
+});
+
+test("at large text, the notice of a failed read leaves its buttons and the tabs in reach", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.addInitScript(`const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (/notes|goals|steps/.test(key)) throw new Error("Unreadable");
+      return getItem.call(this, key);
+    };`);
+  await app.open({ journal: threeYears(), textScale: 2 });
+  for (const control of [app.button("Go on without"), page.getByRole("tab", { name: "More" })]) {
+    await expect(control).toBeInViewport({ ratio: 1 });
+  }
+  await app.expectAccessible();
 });
 
 test("a crash shows a screen that exports the journal and leads back", async ({ app, page }) => {

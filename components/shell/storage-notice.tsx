@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/kit/app-text";
@@ -34,12 +34,12 @@ export function StorageNotice({ children }: { children: ReactNode }): ReactEleme
           {unreadable.length > 0 ? (
             <Unreadable what={collectionsText(unreadable)} />
           ) : (
-            <Row>
-              <AppText ink="strong" fill>
-                {`Some of your ${collectionsText(damaged)} could not be read. The damaged text is set aside, and goes into your next backup.`}
-              </AppText>
+            <>
+              <Words
+                text={`Some of your ${collectionsText(damaged)} could not be read. The damaged text is set aside, and goes into your next backup.`}
+              />
               <ActionButton label="OK" tone="outline" onPress={acceptDamage} />
-            </Row>
+            </>
           )}
         </Column>
       )}
@@ -64,9 +64,9 @@ function Unreadable({ what }: { what: string }): ReactElement {
   };
   return (
     <>
-      <AppText ink="strong">
-        {`Your ${what} could not be read. Saving is paused, so that nothing is written over.`}
-      </AppText>
+      <Words
+        text={`Your ${what} could not be read. Saving is paused, so that nothing is written over.`}
+      />
       <Row wrap>
         <ActionButton label="Try again" fill onPress={retry} />
         <ActionButton label="Go on without" tone="outline" fill onPress={goOn} />
@@ -75,9 +75,19 @@ function Unreadable({ what }: { what: string }): ReactElement {
   );
 }
 
+/** At large text sizes the words scroll, so that the buttons and the app stay in reach. */
+function Words({ text }: { text: string }): ReactElement {
+  return (
+    <ScrollView tabIndex={0}>
+      <AppText ink="strong">{text}</AppText>
+    </ScrollView>
+  );
+}
+
 const useStyles = themedStyles((look) => ({
   app: { flex: 1, backgroundColor: look.ground },
   notice: {
+    maxHeight: "50%",
     padding: GAPS.inset,
     borderTopWidth: 1,
     borderColor: look.tintLine,

@@ -1,9 +1,8 @@
-import { LARGEST_BACKUP } from "@/lib/documents/backup-size";
 import type { Edit } from "@/lib/journal/edit";
-import { JOURNAL_FULL } from "@/lib/storage/journal-storage";
 
 import { requirePro } from "./pro-gate";
 import { celebrate, showMessage } from "./prompts";
+import { limitMetBy } from "./save-failure";
 import { mayWrite, queueEdit } from "./session";
 
 export interface Outcome {
@@ -38,9 +37,8 @@ export async function apply<Input>(edit: Edit<Input>, input: Input): Promise<Out
 }
 
 function remedyFor(failure: unknown): string {
-  if (failure === JOURNAL_FULL) {
-    return `Your journal has reached ${LARGEST_BACKUP}, the most that a backup holds. Delete something to make room.`;
-  }
+  const limit = limitMetBy(failure);
+  if (limit) return `${limit} Delete something to make room.`;
   return mayWrite()
     ? "Check that this device has free space, then try again."
     : "Saving is paused until the whole journal can be read.";

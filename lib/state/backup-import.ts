@@ -1,13 +1,12 @@
 import { withChosenFile } from "@/lib/device/files";
 import { type Backup, readBackupFile } from "@/lib/documents/backup-reader";
-import { LARGEST_BACKUP } from "@/lib/documents/backup-size";
 import type { Journal } from "@/lib/journal/schema";
-import { JOURNAL_FULL } from "@/lib/storage/journal-storage";
 
 import { showNotice, useBackupStatus, whileBusy } from "./backup-status";
 import { clearDrafts } from "./drafts";
 import { dropWaitingSaves, saveAllNow } from "./paced-saves";
 import { showMessage } from "./prompts";
+import { limitMetBy } from "./save-failure";
 import { queueReplacement } from "./session";
 
 /** All or nothing. Drafts go only once the new journal is saved, so a failure loses none. */
@@ -16,10 +15,8 @@ export async function replaceWith(journal: Journal): Promise<boolean> {
     await saveAllNow();
     const settled = await queueReplacement(journal);
     if (!("changes" in settled)) {
-      const remedy =
-        "failed" in settled && settled.failed === JOURNAL_FULL
-          ? `It is over ${LARGEST_BACKUP}, the most that a journal holds.`
-          : "Check that this device has room for both journals, then try again.";
+      const limit = "failed" in settled && limitMetBy(settled.failed);
+      const remedy = limit || "Check that this device has room for both journals, then try again.";
       showNotice({ title: "Couldn't restore", text: `Nothing was changed. ${remedy}` });
       return false;
     }
