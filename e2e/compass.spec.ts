@@ -99,7 +99,7 @@ test("steps are edited and deleted, and a goal archived, restored and deleted", 
   await app.press("Undo");
   await expect(page.getByRole("checkbox")).toHaveText(["Borrow shoes", "Jog"]);
 
-  await app.press("Archive");
+  await app.button("Archive").dblclick();
   await app.press("Back");
   await app.press(/^See all 1/);
   await expect(page.getByRole("radio", { name: "Archived" })).toBeChecked();

@@ -10,7 +10,8 @@ import { Dot, Tag } from "@/components/kit/marks";
 import { ListPage } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
 import { Panel, Section } from "@/components/kit/panel";
-import { doneCount, stepsOf } from "@/lib/journal/compass/goal-lists";
+import { Settling } from "@/components/kit/settling";
+import { doneCount, GOAL_STATUSES, stepsOf } from "@/lib/journal/compass/goal-lists";
 import { progressText, statusText } from "@/lib/journal/compass/goal-words";
 import {
   archiveGoal,
@@ -107,7 +108,8 @@ function GoalActions({ goal, tab }: InTab & { goal: Goal }): ReactElement {
     if ((await apply(deleteGoal, goal.id)).saved) discardGoalDrafts(goal.id, steps);
   };
   return (
-    <Column>
+    // A second tap would undo the first, and could give a completed goal today's date.
+    <Settling turn={GOAL_STATUSES.indexOf(goal.status)}>
       <Row wrap>
         {STATUS_ACTIONS[goal.status].map(({ label, edit }, place) => (
           // Keyed by place, so that focus stays on the button when its label changes.
@@ -121,7 +123,7 @@ function GoalActions({ goal, tab }: InTab & { goal: Goal }): ReactElement {
         ))}
       </Row>
       <ActionButton label="Delete goal" tone="destructive" onPress={remove} />
-    </Column>
+    </Settling>
   );
 }
 
