@@ -68,7 +68,9 @@ test("a reflection becomes a goal, whole, with links that can be changed", async
   await expect(app.button("Save")).toBeDisabled();
   await app.field("Title").fill("Sleep\nmore");
   await page.getByRole("checkbox", { name: "Rest" }).click();
-  await page.getByLabel("Target date").pressSequentially("06302027");
+  await page.getByLabel("Target date").pressSequentially("063020");
+  await expect(app.button("Clear the date")).toBeHidden();
+  await page.keyboard.type("27");
   await app.expectAccessible();
   await app.press("Save");
   await expect(app.text("Values: Rest")).toBeVisible();

@@ -30,7 +30,7 @@ test("a note saves as it is typed, and one left empty leaves no record", async (
 test("a review is saved with a comment, opened and deleted", async ({ app, page }) => {
   await app.open({ journal: threeYears(), path: "/summary" });
   await app.expectAccessible();
-  await app.press("Save review");
+  await app.button("Save review").dblclick();
   await app.field("Comment").fill("A steady month");
   await app.expectAccessible();
   await app.press("Save");

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
 import { themedStyles } from "./look";
+import { SETTLING_MS } from "./settling";
 import { useDismissal } from "./use-dismissal";
 
 interface DialogFrameProps {
@@ -49,9 +50,21 @@ export function DialogFrame({
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
       </KeyboardAvoidingView>
+      <Shield />
       {overlay}
     </Modal>
   );
+}
+
+/** Takes the second half of a double tap, which would close the dialog or answer it unread. */
+function Shield(): ReactElement | null {
+  const styles = useStyles();
+  const [up, setUp] = useState(true);
+  useEffect(() => {
+    const wait = setTimeout(() => setUp(false), SETTLING_MS);
+    return () => clearTimeout(wait);
+  }, []);
+  return up ? <View collapsable={false} style={styles.shield} /> : null;
 }
 
 const useStyles = themedStyles((look) => ({
@@ -64,6 +77,7 @@ const useStyles = themedStyles((look) => ({
   },
   low: { justifyContent: "flex-end" },
   outside: StyleSheet.absoluteFill,
+  shield: { position: "absolute", inset: 0, zIndex: 1 },
   box: {
     zIndex: 1,
     flexShrink: 1,

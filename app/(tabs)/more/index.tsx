@@ -15,7 +15,7 @@ import { NOT_MEDICAL } from "@/lib/content/notices";
 export default function MoreRoute(): ReactElement {
   return (
     <Page>
-      <PageHeading title="More" />
+      <PageHeading title="More" lead="Backup, Pro, your reminder and the app's look." />
       <JournalLinks />
       <BackupSection />
       <ProSection />
