@@ -11,7 +11,7 @@ import { useJournal } from "@/lib/state/journal-store";
 
 export interface InTab {
   /** A goal opens inside the tab that lists it, so that Back returns to that list. */
-  tab: "compass" | "summary" | "wheel";
+  tab: "compass" | "summary" | "values" | "wheel";
 }
 
 export function GoalRow({ goal, tab }: InTab & { goal: Goal }): ReactElement {
