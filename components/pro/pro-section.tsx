@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
@@ -6,6 +5,7 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { Panel, Section } from "@/components/kit/panel";
 import { useJournal } from "@/lib/state/journal-store";
+import { showPaywall } from "@/lib/state/pro-gate";
 import { usePurchase } from "@/lib/state/purchase";
 
 import { StoreReply, useStoreReply } from "./store-reply";
@@ -26,12 +26,7 @@ export function ProSection(): ReactElement {
         </AppText>
         <Row wrap>
           {!isPro && (
-            <ActionButton
-              label="Get Pro"
-              tone="tinted"
-              fill
-              onPress={() => router.navigate("/paywall")}
-            />
+            <ActionButton label="Get Pro" tone="tinted" fill onPress={() => showPaywall()} />
           )}
           <ActionButton
             label="Restore purchase"

@@ -5,18 +5,23 @@ import { allows, type ProFeature } from "@/lib/journal/plans";
 
 import { currentJournal } from "./journal-store";
 
-/** Set while an action waits behind the paywall. */
+/** Set while the paywall is open over another screen, where an action may be waiting. */
 export const usePaywallWait = create<{ release?: () => void }>(() => ({}));
+
+/** Settles when the paywall closes. While one is open, a second call does nothing. */
+export async function showPaywall(feature?: ProFeature): Promise<void> {
+  if (usePaywallWait.getState().release) return;
+  await new Promise<void>((release) => {
+    usePaywallWait.setState({ release });
+    router.push(feature ? `/paywall?feature=${feature}` : "/paywall");
+  });
+}
 
 /** True at once with Pro. Otherwise opens the paywall and tells, when it closes, if Pro was bought. */
 export async function requirePro(feature: ProFeature): Promise<boolean> {
-  if (allows(currentJournal().settings, feature)) return true;
-  if (usePaywallWait.getState().release) return false;
-  await new Promise<void>((release) => {
-    usePaywallWait.setState({ release });
-    router.push({ pathname: "/paywall", params: { feature } });
-  });
-  return allows(currentJournal().settings, feature);
+  const allowed = (): boolean => allows(currentJournal().settings, feature);
+  if (!allowed()) await showPaywall(feature);
+  return allowed();
 }
 
 /** The paywall calls this as it goes, by whichever way it was closed. */

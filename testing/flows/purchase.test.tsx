@@ -70,6 +70,15 @@ describe("Buy", () => {
     expect(currentJournal().settings).toEqual(NEW_JOURNAL.settings);
   });
 
+  test("Get Pro opens the one paywall, which nothing else opens over", async () => {
+    await launch({ owned: false, outcome: "success" }, "/more");
+    await press("Get Pro");
+    act(() => void apply(proOnlyEdit, undefined));
+    await settle();
+    await press("Back");
+    expect(paywall()).toBeNull();
+  });
+
   test("a cancelled purchase changes nothing", async () => {
     await launch({ owned: false, outcome: "cancelled" });
     const before = phoneStorage.entries;
