@@ -23,7 +23,8 @@ export function Settling({ turn = 0, gap, children }: SettlingProps): ReactEleme
     return () => clearTimeout(wait);
   }, [turn]);
   return (
-    <Column gap={gap} style={settled !== turn && styles.untouchable}>
+    // Flattening the view as it settles would move its children, and a screen reader's focus.
+    <Column gap={gap} collapsable={false} style={settled !== turn && styles.untouchable}>
       {children}
     </Column>
   );
