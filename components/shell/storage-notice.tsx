@@ -38,7 +38,7 @@ export function StorageNotice({ children }: { children: ReactNode }): ReactEleme
               <Words
                 text={`Some of your ${collectionsText(damaged)} could not be read. The damaged text is set aside, and goes into your next backup.`}
               />
-              <ActionButton label="OK" tone="outline" onPress={acceptDamage} />
+              <ActionButton label="OK" onPress={acceptDamage} />
             </>
           )}
         </Column>

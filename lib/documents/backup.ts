@@ -3,6 +3,7 @@ import {
   type CollectionName,
   type Journal,
   LIST_NAMES,
+  type ListName,
 } from "@/lib/journal/schema";
 
 import { byteLength, excessOf, jsonBytes, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";
@@ -41,33 +42,38 @@ export interface FittedBackup {
   leftOut: string;
 }
 
+/** Takes records off the end of the largest lists until the rest fit. */
+function trimmed(journal: Journal): { kept: Journal; cut: [ListName, string][] } {
+  let kept = journal;
+  const cut: [ListName, string][] = [];
+  const largestFirst = [...LIST_NAMES].sort(
+    (a, b) => jsonBytes(journal[b]) - jsonBytes(journal[a]),
+  );
+  for (const name of largestFirst) {
+    const records: object[] = [...journal[name]];
+    let excess = excessOf(kept);
+    if (excess <= 0) break;
+    while (excess > 0 && records.length > 0) excess -= jsonBytes(records.pop() ?? {});
+    kept = { ...kept, [name]: records };
+    cut.push([name, JSON.stringify(journal[name].slice(records.length))]);
+  }
+  return { kept, cut };
+}
+
 /**
  * A backup that is sure to import. Saving keeps the records within the limit, but damaged text
  * comes on top of them, and so does a collection that reads again after the user went on without it.
  */
 export function fittedBackup(journal: Journal, exportedAt: string, gaps: Gaps): FittedBackup {
-  const whole = backupText(journal, exportedAt, gaps);
-  if (surelyFits(whole.length)) return { text: whole, leftOut: "" };
-  if (excessOf(journal) <= 0 && byteLength(whole) <= LARGEST_BACKUP_BYTES) {
-    return { text: whole, leftOut: "" };
-  }
-  let kept = journal;
-  const incomplete = new Set(gaps.incomplete);
-  const leftOut = [...gaps.setAside];
-  for (const name of [...LIST_NAMES].sort(
-    (a, b) => jsonBytes(journal[b]) - jsonBytes(journal[a]),
-  )) {
-    const records: readonly object[] = journal[name];
-    let end = records.length;
-    for (let excess = excessOf(kept); excess > 0 && end > 0;)
-      excess -= jsonBytes(records[--end] ?? {});
-    if (end === records.length) continue;
-    kept = { ...kept, [name]: records.slice(0, end) };
-    incomplete.add(name);
-    leftOut.push({ collection: name, text: JSON.stringify(records.slice(end)) });
-  }
+  const text = backupText(journal, exportedAt, gaps);
+  const fits =
+    surelyFits(text.length) || (excessOf(journal) <= 0 && byteLength(text) <= LARGEST_BACKUP_BYTES);
+  if (fits) return { text, leftOut: "" };
+  const { kept, cut } = trimmed(journal);
+  const incomplete = [...new Set([...gaps.incomplete, ...cut.map(([name]) => name)])];
+  const leftOut = [...gaps.setAside.map((entry) => [entry.collection, entry.text]), ...cut];
   return {
-    text: backupText(kept, exportedAt, { incomplete: [...incomplete], setAside: [] }),
-    leftOut: leftOut.map(({ collection, text }) => `${collection}\n${text}\n`).join("\n"),
+    text: backupText(kept, exportedAt, { incomplete, setAside: [] }),
+    leftOut: leftOut.map((lines) => `${lines.join("\n")}\n`).join("\n"),
   };
 }
