@@ -23,7 +23,7 @@ export function AreaRows({ slices }: { slices: readonly Slice[] }): ReactElement
   const { largeText, hasColumns, height } = useWindowShape();
   const compared = slices.some((slice) => changeIn(slice) !== undefined);
   const rows = slices.map((slice) => (
-    <AreaRow key={slice.id} slice={slice} compared={compared} stacked={compared && largeText} />
+    <AreaRow key={slice.id} slice={slice} compared={compared} stacked={largeText} />
   ));
   const inView = hasColumns
     ? rows.length
