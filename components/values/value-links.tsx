@@ -37,7 +37,7 @@ function Goals({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
               key={goal.id}
               title={goal.title}
               hint={`${goal.horizon}-year goal · ${capitalised(goal.status)}`}
-              onPress={() => router.push(`/compass/goal/${goal.id}`, { withAnchor: true })}
+              onPress={() => router.navigate(`/values/goal/${goal.id}`)}
             />
           )}
         </FirstFew>

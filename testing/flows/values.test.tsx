@@ -104,6 +104,15 @@ test("a double tap sorts one word, and a full top pile keeps the middle one fold
   expect(screen.getAllByRole("checkbox")).toHaveLength(8);
 });
 
+test("Back from a goal that serves a value returns to the value", async () => {
+  await launchApp(threeYears(), "/values");
+  await press(/Honesty/);
+  await press(/Clear out the spare room/);
+  expect(screen.queryByLabelText(MEANING)).toBeNull();
+  await press("Back");
+  expect(screen.getByLabelText(MEANING)).toBeOnTheScreen();
+});
+
 test("a matrix cell cycles with each tap", async () => {
   await launchApp(withPro({ ...threeYears(), matrixCells: [] }), "/values/matrix");
   for (const mark of ["not marked", "supports", "neutral"]) await press(`Rest in Career: ${mark}`);
