@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { AreaGoals } from "@/components/compass/area-goals";
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
-import { BelowFold } from "@/components/kit/below-fold";
 import { Column } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { MissingPage } from "@/components/kit/missing-page";
@@ -62,9 +62,9 @@ export function AreaPage({ id }: { id: string }): ReactElement {
         <LastWish areaId={id} />
         <ReflectionFields draftId={id} score={score} />
       </Column>
-      <BelowFold>
+      <AfterFirstFrame>
         <AreaGoals areaId={id} />
-      </BelowFold>
+      </AfterFirstFrame>
       <Section title="Your reflections" aside={reflections && String(reflections.length)} />
     </ListPage>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { usePrompts } from "@/lib/state/prompts";
 
+import { AfterFirstFrame } from "./after-first-frame";
 import { Confetti } from "./confetti";
 import { MessageBar } from "./message-bar";
 import { QuestionDialog } from "./question-dialog";
@@ -13,7 +14,11 @@ export function PromptLayer({ sheet }: { sheet?: string }): ReactElement | null 
   return (
     <>
       {question && <QuestionDialog {...question} />}
-      {message && <MessageBar key={message.text} {...message} />}
+      {message && (
+        <AfterFirstFrame>
+          <MessageBar key={message.text} {...message} />
+        </AfterFirstFrame>
+      )}
       {confetti > 0 && <Confetti key={confetti} />}
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
-import { BelowFold } from "@/components/kit/below-fold";
 import { Column, Row } from "@/components/kit/flow";
 import { Section } from "@/components/kit/panel";
 import { Pill, PillChoice, ScaleChoice } from "@/components/kit/pills";
@@ -52,10 +52,10 @@ export function ReflectionFields(props: ReflectionFieldsProps): ReactElement {
         onChangeText={(toChange) => change({ toChange })}
       />
       <BodySpots spots={form.bodySpots} change={change} />
-      <BelowFold>
+      <AfterFirstFrame>
         <Feeling feeling={form.feeling} change={change} />
         <Intensity picked={form.intensity} begun={hasCheckIn(form)} change={change} />
-      </BelowFold>
+      </AfterFirstFrame>
     </Column>
   );
 }

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
-import { BelowFold } from "@/components/kit/below-fold";
 import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
@@ -31,7 +31,7 @@ export function AreaRows({ slices }: { slices: readonly Slice[] }): ReactElement
   return (
     <>
       {rows.slice(0, inView)}
-      <BelowFold>{rows.slice(inView)}</BelowFold>
+      <AfterFirstFrame>{rows.slice(inView)}</AfterFirstFrame>
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { AnchorList } from "@/components/compass/anchor-list";
 import { HorizonGoals } from "@/components/compass/horizon-goals";
-import { BelowFold } from "@/components/kit/below-fold";
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 
@@ -12,10 +12,10 @@ export default function CompassRoute(): ReactElement {
       <PageHeading title="Compass" lead="Your goals, and the anchors that steady you." />
       <HorizonGoals />
       <AnchorList kind="people" />
-      <BelowFold>
+      <AfterFirstFrame>
         <AnchorList kind="places" />
         <AnchorList kind="activities" />
-      </BelowFold>
+      </AfterFirstFrame>
     </Page>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { BackupSection } from "@/components/backup/backup-section";
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
-import { BelowFold } from "@/components/kit/below-fold";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { Section } from "@/components/kit/panel";
@@ -19,13 +19,13 @@ export default function MoreRoute(): ReactElement {
       <JournalLinks />
       <BackupSection />
       <ProSection />
-      <BelowFold>
+      <AfterFirstFrame>
         <ReminderSection />
         <AppearanceSection />
         <Section title="Not medical advice">
           <AppText>{NOT_MEDICAL}</AppText>
         </Section>
-      </BelowFold>
+      </AfterFirstFrame>
     </Page>
   );
 }

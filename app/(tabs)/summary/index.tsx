@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { BelowFold } from "@/components/kit/below-fold";
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
@@ -31,11 +31,11 @@ export default function SummaryRoute(): ReactElement {
       </Column>
       <SummaryList name="goals" />
       <SummaryList name="completed" />
-      <BelowFold>
+      <AfterFirstFrame>
         <SummaryList name="steps" />
         <SummaryList name="notes" />
         <SummaryList name="reviews" />
-      </BelowFold>
+      </AfterFirstFrame>
     </Page>
   );
 }
