@@ -1,6 +1,6 @@
 // The steps that the npm scripts share. Uses only Node, since it runs before anything is installed.
 import { spawnSync } from "node:child_process";
-import { existsSync, statSync } from "node:fs";
+import { existsSync, readdirSync, statSync, utimesSync } from "node:fs";
 import { delimiter, resolve } from "node:path";
 
 process.env.PATH = `${resolve("node_modules/.bin")}${delimiter}${process.env.PATH}`;
@@ -23,8 +23,21 @@ export function run(command, env = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+/**
+ * npm dates every file in an archive 1985, and Metro's cache goes by path and date. Left so, a newer
+ * archive unpacked where an older one was would be built from the older one's code.
+ */
+function redateArchive() {
+  if (statSync("package.json").mtime.getUTCFullYear() !== 1985) return;
+  const now = new Date();
+  for (const path of readdirSync(".", { recursive: true, encoding: "utf8" })) {
+    if (!path.startsWith("node_modules")) utimesSync(path, now, now);
+  }
+}
+
 /** Installs the packages if they are missing, or older than the lock file. */
 export function install() {
+  redateArchive();
   const installed = statSync("node_modules/.package-lock.json", { throwIfNoEntry: false });
   const locked = existsSync("package-lock.json");
   if (installed && (!locked || installed.mtimeMs >= statSync("package-lock.json").mtimeMs)) return;
