@@ -54,7 +54,7 @@ function MovesCard(props: { title: string; moves: Move[]; year: number }): React
   const reflections = useJournal((journal) => journal.reflections);
   const told = moves.map((move) => ({ move, words: wordsAbout(reflections, move.area.id, year) }));
   return (
-    <Panel featured style={styles.card}>
+    <Panel featured>
       <AppText kind="caps" aria-hidden>
         {title}
       </AppText>
@@ -98,6 +98,5 @@ function AreaMove(props: { title: string; move: Move; words: Reflection[] }): Re
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   quote: { borderLeftWidth: 2, paddingLeft: GAPS.loose },
 });
