@@ -101,6 +101,19 @@ test("an assessment opens, and is deleted only after asking, keeping its reflect
   await expect(app.text("This assessment isn't here")).toBeVisible();
 });
 
+test("the second half of a double tap on a bin does not answer its question", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: THREE, path: "/wheel/history" });
+  await page.clock.pauseAt("2027-01-06T13:00:00Z");
+  await app.press("Delete 10 Dec 2026");
+  await app.button("Delete").click({ force: true });
+  await page.clock.resume();
+  await app.press("Cancel");
+  expect(await app.stored("assessments")).toHaveLength(3);
+});
+
 test("without Pro, a link to the past shows the paywall over a lock, and no score", async ({
   app,
   page,
