@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { MissingPage } from "@/components/kit/missing-page";
 import { goBack } from "@/components/kit/page-frame";
 import { type CheckIn, checkInsOf } from "@/lib/journal/history/check-ins";
+import { capitalised } from "@/lib/journal/wording";
 import { useJournal } from "@/lib/state/journal-store";
 
 import { AssessmentPage } from "./assessment-page";
@@ -17,7 +18,11 @@ export function LinkedAssessment({ tab }: { tab: HomeTab }): ReactElement {
   // Stays on show while the page slides away.
   const [deleted, setDeleted] = useState<CheckIn>();
   const checkIn = checkIns.find((each) => each.id === id) ?? deleted;
-  if (!checkIn) return <MissingPage what="assessment" home="/wheel" homeLabel="Go to the wheel" />;
+  if (!checkIn) {
+    return (
+      <MissingPage what="assessment" home={`/${tab}`} homeLabel={`Go to ${capitalised(tab)}`} />
+    );
+  }
 
   const leave = (): void => {
     setDeleted(checkIn);
