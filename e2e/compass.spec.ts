@@ -61,7 +61,7 @@ test("a reflection becomes a goal, whole, with links that can be changed", async
   const reflection = { ...journal.reflections[0], id: testId(5), toChange: "z".repeat(130) };
   await app.open({
     journal: { ...journal, reflections: [reflection] },
-    path: `/compass/new-goal?reflection=${reflection.id}`,
+    path: `/wheel/new-goal?reflection=${reflection.id}`,
   });
   await expect(app.field("Title")).toHaveValue(reflection.toChange);
   await expect(app.text("10 over the limit")).toBeVisible();
@@ -135,6 +135,10 @@ test("an area's goals open inside the Wheel tab", async ({ app, page }) => {
   await app.press("Back");
   await app.press("Back");
   await expect(page).toHaveURL(`/wheel/area/${areaId}`);
+
+  await app.press("Add a goal");
+  await expect(page).toHaveURL(`/wheel/new-goal?area=${areaId}`);
+  await expect(page.getByRole("radio", { name: "Health" })).toBeChecked();
 });
 
 test("an anchor's draft is kept, and deleting one asks first", async ({ app, page }) => {

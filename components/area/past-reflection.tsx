@@ -36,12 +36,7 @@ export function PastReflection({ reflection }: { reflection: Reflection }): Reac
             label="Make this a goal"
             tone="plain"
             style={styles.goal}
-            onPress={() =>
-              router.push(
-                { pathname: "/compass/new-goal", params: { reflection: id } },
-                { withAnchor: true },
-              )
-            }
+            onPress={() => router.navigate(`/wheel/new-goal?reflection=${id}`)}
           />
         )}
         <IconAction

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { RecordList } from "@/components/kit/record-list";
@@ -14,6 +15,10 @@ export function AreaGoals({ areaId }: { areaId: string }): ReactElement {
       items={goals.filter((goal) => goal.areaId === areaId)}
       row={(goal) => <GoalRow goal={goal} tab="wheel" />}
       all={`/wheel/goals?area=${areaId}`}
+      add={{
+        label: "Add a goal",
+        onPress: () => router.navigate(`/wheel/new-goal?area=${areaId}`),
+      }}
       empty="Goals that you link to this area show here."
     />
   );

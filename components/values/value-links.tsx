@@ -45,7 +45,7 @@ function Goals({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
           <ListRow
             title="Add a goal"
             hint="Something to do this year because of this value"
-            onPress={() => router.push(`/compass/new-goal?value=${id}`, { withAnchor: true })}
+            onPress={() => router.navigate(`/values/new-goal?value=${id}`)}
           />
         )}
       </Panel>

@@ -46,7 +46,7 @@ test("a goal survives a kill as a draft, saves once, and is completed by its ste
 test("a goal begun from a value starts with that value linked", async () => {
   const journal = threeYears();
   const courage = journal.values.find(({ word }) => word === "Courage");
-  await launchApp(journal, `/compass/new-goal?value=${courage?.id}`);
+  await launchApp(journal, `/values/new-goal?value=${courage?.id}`);
   expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent("Courage");
 });
 
