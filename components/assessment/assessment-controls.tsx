@@ -10,7 +10,13 @@ import { PillChoice } from "@/components/kit/pills";
 import { useOnce } from "@/components/kit/use-once";
 import { areasLeft, isUnderWay } from "@/lib/journal/assessment/draft";
 import { activeAreas } from "@/lib/journal/lookups";
-import { changeDraft, saveDraft, startAgain, useAssessmentDraft } from "@/lib/state/assessment";
+import {
+  changeDraft,
+  saveDraft,
+  startAgain,
+  useAssessmentDraft,
+  useDraftBegun,
+} from "@/lib/state/assessment";
 import { useJournal } from "@/lib/state/journal-store";
 
 const MODES = [
@@ -42,6 +48,15 @@ export function ModeBar(): ReactElement {
         />
       </View>
     </Row>
+  );
+}
+
+/** Old ratings would otherwise be saved as today's without a word. */
+export function DraftAge(): ReactElement | null {
+  const begun = useDraftBegun();
+  if (!begun) return null;
+  return (
+    <AppText kind="hint">{`You began this on ${begun}. It will be saved as today's.`}</AppText>
   );
 }
 

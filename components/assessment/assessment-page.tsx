@@ -13,7 +13,7 @@ import { useJournal } from "@/lib/state/journal-store";
 
 import { AnswersWheel, AreaQuestions, QuestionTurns } from "./area-questions";
 import { AreaSliders } from "./area-sliders";
-import { ModeBar, SaveAssessment } from "./assessment-controls";
+import { DraftAge, ModeBar, SaveAssessment } from "./assessment-controls";
 import { RatingWheel } from "./rating-wheel";
 import { ScoreReadout } from "./score-readout";
 
@@ -31,6 +31,7 @@ export function AssessmentPage(): ReactElement {
   const top = (
     <Column gap="tight">
       <ModeBar />
+      <DraftAge />
       {bySliders && <RatingWheel areas={areas} size={wheelSize} scrolls={!pinned} />}
       {bySliders && <ScoreReadout areas={areas} />}
       {!bySliders && split && <AnswersWheel areas={areas} size={wheelSize} named />}

@@ -5,11 +5,12 @@ import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { isUnderWay } from "@/lib/journal/assessment/draft";
-import { useAssessmentDraft } from "@/lib/state/assessment";
+import { useAssessmentDraft, useDraftBegun } from "@/lib/state/assessment";
 import { useAllows } from "@/lib/state/journal-store";
 
 export function WheelActions({ rated }: { rated: boolean }): ReactElement {
   const underWay = useAssessmentDraft(isUnderWay);
+  const begun = useDraftBegun();
   const historyLock = useAllows("history") ? undefined : "lock";
   const compareLock = useAllows("compare") ? undefined : "lock";
   return (
@@ -20,7 +21,7 @@ export function WheelActions({ rated }: { rated: boolean }): ReactElement {
       />
       {underWay && (
         <AppText kind="hint" align="center">
-          You have one under way. It opens where you left it.
+          {`You ${begun ? `began one on ${begun}` : "have one under way"}. It opens where you left it.`}
         </AppText>
       )}
       {rated && (

@@ -2,13 +2,16 @@ import { haptic } from "@/lib/device/haptics";
 import {
   type AssessmentDraft,
   assessmentDraftSchema,
+  begunText,
   BLANK_DRAFT,
+  isUnderWay,
   mostRecentScores,
   sliderScore,
   withSlider,
 } from "@/lib/journal/assessment/draft";
 import { saveAssessment } from "@/lib/journal/assessment/save";
 import { type Standing, standingOf } from "@/lib/journal/assessment/standing";
+import { localDateAt } from "@/lib/journal/dates";
 import { latestAssessment } from "@/lib/journal/lookups";
 import { allows } from "@/lib/journal/plans";
 
@@ -16,6 +19,7 @@ import { apply } from "./apply";
 import { commitSlot, draftSlot, readSlot, useSlotPart, writeSlot } from "./drafts";
 import { useJournal } from "./journal-store";
 import { ask, showMessage } from "./prompts";
+import { useToday } from "./surroundings";
 
 const DRAFT = draftSlot("assessment", assessmentDraftSchema);
 
@@ -44,6 +48,12 @@ export function useAssessmentDraft<Part>(select: (draft: AssessmentDraft) => Par
   return useSlotPart(DRAFT, (draft) => select(draft ?? BLANK_DRAFT));
 }
 
+/** The date on which the draft was begun, unless that is today. */
+export function useDraftBegun(): string | undefined {
+  const today = useToday();
+  return useAssessmentDraft((draft) => begunText(draft, today));
+}
+
 /** Where one area's slider and wedge stand. Rating another area re-renders neither. */
 export function useDraftScore(areaId: string): number {
   const recent = useRecentScores();
@@ -51,7 +61,9 @@ export function useDraftScore(areaId: string): number {
 }
 
 export function changeDraft(change: (draft: AssessmentDraft) => AssessmentDraft): void {
-  writeSlot(DRAFT, change(readSlot(DRAFT) ?? BLANK_DRAFT));
+  const draft = change(readSlot(DRAFT) ?? BLANK_DRAFT);
+  const begins = !draft.begunOn && isUnderWay(draft);
+  writeSlot(DRAFT, begins ? { ...draft, begunOn: localDateAt(new Date()) } : draft);
 }
 
 /** What the wheel and the sliders both do, which is what makes them one draft. */

@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import { statementsFor } from "@/lib/content/statements";
 
+import { dateText } from "../dates";
 import { assessmentsInOrder } from "../lookups";
 import { remembered } from "../remembered";
 import type { Journal, LifeArea } from "../schema";
@@ -17,6 +18,8 @@ export const assessmentDraftSchema = v.object({
   /** The area touched last in Sliders, and the one showing in Questions. */
   touchedId: v.optional(v.string()),
   askedId: v.optional(v.string()),
+  /** The day of its first rating, since a draft may wait for months. */
+  begunOn: v.optional(v.string()),
 });
 
 export type AssessmentDraft = v.InferOutput<typeof assessmentDraftSchema>;
@@ -27,6 +30,11 @@ const UNANSWERED = [0, 0, 0];
 
 export function isUnderWay(draft: AssessmentDraft): boolean {
   return Object.keys({ ...draft.sliders, ...draft.answers }).length > 0;
+}
+
+/** When a draft was begun, if that was before today. */
+export function begunText({ begunOn }: AssessmentDraft, today: string): string | undefined {
+  return begunOn && begunOn < today ? dateText(begunOn, today) : undefined;
 }
 
 /** Each area's most recent score, from whichever assessment rated it last. */
