@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { SideBySide } from "@/components/kit/flow";
 import { Tag } from "@/components/kit/marks";
 import { Page } from "@/components/kit/page";
@@ -11,6 +12,7 @@ import { useStanding } from "@/lib/state/assessment";
 import { useToday } from "@/lib/state/surroundings";
 
 import { AreaRows } from "./area-rows";
+import { OtherAreas } from "./other-areas";
 import { WheelActions } from "./wheel-actions";
 import { WheelHero } from "./wheel-hero";
 
@@ -40,12 +42,18 @@ export function WheelHome(): ReactElement {
           </>
         }
         second={
-          <Section
-            title="Your areas"
-            aside={previous && `since ${dateText(dayOf(previous), today)}`}
-          >
-            <AreaRows slices={slices} />
-          </Section>
+          <>
+            {" "}
+            <Section
+              title="Your areas"
+              aside={previous && `since ${dateText(dayOf(previous), today)}`}
+            >
+              <AreaRows slices={slices} />
+            </Section>
+            <AfterFirstFrame>
+              <OtherAreas />
+            </AfterFirstFrame>
+          </>
         }
       />
     </Page>

@@ -7,7 +7,7 @@ import { PLANS } from "../plans";
 import type { Journal, LifeArea } from "../schema";
 
 /** Every area that is not on the wheel. Without Pro, that is all but the default eight. */
-export function inactiveAreas(journal: Journal): LifeArea[] {
+export function inactiveAreas(journal: Pick<Journal, "lifeAreas" | "settings">): LifeArea[] {
   const wheel = activeAreas(journal);
   return areasInOrder(journal.lifeAreas).filter((area) => !wheel.includes(area));
 }

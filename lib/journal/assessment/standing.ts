@@ -1,7 +1,8 @@
 import { statementsFor } from "@/lib/content/statements";
 
+import { inactiveAreas } from "../areas/rules";
 import { DEFAULT_AREAS } from "../blank";
-import { activeAreas, assessmentsInOrder } from "../lookups";
+import { activeAreas, assessmentsInOrder, latestAssessment } from "../lookups";
 import { allows } from "../plans";
 import type { Assessment, Journal } from "../schema";
 import { meanScore, scoreChange, scoreText } from "../scores";
@@ -29,6 +30,16 @@ export function standingOf(
     previous,
     slices: slicesOf(activeAreas(journal), latest?.scores, previous?.scores),
   };
+}
+
+/** The areas that have left the wheel, if the latest assessment rated them or they have reflections. */
+export function slicesOffTheWheel(
+  journal: Pick<Journal, "assessments" | "lifeAreas" | "reflections" | "settings">,
+): Slice[] {
+  return slicesOf(inactiveAreas(journal), latestAssessment(journal)?.scores).filter(
+    ({ id, score }) =>
+      score !== undefined || journal.reflections.some(({ areaId }) => areaId === id),
+  );
 }
 
 export function changeIn({ score, earlier }: Pick<Slice, "score" | "earlier">): number | undefined {
