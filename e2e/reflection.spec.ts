@@ -49,6 +49,8 @@ test("a reflection survives a reload unsaved, and is then saved, edited and dele
 
   await app.press("Edit the reflection of 6 Jan 2027");
   await app.field("Want to change").fill("Walk after lunch");
+  await app.press("Discard changes");
+  await app.press("Cancel");
   await app.expectAccessible();
   await app.press("Save");
   await expect

@@ -18,7 +18,7 @@ import type { Outcome } from "@/lib/state/apply";
 import { draftSlot, useDraft } from "@/lib/state/drafts";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
 import { requirePro } from "@/lib/state/pro-gate";
-import { ask } from "@/lib/state/prompts";
+import { askToDiscard } from "@/lib/state/prompts";
 
 import { HorizonChoice } from "./horizon-choice";
 
@@ -51,8 +51,7 @@ export function GoalForm({ title, draft, initial, onSave, onSaved }: GoalFormPro
     if (open || (await requirePro("goals"))) change({ horizon: chosen });
   };
   const discard = async (): Promise<void> => {
-    if (await ask({ title: "Discard your changes?", action: "Discard", destructive: true }))
-      clear();
+    if (await askToDiscard()) clear();
   };
 
   return (

@@ -96,7 +96,7 @@ export function StepSheet({ step, onClose }: { step: Step; onClose: () => void }
     onClose();
     if (!(await apply(deleteStep, step.id)).saved) return;
     void discardText(stepDraft(step.id));
-    showMessage("Step deleted", { label: "Undo", onPress: () => void apply(putStepBack, step) });
+    showMessage("Step deleted.", { label: "Undo", onPress: () => void apply(putStepBack, step) });
   };
   return (
     <TextSheet

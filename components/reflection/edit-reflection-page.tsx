@@ -11,6 +11,7 @@ import { formOf } from "@/lib/journal/reflection/form";
 import { apply } from "@/lib/state/apply";
 import { useSlotPart } from "@/lib/state/drafts";
 import { useJournal } from "@/lib/state/journal-store";
+import { askToDiscard } from "@/lib/state/prompts";
 import { discardReflectionDraft, reflectionDraft } from "@/lib/state/reflection";
 
 import { ReflectionFields } from "./reflection-fields";
@@ -42,7 +43,7 @@ export function EditReflectionPage({ id }: { id: string }): ReactElement {
         <ActionButton
           label="Discard changes"
           tone="outline"
-          onPress={() => discardReflectionDraft(id)}
+          onPress={async () => (await askToDiscard()) && discardReflectionDraft(id)}
         />
       )}
     </Page>

@@ -38,7 +38,10 @@ export function ReflectPage(): ReactElement | null {
   };
   const goOn = (): void => {
     const unsaved = slices.find(({ id }) => opened.includes(id) && isReflectionBegun(id));
-    if (!unsaved) return toWheel();
+    if (!unsaved) {
+      showMessage(`Your reflection is saved under ${area.name}.`);
+      return toWheel();
+    }
     open(unsaved);
     showMessage(`${area.name} is saved. You also began ${unsaved.name}.`);
   };

@@ -47,6 +47,10 @@ export function askToDelete(what: string, message: string): Promise<boolean> {
   return ask({ title: `Delete ${what}?`, message, action: "Delete", destructive: true });
 }
 
+export function askToDiscard(): Promise<boolean> {
+  return ask({ title: "Discard your changes?", action: "Discard", destructive: true });
+}
+
 /** Closes every sheet and picker, and answers no to a question. What was typed stays in its draft. */
 export function closeModals(): void {
   usePrompts.setState(({ sweeps }) => ({ sweeps: sweeps + 1 }));
