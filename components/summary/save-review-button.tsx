@@ -12,7 +12,7 @@ async function save(comment: string): Promise<Outcome> {
   const outcome = await apply(saveReview, comment);
   const onPress = (): void =>
     router.navigate(`/summary/review/${outcome.id}`, { withAnchor: true });
-  if (outcome.saved) showMessage("Review saved", { label: "Open", onPress });
+  if (outcome.saved) showMessage("Review saved.", { label: "Open", onPress });
   return outcome;
 }
 

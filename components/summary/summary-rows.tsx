@@ -6,7 +6,7 @@ import { RowFigure } from "@/components/kit/record-list";
 import { goalById } from "@/lib/journal/compass/goals";
 import { dateText, doneDayOf, localDateAt } from "@/lib/journal/dates";
 import { openingOf } from "@/lib/journal/notes/notes";
-import { reviewTitle } from "@/lib/journal/reviews/reviews";
+import { reviewTitle, reviewWords } from "@/lib/journal/reviews/reviews";
 import type { Note, Review, Step } from "@/lib/journal/schema";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
@@ -16,7 +16,7 @@ export function noteRow({ id, text, updatedAt }: Note): ReactElement {
 }
 
 export function reviewRow(review: Review): ReactElement {
-  return writingRow(review.comment, reviewTitle(review), `/summary/review/${review.id}`);
+  return writingRow(reviewWords(review), reviewTitle(review), `/summary/review/${review.id}`);
 }
 
 /** The opening words over a caption. With no words, `blank` or else the caption takes their place. */

@@ -15,8 +15,8 @@ export default function SummaryRoute(): ReactElement {
   const yearIsOpen = useAllows("year");
   return (
     <Page>
+      <PageHeading title="Summary" lead="Your progress, notes and saved reviews." />
       <Column>
-        <PageHeading title="Summary" />
         <SaveReviewButton />
         <Row wrap>
           <ActionButton

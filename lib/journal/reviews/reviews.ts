@@ -6,6 +6,7 @@ import { remembered } from "../remembered";
 import { reviewSnapshot } from "../review-snapshot";
 import type { Journal, Review } from "../schema";
 import { type Slice, slicesOf } from "../wheel-slices";
+import { answeredPrompts } from "../year/close-year";
 
 export const saveReview: Edit<string> = (journal, comment, { now, newId }) => {
   const review: Review = {
@@ -29,6 +30,11 @@ export const reviewsInOrder = remembered((reviews: Journal["reviews"]): readonly
 
 export function reviewTitle(review: Review): string {
   return review.yearEnd ? `Closing ${review.yearEnd.year}` : `Review of ${dateText(dayOf(review))}`;
+}
+
+/** What stands for a review in a list: its comment, or the first of a year's closing answers. */
+export function reviewWords({ comment, yearEnd }: Review): string {
+  return comment || (answeredPrompts(yearEnd)[0]?.text ?? "");
 }
 
 export interface ReviewContents {
