@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
 import { Page } from "@/components/kit/page";
+import { goBack } from "@/components/kit/page-frame";
 import { EmptyState } from "@/components/kit/panel";
 import { checkInsOf } from "@/lib/journal/history/check-ins";
 import { useJournal } from "@/lib/state/journal-store";
@@ -17,11 +18,11 @@ export function TooFewPage({ title, message }: Record<"title" | "message", strin
     <Page title={title}>
       <EmptyState title={only ? "One assessment so far" : "No assessments yet"} message={message}>
         {ratedToday ? (
-          <ActionButton label="Back to the wheel" onPress={() => router.dismissTo("/wheel")} />
+          <ActionButton label="Go back" onPress={() => goBack()} />
         ) : (
           <ActionButton
             label={only ? "New assessment" : "Rate my areas"}
-            onPress={() => router.push("/wheel/assess")}
+            onPress={() => router.push("/wheel/assess", { withAnchor: true })}
           />
         )}
       </EmptyState>
