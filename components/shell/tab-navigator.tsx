@@ -1,17 +1,12 @@
 import { TabRouter, withLayoutContext } from "expo-router";
 import { useNavigationBuilder } from "expo-router/react-navigation";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { useWindowShape } from "@/components/kit/look";
-import { haptic } from "@/lib/device/haptics";
-
-import { MainTabs } from "./main-tabs";
-import { Scene, Scenes } from "./scenes";
+import { TabSwitch } from "./tab-switch";
 
 /**
- * The open tab and the tab bar, for the listed routes only. A tab is drawn on its first visit and
- * then kept. expo-router's ready-made Tabs would also animate and measure on every change.
+ * Tabs for the listed routes only. A tab is drawn on its first visit and then kept. expo-router's
+ * ready-made Tabs would also animate and measure on every change.
  */
 export const TabNavigator = withLayoutContext(Tabs, undefined, true);
 
@@ -20,38 +15,27 @@ function Tabs(props: { id?: string; children: ReactNode }): ReactElement {
     id: props.id,
     children: props.children,
   });
-  const { hasRail } = useWindowShape();
   const current = state.routes[state.index];
   const [visited, setVisited] = useState<readonly string[]>([]);
   if (current && !visited.includes(current.key)) setVisited([...visited, current.key]);
 
-  const open = (name: string): void => {
+  const scenes = state.routes
+    .filter(({ key }) => visited.includes(key))
+    .map(({ key, name }) => ({ key, name, content: descriptors[key]?.render() }));
+  const rewind = (): void => {
     const { routes, index } = navigation.getState();
-    const here = routes[index];
-    if (name !== here?.name) {
-      haptic("tick");
-      navigation.navigate(name);
-    } else if (here.state?.index) {
-      navigation.dispatch({ type: "POP_TO_TOP", target: here.state.key });
-    }
+    const stack = routes[index]?.state;
+    if (stack?.index) navigation.dispatch({ type: "POP_TO_TOP", target: stack.key });
   };
 
   return (
     <NavigationContent>
-      <View style={[styles.frame, hasRail && styles.railed]}>
-        <Scenes>
-          {state.routes
-            .filter(({ key }) => visited.includes(key))
-            .map(({ key }) => (
-              <Scene key={key} shown={key === current?.key}>
-                {descriptors[key]?.render()}
-              </Scene>
-            ))}
-        </Scenes>
-        <MainTabs current={current?.name} onOpen={open} />
-      </View>
+      <TabSwitch
+        scenes={scenes}
+        current={current?.name}
+        onOpen={(name) => navigation.navigate(name)}
+        onRewind={rewind}
+      />
     </NavigationContent>
   );
 }
-
-const styles = StyleSheet.create({ frame: { flex: 1 }, railed: { flexDirection: "row-reverse" } });

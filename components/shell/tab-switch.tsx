@@ -1,0 +1,60 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useWindowShape } from "@/components/kit/look";
+import { haptic } from "@/lib/device/haptics";
+
+import { MainTabs } from "./main-tabs";
+import { Scene, Scenes } from "./scenes";
+
+interface TabSwitchProps {
+  /** The tabs that have been visited. */
+  scenes: readonly { key: string; name: string; content: ReactNode }[];
+  current: string | undefined;
+  onOpen: (name: string) => void;
+  /** The open tab was pressed again, which leads to its first screen. */
+  onRewind: () => void;
+}
+
+/** The open tab and the tab bar. A visited tab shows at once, and the router follows a frame later. */
+export function TabSwitch({ scenes, current, onOpen, onRewind }: TabSwitchProps): ReactElement {
+  const { hasRail } = useWindowShape();
+  const [ahead, setAhead] = useState<{ name: string; from: string | undefined }>();
+  if (ahead && ahead.from !== current) setAhead(undefined);
+  const shown = ahead?.name ?? current;
+
+  const due = useDeferredValue(ahead);
+  const follow = useEffectEvent(onOpen);
+  useEffect(() => {
+    if (due) follow(due.name);
+  }, [due]);
+
+  const press = (name: string): void => {
+    if (name === shown) return onRewind();
+    haptic("tick");
+    if (scenes.some((scene) => scene.name === name)) setAhead({ name, from: current });
+    else onOpen(name);
+  };
+
+  return (
+    <View style={[styles.frame, hasRail && styles.railed]}>
+      <Scenes>
+        {scenes.map(({ key, name, content }) => (
+          <Scene key={key} shown={name === shown}>
+            {content}
+          </Scene>
+        ))}
+      </Scenes>
+      <MainTabs current={shown} onOpen={press} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 }, railed: { flexDirection: "row-reverse" } });
