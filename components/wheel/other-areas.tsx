@@ -19,7 +19,7 @@ export function OtherAreas(): ReactElement | null {
   return (
     <Section title="Not on your wheel">
       <AreaRows slices={slices} />
-      <AppText kind="hint">Kept with what you wrote, and left out of the figures above.</AppText>
+      <AppText kind="hint">Kept with what you wrote, and left out of the average.</AppText>
     </Section>
   );
 }
