@@ -1,11 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
 import { themedStyles } from "./look";
-import { SETTLING_MS } from "./settling";
+import { useSettling } from "./settling";
 import { useDismissal } from "./use-dismissal";
 
 interface DialogFrameProps {
@@ -59,12 +59,7 @@ export function DialogFrame({
 /** Takes the second half of a double tap, which would close the dialog or answer it unread. */
 function Shield(): ReactElement | null {
   const styles = useStyles();
-  const [up, setUp] = useState(true);
-  useEffect(() => {
-    const wait = setTimeout(() => setUp(false), SETTLING_MS);
-    return () => clearTimeout(wait);
-  }, []);
-  return up ? <View collapsable={false} style={styles.shield} /> : null;
+  return useSettling() ? <View collapsable={false} style={styles.shield} /> : null;
 }
 
 const useStyles = themedStyles((look) => ({
