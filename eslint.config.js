@@ -33,6 +33,11 @@ const PUSH = [
 ];
 const DOWNLOADS = ["sendBeacon", "downloadFileAsync", "createDownloadTask", "createUploadTask"];
 const HERMES = "Hermes lacks this, so it would throw on a phone.";
+const OUTSIDE_TEXT = ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])";
+const BARE_STRING = {
+  selector: `${OUTSIDE_TEXT} > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])`,
+  message: "A phone allows a string only inside Text, though a browser takes it.",
+};
 const UNBUNDLED = "metro.config.js leaves this out of the bundle.";
 const PRESETS = {
   group: ["react-native-reanimated"],
@@ -99,6 +104,7 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
       "import/no-restricted-paths": ["error", { zones }],
       "no-restricted-imports": bannedImports(NETINFO),
+      "no-restricted-syntax": ["error", BARE_STRING],
       "no-restricted-globals": ["error", ...NETWORK.map((name) => ({ name, message: OFFLINE }))],
       "no-restricted-properties": [
         "error",

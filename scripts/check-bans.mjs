@@ -18,6 +18,8 @@ const PROBES = [
   [SCREEN, "import NetInfo from '@react-native-community/netinfo';", /lib\/device\/connection/],
   [SCREEN, "import { Alert } from 'react-native';", /show no Alert/],
   [SCREEN, "import { FadeIn } from 'react-native-reanimated';", /out of the bundle/],
+  [`${SCREEN}x`, "<>{' '}<View /></>;", /only inside Text/],
+  [`${SCREEN}x`, "<View>Words</View>;", /only inside Text/],
   [RULE, "[].toSorted();", HERMES],
   [RULE, "Object.groupBy([], String);", HERMES],
   [RULE, "crypto.randomUUID();", HERMES],

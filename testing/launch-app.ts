@@ -9,9 +9,19 @@ import { usePrompts } from "@/lib/state/prompts";
 import { storageEntries } from "./journals";
 import { phoneStorage } from "./phone-storage";
 
+type Drawn = ReturnType<typeof screen.toJSON> | string | Drawn[];
+
+/** A phone refuses these, though a browser and the test renderer take them. */
+function stringsOutsideText(drawn: Drawn): string[] {
+  if (typeof drawn === "string") return [drawn];
+  if (Array.isArray(drawn)) return drawn.flatMap(stringsOutsideText);
+  return drawn?.type === "Text" ? [] : stringsOutsideText(drawn?.children ?? []);
+}
+
 /** Lets writes, effects and timers run. `renderRouter` has put the clock under Jest's control. */
 export async function settle(milliseconds = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+  expect(stringsOutsideText(screen.toJSON())).toEqual([]);
 }
 
 /** Starts the whole app on what is stored now. Saves that were still waiting are lost, as in a kill. */

@@ -43,7 +43,6 @@ export function WheelHome(): ReactElement {
         }
         second={
           <>
-            {" "}
             <Section
               title="Your areas"
               aside={previous && `since ${dateText(dayOf(previous), today)}`}
