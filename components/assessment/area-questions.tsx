@@ -7,6 +7,7 @@ import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { ScaleChoice } from "@/components/kit/pills";
+import { useSpokenChanges } from "@/components/kit/use-spoken-changes";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { ANSWER_WORDS, statementsFor } from "@/lib/content/statements";
@@ -33,7 +34,6 @@ export function AreaQuestions(props: QuestionProps & { withWheel: boolean }): Re
   if (!area) return null;
 
   const { covers, statements } = statementsFor(area.name);
-  const score = questionScore(draft, area);
   return (
     <Column>
       <Row gap="loose" align={largeText ? "top" : undefined}>
@@ -46,11 +46,7 @@ export function AreaQuestions(props: QuestionProps & { withWheel: boolean }): Re
         </View>
         {withWheel && <AnswersWheel areas={areas} size={largeText ? 48 : 88} />}
       </Row>
-      <AppText kind="hint" aria-live="polite">
-        {score === undefined
-          ? "Thinking of the past month, how true is each?"
-          : `Your answers make ${scoreText(score)} out of 10.`}
-      </AppText>
+      <AnswersScore score={questionScore(draft, area)} />
       {statements.map((statement, at) => (
         <Panel key={statement} style={styles.statement}>
           <AppText kind="words">{statement}</AppText>
@@ -63,6 +59,19 @@ export function AreaQuestions(props: QuestionProps & { withWheel: boolean }): Re
         </Panel>
       ))}
     </Column>
+  );
+}
+
+function AnswersScore({ score }: { score: number | undefined }): ReactElement {
+  const words =
+    score === undefined
+      ? "Thinking of the past month, how true is each?"
+      : `Your answers make ${scoreText(score)} out of 10.`;
+  useSpokenChanges(words);
+  return (
+    <AppText kind="hint" aria-live="polite">
+      {words}
+    </AppText>
   );
 }
 

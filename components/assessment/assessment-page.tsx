@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column } from "@/components/kit/flow";
 import { themedStyles, useWindowShape } from "@/components/kit/look";
@@ -85,7 +86,9 @@ interface RatingLayout {
 const PINNED_FROM = 620;
 
 function useRatingLayout(): RatingLayout {
-  const { height, pageWidth, columnWidth, hasColumns, largeText } = useWindowShape();
+  const { pageWidth, columnWidth, hasColumns, largeText, ...window } = useWindowShape();
+  const { top, bottom } = useSafeAreaInsets();
+  const height = window.height - top - bottom;
   const pinned = !largeText && height >= PINNED_FROM;
   const split = pinned && hasColumns;
   const width = split ? columnWidth : pageWidth;

@@ -7,6 +7,7 @@ import { Column, Row, SideBySide } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { ChangePill } from "@/components/kit/marks";
 import { Page } from "@/components/kit/page";
+import { useSpokenChanges } from "@/components/kit/use-spoken-changes";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { type Comparison, comparisonOf } from "@/lib/journal/compare/comparison";
 import { type Pair, pairFor, type PairRequest, requestNotice } from "@/lib/journal/compare/pairs";
@@ -63,6 +64,8 @@ export function ComparePage({ request, onRequest }: ComparePageProps): ReactElem
 
 function Outcome({ pair, rows, overall }: Comparison & { pair: Pair }): ReactElement {
   const notes = caveats(pair, rows).join(" ");
+  const summary = summarySentence(pair, rows);
+  useSpokenChanges(summary);
   return (
     <Column gap="tight">
       {overall && (
@@ -75,7 +78,7 @@ function Outcome({ pair, rows, overall }: Comparison & { pair: Pair }): ReactEle
         </Row>
       )}
       <AppText kind="subheading" level={2} aria-live="polite">
-        {summarySentence(pair, rows)}
+        {summary}
       </AppText>
       {notes ? <AppText kind="hint">{notes}</AppText> : null}
     </Column>

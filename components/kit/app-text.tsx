@@ -1,5 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from "react-native";
 
 import type { Ink } from "@/lib/look/look";
 import { heldTo, type TextKind, TYPE } from "@/lib/look/type";
@@ -40,10 +47,16 @@ export function AppText({
         fill ? flow.fill : flow.shrink,
         align && flow[align],
         style,
+        isHeldOnAndroid(maxFontSizeMultiplier) && { lineHeight: undefined },
       ]}
       {...rest}
     />
   );
+}
+
+/** Android holds the letters to `maxFontSizeMultiplier`, but would go on spacing the lines out. */
+function isHeldOnAndroid(most: number | null): boolean {
+  return Platform.OS === "android" && !!most && PixelRatio.getFontScale() > most;
 }
 
 const kinds = StyleSheet.create(TYPE);

@@ -1,7 +1,16 @@
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { announce } from "@/lib/device/announce";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
 import { themedStyles } from "./look";
@@ -14,6 +23,8 @@ interface DialogFrameProps {
   visible?: boolean;
   /** Rests on the bottom edge, within reach of a thumb. */
   low?: boolean;
+  /** It opens from inside a sheet. */
+  nested?: boolean;
   children: ReactNode;
   /** Drawn over the whole window. */
   overlay?: ReactNode;
@@ -25,22 +36,15 @@ export function DialogFrame({
   onClose,
   visible = true,
   low,
+  nested,
   children,
   overlay,
 }: DialogFrameProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   useDismissal(onClose);
-  return (
-    <Modal
-      visible={visible}
-      aria-label={label}
-      onRequestClose={onClose}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-    >
+  const content = (
+    <>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, low && styles.low]}>
         <View
           style={[styles.box, { marginTop: top + GAPS.inset, marginBottom: bottom + GAPS.row }]}
@@ -52,7 +56,35 @@ export function DialogFrame({
       </KeyboardAvoidingView>
       <Shield />
       {overlay}
+    </>
+  );
+  if (nested && Platform.OS === "ios") return <Cover label={label}>{content}</Cover>;
+  return (
+    <Modal
+      visible={visible}
+      aria-label={label}
+      onRequestClose={onClose}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+    >
+      {content}
     </Modal>
+  );
+}
+
+/** In place of a second modal: iOS freezes when a modal closes along with one that stands on it. */
+function Cover({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  useEffect(() => {
+    Keyboard.dismiss();
+    announce(label);
+  }, [label]);
+  return (
+    <View accessibilityViewIsModal style={styles.cover}>
+      {children}
+    </View>
   );
 }
 
@@ -72,6 +104,7 @@ const useStyles = themedStyles((look) => ({
   },
   low: { justifyContent: "flex-end" },
   outside: StyleSheet.absoluteFill,
+  cover: { position: "absolute", inset: 0, zIndex: 3 },
   shield: { position: "absolute", inset: 0, zIndex: 1 },
   box: {
     zIndex: 1,

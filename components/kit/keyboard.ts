@@ -1,17 +1,20 @@
-import { createContext, type RefObject, useRef } from "react";
+import { createContext, type RefObject, useRef, useSyncExternalStore } from "react";
 import {
+  Keyboard,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   Platform,
   type ScrollViewProps,
-  TextInput,
+  type TextInput,
   type View,
 } from "react-native";
 
 import { GAPS } from "@/lib/look/scales";
 
+type Reveal = (field: TextInput | null) => void;
+
 /** Scrolls the focused field into view. Browsers do that themselves, so they get none. */
-export const RevealField = createContext<(() => void) | undefined>(undefined);
+export const RevealField = createContext<Reveal | undefined>(undefined);
 
 /** A phone's multiline field grows by itself; a browser's has to be told to. */
 export const GROWS_WITH_TEXT: object = Platform.OS === "web" ? { fieldSizing: "content" } : {};
@@ -20,13 +23,17 @@ export const GROWS_WITH_TEXT: object = Platform.OS === "web" ? { fieldSizing: "c
 export function useFieldReveal(
   frame: RefObject<View | null>,
   scrollTo: (offset: number) => void,
-): { reveal?: () => void; scrollProps: ScrollViewProps } {
+): { reveal?: Reveal; scrollProps: ScrollViewProps } {
   const offset = useRef(0);
+  // Only a field of its own: the keyboard shortens hidden pages too, and they must stay put.
+  const lastField = useRef<TextInput>(null);
   // A page of text alone has nothing else that would let the arrow keys scroll it.
   if (Platform.OS === "web") return { scrollProps: { tabIndex: 0 } };
 
-  const reveal = (): void => {
-    TextInput.State.currentlyFocusedInput()?.measureInWindow((_x, fieldTop, _w, fieldHeight) => {
+  const reveal: Reveal = (field) => {
+    lastField.current = field;
+    if (!field?.isFocused()) return;
+    field.measureInWindow((_x, fieldTop, _w, fieldHeight) => {
       frame.current?.measureInWindow((_frameX, frameTop, _frameWidth, frameHeight) => {
         const hidden = fieldTop + fieldHeight + 2 * GAPS.inset - (frameTop + frameHeight);
         if (hidden > 0 && frameHeight > 0) scrollTo(offset.current + hidden);
@@ -37,10 +44,21 @@ export function useFieldReveal(
     offset.current = event.nativeEvent.contentOffset.y;
   };
   const scrollProps: ScrollViewProps = {
-    onLayout: reveal,
+    onLayout: () => reveal(lastField.current),
     onScroll,
     scrollEventThrottle: 50,
     keyboardShouldPersistTaps: "handled",
   };
   return { reveal, scrollProps };
+}
+
+function watchKeyboard(onChange: () => void): () => void {
+  const shown = Keyboard.addListener("keyboardDidShow", onChange);
+  const hidden = Keyboard.addListener("keyboardDidHide", onChange);
+  return () => [shown, hidden].forEach((listener) => listener.remove());
+}
+
+/** How much of the window the keyboard covers. A browser shortens the window instead. */
+export function useKeyboardHeight(): number {
+  return useSyncExternalStore(watchKeyboard, () => Keyboard.metrics?.()?.height ?? 0);
 }

@@ -6,8 +6,11 @@ import { CORNERS } from "@/lib/look/scales";
 import { type Message, usePrompts } from "@/lib/state/prompts";
 
 import { AppText } from "./app-text";
+import { useKeyboardHeight } from "./keyboard";
 import { themedStyles } from "./look";
 import { usePaperTheme } from "./paper-theme";
+
+const ABOVE_TABS = 68;
 
 function dismiss(): void {
   usePrompts.setState({ message: undefined });
@@ -16,6 +19,7 @@ function dismiss(): void {
 export function MessageBar({ text, action }: Message): ReactElement {
   const styles = useStyles();
   const theme = usePaperTheme();
+  const bottom = Math.max(ABOVE_TABS, useKeyboardHeight());
   useEffect(() => announce(text), [text]);
   return (
     <Snackbar
@@ -27,7 +31,7 @@ export function MessageBar({ text, action }: Message): ReactElement {
       duration={8000}
       onDismiss={dismiss}
       action={action ?? { label: "OK" }}
-      wrapperStyle={styles.place}
+      wrapperStyle={[styles.place, { bottom }]}
       style={styles.bar}
     >
       <AppText ink="strong">{text}</AppText>
@@ -36,6 +40,6 @@ export function MessageBar({ text, action }: Message): ReactElement {
 }
 
 const useStyles = themedStyles((look) => ({
-  place: { bottom: 68, maxWidth: 560, alignSelf: "center", zIndex: 2 },
+  place: { maxWidth: 560, alignSelf: "center", zIndex: 2 },
   bar: { borderRadius: CORNERS.control, borderWidth: 1, borderColor: look.tintLine },
 }));

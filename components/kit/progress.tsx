@@ -13,7 +13,14 @@ export function Progress({ label, done }: { label: string; done: number }): Reac
   const theme = usePaperTheme();
   return (
     <View style={styles.bar}>
-      <ProgressBar theme={theme} aria-label={label} animatedValue={done} style={styles.bar} />
+      {/* `animatedValue` draws it with no motion, and `progress` is what is read out. */}
+      <ProgressBar
+        theme={theme}
+        aria-label={label}
+        animatedValue={done}
+        progress={done}
+        style={styles.bar}
+      />
     </View>
   );
 }

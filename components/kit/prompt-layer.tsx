@@ -7,13 +7,13 @@ import { Confetti } from "./confetti";
 import { MessageBar } from "./message-bar";
 import { QuestionDialog } from "./question-dialog";
 
-/** Draws the prompts if it is on top. iOS shows a second modal only from inside the first. */
+/** Draws the prompts if it is on top. A sheet is a window of its own, and covers the rest. */
 export function PromptLayer({ sheet }: { sheet?: string }): ReactElement | null {
   const { question, message, confetti, sheets } = usePrompts();
   if (sheets.at(-1) !== sheet) return null;
   return (
     <>
-      {question && <QuestionDialog {...question} />}
+      {question && <QuestionDialog {...question} nested={sheet !== undefined} />}
       {message && (
         <AfterFirstFrame>
           <MessageBar key={message.text} {...message} />

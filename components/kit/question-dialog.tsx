@@ -16,9 +16,10 @@ export function QuestionDialog({
   action,
   destructive,
   answer,
-}: Question & { answer: (yes: boolean) => void }): ReactElement {
+  nested,
+}: Question & { answer: (yes: boolean) => void; nested: boolean }): ReactElement {
   return (
-    <DialogFrame label={title} onClose={() => answer(false)}>
+    <DialogFrame label={title} nested={nested} onClose={() => answer(false)}>
       <Scroller hug contentContainerStyle={styles.content}>
         <AppText kind="heading" level={2}>
           {title}

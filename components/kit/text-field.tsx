@@ -1,5 +1,5 @@
-import { type ReactElement, type Ref, use, useState } from "react";
-import { TextInput, type TextInputProps, useWindowDimensions } from "react-native";
+import { type ReactElement, use, useEffect, useRef, useState } from "react";
+import { Platform, TextInput, type TextInputProps, useWindowDimensions } from "react-native";
 
 import { countCharacters, TEXT_LIMITS } from "@/lib/journal/fields";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
@@ -9,6 +9,8 @@ import { AppText } from "./app-text";
 import { Column, Row } from "./flow";
 import { GROWS_WITH_TEXT, RevealField } from "./keyboard";
 import { themedStyles, useLook } from "./look";
+import { SETTLING_MS } from "./settling";
+import { useSpokenChanges } from "./use-spoken-changes";
 
 interface TextFieldProps extends Omit<TextInputProps, "maxLength" | "style" | "value"> {
   label: string;
@@ -20,7 +22,6 @@ interface TextFieldProps extends Omit<TextInputProps, "maxLength" | "style" | "v
   error?: string;
   /** The least height of a multiline field, in lines. */
   lines?: number;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -29,13 +30,16 @@ export function TextField({
   limit = TEXT_LIMITS.prose,
   error,
   lines = 3,
+  autoFocus,
   onFocus,
   onBlur,
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const look = useLook();
-  const reveal = use(RevealField);
+  const field = useRef<TextInput>(null);
+  const revealField = use(RevealField);
+  const reveal = (): void => revealField?.(field.current);
   const [focused, setFocused] = useState(false);
   // Past this height the field scrolls inside, which keeps the caret above the keyboard.
   const maxHeight = useWindowDimensions().height * 0.32;
@@ -43,6 +47,12 @@ export function TextField({
   const counted = limit < TEXT_LIMITS.prose || input.value.length > limit * 0.9;
   const count = counted ? countCharacters(input.value) : 0;
   const problem = count > limit ? `${count - limit} over the limit` : error;
+  useSpokenChanges(problem);
+  useEffect(() => {
+    if (!autoFocus || !FOCUSES_LATE) return;
+    const wait = setTimeout(() => field.current?.focus(), SETTLING_MS);
+    return () => clearTimeout(wait);
+  }, [autoFocus]);
 
   return (
     <Column>
@@ -52,15 +62,17 @@ export function TextField({
         </AppText>
       )}
       <TextInput
+        ref={field}
         aria-label={label}
+        autoFocus={autoFocus && !FOCUSES_LATE}
         placeholderTextColor={look.quiet}
         cursorColor={look.accent}
         keyboardAppearance={look.mode}
         maxFontSizeMultiplier={2}
-        onContentSizeChange={focused ? reveal : undefined}
+        onContentSizeChange={focused && revealField ? reveal : undefined}
         onFocus={(event) => {
           setFocused(true);
-          reveal?.();
+          reveal();
           onFocus?.(event);
         }}
         onBlur={(event) => {
@@ -92,6 +104,8 @@ export function TextField({
 }
 
 const PADDING = 11;
+/** Android raises no keyboard for a field that takes the focus while its dialog is opening. */
+const FOCUSES_LATE = Platform.OS === "android";
 
 const useStyles = themedStyles((look) => ({
   input: {

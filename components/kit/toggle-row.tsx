@@ -25,7 +25,8 @@ export function ToggleRow({
   const control = (
     <Switch
       theme={theme}
-      aria-label={label}
+      // Not `aria-label`, which a phone's switch ignores.
+      accessibilityLabel={label}
       onValueChange={(value) => void onChange(value)}
       value={value}
     />

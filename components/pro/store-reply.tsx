@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { themedStyles } from "@/components/kit/look";
-import { announce } from "@/lib/device/announce";
+import { useSpokenChanges } from "@/components/kit/use-spoken-changes";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { askStore } from "@/lib/state/purchase";
 
@@ -14,11 +14,9 @@ export function useStoreReply(): [reply: string | undefined, ask: Ask] {
   const [reply, setReply] = useState<string>();
   const ask: Ask = async (occasion) => {
     setReply(undefined);
-    const text = await askStore(occasion);
-    setReply(text);
-    // A browser reads the alert out by itself.
-    if (text && Platform.OS !== "web") announce(text);
+    setReply(await askStore(occasion));
   };
+  useSpokenChanges(reply);
   return [reply, ask];
 }
 
