@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { PromptLayer } from "@/components/kit/prompt-layer";
+import { TapShield } from "@/components/kit/tap-shield";
 import { JournalGate } from "@/components/shell/journal-gate";
 import { ScreenStack } from "@/components/shell/screen-stack";
 import { StorageNotice } from "@/components/shell/storage-notice";
@@ -21,6 +22,7 @@ export default function AppFrame(): ReactElement | null {
         </JournalGate>
       </StorageNotice>
       <PromptLayer />
+      <TapShield />
     </ThemedApp>
   );
 }

@@ -77,6 +77,7 @@ export class App {
 
   /** A real finger through these points in the window. One point is a touch. */
   async drag(...points: { x: number; y: number }[]): Promise<void> {
+    await expect(this.page.getByTestId("tap-shield")).toHaveCount(0);
     const devtools = await this.page.context().newCDPSession(this.page);
     for (const [at, point] of points.entries()) {
       const type = at === 0 ? "touchStart" : "touchMove";

@@ -14,7 +14,7 @@ import { announce } from "@/lib/device/announce";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
 import { themedStyles } from "./look";
-import { useSettling } from "./settling";
+import { noteTouch, TapShield, useShieldedShifts } from "./tap-shield";
 import { useDismissal } from "./use-dismissal";
 
 interface DialogFrameProps {
@@ -43,9 +43,14 @@ export function DialogFrame({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   useDismissal(onClose);
+  useShieldedShifts();
   const content = (
     <>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, low && styles.low]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onStartShouldSetResponderCapture={noteTouch}
+        style={[styles.scrim, low && styles.low]}
+      >
         <View
           style={[styles.box, { marginTop: top + GAPS.inset, marginBottom: bottom + GAPS.row }]}
           onAccessibilityEscape={onClose}
@@ -54,8 +59,8 @@ export function DialogFrame({
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
       </KeyboardAvoidingView>
-      <Shield />
       {overlay}
+      <TapShield whole />
     </>
   );
   if (nested && Platform.OS === "ios") return <Cover label={label}>{content}</Cover>;
@@ -88,12 +93,6 @@ function Cover({ label, children }: { label: string; children: ReactNode }): Rea
   );
 }
 
-/** Takes the second half of a double tap, which would close the dialog or answer it unread. */
-function Shield(): ReactElement | null {
-  const styles = useStyles();
-  return useSettling() ? <View collapsable={false} style={styles.shield} /> : null;
-}
-
 const useStyles = themedStyles((look) => ({
   scrim: {
     flex: 1,
@@ -105,7 +104,6 @@ const useStyles = themedStyles((look) => ({
   low: { justifyContent: "flex-end" },
   outside: StyleSheet.absoluteFill,
   cover: { position: "absolute", inset: 0, zIndex: 3 },
-  shield: { position: "absolute", inset: 0, zIndex: 1 },
   box: {
     zIndex: 1,
     flexShrink: 1,

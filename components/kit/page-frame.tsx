@@ -9,6 +9,7 @@ import { AppText } from "./app-text";
 import { IconAction } from "./buttons";
 import { Column, Row } from "./flow";
 import { PAGE_WIDTHS, useLook, useWindowShape } from "./look";
+import { noteTouch, useShieldedShifts } from "./tap-shield";
 
 /** Goes back, or to `fallback` when a link opened this screen and there is nothing behind it. */
 export function goBack(fallback: Href = "/wheel"): void {
@@ -46,9 +47,15 @@ export function PageFrame({
 }: FrameProps & { children: ReactNode }): ReactElement {
   const { top, right } = useSafeAreaInsets();
   const column = usePageColumn(wide);
+  useShieldedShifts(title !== undefined);
   const ground = { backgroundColor: useLook().ground, paddingTop: top, paddingRight: right };
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={[styles.frame, ground]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="main"
+      onStartShouldSetResponderCapture={noteTouch}
+      style={[styles.frame, ground]}
+    >
       {title !== undefined && (
         <Row gap="tight" style={[column, styles.bar]}>
           <IconAction
