@@ -79,3 +79,31 @@ test("a long list is whole on its own page, drawn as it is scrolled", async ({ a
   await app.press("Back");
   await expect(app.button("Save review")).toBeVisible();
 });
+
+test("a note that cannot be saved says so until it is, and can be found again", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/summary" });
+  await app.press("New note");
+  await expect(app.text("Saves as you type.")).toBeVisible();
+  await page.evaluate(() => {
+    for (let size = 1 << 22; size >= 1; size >>= 1) {
+      try {
+        localStorage.setItem("filler", (localStorage.getItem("filler") ?? "") + "x".repeat(size));
+      } catch {
+        // Too long; half of it may fit.
+      }
+    }
+  });
+  await app.field("Note").fill("Words worth keeping");
+  await expect(app.text(/^Not saved. A browser has room for only about 5 MB/)).toBeVisible();
+  await expect(app.text("Saves as you type.")).toHaveCount(0);
+
+  await app.press("Back");
+  await expect(app.button("Open unsaved note")).toBeVisible();
+  await page.evaluate(() => localStorage.removeItem("filler"));
+  await app.press("Open unsaved note");
+  await expect.poll(() => app.stored("notes")).toMatchObject([{ text: "Words worth keeping" }]);
+  await expect(app.text(/^Not saved/)).toHaveCount(0);
+});

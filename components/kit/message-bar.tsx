@@ -3,7 +3,7 @@ import { Snackbar } from "react-native-paper";
 
 import { announce } from "@/lib/device/announce";
 import { CORNERS } from "@/lib/look/scales";
-import { type Message, usePrompts } from "@/lib/state/prompts";
+import { dismissMessage, type Message } from "@/lib/state/prompts";
 
 import { AppText } from "./app-text";
 import { useKeyboardHeight } from "./keyboard";
@@ -11,10 +11,6 @@ import { themedStyles } from "./look";
 import { usePaperTheme } from "./paper-theme";
 
 const ABOVE_TABS = 68;
-
-function dismiss(): void {
-  usePrompts.setState({ message: undefined });
-}
 
 export function MessageBar({ text, action }: Message): ReactElement {
   const styles = useStyles();
@@ -29,7 +25,7 @@ export function MessageBar({ text, action }: Message): ReactElement {
       accessibilityLiveRegion="none"
       elevation={0}
       duration={8000}
-      onDismiss={dismiss}
+      onDismiss={dismissMessage}
       action={action ?? { label: "OK" }}
       wrapperStyle={[styles.place, { bottom }]}
       style={styles.bar}

@@ -21,6 +21,8 @@ interface FewRecordsProps<Item> extends RecordsProps<Item> {
   /** The page that has them all, and how many it has if that is more than `items`. */
   all: Href;
   total?: number;
+  /** What else that page has, as in "See all 9, with archived". */
+  besides?: string;
   /** The most rows to show. Keep it small, so that a tab opens as quickly in year ten as ever. */
   few?: number;
 }
@@ -33,9 +35,11 @@ export function FewRecords<Item extends { id: string }>({
   empty,
   all,
   total = items.length,
+  besides,
   few = 3,
 }: FewRecordsProps<Item>): ReactElement {
   const shown = items.slice(0, few);
+  const seeAll = `See all ${total}${besides ? `, with ${besides}` : ""}`;
   return (
     <Panel rows>
       {shown.length === 0 && <AppText style={styles.empty}>{empty}</AppText>}
@@ -44,8 +48,8 @@ export function FewRecords<Item extends { id: string }>({
       ))}
       {total > shown.length && (
         <ActionButton
-          label={`See all ${total}`}
-          aria-label={`See all ${total}: ${title}`}
+          label={seeAll}
+          aria-label={`${seeAll}: ${title}`}
           tone="plain"
           onPress={() => router.navigate(all)}
           style={styles.more}
@@ -86,7 +90,7 @@ export interface ListExtent {
   whole?: boolean;
 }
 
-interface Adding {
+export interface Adding {
   /** The button that makes another record. */
   add?: { label: string; onPress: () => unknown };
 }

@@ -1,15 +1,25 @@
 import { router } from "expo-router";
+import * as v from "valibot";
 
 import { newId } from "@/lib/device/ids";
-import { uuid } from "@/lib/journal/fields";
-import { commitSlot, draftSlot, readSlot } from "@/lib/state/drafts";
-import { currentJournal } from "@/lib/state/journal-store";
+import { hasText, uuid } from "@/lib/journal/fields";
+import { commitSlot, draftSlot, readSlot, useSlot, useSlotPart } from "@/lib/state/drafts";
+import { currentJournal, useJournal } from "@/lib/state/journal-store";
 
 /**
  * The id of the note that has no record yet. It is used again until it has one, so words that
- * could not be saved are found on the next "New note".
+ * could not be saved can be opened again.
  */
 export const UNSAVED_NOTE = draftSlot("unsaved-note", uuid);
+
+export const noteDraft = (id: string): string => `note:${id}`;
+
+/** Whether `startNote` would open words that are in no list. */
+export function useHasUnsavedNote(): boolean {
+  const id = useSlot(UNSAVED_NOTE) ?? "";
+  const typed = useSlotPart(draftSlot(noteDraft(id), v.string()), (text = "") => hasText(text));
+  return useJournal(({ notes }) => typed && !notes.some((note) => note.id === id));
+}
 
 export function startNote(): void {
   const waiting = readSlot(UNSAVED_NOTE);

@@ -8,6 +8,7 @@ import { goBack } from "@/components/kit/page-frame";
 import { TextField } from "@/components/kit/text-field";
 import { discardText } from "@/components/kit/text-sheet";
 import { dateText, dayOf } from "@/lib/journal/dates";
+import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/fields";
 import { deleteNote, writeNote } from "@/lib/journal/notes/notes";
 import type { Note } from "@/lib/journal/schema";
 import { apply } from "@/lib/state/apply";
@@ -15,11 +16,11 @@ import { commitSlot, readSlot } from "@/lib/state/drafts";
 import { askToDelete } from "@/lib/state/prompts";
 import { useAutosave } from "@/lib/state/use-autosave";
 
-import { UNSAVED_NOTE } from "./new-note";
+import { noteDraft, UNSAVED_NOTE } from "./new-note";
 
 /** `note` is missing until the first words are saved. */
 export function NotePage({ id, note }: { id: string; note: Note | undefined }): ReactElement {
-  const draft = `note:${id}`;
+  const draft = noteDraft(id);
   const field = useAutosave(draft, note?.text ?? "", (text) => apply(writeNote, { id, text }));
 
   const remove = async (): Promise<void> => {
@@ -31,6 +32,11 @@ export function NotePage({ id, note }: { id: string; note: Note | undefined }): 
     goBack("/summary");
     await apply(deleteNote, id);
   };
+
+  const started = note ? `Started ${dateText(dayOf(note))}. ` : "";
+  const saving = fitsLimit(field.value, TEXT_LIMITS.prose)
+    ? "Saves as you type."
+    : "Not saved until it is shorter.";
 
   return (
     <Page
@@ -47,9 +53,7 @@ export function NotePage({ id, note }: { id: string; note: Note | undefined }): 
           autoFocus={!note}
           {...field}
         />
-        <AppText kind="hint">
-          {`${note ? `Started ${dateText(dayOf(note))}. ` : ""}Saves as you type.`}
-        </AppText>
+        {!field.error && <AppText kind="hint">{started + saving}</AppText>}
       </Column>
     </Page>
   );

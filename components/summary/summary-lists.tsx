@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { GoalRow } from "@/components/compass/goal-row";
-import { type ListExtent, RecordList } from "@/components/kit/record-list";
-import { startNote } from "@/components/notes/new-note";
+import { type Adding, type ListExtent, RecordList } from "@/components/kit/record-list";
+import { startNote, useHasUnsavedNote } from "@/components/notes/new-note";
 import { SUMMARY_WORDS } from "@/lib/content/summary";
 import { activeGoals, completedGoals, recentSteps } from "@/lib/journal/compass/goal-lists";
 import { notesInOrder } from "@/lib/journal/notes/notes";
@@ -14,13 +14,11 @@ import { noteRow, reviewRow, stepRow } from "./summary-rows";
 
 export type SummaryListName = keyof typeof SUMMARY_WORDS;
 
-interface ListProps<Item> extends ListExtent {
+interface ListProps<Item> extends ListExtent, Adding {
   name: SummaryListName;
   select: (journal: Journal) => readonly Item[];
   row: (item: Item) => ReactElement;
 }
-
-const NEW_NOTE = { label: "New note", onPress: startNote };
 
 export function SummaryList(list: ListExtent & { name: SummaryListName }): ReactElement {
   switch (list.name) {
@@ -31,10 +29,15 @@ export function SummaryList(list: ListExtent & { name: SummaryListName }): React
     case "steps":
       return <List {...list} select={recentSteps} row={stepRow} />;
     case "notes":
-      return <List {...list} select={({ notes }) => notesInOrder(notes)} row={noteRow} />;
+      return <NoteList {...list} />;
     case "reviews":
       return <List {...list} select={({ reviews }) => reviewsInOrder(reviews)} row={reviewRow} />;
   }
+}
+
+function NoteList(list: ListExtent & { name: SummaryListName }): ReactElement {
+  const add = { label: useHasUnsavedNote() ? "Open unsaved note" : "New note", onPress: startNote };
+  return <List {...list} select={({ notes }) => notesInOrder(notes)} row={noteRow} add={add} />;
 }
 
 function List<Item extends { id: string }>({
@@ -48,7 +51,6 @@ function List<Item extends { id: string }>({
       {...SUMMARY_WORDS[name]}
       items={useJournal(select)}
       all={`/summary/all/${name}`}
-      add={name === "notes" ? NEW_NOTE : undefined}
     />
   );
 }

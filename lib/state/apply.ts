@@ -2,8 +2,8 @@ import type { Edit } from "@/lib/journal/edit";
 
 import { requirePro } from "./pro-gate";
 import { celebrate, showMessage } from "./prompts";
-import { limitMetBy } from "./save-failure";
-import { mayWrite, queueEdit } from "./session";
+import { saveRemedy } from "./save-failure";
+import { queueEdit } from "./session";
 
 export interface Outcome {
   saved: boolean;
@@ -11,6 +11,8 @@ export interface Outcome {
   id?: string;
   /** The edit wants the user asked first; nothing has been shown yet. */
   needsAnswer?: boolean;
+  /** What the user was told to do about a write that failed. */
+  remedy?: string;
 }
 
 /**
@@ -25,8 +27,11 @@ export async function apply<Input>(edit: Edit<Input>, input: Input): Promise<Out
     return { saved: true, id: result.id };
   }
   if ("failed" in result) {
-    showMessage(`Couldn't save that. ${remedyFor(result.failed)}`);
-  } else if (result.refused === "rule") {
+    const remedy = saveRemedy(result.failed);
+    showMessage(`Couldn't save that. ${remedy}`);
+    return { saved: false, remedy };
+  }
+  if (result.refused === "rule") {
     showMessage(result.message);
   } else if (result.refused === "needsAnswer") {
     return { saved: false, needsAnswer: true };
@@ -34,12 +39,4 @@ export async function apply<Input>(edit: Edit<Input>, input: Input): Promise<Out
     return apply(edit, input);
   }
   return { saved: false };
-}
-
-function remedyFor(failure: unknown): string {
-  const limit = limitMetBy(failure);
-  if (limit) return `${limit} Delete something to make room.`;
-  return mayWrite()
-    ? "Check that this device has free space, then try again."
-    : "Saving is paused until the whole journal can be read.";
 }

@@ -5,8 +5,8 @@ import type { Journal } from "@/lib/journal/schema";
 import { showNotice, useBackupStatus, whileBusy } from "./backup-status";
 import { clearDrafts } from "./drafts";
 import { dropWaitingSaves, saveAllNow } from "./paced-saves";
-import { showMessage } from "./prompts";
-import { limitMetBy } from "./save-failure";
+import { dismissMessage, showMessage } from "./prompts";
+import { restoreRemedy } from "./save-failure";
 import { queueReplacement } from "./session";
 
 /** All or nothing. Drafts go only once the new journal is saved, so a failure loses none. */
@@ -15,8 +15,7 @@ export async function replaceWith(journal: Journal): Promise<boolean> {
     await saveAllNow();
     const settled = await queueReplacement(journal);
     if (!("changes" in settled)) {
-      const limit = "failed" in settled && limitMetBy(settled.failed);
-      const remedy = limit || "Check that this device has room for both journals, then try again.";
+      const remedy = restoreRemedy("failed" in settled && settled.failed);
       showNotice({ title: "Couldn't restore", text: `Nothing was changed. ${remedy}` });
       return false;
     }
@@ -56,6 +55,8 @@ async function chooseBackup(): Promise<Backup | undefined> {
 
 /** From the file picker to the answer. True if the journal was replaced. */
 export async function importBackup(): Promise<boolean> {
+  // "Backup imported." from last time would pass for this one's result.
+  dismissMessage();
   const backup = await chooseBackup();
   const replaced = backup !== undefined && (await propose("Import this backup?", backup));
   if (replaced) showMessage("Backup imported.");

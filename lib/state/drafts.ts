@@ -4,6 +4,7 @@ import type { SideKey } from "@/lib/storage/side-records";
 
 import { saveNow, saveSoon } from "./paced-saves";
 import { showMessage } from "./prompts";
+import { saveRemedy } from "./save-failure";
 import { mayWrite, saveSideRecord } from "./session";
 import { useSideStore } from "./side-store";
 
@@ -52,9 +53,9 @@ export function useSlot<Value>(slot: Slot<Value>): Value | undefined {
 function put(key: SideKey, value: unknown): void {
   useSideStore.setState({ [key]: value });
   saveSoon(key, () =>
-    saveSideRecord(key, value).catch(() => {
+    saveSideRecord(key, value).catch((failure: unknown) => {
       const lost = mayWrite() && value !== undefined && key.startsWith("draft:");
-      if (lost) showMessage("Couldn't save your draft. It stays here while the app is open.");
+      if (lost) showMessage(`Couldn't save your draft. ${saveRemedy(failure)}`);
     }),
   );
 }

@@ -60,6 +60,10 @@ export function showMessage(text: string, action?: Message["action"]): void {
   usePrompts.setState({ message: { text, action } });
 }
 
+export function dismissMessage(): void {
+  usePrompts.setState({ message: undefined });
+}
+
 export function celebrate(): void {
   haptic("success");
   usePrompts.setState(({ confetti }) => ({ confetti: confetti + 1 }));

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import * as v from "valibot";
 
 import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/fields";
@@ -10,6 +10,8 @@ import { useSideStore } from "./side-store";
 
 interface Autosave {
   value: string;
+  /** Stays for as long as the text is unsaved, which a passing message does not. */
+  error?: string;
   onChangeText: (text: string) => void;
   /** Saves what is waiting. Also runs when the field goes away. */
   onBlur: () => Promise<void>;
@@ -27,10 +29,14 @@ export function useAutosave(
   const slot = draftSlot(name, v.string());
   const turn = `autosave:${name}`;
   const typed = useSlot(slot);
+  const [remedy, setRemedy] = useState<string>();
 
   const store = async (text: string): Promise<void> => {
-    const stored = fitsLimit(text, TEXT_LIMITS.prose) && (await save(text)).saved;
-    if (readSlot(slot) === text) await commitSlot(slot, stored ? undefined : text);
+    const outcome: Outcome = fitsLimit(text, TEXT_LIMITS.prose)
+      ? await save(text)
+      : { saved: false };
+    setRemedy(outcome.remedy);
+    if (readSlot(slot) === text) await commitSlot(slot, outcome.saved ? undefined : text);
   };
 
   const saveDraft = (): Promise<void> => {
@@ -48,6 +54,7 @@ export function useAutosave(
 
   return {
     value: typed ?? saved,
+    error: remedy && `Not saved. ${remedy}`,
     onChangeText: (text) => {
       useSideStore.setState({ [slot.key]: text });
       saveSoon(turn, () => store(text));

@@ -174,7 +174,7 @@ test("a full journal refuses more words, keeps them, and exports a file that imp
   await relaunchApp(`/summary/note/${last.id}`);
   fireEvent.changeText(screen.getByLabelText("Note"), `${last.text}!`);
   await settle(1000);
-  expect(screen.getByText(/A journal holds up to 50 MB/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Not saved. A journal holds up to 50 MB/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Note")).toHaveDisplayValue(`${last.text}!`);
   expect(currentJournal().notes.at(-1)).toEqual(last);
 

@@ -61,7 +61,7 @@ test("a tick shows before its write ends, and is taken back if the write fails",
   expect(screen.queryByTestId("confetti", { includeHiddenElements: true })).toBeNull();
 });
 
-test("a new note that could not be saved is found on the next New note", async () => {
+test("a new note that could not be saved is offered in place of New note", async () => {
   await launchApp(NEW_JOURNAL, "/summary");
   await press("New note");
   phoneStorage.fault = (_, key) => (key === "wheel-life:notes" ? "fail" : undefined);
@@ -70,7 +70,7 @@ test("a new note that could not be saved is found on the next New note", async (
 
   await relaunchApp("/summary");
   expect(currentJournal().notes).toEqual([]);
-  await press("New note");
+  await press("Open unsaved note");
   expect(screen.getByLabelText("Note")).toHaveDisplayValue("Rain all day");
   await press("Back");
   expect(screen.getByRole("button", { name: /^Rain all day/ })).toBeOnTheScreen();
