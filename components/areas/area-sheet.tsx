@@ -105,6 +105,7 @@ export function AreaSheet({ area, onClose }: AreaSheetProps): ReactElement {
         }}
         limit={TEXT_LIMITS.areaName}
         error={problem}
+        autoFocus={!area}
         returnKeyType="done"
       />
       <Section title="Colour">

@@ -13,26 +13,30 @@ import { GAPS } from "@/lib/look/scales";
 
 type Reveal = (field: TextInput | null) => void;
 
-/** Scrolls the focused field into view. Browsers do that themselves, so they get none. */
+/** Scrolls the focused field into view. */
 export const RevealField = createContext<Reveal | undefined>(undefined);
 
 /** A phone's multiline field grows by itself; a browser's has to be told to. */
 export const GROWS_WITH_TEXT: object = Platform.OS === "web" ? { fieldSizing: "content" } : {};
 
+const revealInBrowser: Reveal = (field) => {
+  if (field?.isFocused()) (field as unknown as Element).scrollIntoView({ block: "nearest" });
+};
+
 /** Keeps the focused field inside `frame` as the keyboard shortens it or the field grows. */
 export function useFieldReveal(
   frame: RefObject<View | null>,
   scrollTo: (offset: number) => void,
-): { reveal?: Reveal; scrollProps: ScrollViewProps } {
+): { reveal: Reveal; scrollProps: ScrollViewProps } {
   const offset = useRef(0);
   // Only a field of its own: the keyboard shortens hidden pages too, and they must stay put.
   const lastField = useRef<TextInput>(null);
   // A page of text alone has nothing else that would let the arrow keys scroll it.
-  if (Platform.OS === "web") return { scrollProps: { tabIndex: 0 } };
+  if (Platform.OS === "web") return { reveal: revealInBrowser, scrollProps: { tabIndex: 0 } };
 
   const reveal: Reveal = (field) => {
-    lastField.current = field;
     if (!field?.isFocused()) return;
+    lastField.current = field;
     field.measureInWindow((_x, fieldTop, _w, fieldHeight) => {
       frame.current?.measureInWindow((_frameX, frameTop, _frameWidth, frameHeight) => {
         const hidden = fieldTop + fieldHeight + 2 * GAPS.inset - (frameTop + frameHeight);

@@ -1,5 +1,5 @@
-import { type ReactElement, use, useEffect, useRef, useState } from "react";
-import { Platform, TextInput, type TextInputProps, useWindowDimensions } from "react-native";
+import { type ReactElement, useRef } from "react";
+import { TextInput, type TextInputProps, useWindowDimensions } from "react-native";
 
 import { countCharacters, TEXT_LIMITS } from "@/lib/journal/fields";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
@@ -7,9 +7,9 @@ import { TYPE } from "@/lib/look/type";
 
 import { AppText } from "./app-text";
 import { Column, Row } from "./flow";
-import { GROWS_WITH_TEXT, RevealField } from "./keyboard";
+import { GROWS_WITH_TEXT, useKeyboardHeight } from "./keyboard";
 import { themedStyles, useLook } from "./look";
-import { SETTLING_MS } from "./settling";
+import { useFieldFocus } from "./use-field-focus";
 import { useSpokenChanges } from "./use-spoken-changes";
 
 interface TextFieldProps extends Omit<TextInputProps, "maxLength" | "style" | "value"> {
@@ -30,29 +30,19 @@ export function TextField({
   limit = TEXT_LIMITS.prose,
   error,
   lines = 3,
-  autoFocus,
-  onFocus,
-  onBlur,
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const look = useLook();
   const field = useRef<TextInput>(null);
-  const revealField = use(RevealField);
-  const reveal = (): void => revealField?.(field.current);
-  const [focused, setFocused] = useState(false);
+  const [focused, focusProps] = useFieldFocus(field, input);
   // Past this height the field scrolls inside, which keeps the caret above the keyboard.
-  const maxHeight = useWindowDimensions().height * 0.32;
+  const maxHeight = (useWindowDimensions().height - useKeyboardHeight()) * 0.55;
   const minHeight = Math.min(maxHeight, lines * (TYPE.words.lineHeight ?? 0) + 2 * PADDING);
   const counted = limit < TEXT_LIMITS.prose || input.value.length > limit * 0.9;
   const count = counted ? countCharacters(input.value) : 0;
   const problem = count > limit ? `${count - limit} over the limit` : error;
   useSpokenChanges(problem);
-  useEffect(() => {
-    if (!autoFocus || !FOCUSES_LATE) return;
-    const wait = setTimeout(() => field.current?.focus(), SETTLING_MS);
-    return () => clearTimeout(wait);
-  }, [autoFocus]);
 
   return (
     <Column>
@@ -64,21 +54,10 @@ export function TextField({
       <TextInput
         ref={field}
         aria-label={label}
-        autoFocus={autoFocus && !FOCUSES_LATE}
         placeholderTextColor={look.quiet}
         cursorColor={look.accent}
         keyboardAppearance={look.mode}
         maxFontSizeMultiplier={2}
-        onContentSizeChange={focused && revealField ? reveal : undefined}
-        onFocus={(event) => {
-          setFocused(true);
-          reveal();
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
         style={[
           styles.input,
           input.multiline && [styles.multiline, { minHeight, maxHeight }],
@@ -86,6 +65,7 @@ export function TextField({
           problem !== undefined && styles.wrong,
         ]}
         {...input}
+        {...focusProps}
       />
       {(counted || problem) && (
         <Row align="top">
@@ -104,8 +84,6 @@ export function TextField({
 }
 
 const PADDING = 11;
-/** Android raises no keyboard for a field that takes the focus while its dialog is opening. */
-const FOCUSES_LATE = Platform.OS === "android";
 
 const useStyles = themedStyles((look) => ({
   input: {

@@ -32,9 +32,9 @@ test("the keyboard scrolls the page with the focused field, and no hidden page",
   const pages = screen.UNSAFE_getAllByType(ScrollView);
   expect(pages.length).toBeGreaterThan(2);
   const field = screen.UNSAFE_getByType(TextInput).instance;
+  field.isFocused.mockReturnValue(true);
   fireEvent(screen.getByLabelText("Note"), "focus");
 
-  field.isFocused.mockReturnValue(true);
   // The mock is shared by every view. The field lies 94 below the end of each page.
   field.measureInWindow.mockImplementation(function (measured) {
     measured(0, this === field ? 400 : 0, 375, this === field ? 94 : 400);
@@ -43,6 +43,7 @@ test("the keyboard scrolls the page with the focused field, and no hidden page",
   scrollTo.mockClear();
   for (const page of pages) act(() => page.props.onLayout?.());
   field.measureInWindow.mockReset();
+  field.isFocused.mockReset();
 
   expect(scrollTo.mock.calls).toEqual([[{ y: 126 }]]);
   expect(scrollTo.mock.contexts[0]).toBe(pages.at(-1).instance);
