@@ -1,5 +1,7 @@
+import type { Locator } from "@playwright/test";
+
 import { GOAL_ID, withGoal } from "@/testing/goals";
-import { NEW_JOURNAL, testId, threeYears } from "@/testing/journals";
+import { NEW_JOURNAL, testId, threeYears, withPro } from "@/testing/journals";
 
 import { expect, test } from "./app";
 
@@ -164,4 +166,92 @@ test("an anchor's draft is kept, and deleting one asks first", async ({ app, pag
   await page.goto("/compass/anchors/places");
   await expect(app.button("Add a place")).toBeVisible();
   await app.expectAccessible();
+});
+
+test("the second half of a double tap lands on nothing new", async ({ app, page }) => {
+  const journal = threeYears();
+  await app.open({ journal, path: "/compass" });
+  // The clock stands still, so that both taps fall within one moment on any machine.
+  const tapTwice = async (target: Locator, shown: Locator): Promise<void> => {
+    await target.click({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    const [across, down] = [x + width / 2, y + height / 2];
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+    await page.touchscreen.tap(across, down);
+    await expect(shown).toBeVisible();
+    await page.touchscreen.tap(across, down);
+    await page.clock.resume();
+  };
+
+  await tapTwice(app.button(/^Host a dinner every month/), app.button("Edit goal"));
+  expect(await app.stored("steps")).toEqual(journal.steps);
+
+  const step = page.getByRole("checkbox", { name: /^Put the first hour/ });
+  await tapTwice(step, step.and(page.getByRole("checkbox", { checked: false })));
+  await expect(step).not.toBeChecked();
+
+  await app.press("Edit goal");
+  await tapTwice(app.button("Save"), app.button("Edit goal"));
+  await expect(app.button("Edit goal")).toBeVisible();
+
+  await app.press("Back");
+  await app.press("Add a person");
+  await page.getByRole("textbox").fill("Ann");
+  await tapTwice(app.button("Save"), app.button(/^Delete.*Ann$/));
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("the field for a new step stays in view as steps are added", async ({ app }) => {
+  await app.open({ journal: withGoal([]), path: `/compass/goal/${GOAL_ID}` });
+  for (let step = 1; step <= 10; step++) {
+    await app.field("New step").fill(`Step ${step}`);
+    await app.field("New step").press("Enter");
+    await expect(app.field("New step")).toBeEmpty();
+    await expect(app.field("New step")).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
+test("a goal's form says when it opens on unsaved changes, and its date can be emptied", async ({
+  app,
+  page,
+}) => {
+  const journal = withGoal([], { targetDate: "2027-06-30" });
+  await app.open({ journal, path: `/compass/goal/${GOAL_ID}` });
+  await app.press("Edit goal");
+  await page.getByLabel("Target date").fill("");
+  await expect(app.text("not saved yet")).toHaveCount(0);
+  await app.press("Back");
+  await app.press("Edit goal");
+  await expect(app.text("Your earlier changes are not saved yet.")).toBeVisible();
+  await app.press("Save");
+  await expect.poll(async () => (await app.stored("goals"))[0].targetDate).toBeUndefined();
+});
+
+test("Compass turns to the horizon of a new goal", async ({ app, page }) => {
+  await app.open({ journal: withPro(NEW_JOURNAL), path: "/compass" });
+  await app.press("Add a goal");
+  await app.field("Title").fill("Learn Welsh");
+  await page.getByRole("radio", { name: /^3/ }).click();
+  await app.press("Save");
+  await expect(app.button("Edit goal")).toBeVisible();
+  await app.press("Back");
+  await expect(app.button(/^Learn Welsh/)).toBeVisible();
+  await app.tab("Summary");
+  await expect(app.button("Learn Welsh, No steps, 3-year goal")).toBeVisible();
+});
+
+test("a wish that has become a goal opens that goal", async ({ app }) => {
+  const journal = { ...threeYears(), goals: [], steps: [] };
+  const reflection = { ...journal.reflections[0], toChange: "Sleep\nmore " };
+  await app.open({
+    journal: { ...journal, reflections: [reflection] },
+    path: `/wheel/area/${reflection.areaId}`,
+  });
+  await app.press("Make this a goal");
+  await app.press("Save");
+  await expect(app.button("Edit goal")).toBeVisible();
+  await app.press("Back");
+  await app.press("Open its goal");
+  await expect(app.button("Edit goal")).toBeVisible();
+  expect(await app.stored("goals")).toHaveLength(1);
 });

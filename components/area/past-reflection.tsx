@@ -5,18 +5,21 @@ import { StyleSheet } from "react-native";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { ReflectionCard } from "@/components/reflection/reflection-card";
+import { goalFrom } from "@/lib/journal/compass/goal-lists";
 import { dateText, dayOf } from "@/lib/journal/dates";
 import { hasText } from "@/lib/journal/fields";
 import { deleteReflection } from "@/lib/journal/reflection/edits";
 import type { Reflection } from "@/lib/journal/schema";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
+import { useJournal } from "@/lib/state/journal-store";
 import { askToDelete, showMessage } from "@/lib/state/prompts";
 import { discardReflectionDraft } from "@/lib/state/reflection";
 
 export function PastReflection({ reflection }: { reflection: Reflection }): ReactElement {
   const { id, toChange } = reflection;
   const date = dateText(dayOf(reflection));
+  const goalId = useJournal(({ goals }) => goalFrom(goals, reflection)?.id);
 
   const remove = async (): Promise<void> => {
     const sure = await askToDelete(
@@ -33,10 +36,12 @@ export function PastReflection({ reflection }: { reflection: Reflection }): Reac
       <Row gap="none" wrap style={styles.actions}>
         {hasText(toChange) && (
           <ActionButton
-            label="Make this a goal"
+            label={goalId ? "Open its goal" : "Make this a goal"}
             tone="plain"
             style={styles.goal}
-            onPress={() => router.navigate(`/wheel/new-goal?reflection=${id}`)}
+            onPress={() =>
+              router.navigate(goalId ? `/wheel/goal/${goalId}` : `/wheel/new-goal?reflection=${id}`)
+            }
           />
         )}
         <IconAction

@@ -8,6 +8,7 @@ import { Page } from "@/components/kit/page";
 import { Section } from "@/components/kit/panel";
 import { Pill, PillChoice } from "@/components/kit/pills";
 import { TextField } from "@/components/kit/text-field";
+import { UnsavedNotice } from "@/components/kit/unsaved-notice";
 import { useOnce } from "@/components/kit/use-once";
 import { WhenField } from "@/components/kit/when-field";
 import { allowsHorizon, type GoalDetails } from "@/lib/journal/compass/goals";
@@ -50,12 +51,14 @@ export function GoalForm({ title, draft, initial, onSave, onSaved }: GoalFormPro
     const open = chosen === initial.horizon || allowsHorizon(currentJournal(), chosen);
     if (open || (await requirePro("goals"))) change({ horizon: chosen });
   };
+  const clearDate = (): void => change({ targetDate: undefined });
   const discard = async (): Promise<void> => {
     if (await askToDiscard()) clear();
   };
 
   return (
     <Page title={title} action={<ActionButton label="Save" disabled={!ready} onPress={save} />}>
+      <UnsavedNotice differs={goal !== initial} />
       <TextField
         label="Title"
         placeholder="What would you like to be true?"
@@ -78,13 +81,10 @@ export function GoalForm({ title, draft, initial, onSave, onSaved }: GoalFormPro
           mode="date"
           value={goal.targetDate}
           onChange={(date) => change({ targetDate: date })}
+          onClear={clearDate}
         />
         {goal.targetDate !== undefined && (
-          <ActionButton
-            label="Clear the date"
-            tone="plain"
-            onPress={() => change({ targetDate: undefined })}
-          />
+          <ActionButton label="Clear the date" tone="plain" onPress={clearDate} />
         )}
       </Column>
       {goal !== initial && (

@@ -23,7 +23,9 @@ export function GoalRow({ goal, tab }: InTab & { goal: Goal }): ReactElement {
       ? goal.targetDate && `By ${dateText(goal.targetDate)}`
       : statusText(goal, steps),
   );
-  const facts = [area?.name, when].filter(Boolean);
+  // Compass lists goals under their horizon already.
+  const horizon = tab !== "compass" && goal.horizon > 1 && `${goal.horizon}-year goal`;
+  const facts = [horizon, area?.name, when].filter(Boolean);
   return (
     <ListRow
       title={goal.title}

@@ -20,6 +20,14 @@ export function HorizonGoals(): ReactElement {
   const open = useJournal((journal) => allowsHorizon(journal, horizon));
   const everyGoal = useJournal((journal) => goalsInOrder(journal.goals));
   const goals = everyGoal.filter((goal) => goal.horizon === horizon);
+  const unarchived = goals.filter((goal) => goal.status !== "archived");
+  // A goal may be given another horizon in its form, and would then seem to have vanished.
+  const newest = useJournal((journal) => journal.goals.at(-1));
+  const [known, setKnown] = useState(everyGoal.length);
+  if (known !== everyGoal.length) {
+    setKnown(everyGoal.length);
+    if (newest && everyGoal.length === known + 1) setHorizon(newest.horizon);
+  }
   const ahead = horizon === 1 ? "a year" : `${horizon} years`;
 
   const choose = (chosen: Goal["horizon"]): void => {
@@ -40,8 +48,9 @@ export function HorizonGoals(): ReactElement {
       {(open || goals.length > 0) && (
         <FewRecords
           title={`${horizon}-year goals`}
-          items={goals.filter((goal) => goal.status !== "archived")}
+          items={unarchived}
           total={goals.length}
+          besides={unarchived.length < goals.length ? "archived" : undefined}
           few={5}
           row={(goal) => <GoalRow goal={goal} tab="compass" />}
           all={`/compass/goals?horizon=${horizon}`}

@@ -9,10 +9,12 @@ import { Icon } from "@/components/kit/icon";
 import { themedStyles } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
+import { shieldLastTouch } from "@/components/kit/tap-shield";
 import { TextField } from "@/components/kit/text-field";
 import { discardText, TextSheet } from "@/components/kit/text-sheet";
 import { useOnce } from "@/components/kit/use-once";
 import { haptic } from "@/lib/device/haptics";
+import { goalById } from "@/lib/journal/compass/goals";
 import {
   addStep,
   deleteStep,
@@ -26,6 +28,7 @@ import type { Step } from "@/lib/journal/schema";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { draftSlot, readSlot, useDraft } from "@/lib/state/drafts";
+import { currentJournal } from "@/lib/state/journal-store";
 import { showMessage } from "@/lib/state/prompts";
 
 import { newStepDraft, stepDraft } from "./goal-drafts";
@@ -40,6 +43,8 @@ export function StepRow({ step, onEdit }: StepRowProps): ReactElement {
   const { id, text, done } = step;
   const day = done && doneDayOf(step);
   const toggle = (): void => {
+    // Unticking and ticking again would move an old step to today.
+    shieldLastTouch();
     // A tick gets its haptic with the confetti.
     if (done) haptic("tick");
     void apply(tickStep, { id, done: !done });
@@ -93,10 +98,14 @@ export function NewStep({ goalId }: { goalId: string }): ReactElement {
 
 export function StepSheet({ step, onClose }: { step: Step; onClose: () => void }): ReactElement {
   const remove = async (): Promise<void> => {
+    const goalWasDone = goalById(currentJournal(), step.goalId)?.status === "done";
     onClose();
     if (!(await apply(deleteStep, step.id)).saved) return;
     void discardText(stepDraft(step.id));
-    showMessage("Step deleted.", { label: "Undo", onPress: () => void apply(putStepBack, step) });
+    showMessage("Step deleted.", {
+      label: "Undo",
+      onPress: () => void apply(putStepBack, { step, goalWasDone }),
+    });
   };
   return (
     <TextSheet

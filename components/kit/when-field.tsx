@@ -19,6 +19,8 @@ export interface WhenFieldProps {
   /** "YYYY-MM-DD" or "HH:mm". */
   value: string | undefined;
   onChange: (value: string) => unknown;
+  /** A browser's field can be emptied. Without this, it goes back to its value. */
+  onClear?: () => void;
 }
 
 /** A date or a time, chosen with the platform's own picker. */

@@ -9,7 +9,7 @@ import { Column } from "./flow";
 import { useLook } from "./look";
 import type { WhenFieldProps } from "./when-field";
 
-export function WhenField({ label, mode, value, onChange }: WhenFieldProps): ReactElement {
+export function WhenField({ label, mode, value, onChange, onClear }: WhenFieldProps): ReactElement {
   const look = useLook();
   // A half-typed date reads as empty, or as the year 20. It is held here, so the caller gets only whole values.
   const [typed, setTyped] = useState<string>();
@@ -27,6 +27,7 @@ export function WhenField({ label, mode, value, onChange }: WhenFieldProps): Rea
           const whole = target.value !== "" && target.validity.valid;
           setTyped(whole ? undefined : target.value);
           if (whole) onChange(target.value);
+          else if (target.value === "") onClear?.();
         }}
         onBlur={() => setTyped(undefined)}
         style={inputStyle(look)}

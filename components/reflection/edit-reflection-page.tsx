@@ -5,6 +5,7 @@ import { Tag } from "@/components/kit/marks";
 import { MissingPage } from "@/components/kit/missing-page";
 import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
+import { UnsavedNotice } from "@/components/kit/unsaved-notice";
 import { dateText, dayOf } from "@/lib/journal/dates";
 import { reviseReflection } from "@/lib/journal/reflection/edits";
 import { formOf } from "@/lib/journal/reflection/form";
@@ -38,6 +39,7 @@ export function EditReflectionPage({ id }: { id: string }): ReactElement {
       }
     >
       <Tag text={[area?.name ?? [], dateText(dayOf(reflection))].flat().join(" · ")} />
+      <UnsavedNotice differs={changed} />
       <ReflectionFields draftId={id} initial={formOf(reflection)} />
       {changed && (
         <ActionButton

@@ -115,8 +115,16 @@ describe("steps", () => {
     const after = edited(before, deleteStep, stepId(0));
     expect(after.goals[0]?.status).toBe("active");
     expect(edited(after, markGoalDone, GOAL_ID).goals[0]?.status).toBe("done");
-    const undone = edited(after, putStepBack, before.steps[0]);
+    const undone = edited(after, putStepBack, { step: before.steps[0], goalWasDone: false });
     expect(stepsOf(undone, GOAL_ID)).toEqual(before.steps);
+  });
+
+  test("Undo reopens a goal that was completed while its unticked step was gone", () => {
+    const step = TWO_STEPS.steps[1];
+    const completed = ticked(edited(TWO_STEPS, deleteStep, step.id), 0);
+    const statusAfter = (goalWasDone) =>
+      edited(completed, putStepBack, { step, goalWasDone }).goals[0].status;
+    expect([statusAfter(false), statusAfter(true)]).toEqual(["active", "done"]);
   });
 
   test("whatever is done to a goal, its dates agree with its state", () => {

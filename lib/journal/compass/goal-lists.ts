@@ -1,7 +1,8 @@
 import { compareInstants, compareText, doneDayOf } from "../dates";
 import { goalMetOn, stepsByGoal } from "../lookups";
+import { oneLine } from "../one-line";
 import { remembered } from "../remembered";
-import type { Goal, Journal, Step } from "../schema";
+import type { Goal, Journal, Reflection, Step } from "../schema";
 
 export const GOAL_STATUSES = ["active", "done", "archived"] as const;
 
@@ -29,6 +30,15 @@ export const goalsInOrder = remembered((goals: Journal["goals"]): readonly Goal[
 export const activeGoals = remembered((goals: Journal["goals"]): readonly Goal[] =>
   goalsInOrder(goals).filter((goal) => goal.status === "active"),
 );
+
+/** The active goal that already says what this reflection wants to change. */
+export function goalFrom(
+  goals: Journal["goals"],
+  { areaId, toChange }: Reflection,
+): Goal | undefined {
+  const wish = oneLine(toChange);
+  return activeGoals(goals).find((goal) => goal.areaId === areaId && goal.title === wish);
+}
 
 /** Latest day first, then latest instant. Anything without a day comes last. */
 function latestDoneFirst<Item extends { doneAt?: string }>(

@@ -57,8 +57,14 @@ export const deleteStep: Edit<string> = ({ steps }, id) => ({
   changes: { steps: withoutRecord(steps, id) },
 });
 
-/** Undoes `deleteStep`. */
-export const putStepBack: Edit<Step> = (journal, step) =>
-  goalById(journal, step.goalId)
-    ? { changes: { steps: [...withoutRecord(journal.steps, step.id), step] } }
-    : GOAL_GONE;
+/** Undoes `deleteStep`. A goal that was completed without this unticked step opens again. */
+export const putStepBack: Edit<{ step: Step; goalWasDone: boolean }> = (
+  journal,
+  { step, goalWasDone },
+) => {
+  const goal = goalById(journal, step.goalId);
+  if (!goal) return GOAL_GONE;
+  const reopens = goal.status === "done" && !goalWasDone && !step.done;
+  const goals = reopens && { goals: reopened(journal.goals, goal.id) };
+  return { changes: { steps: [...withoutRecord(journal.steps, step.id), step], ...goals } };
+};
