@@ -32,7 +32,7 @@ export function BreathCircle({ origin, totalMs = 0, children }: BreathCircleProp
   const styles = useStyles();
   const calm = useCalmMotion();
   const { pageWidth, height, largeText } = useWindowShape();
-  const size = Math.min(pageWidth, largeText ? 320 : Math.max(210, height * 0.33));
+  const size = Math.min(pageWidth, largeText ? 320 : Math.max(180, height * 0.33));
   const elapsed = useSharedValue(0);
 
   useEffect(() => {

@@ -23,11 +23,8 @@ export function BreathingScreen(): ReactElement {
     affirmations: useJournal((journal) => journal.affirmations),
   });
 
-  // The key starts each stage at the top, however far the last one was scrolled.
   return started ? (
-    <Page key="session" title="Breathing">
-      <BreathingSession cycles={cycles} cues={cues} onEnd={() => setStarted(false)} />
-    </Page>
+    <BreathingSession cycles={cycles} cues={cues} onEnd={() => setStarted(false)} />
   ) : (
     <Page title="Breathing">
       <AppText kind="caps" align="center">

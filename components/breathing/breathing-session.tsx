@@ -4,12 +4,14 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
+import { PageFrame, usePageColumn } from "@/components/kit/page-frame";
+import { Scroller } from "@/components/kit/scroller";
 import { announce } from "@/lib/device/announce";
 import { type Cue, cueAt } from "@/lib/journal/breathing/cues";
 import { breathAt, CYCLE_MS } from "@/lib/journal/breathing/pacing";
 import { wholeNumber } from "@/lib/journal/fields";
 import { capitalised } from "@/lib/journal/wording";
+import { GAPS } from "@/lib/look/scales";
 import { deviceSlot, readSlot, writeSlot } from "@/lib/state/drafts";
 
 import { BreathCircle } from "./breath-circle";
@@ -25,7 +27,7 @@ interface SessionProps {
 }
 
 export function BreathingSession({ cycles, cues, onEnd }: SessionProps): ReactElement {
-  const isTall = useWindowShape().height >= 740;
+  const column = usePageColumn(false);
   const totalMs = cycles * CYCLE_MS;
   const { elapsed, origin, toggle } = useSessionClock(totalMs);
   const [firstTurn] = useState(() => readSlot(NEXT_TURN) ?? 0);
@@ -43,31 +45,36 @@ export function BreathingSession({ cycles, cues, onEnd }: SessionProps): ReactEl
   }, [cues.length, firstTurn, turn]);
 
   return (
-    <>
-      <AppText kind="caps" align="center">
-        {finished ? `${cycles} cycles` : `Cycle ${cycle + 1} of ${cycles}`}
-      </AppText>
-      <BreathCircle origin={origin} totalMs={totalMs}>
-        <AppText kind="heading" maxFontSizeMultiplier={1.5}>
-          {state}
+    <PageFrame title="Breathing">
+      <Scroller contentContainerStyle={[column, styles.content]}>
+        <AppText kind="caps" align="center">
+          {finished ? `${cycles} cycles` : `Cycle ${cycle + 1} of ${cycles}`}
         </AppText>
-        {!paused && (
-          <AppText kind="figureLarge" ink="soft" maxFontSizeMultiplier={1.5}>
-            {secondsLeft}
+        <BreathCircle origin={origin} totalMs={totalMs}>
+          <AppText kind="heading" maxFontSizeMultiplier={1.5}>
+            {state}
           </AppText>
-        )}
-      </BreathCircle>
-      <Column style={isTall && styles.words}>
-        <AppText kind="headline" align="center">
-          {finished ? "Stay as long as you like." : cue.text}
-        </AppText>
-        {cue.meaning && !finished ? (
-          <AppText kind="words" align="center" numberOfLines={5}>
-            {cue.meaning}
+          {!paused && (
+            <AppText kind="figureLarge" ink="soft" maxFontSizeMultiplier={1.5}>
+              {secondsLeft}
+            </AppText>
+          )}
+        </BreathCircle>
+        <Column>
+          <AppText
+            kind={finished || cue.text.length <= SHORT_CUE ? "headline" : "strong"}
+            align="center"
+          >
+            {finished ? "Stay as long as you like." : cue.text}
           </AppText>
-        ) : null}
-      </Column>
-      <Row wrap>
+          {cue.meaning && !finished ? (
+            <AppText kind="words" align="center" numberOfLines={5}>
+              {cue.meaning}
+            </AppText>
+          ) : null}
+        </Column>
+      </Scroller>
+      <Row wrap style={[column, styles.buttons]}>
         <ActionButton
           label={finished ? "Done" : "Stop"}
           tone={finished ? "solid" : "outline"}
@@ -83,9 +90,14 @@ export function BreathingSession({ cycles, cues, onEnd }: SessionProps): ReactEl
           />
         )}
       </Row>
-    </>
+    </PageFrame>
   );
 }
 
-// Room for most cues, so that the buttons stay under the thumb from one cycle to the next.
-const styles = StyleSheet.create({ words: { minHeight: 160 } });
+/** In characters. A longer cue is set smaller, so that a small phone shows all of it. */
+const SHORT_CUE = 70;
+
+const styles = StyleSheet.create({
+  content: { gap: GAPS.inset, paddingVertical: GAPS.tight },
+  buttons: { paddingVertical: GAPS.loose },
+});
