@@ -52,6 +52,9 @@ td.figure, td.mark { width: 1%; text-align: right; white-space: nowrap }
 footer { margin-top: 18pt; break-before: avoid }
 `;
 
+/** Chromium prints this, and so do Android's newer web views. iOS leaves it out. */
+const PAGE_NUMBER = markup`@bottom-center { content: counter(page); font: 8.5pt system-ui, sans-serif; color: ${quiet} }`;
+
 /** The whole page. Its policy lets it load and run nothing. */
 export function pageHtml({ name, body }: PdfDocument, margin = PAGE_MARGIN): string {
   return markup`<!doctype html>
@@ -61,7 +64,7 @@ export function pageHtml({ name, body }: PdfDocument, margin = PAGE_MARGIN): str
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${name}</title>
-<style>@page { margin: ${margin}pt }${STYLES}</style>
+<style>@page { margin: ${margin}pt; ${PAGE_NUMBER} }${STYLES}</style>
 </head>
 <body>${body}</body>
 </html>`.html;

@@ -67,7 +67,7 @@ function facts(figures: YearFigures): Markup {
 function monthWheels(figures: YearFigures): Markup {
   return markup`${monthFigures(figures).map(({ month, slices, average }) => {
     const rated = average !== undefined;
-    const caption = hint([monthName(month).slice(0, 3), rated && ` ${averageText(average)}`]);
+    const caption = hint([monthName(month).slice(0, 3), rated && `: ${averageText(average)}`]);
     return markup`<div class="month">${wheelShapes(rated ? slices : [], 76)}${caption}</div>`;
   })}`;
 }
