@@ -1,16 +1,15 @@
 import { type ReactElement, useRef } from "react";
-import { FlatList, ScrollView, useWindowDimensions } from "react-native";
+import { FlatList, ScrollView } from "react-native";
 
 import { CheckInLine } from "@/components/history/check-in-line";
 import { Icon } from "@/components/kit/icon";
-import { themedStyles } from "@/components/kit/look";
+import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Pill } from "@/components/kit/pills";
 import { Sheet } from "@/components/kit/sheet";
 import { Tap } from "@/components/kit/tap";
 import { yearOf } from "@/lib/journal/dates";
 import type { CheckIn } from "@/lib/journal/history/check-ins";
 import { CORNERS, GAPS } from "@/lib/look/scales";
-import { sizeFactor } from "@/lib/look/text-platform";
 
 const MOST_IN_VIEW = 7;
 /** About what the title, the years and the margins take. */
@@ -31,9 +30,8 @@ export function CheckInPicker(props: PickerProps): ReactElement {
   const { title, checkIns, chosen, taken, onPick, onClose } = props;
   const styles = useStyles();
   const list = useRef<FlatList<CheckIn>>(null);
-  const { fontScale, height: room } = useWindowDimensions();
-  const textScale = Math.min(fontScale, 2) * sizeFactor;
-  const height = Math.round(20 + 40 * Math.max(1, textScale));
+  const { textScale, height: room } = useWindowShape();
+  const height = Math.round(20 + 40 * Math.max(1, Math.min(textScale, 2)));
   const inView = Math.max(1, Math.min(MOST_IN_VIEW, Math.floor((room - FRAME_HEIGHT) / height)));
   const newestFirst = checkIns.toReversed();
   const chosenAt = newestFirst.indexOf(chosen);

@@ -19,7 +19,7 @@ export function openCompare(tab: HomeTab, request: PairRequest): void {
   router.navigate({ pathname: `/${tab}/compare`, params: { ...request } });
 }
 
-export async function askToDelete(checkIn: CheckIn, onAgreed?: () => void): Promise<void> {
+export async function offerToDelete(checkIn: CheckIn, onAgreed?: () => void): Promise<void> {
   if (!(await requirePro("history"))) return;
   const agreed = await ask({
     title: `Delete the assessment of ${checkIn.label}?`,

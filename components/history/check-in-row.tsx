@@ -9,7 +9,7 @@ import { Tap } from "@/components/kit/tap";
 import { areasRatedIn, type CheckIn } from "@/lib/journal/history/check-ins";
 import { GAPS } from "@/lib/look/scales";
 
-import { askToDelete, openCheckIn, openCompare } from "./check-in-actions";
+import { offerToDelete, openCheckIn, openCompare } from "./check-in-actions";
 import { CheckInLine } from "./check-in-line";
 import { ScoreList } from "./score-list";
 import { useAreas } from "./use-areas";
@@ -44,7 +44,7 @@ export function CheckInRow({ checkIn, withScores, canCompare }: CheckInRowProps)
           label={`Delete ${checkIn.label}`}
           icon="bin"
           ink="quiet"
-          onPress={() => askToDelete(checkIn)}
+          onPress={() => offerToDelete(checkIn)}
         />
       </Row>
       {withScores && <ScoreList areas={areasRatedIn(areas, checkIn)} scores={checkIn.scores} />}

@@ -17,7 +17,7 @@ import { GAPS } from "@/lib/look/scales";
 import { AreaLegend, type PickProps } from "./area-legend";
 import { Cursor, TickLabels } from "./chart-marks";
 import { LinePlot, PLOT_MARGIN } from "./line-plot";
-import { AreaScore } from "./score-list";
+import { NamedScore } from "./score-list";
 import { Scrubber } from "./scrubber";
 import { useAreas } from "./use-areas";
 
@@ -126,7 +126,7 @@ function Strip(props: PlotPlace & { line: AreaLine; score?: number }): ReactElem
   const { line, score, axis, width } = props;
   return (
     <>
-      <AreaScore area={line.area} score={score} style={useStyles().stripName} />
+      <NamedScore area={line.area} score={score} style={useStyles().stripName} />
       <LinePlot lines={[line]} axis={axis} width={width} strip />
     </>
   );

@@ -7,8 +7,8 @@ import { type CheckIn, checkInsOf } from "@/lib/journal/history/check-ins";
 import { capitalised } from "@/lib/journal/wording";
 import { useJournal } from "@/lib/state/journal-store";
 
-import { AssessmentPage } from "./assessment-page";
 import type { HomeTab } from "./check-in-actions";
+import { CheckInPage } from "./check-in-page";
 import { CheckInsGate } from "./check-ins-lock";
 
 /** The assessment that the link names. Only the latest is free. */
@@ -28,7 +28,7 @@ export function LinkedAssessment({ tab }: { tab: HomeTab }): ReactElement {
     setDeleted(checkIn);
     goBack();
   };
-  const page = <AssessmentPage checkIn={checkIn} tab={tab} onDeleting={leave} />;
+  const page = <CheckInPage checkIn={checkIn} tab={tab} onDeleting={leave} />;
   return checkIn === checkIns.at(-1) || deleted ? (
     page
   ) : (

@@ -24,12 +24,12 @@ export function ScoreFigure({ score }: { score?: number }): ReactElement {
   );
 }
 
-interface AreaScoreProps extends Pick<ViewProps, "style"> {
+interface NamedScoreProps extends Pick<ViewProps, "style"> {
   area: LifeArea;
   score?: number;
 }
 
-export function AreaScore({ area, score, style }: AreaScoreProps): ReactElement {
+export function NamedScore({ area, score, style }: NamedScoreProps): ReactElement {
   return (
     <Row accessible role="group" aria-label={`${area.name}: ${scoreText(score)}`} style={style}>
       <Dot colour={area.color} />
@@ -48,7 +48,7 @@ export function ScoreList(
   return (
     <Row wrap spread align="top" style={styles.list}>
       {props.areas.map((area) => (
-        <AreaScore key={area.id} area={area} score={props.scores[area.id]} style={cell} />
+        <NamedScore key={area.id} area={area} score={props.scores[area.id]} style={cell} />
       ))}
     </Row>
   );

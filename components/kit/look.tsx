@@ -41,6 +41,8 @@ interface WindowShape {
   /** The width of a page's content, and of one column of a `wide` page. */
   pageWidth: number;
   columnWidth: number;
+  /** The text size, as a multiple of the usual. */
+  textScale: number;
   /** Text is large enough that things side by side should stack. */
   largeText: boolean;
 }
@@ -56,6 +58,17 @@ export function useWindowShape(): WindowShape {
   const room = width - (hasRail ? RAIL_WIDTH : 0) - 2 * gutter;
   const pageWidth = Math.min(room, PAGE_WIDTHS.normal);
   const columnWidth = hasColumns ? (Math.min(room, PAGE_WIDTHS.wide) - gutter) / 2 : pageWidth;
-  const largeText = fontScale * sizeFactor >= 1.4;
-  return { width, height, hasRail, hasColumns, gutter, pageWidth, columnWidth, largeText };
+  const textScale = fontScale * sizeFactor;
+  const largeText = textScale >= 1.4;
+  return {
+    width,
+    height,
+    hasRail,
+    hasColumns,
+    gutter,
+    pageWidth,
+    columnWidth,
+    textScale,
+    largeText,
+  };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
@@ -8,7 +8,6 @@ import { figuresOf } from "@/lib/journal/assessment/standing";
 import { averageText, changeWords, scoreText } from "@/lib/journal/scores";
 import { cornerDepth } from "@/lib/journal/wheel-geometry";
 import type { Slice } from "@/lib/journal/wheel-slices";
-import { sizeFactor } from "@/lib/look/text-platform";
 
 import { openArea } from "./area-rows";
 import { LifeWheel } from "./life-wheel";
@@ -19,8 +18,7 @@ const CORNER = { width: 56, height: 42 };
 
 /** The wheel with a figure in each corner that the circle leaves empty. */
 export function WheelHero({ slices }: { slices: readonly Slice[] }): ReactElement {
-  const { columnWidth, height } = useWindowShape();
-  const textScale = useWindowDimensions().fontScale * sizeFactor;
+  const { columnWidth, height, textScale } = useWindowShape();
   const size = Math.min(columnWidth, LARGEST_WHEEL, Math.max(300, height - 340));
   const overlap = Math.min(CORNER.height, cornerDepth(size, CORNER.width * textScale));
   const figures = figuresOf(slices);

@@ -22,18 +22,18 @@ import { slicesOf } from "@/lib/journal/wheel-slices";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-import { askToDelete, type HomeTab, openCompare } from "./check-in-actions";
+import { offerToDelete, type HomeTab, openCompare } from "./check-in-actions";
 import { ScoreList } from "./score-list";
 import { useAreas } from "./use-areas";
 
-interface AssessmentPageProps {
+interface CheckInPageProps {
   checkIn: CheckIn;
   tab: HomeTab;
   /** Called once the user has agreed, just before the assessment goes. */
   onDeleting: () => void;
 }
 
-export function AssessmentPage({ checkIn, tab, onDeleting }: AssessmentPageProps): ReactElement {
+export function CheckInPage({ checkIn, tab, onDeleting }: CheckInPageProps): ReactElement {
   const areas = useAreas();
   const assessments = useJournal((journal) => journal.assessments);
   const reflections = useJournal((journal) => journal.reflections);
@@ -78,7 +78,7 @@ export function AssessmentPage({ checkIn, tab, onDeleting }: AssessmentPageProps
                 icon="bin"
                 tone="destructive"
                 fill
-                onPress={() => askToDelete(checkIn, onDeleting)}
+                onPress={() => offerToDelete(checkIn, onDeleting)}
               />
             </Row>
           </>
