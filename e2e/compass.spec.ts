@@ -218,6 +218,9 @@ test("a goal's form says when it opens on unsaved changes, and its date can be e
   const journal = withGoal([], { targetDate: "2027-06-30" });
   await app.open({ journal, path: `/compass/goal/${GOAL_ID}` });
   await app.press("Edit goal");
+  await page.getByLabel("Target date").press("Backspace");
+  await app.field("Title").click();
+  await expect(page.getByLabel("Target date")).toHaveValue("2027-06-30");
   await page.getByLabel("Target date").fill("");
   await expect(app.text("not saved yet")).toHaveCount(0);
   await app.press("Back");

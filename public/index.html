@@ -21,6 +21,7 @@
       }
       #root {
         display: flex;
+        overflow: hidden;
       }
       * {
         scrollbar-width: thin;

@@ -1,4 +1,4 @@
-import { createContext, type RefObject, useRef, useSyncExternalStore } from "react";
+import { createContext, type RefObject, useRef } from "react";
 import {
   Keyboard,
   type NativeScrollEvent,
@@ -8,6 +8,7 @@ import {
   type TextInput,
   type View,
 } from "react-native";
+import { create } from "zustand";
 
 import { GAPS } from "@/lib/look/scales";
 
@@ -56,13 +57,15 @@ export function useFieldReveal(
   return { reveal, scrollProps };
 }
 
-function watchKeyboard(onChange: () => void): () => void {
-  const shown = Keyboard.addListener("keyboardDidShow", onChange);
-  const hidden = Keyboard.addListener("keyboardDidHide", onChange);
-  return () => [shown, hidden].forEach((listener) => listener.remove());
-}
+const useKeyboard = create(() => ({ height: Keyboard.metrics?.()?.height ?? 0 }));
+// iOS shortens the page before its keyboard rises, and a field must shrink with it.
+const WHEN = Platform.OS === "ios" ? "Will" : "Did";
+Keyboard.addListener(`keyboard${WHEN}Show`, ({ endCoordinates: { height } }) =>
+  useKeyboard.setState({ height }),
+);
+Keyboard.addListener(`keyboard${WHEN}Hide`, () => useKeyboard.setState({ height: 0 }));
 
 /** How much of the window the keyboard covers. A browser shortens the window instead. */
 export function useKeyboardHeight(): number {
-  return useSyncExternalStore(watchKeyboard, () => Keyboard.metrics?.()?.height ?? 0);
+  return useKeyboard(({ height }) => height);
 }

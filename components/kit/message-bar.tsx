@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from "react";
 import { Snackbar } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { announce } from "@/lib/device/announce";
 import { CORNERS } from "@/lib/look/scales";
@@ -8,14 +9,15 @@ import { dismissMessage, type Message } from "@/lib/state/prompts";
 import { AppText } from "./app-text";
 import { useKeyboardHeight } from "./keyboard";
 import { themedStyles } from "./look";
+import { BAR_HEIGHT } from "./page-frame";
 import { usePaperTheme } from "./paper-theme";
-
-const ABOVE_TABS = 68;
 
 export function MessageBar({ text, action }: Message): ReactElement {
   const styles = useStyles();
   const theme = usePaperTheme();
-  const bottom = Math.max(ABOVE_TABS, useKeyboardHeight());
+  // While typing, the bottom is the keyboard's and the caret's, and the title bar holds Save.
+  const typing = useKeyboardHeight() > 0;
+  const top = useSafeAreaInsets().top + BAR_HEIGHT;
   useEffect(() => announce(text), [text]);
   return (
     <Snackbar
@@ -27,7 +29,7 @@ export function MessageBar({ text, action }: Message): ReactElement {
       duration={8000}
       onDismiss={dismissMessage}
       action={action ?? { label: "OK" }}
-      wrapperStyle={[styles.place, { bottom }]}
+      wrapperStyle={[styles.place, typing && { top, bottom: "auto" }]}
       style={styles.bar}
     >
       <AppText ink="strong">{text}</AppText>
@@ -36,6 +38,6 @@ export function MessageBar({ text, action }: Message): ReactElement {
 }
 
 const useStyles = themedStyles((look) => ({
-  place: { maxWidth: 560, alignSelf: "center", zIndex: 2 },
+  place: { bottom: 68, maxWidth: 560, alignSelf: "center", zIndex: 2 },
   bar: { borderRadius: CORNERS.control, borderWidth: 1, borderColor: look.tintLine },
 }));

@@ -11,6 +11,8 @@ import { Column, Row } from "./flow";
 import { PAGE_WIDTHS, useLook, useWindowShape } from "./look";
 import { noteTouch, useShieldedShifts } from "./tap-shield";
 
+export const BAR_HEIGHT = 66;
+
 /** Goes back, or to `fallback` when a link opened this screen and there is nothing behind it. */
 export function goBack(fallback: Href = "/wheel"): void {
   if (router.canGoBack()) router.back();
@@ -95,6 +97,6 @@ export function PageHeading(props: {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  bar: { paddingTop: GAPS.loose, paddingBottom: GAPS.row, minHeight: 66 },
+  bar: { paddingTop: GAPS.loose, paddingBottom: GAPS.row, minHeight: BAR_HEIGHT },
   back: { marginLeft: -14 },
 });

@@ -27,9 +27,11 @@ export function WhenField({ label, mode, value, onChange, onClear }: WhenFieldPr
           const whole = target.value !== "" && target.validity.valid;
           setTyped(whole ? undefined : target.value);
           if (whole) onChange(target.value);
-          else if (target.value === "") onClear?.();
         }}
-        onBlur={() => setTyped(undefined)}
+        onBlur={({ target }) => {
+          setTyped(undefined);
+          if (typed === "" && !target.validity.badInput) onClear?.();
+        }}
         style={inputStyle(look)}
       />
     </Column>

@@ -7,6 +7,7 @@ import {
   useState,
 } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWindowShape } from "@/components/kit/look";
 import { haptic } from "@/lib/device/haptics";
@@ -26,6 +27,7 @@ interface TabSwitchProps {
 /** The open tab and the tab bar. A visited tab shows at once, and the router follows a frame later. */
 export function TabSwitch({ scenes, current, onOpen, onRewind }: TabSwitchProps): ReactElement {
   const { hasRail } = useWindowShape();
+  const { bottom } = useSafeAreaInsets();
   const [ahead, setAhead] = useState<{ name: string; from: string | undefined }>();
   if (ahead && ahead.from !== current) setAhead(undefined);
   const shown = ahead?.name ?? current;
@@ -45,16 +47,22 @@ export function TabSwitch({ scenes, current, onOpen, onRewind }: TabSwitchProps)
 
   return (
     <View style={[styles.frame, hasRail && styles.railed]}>
-      <Scenes>
-        {scenes.map(({ key, name, content }) => (
-          <Scene key={key} shown={name === shown}>
-            {content}
-          </Scene>
-        ))}
-      </Scenes>
+      {/* Beside a rail, no tab bar keeps the screens clear of the system's own. */}
+      <View style={[styles.frame, hasRail && { paddingBottom: bottom }]}>
+        <Scenes>
+          {scenes.map(({ key, name, content }) => (
+            <Scene key={key} shown={name === shown}>
+              {content}
+            </Scene>
+          ))}
+        </Scenes>
+      </View>
       <MainTabs current={shown} onOpen={press} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 }, railed: { flexDirection: "row-reverse" } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, minWidth: 0 },
+  railed: { flexDirection: "row-reverse" },
+});

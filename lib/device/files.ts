@@ -6,6 +6,9 @@ import type { ChosenFile } from "@/lib/documents/backup-reader";
 
 import { OUTBOX_FOLDER, shareFromOutbox } from "./outbox";
 
+/** iOS never shows a sheet that is asked for while the picker is still sliding away. */
+const PICKER_CLOSES_MS = 500;
+
 let picking = false;
 
 export function handOverFile(name: string, type: string, text: string): Promise<void> {
@@ -24,6 +27,7 @@ export async function withChosenFile<Result>(
   const { assets } = await getDocumentAsync(options).finally(() => (picking = false));
   if (!assets?.[0]) return undefined;
   const copy = new File(assets[0].uri);
+  if (Platform.OS === "ios") await new Promise((closed) => setTimeout(closed, PICKER_CLOSES_MS));
   try {
     return await read(copy);
   } finally {

@@ -13,10 +13,11 @@ const MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, lef
 /** Renders the document to a PDF with its own name, and opens the share sheet on it. */
 export async function printDocument(document: PdfDocument): Promise<void> {
   // iOS takes its margins from the options, and Android from the page's CSS.
+  // Without `textZoom`, Android prints at the phone's text size.
   const { uri } = await printToFileAsync(
     Platform.OS === "ios"
       ? { ...PAPER, html: pageHtml(document, 0), margins: MARGINS }
-      : { ...PAPER, html: pageHtml(document) },
+      : { ...PAPER, html: pageHtml(document), textZoom: 100 },
   );
   // One failure on iOS resolves with an error in place of the file.
   if (typeof uri !== "string") throw new Error("The PDF was not rendered.");

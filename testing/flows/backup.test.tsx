@@ -22,7 +22,7 @@ const DRAFT = draftSlot("unfinished", v.string());
 
 async function pressAndWait(name: string): Promise<void> {
   await press(name);
-  await settle(100);
+  await settle(1000);
 }
 
 async function importFile(bytes: Uint8Array): Promise<void> {

@@ -16,10 +16,11 @@ test("a double tap shares the year once, under its own name and with one set of 
   expect(phoneFiles.shared).toMatchObject([
     { name: "wheel-life-2025-in-review.pdf", mimeType: "application/pdf" },
   ]);
-  const { html, margins } = JSON.parse(phoneFiles.shared[0].bytes.toString());
+  const { html, margins, textZoom } = JSON.parse(phoneFiles.shared[0].bytes.toString());
   expect(html).toContain("10 check-ins in 9 months.");
   const cssMargin = Number(/@page { margin: (\d+)pt/.exec(html)[1]);
   expect([margins?.top, cssMargin]).toEqual(Platform.OS === "ios" ? [44, 0] : [undefined, 44]);
+  expect(textZoom).toBe(Platform.OS === "ios" ? undefined : 100);
   expect(phoneFiles.under("file:///cache/Print")).toEqual([]);
 });
 

@@ -18,6 +18,7 @@ import { launchApp, press, settle } from "../launch-app";
 import { phoneStorage } from "../phone-storage";
 
 const spoken = jest.mocked(AccessibilityInfo.announceForAccessibility);
+const WHEN = Platform.OS === "ios" ? "Will" : "Did";
 const KEYBOARD = { endCoordinates: { screenX: 0, screenY: 400, width: 375, height: 300 } };
 
 async function type(label, text) {
@@ -49,17 +50,17 @@ test("the keyboard scrolls the page with the focused field, and no hidden page",
   expect(scrollTo.mock.contexts[0]).toBe(pages.at(-1).instance);
 });
 
-test("a failed save is shown above the keyboard", async () => {
+test("a failed save is shown clear of the keyboard and the caret", async () => {
   await launchApp(NEW_JOURNAL, "/more/affirmations");
   await press("Add an affirmation");
   await type("Affirmation", "I can begin again.");
-  act(() => DeviceEventEmitter.emit("keyboardDidShow", KEYBOARD));
+  act(() => DeviceEventEmitter.emit(`keyboard${WHEN}Show`, KEYBOARD));
   phoneStorage.fault = () => "fail";
   await press("Save");
 
   const { wrapperStyle } = screen.UNSAFE_getByProps({ role: "alert", visible: true }).props;
-  act(() => DeviceEventEmitter.emit("keyboardDidHide", KEYBOARD));
-  expect(StyleSheet.flatten(wrapperStyle).bottom).toBe(300);
+  act(() => DeviceEventEmitter.emit(`keyboard${WHEN}Hide`, KEYBOARD));
+  expect(StyleSheet.flatten(wrapperStyle)).toMatchObject({ top: 66, bottom: "auto" });
 });
 
 test("a sheet's field takes the focus, on Android only once its dialog is open", async () => {
