@@ -1,4 +1,4 @@
-import { NEW_JOURNAL, threeYears } from "@/testing/journals";
+import { NEW_JOURNAL, testId, threeYears } from "@/testing/journals";
 
 import { expect, test } from "./app";
 
@@ -99,4 +99,26 @@ test("values and affirmations take turns, and another tab pauses them", async ({
   await app.press("Stop");
   await app.press("Start");
   await expect(app.text(/^I can do one small thing today/)).toBeVisible();
+});
+
+test("a long list still draws only the rows near view after one is added at the top", async ({
+  app,
+  page,
+}) => {
+  const affirmations = Array.from({ length: 500 }, (_, at) => ({
+    id: testId(at),
+    text: `I can take this one day at a time, number ${at}.`,
+    useInBreathing: true,
+    createdAt: "2026-01-01T00:00:00Z",
+  }));
+  await app.open({ journal: { ...NEW_JOURNAL, affirmations }, path: "/more/affirmations" });
+  const rows = page.locator("[role=switch]");
+  await expect.poll(() => rows.count()).toBeGreaterThan(8);
+  await app.press("Add an affirmation");
+  await app.field("Affirmation").fill("I can");
+  await app.press("Save");
+  await expect(app.button("Delete: I can")).toBeVisible();
+  // A list that has lost its place adds ten rows with every batch.
+  await page.waitForTimeout(1500);
+  expect(await rows.count()).toBeLessThan(40);
 });

@@ -6,6 +6,7 @@ import { GAPS } from "@/lib/look/scales";
 
 import { Column } from "./flow";
 import { RevealField, useFieldReveal } from "./keyboard";
+import { ListCell } from "./list-cell";
 import { type FrameProps, PageFrame, usePageColumn } from "./page-frame";
 import { Scroller } from "./scroller";
 
@@ -58,6 +59,7 @@ export function ListPage<Item>({
           <FlatList
             ref={list}
             contentContainerStyle={content}
+            CellRendererComponent={ListCell}
             ItemSeparatorComponent={RowGap}
             ListHeaderComponent={children ? <Column gap="section">{children}</Column> : null}
             ListHeaderComponentStyle={styles.header}

@@ -1,0 +1,2 @@
+/** A phone reports each row that moves, so its lists keep their own cells. */
+export const ListCell = undefined;
