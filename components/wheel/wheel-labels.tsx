@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 import { Text } from "react-native";
 
 import { themedStyles, useLook } from "@/components/kit/look";
-import { type FigureText, scoreText } from "@/lib/journal/scores";
-import { figurePlace, NAME_HEIGHT, namePlace, radiusWithNames } from "@/lib/journal/wheel-geometry";
+import type { FigureText } from "@/lib/journal/scores";
+import { FIGURE_SIZE, figureOn } from "@/lib/journal/wedge-figure";
+import { NAME_HEIGHT, namePlace, radiusWithNames } from "@/lib/journal/wheel-geometry";
 import type { Slice } from "@/lib/journal/wheel-slices";
 import { inkOn } from "@/lib/look/colour";
 import { FACES } from "@/lib/look/type";
@@ -33,18 +34,16 @@ export function RimName(props: WedgePlace & { name: string; focused: boolean }):
   );
 }
 
-const FIGURE = { width: 40, height: 18, digitWidth: 7.8 };
+const FIGURE = { width: 40, height: 18 };
 
 export function WedgeFigure(
   props: WedgePlace & Pick<Slice, "color" | "score"> & { show?: FigureText },
 ): ReactElement {
-  const { index, count, size, color, score, show = scoreText } = props;
+  const { index, count, size, color, score, show } = props;
   const styles = useStyles();
   const look = useLook();
-  const text = score === undefined ? "–" : show(score);
   const radius = radiusWithNames(size, count);
-  const width = text.length * FIGURE.digitWidth;
-  const { x, y, inside } = figurePlace(index, count, radius, score ?? 0, width);
+  const { text, x, y, inside } = figureOn({ index, count, radius, score }, show);
   const box = { left: (size - FIGURE.width) / 2 + x, top: (size - FIGURE.height) / 2 + y };
   return (
     <Text
@@ -71,7 +70,7 @@ const useStyles = themedStyles((look) => ({
     position: "absolute",
     width: FIGURE.width,
     fontFamily: FACES.figure,
-    fontSize: 13,
+    fontSize: FIGURE_SIZE,
     lineHeight: FIGURE.height,
     textAlign: "center",
   },

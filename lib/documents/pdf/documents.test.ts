@@ -68,6 +68,16 @@ test("the year has its figures and its story", () => {
   ]);
 });
 
+test("a printed wheel has its figures, so an unrated area does not read as 0", () => {
+  const figures = (html: string) => [...html.matchAll(/>([^<]*)<\/text>/g)].map(([, text]) => text);
+  const [health, career] = JOURNAL.lifeAreas;
+  const scores = { [health.id]: 0, [career.id]: 7.5 };
+  const assessments = [{ ...JOURNAL.assessments[0], scores }];
+  const summary = summaryDocument({ ...JOURNAL, assessments }, TODAY);
+  expect(figures(summary.body.html).slice(0, 3)).toEqual(["0", "7.5", "–"]);
+  expect(figures(yearDocument(JOURNAL, 2026, TODAY).body.html).slice(0, 2)).toEqual(["4.4", "8.5"]);
+});
+
 test("an empty journal gets no empty headings", () => {
   const [summary, year] = [
     summaryDocument(NEW_JOURNAL, TODAY),

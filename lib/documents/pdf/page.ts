@@ -48,6 +48,7 @@ td.figure, td.mark { width: 1%; text-align: right; white-space: nowrap }
 .facts .figure { font-size: 16pt }
 .month { display: inline-block; width: 16.6%; margin-bottom: 8pt; text-align: center }
 .wheel { position: relative; flex: none }
+.wheel .figure { position: absolute; top: 0; left: 0 }
 .wheel span { position: absolute; overflow: hidden; font-size: 10px; line-height: 16px; text-align: center; text-overflow: ellipsis; white-space: nowrap; color: ${soft} }
 footer { margin-top: 18pt; break-before: avoid }
 `;

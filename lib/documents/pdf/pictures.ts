@@ -1,3 +1,5 @@
+import type { FigureText } from "@/lib/journal/scores";
+import { FIGURE_SIZE, figureOn } from "@/lib/journal/wedge-figure";
 import {
   NAME_HEIGHT,
   namePlace,
@@ -8,7 +10,7 @@ import {
 } from "@/lib/journal/wheel-geometry";
 import type { Slice } from "@/lib/journal/wheel-slices";
 import { TREND_SIZE, trendPaths } from "@/lib/journal/year/trend-geometry";
-import { tinted } from "@/lib/look/colour";
+import { inkOn, tinted } from "@/lib/look/colour";
 
 import { type Markup, markup } from "./markup";
 import { PAPER_LOOK } from "./page";
@@ -30,7 +32,15 @@ export function wheelShapes(slices: readonly Slice[], size: number, radius = siz
   return markup`<svg width="${size}" height="${size}" viewBox="${-size / 2} ${-size / 2} ${size} ${size}"><circle r="${radius}" fill="${PAPER_LOOK.well}"/>${wedges}<path d="${spokesPath(count, radius)}" stroke="${WHITE}" stroke-width="${Math.max(1, radius / 50)}"/></svg>`;
 }
 
-function namedWheel(slices: readonly Slice[]): Markup {
+function wedgeFigures(slices: readonly Slice[], radius: number, show?: FigureText): Markup {
+  const figures = slices.map(({ color, score }, index) => {
+    const { text, x, y, inside } = figureOn({ index, count: slices.length, radius, score }, show);
+    return markup`<text x="${Math.round(WHEEL_SIZE / 2 + x)}" y="${Math.round(WHEEL_SIZE / 2 + y)}" dy="0.35em" fill="${inside ? inkOn(color) : PAPER_LOOK.strong}">${text}</text>`;
+  });
+  return markup`<svg class="figure" width="${WHEEL_SIZE}" height="${WHEEL_SIZE}" font-size="${FIGURE_SIZE}" text-anchor="middle">${figures}</svg>`;
+}
+
+function namedWheel(slices: readonly Slice[], show?: FigureText): Markup {
   const radius = radiusWithNames(WHEEL_SIZE, slices.length);
   const names = slices.map(({ name }, index) => {
     const { x, y, width, degrees } = namePlace(index, slices.length, radius);
@@ -38,16 +48,17 @@ function namedWheel(slices: readonly Slice[]): Markup {
     const top = Math.round((WHEEL_SIZE - NAME_HEIGHT) / 2 + y);
     return markup`<span dir="auto" style="left:${left}px;top:${top}px;width:${Math.floor(width)}px;transform:rotate(${degrees}deg)">${name}</span>`;
   });
-  return markup`<div class="wheel">${wheelShapes(slices, WHEEL_SIZE, radius)}${names}</div>`;
+  return markup`<div class="wheel">${wheelShapes(slices, WHEEL_SIZE, radius)}${wedgeFigures(slices, radius, show)}${names}</div>`;
 }
 
 /** A full-size wheel beside a table with a row for each area. */
 export function wheelWithRows(
   slices: readonly Slice[],
   rows: readonly Markup[],
-  caption?: Markup,
+  caption: Markup,
+  show?: FigureText,
 ): Markup {
-  return markup`<div class="beside whole">${namedWheel(slices)}<div>${caption}<table class="areas">${rows}</table></div></div>`;
+  return markup`<div class="beside whole">${namedWheel(slices, show)}<div>${caption}<table class="areas">${rows}</table></div></div>`;
 }
 
 export function areaName({ name, color }: Pick<Slice, "name" | "color">): Markup {

@@ -51,7 +51,7 @@ function areaAverages(figures: YearFigures, today: string): Markup {
   });
   const baseline = baselineText(figures, today);
   const caption = hint(["Each area's average", baseline && `, ${baseline}`]);
-  return wheelWithRows(averageWheel(figures), rows, caption);
+  return wheelWithRows(averageWheel(figures), rows, caption, averageText);
 }
 
 function facts(figures: YearFigures): Markup {

@@ -1,0 +1,22 @@
+import { type FigureText, scoreText } from "./scores";
+import { figurePlace, type Point } from "./wheel-geometry";
+
+/** A figure is set in a monospaced face of this size, on the screen and on paper. */
+export const FIGURE_SIZE = 13;
+const DIGIT_WIDTH = 0.6 * FIGURE_SIZE;
+
+interface ScoredWedge {
+  index: number;
+  count: number;
+  radius: number;
+  score: number | undefined;
+}
+
+/** What stands on a wedge, and where. The dash is what tells "not rated" from 0. */
+export function figureOn(
+  { index, count, radius, score }: ScoredWedge,
+  show: FigureText = scoreText,
+): Point & { text: string; inside: boolean } {
+  const text = score === undefined ? "–" : show(score);
+  return { text, ...figurePlace(index, count, radius, score ?? 0, text.length * DIGIT_WIDTH) };
+}
