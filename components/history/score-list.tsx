@@ -6,7 +6,7 @@ import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import type { Assessment, LifeArea } from "@/lib/journal/schema";
-import { scoreText } from "@/lib/journal/scores";
+import { figureOrDash, scoreText } from "@/lib/journal/scores";
 import { GAPS } from "@/lib/look/scales";
 
 /** Whether a grid of areas has room for two to a line. */
@@ -19,7 +19,7 @@ export function useTwoAbreast(): boolean {
 export function ScoreFigure({ score }: { score?: number }): ReactElement {
   return (
     <AppText kind="figureSmall" style={styles.score}>
-      {(score === undefined ? "–" : scoreText(score)).padStart(3, "\u00A0")}
+      {figureOrDash(score).padStart(3, "\u00A0")}
     </AppText>
   );
 }

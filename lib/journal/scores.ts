@@ -39,6 +39,11 @@ export function averageText(average: number | undefined): string {
 
 export type FigureText = (figure: number | undefined) => string;
 
+/** For a place with no room for "not rated", where a dash tells it from 0. */
+export function figureOrDash(score: number | undefined, show: FigureText = scoreText): string {
+  return score === undefined ? "–" : show(score);
+}
+
 /** "+2", "−0.8" or "0". */
 export function changeText(change: number, show: FigureText = scoreText): string {
   return `${change > 0 ? "+" : change < 0 ? "−" : ""}${show(Math.abs(change))}`;

@@ -1,4 +1,4 @@
-import { type FigureText, scoreText } from "./scores";
+import { figureOrDash, type FigureText } from "./scores";
 import { figurePlace, type Point } from "./wheel-geometry";
 
 /** A figure is set in a monospaced face of this size, on the screen and on paper. */
@@ -12,11 +12,11 @@ interface ScoredWedge {
   score: number | undefined;
 }
 
-/** What stands on a wedge, and where. The dash is what tells "not rated" from 0. */
+/** What stands on a wedge, and where. */
 export function figureOn(
   { index, count, radius, score }: ScoredWedge,
-  show: FigureText = scoreText,
+  show?: FigureText,
 ): Point & { text: string; inside: boolean } {
-  const text = score === undefined ? "–" : show(score);
+  const text = figureOrDash(score, show);
   return { text, ...figurePlace(index, count, radius, score ?? 0, text.length * DIGIT_WIDTH) };
 }
