@@ -1,5 +1,6 @@
 const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
+const lingui = require("eslint-plugin-lingui");
 
 const SOURCE = ["{app,components,lib,modules}/**/*.{ts,tsx}"];
 const TESTS = ["**/*.{test,spec}.{ts,tsx}"];
@@ -11,6 +12,7 @@ const LAYERS = [
   ["lib/state"],
   ["lib/storage", "lib/device"],
   ["lib/documents"],
+  ["lib/language"],
   ["lib/journal"],
   ["lib/content", "lib/look"],
 ];
@@ -72,6 +74,14 @@ const NETINFO = {
   message: "Use lib/device/connection.",
 };
 const PLATFORM = { regex: "^(react|expo|@react|@expo|zustand)", message: "This layer is pure." };
+const WORDS = { regex: "^@lingui", message: "Rules return facts; lib/language words them." };
+
+/** What is not language: keys and codes, which are one word and no capitalised one, signs, and SVG paths. */
+const UNTRANSLATED = {
+  ignore: ["^(?![A-Z][a-z])\\S*$", "^[^A-Za-z]*$", "^M\\d", "^use no memo$", "^Wheel Life$"],
+  ignoreNames: ["d", "viewBox", "transform", "fontFamily", "testID"],
+  ignoreFunctions: ["Error", "RegExp", "console.*", "require*"],
+};
 
 module.exports = defineConfig([
   { ignores: ["dist", ".build", ".expo", "ios", "android", "expo-env.d.ts"] },
@@ -99,7 +109,11 @@ module.exports = defineConfig([
   {
     files: SOURCE,
     ignores: TESTS,
+    plugins: { lingui },
     rules: {
+      "lingui/no-unlocalized-strings": ["error", UNTRANSLATED],
+      "lingui/t-call-in-function": "error",
+      "lingui/no-expression-in-message": "error",
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
       "import/no-restricted-paths": ["error", { zones }],
@@ -122,9 +136,14 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["lib/{journal,documents,storage,content}/**"],
+    files: ["lib/{language,documents,content}/**"],
     ignores: TESTS,
     rules: { "no-restricted-imports": bannedImports(PLATFORM) },
+  },
+  {
+    files: ["lib/{journal,storage}/**"],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": bannedImports(PLATFORM, WORDS) },
   },
   { files: ["lib/device/connection.ts"], rules: { "no-restricted-imports": bannedImports() } },
 ]);

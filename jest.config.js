@@ -1,12 +1,13 @@
 const { readdirSync } = require("node:fs");
 
-const PURE = "<rootDir>/lib/(journal|documents|storage|content|look)/";
+const PURE = "<rootDir>/lib/(journal|language|documents|storage|content|look)/";
 /** Each file replaces one native library, and nothing else is ever mocked. */
 const FAKES = readdirSync(`${__dirname}/testing/fakes`).map(
   (file) => `<rootDir>/testing/fakes/${file}`,
 );
 const shared = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  // Outside a release build each message keeps its English, so Jest needs no catalog.
+  moduleNameMapper: { "\\.po$": "<rootDir>/testing/empty-catalog.ts", "^@/(.*)$": "<rootDir>/$1" },
   modulePathIgnorePatterns: ["<rootDir>/.build/", "<rootDir>/dist/"],
 };
 
@@ -17,12 +18,12 @@ const phone = (platform) => ({
   testMatch: ["<rootDir>/**/*.test.ts?(x)"],
   testPathIgnorePatterns: ["/node_modules/", PURE, "<rootDir>/plugins/"],
   transformIgnorePatterns: [
-    "/node_modules/(?!(@?react-native|@?expo|standard-navigation))",
+    "/node_modules/(?!(@?react-native|@?expo|@formatjs|standard-navigation))",
     "/node_modules/@react-native/babel-preset/",
     "/node_modules/react-native-(reanimated|worklets)/plugin/",
   ],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
-  setupFilesAfterEnv: ["<rootDir>/testing/seed.ts", ...FAKES],
+  setupFilesAfterEnv: ["<rootDir>/testing/seed.ts", "<rootDir>/testing/english.ts", ...FAKES],
 });
 
 module.exports = {
@@ -34,7 +35,7 @@ module.exports = {
       ...shared,
       displayName: "rules",
       testMatch: [`${PURE}**/*.test.ts`, "<rootDir>/plugins/**/*.test.ts"],
-      setupFilesAfterEnv: ["<rootDir>/testing/seed.ts"],
+      setupFilesAfterEnv: ["<rootDir>/testing/seed.ts", "<rootDir>/testing/english.ts"],
     },
     phone("ios"),
     phone("android"),

@@ -12,6 +12,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    locale: "en-GB",
     timezoneId: "Europe/London",
     actionTimeout: 30_000,
     launchOptions: launchOptions(),

@@ -1,4 +1,4 @@
-import { DEFAULT_AREAS } from "@/lib/journal/blank";
+import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { NEW_JOURNAL, threeYears, withPro } from "@/testing/journals";
 
 import { expect, test } from "./app";

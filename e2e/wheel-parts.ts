@@ -1,6 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 
-import { type Point, radiusWithNames, wedgePoint } from "@/lib/journal/wheel-geometry";
+import { type Point, radiusWithNames, wedgePoint } from "@/lib/journal/wheel/geometry";
 
 export const wheel = (page: Page): Locator => page.getByRole("img", { name: /^Wheel: / });
 

@@ -1,8 +1,8 @@
 // npx tsx scripts/draw-icons.ts: draws the app's icons from the wheel's own geometry.
 import { chromium } from "@playwright/test";
 
-import { DEFAULT_AREAS } from "@/lib/journal/blank";
-import { reachOf, spokesPath, wedgePath } from "@/lib/journal/wheel-geometry";
+import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
+import { reachOf, spokesPath, wedgePath } from "@/lib/journal/wheel/geometry";
 
 import { launchOptions } from "./browser.mjs";
 

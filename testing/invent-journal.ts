@@ -1,6 +1,6 @@
-import { DEFAULT_AREAS } from "@/lib/journal/blank";
 import { BODY_SPOTS, type Goal, type Journal, type Step } from "@/lib/journal/schema";
-import { scoreFromAnswers } from "@/lib/journal/scores";
+import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
+import { scoreFromAnswers } from "@/lib/journal/wheel/scores";
 
 import { AREA_LINES, STEP_LINES, VALUE_LINES } from "./invented-lines";
 import { NEW_JOURNAL } from "./journals";

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 
-import { BLANK_JOURNAL, DEFAULT_AREAS } from "@/lib/journal/blank";
-import { type Edit, type EditContext, runEdit } from "@/lib/journal/edit";
+import { type Edit, type EditContext, runEdit } from "@/lib/journal/edits/edit";
 import type { Assessment, Journal, LifeArea } from "@/lib/journal/schema";
+import { BLANK_JOURNAL, DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { AREA_COLOURS } from "@/lib/look/palettes";
 
 /** Just after onboarding. */

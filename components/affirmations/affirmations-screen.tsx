@@ -13,8 +13,8 @@ import {
   setUseInBreathing,
   writeAffirmation,
 } from "@/lib/journal/affirmations/edits";
-import { TEXT_LIMITS } from "@/lib/journal/fields";
 import type { Affirmation } from "@/lib/journal/schema";
+import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";

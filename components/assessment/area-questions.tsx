@@ -15,7 +15,7 @@ import { moveFocusTo } from "@/lib/device/focus";
 import { answersIn, questionScore, questionTurn, withAnswer } from "@/lib/journal/assessment/draft";
 import { ownTen } from "@/lib/journal/assessment/guide";
 import type { LifeArea } from "@/lib/journal/schema";
-import { scoreText } from "@/lib/journal/scores";
+import { scoreText } from "@/lib/language/figures";
 import { GAPS } from "@/lib/look/scales";
 import { changeDraft, useAssessmentDraft } from "@/lib/state/assessment";
 

@@ -6,8 +6,8 @@ import { Column, Row } from "@/components/kit/flow";
 import { Dot } from "@/components/kit/marks";
 import { scoreBand, statementsFor } from "@/lib/content/statements";
 import { ownTen, sliderStatus } from "@/lib/journal/assessment/guide";
-import { hasText } from "@/lib/journal/fields";
 import type { LifeArea } from "@/lib/journal/schema";
+import { hasText } from "@/lib/journal/schema/fields";
 import { GAPS } from "@/lib/look/scales";
 import {
   rateArea,

@@ -8,8 +8,8 @@ import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { PillChoice } from "@/components/kit/pills";
 import { useOnce } from "@/components/kit/use-once";
+import { activeAreas } from "@/lib/journal/areas/lookups";
 import { areasLeft, isUnderWay } from "@/lib/journal/assessment/draft";
-import { activeAreas } from "@/lib/journal/lookups";
 import {
   changeDraft,
   saveDraft,

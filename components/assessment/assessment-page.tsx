@@ -7,7 +7,7 @@ import { Column } from "@/components/kit/flow";
 import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { PageFrame, usePageColumn } from "@/components/kit/page-frame";
 import { Scroller } from "@/components/kit/scroller";
-import { activeAreas } from "@/lib/journal/lookups";
+import { activeAreas } from "@/lib/journal/areas/lookups";
 import { GAPS } from "@/lib/look/scales";
 import { useAssessmentDraft } from "@/lib/state/assessment";
 import { useJournal } from "@/lib/state/journal-store";

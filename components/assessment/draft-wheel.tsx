@@ -7,8 +7,9 @@ import { Wedge, type WedgePlace, WheelArt } from "@/components/wheel/wheel-art";
 import { RimName, WedgeFigure } from "@/components/wheel/wheel-labels";
 import { sliderScore } from "@/lib/journal/assessment/draft";
 import type { LifeArea } from "@/lib/journal/schema";
-import { radiusWithNames, reachOf, wedgePoint } from "@/lib/journal/wheel-geometry";
-import { describeWheel, slicesOf } from "@/lib/journal/wheel-slices";
+import { radiusWithNames, reachOf, wedgePoint } from "@/lib/journal/wheel/geometry";
+import { slicesOf } from "@/lib/journal/wheel/slices";
+import { describeWheel } from "@/lib/language/figures";
 import { CORNERS } from "@/lib/look/scales";
 import { FACES } from "@/lib/look/type";
 import {

@@ -5,7 +5,7 @@ import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { LifeArea } from "@/lib/journal/schema";
-import { type Point, radiusWithNames, scoreAt, wedgeAt } from "@/lib/journal/wheel-geometry";
+import { type Point, radiusWithNames, scoreAt, wedgeAt } from "@/lib/journal/wheel/geometry";
 import { rateArea } from "@/lib/state/assessment";
 
 import { DraftWheel } from "./draft-wheel";

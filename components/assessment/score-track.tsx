@@ -11,7 +11,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { keyHandlers } from "@/components/kit/keys";
 import { themedStyles } from "@/components/kit/look";
-import type { Point } from "@/lib/journal/wheel-geometry";
+import type { Point } from "@/lib/journal/wheel/geometry";
 import { CORNERS, TOUCH_SIZE } from "@/lib/look/scales";
 
 import { scrollSafe } from "./scroll-safe-gesture";

@@ -1,6 +1,6 @@
 import { type ComposedGesture, Gesture, type PanGesture } from "react-native-gesture-handler";
 
-import type { Point } from "@/lib/journal/wheel-geometry";
+import type { Point } from "@/lib/journal/wheel/geometry";
 
 const SLOP = 7;
 

@@ -4,9 +4,10 @@ import { AppText } from "@/components/kit/app-text";
 import { Panel } from "@/components/kit/panel";
 import { contentsText } from "@/lib/documents/backup-contents";
 import type { Backup } from "@/lib/documents/backup-reader";
-import { collectionsText } from "@/lib/journal/collection-words";
-import { dateText, localDateAt } from "@/lib/journal/dates";
+import { localDateAt } from "@/lib/journal/dates";
 import { capitalised } from "@/lib/journal/wording";
+import { collectionsText } from "@/lib/language/collections";
+import { dateText } from "@/lib/language/dates";
 
 /** When a backup or a safety copy was made, and what it holds. */
 export function BackupContents({ backup }: { backup: Backup }): ReactElement {

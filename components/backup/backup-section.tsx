@@ -5,7 +5,7 @@ import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { Panel, Section } from "@/components/kit/panel";
-import { dateText } from "@/lib/journal/dates";
+import { dateText } from "@/lib/language/dates";
 import { LAST_EXPORT } from "@/lib/state/backup-export";
 import { importBackup } from "@/lib/state/backup-import";
 import { useSlot, useSlotPart } from "@/lib/state/drafts";

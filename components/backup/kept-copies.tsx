@@ -5,7 +5,8 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
 import type { Copy } from "@/lib/documents/backup-copies";
-import { dateText, localDateAt } from "@/lib/journal/dates";
+import { localDateAt } from "@/lib/journal/dates";
+import { dateText } from "@/lib/language/dates";
 import { discardKeptCopy, keptCopies, restoreKeptCopy } from "@/lib/state/safety-copy-restore";
 
 interface KeptCopiesProps {

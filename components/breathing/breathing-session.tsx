@@ -9,7 +9,7 @@ import { Scroller } from "@/components/kit/scroller";
 import { announce } from "@/lib/device/announce";
 import { type Cue, cueAt } from "@/lib/journal/breathing/cues";
 import { breathAt, CYCLE_MS } from "@/lib/journal/breathing/pacing";
-import { wholeNumber } from "@/lib/journal/fields";
+import { wholeNumber } from "@/lib/journal/schema/fields";
 import { capitalised } from "@/lib/journal/wording";
 import { GAPS } from "@/lib/look/scales";
 import { deviceSlot, readSlot, writeSlot } from "@/lib/state/drafts";

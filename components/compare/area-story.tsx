@@ -13,9 +13,10 @@ import {
   excerptOf,
   passagesOf,
 } from "@/lib/journal/compare/stories";
-import { dateText, dayOf } from "@/lib/journal/dates";
-import { openingOf } from "@/lib/journal/opening";
+import { dayOf } from "@/lib/journal/dates";
 import type { Reflection } from "@/lib/journal/schema";
+import { openingOf } from "@/lib/journal/text/opening";
+import { dateText } from "@/lib/language/dates";
 
 import { SIDE_NAMES, SideName } from "./side-name";
 

@@ -11,10 +11,10 @@ import { PillChoice } from "@/components/kit/pills";
 import { Tap } from "@/components/kit/tap";
 import { type AreaChange, byLargestChange } from "@/lib/journal/compare/comparison";
 import type { Pair } from "@/lib/journal/compare/pairs";
-import { methodNote, rowLabel } from "@/lib/journal/compare/sentences";
 import { type AreaStory, reflectionCount, storiesBetween } from "@/lib/journal/compare/stories";
-import { scoreText } from "@/lib/journal/scores";
 import { countOf } from "@/lib/journal/wording";
+import { methodNote, rowLabel } from "@/lib/language/compare";
+import { scoreText } from "@/lib/language/figures";
 import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
 

@@ -11,10 +11,10 @@ import { useSpokenChanges } from "@/components/kit/use-spoken-changes";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { type Comparison, comparisonOf } from "@/lib/journal/compare/comparison";
 import { type Pair, pairFor, type PairRequest, requestNotice } from "@/lib/journal/compare/pairs";
-import { caveats, overallLabel, summarySentence } from "@/lib/journal/compare/sentences";
 import { checkInsOf } from "@/lib/journal/history/check-ins";
-import { averageText } from "@/lib/journal/scores";
-import { slicesOf } from "@/lib/journal/wheel-slices";
+import { slicesOf } from "@/lib/journal/wheel/slices";
+import { caveats, overallLabel, summarySentence } from "@/lib/language/compare";
+import { averageText } from "@/lib/language/figures";
 import { useJournal } from "@/lib/state/journal-store";
 
 import { ChangeList } from "./change-list";

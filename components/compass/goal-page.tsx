@@ -12,7 +12,6 @@ import { goBack } from "@/components/kit/page-frame";
 import { Panel, Section } from "@/components/kit/panel";
 import { Settling } from "@/components/kit/settling";
 import { doneCount, GOAL_STATUSES, stepsOf } from "@/lib/journal/compass/goal-lists";
-import { progressText, statusText } from "@/lib/journal/compass/goal-words";
 import {
   archiveGoal,
   deleteGoal,
@@ -20,9 +19,10 @@ import {
   reopenGoal,
   restoreGoal,
 } from "@/lib/journal/compass/goals";
-import { dateText } from "@/lib/journal/dates";
 import type { Goal } from "@/lib/journal/schema";
 import { countOf, listOf } from "@/lib/journal/wording";
+import { dateText } from "@/lib/language/dates";
+import { progressText, statusText } from "@/lib/language/goals";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";

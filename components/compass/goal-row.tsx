@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/kit/list-row";
 import { RowFigure } from "@/components/kit/record-list";
 import { doneCount, stepsOf } from "@/lib/journal/compass/goal-lists";
-import { progressText, statusText } from "@/lib/journal/compass/goal-words";
-import { dateText } from "@/lib/journal/dates";
 import type { Goal } from "@/lib/journal/schema";
+import { dateText } from "@/lib/language/dates";
+import { progressText, statusText } from "@/lib/language/goals";
 import { useJournal } from "@/lib/state/journal-store";
 
 export interface InTab {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { PillChoice } from "@/components/kit/pills";
-import { planOf, PLANS } from "@/lib/journal/plans";
+import { planOf, PLANS } from "@/lib/journal/pro/plans";
 import type { Goal } from "@/lib/journal/schema";
 import { useJournal } from "@/lib/state/journal-store";
 

@@ -22,9 +22,10 @@ import {
   rewordStep,
   tickStep,
 } from "@/lib/journal/compass/steps";
-import { dateText, doneDayOf } from "@/lib/journal/dates";
-import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/fields";
+import { doneDayOf } from "@/lib/journal/dates";
 import type { Step } from "@/lib/journal/schema";
+import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/schema/fields";
+import { dateText } from "@/lib/language/dates";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { draftSlot, readSlot, useDraft } from "@/lib/state/drafts";

@@ -7,7 +7,7 @@ import { Row } from "@/components/kit/flow";
 import { themedStyles, useLook } from "@/components/kit/look";
 import { Tap } from "@/components/kit/tap";
 import { type AreaLine, isHollow, markerShape } from "@/lib/journal/history/lines";
-import { scoreText } from "@/lib/journal/scores";
+import { scoreText } from "@/lib/language/figures";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 
 import { ScoreFigure, useTwoAbreast } from "./score-list";

@@ -4,8 +4,8 @@ import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { areasRatedIn, averageOf, type CheckIn, MODE_NAMES } from "@/lib/journal/history/check-ins";
-import { averageText } from "@/lib/journal/scores";
-import { slicesOf } from "@/lib/journal/wheel-slices";
+import { slicesOf } from "@/lib/journal/wheel/slices";
+import { averageText } from "@/lib/language/figures";
 
 import { useAreas } from "./use-areas";
 

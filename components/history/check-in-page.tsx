@@ -9,7 +9,7 @@ import { Page } from "@/components/kit/page";
 import { Panel, Section } from "@/components/kit/panel";
 import { ReflectionCard } from "@/components/reflection/reflection-card";
 import { LifeWheel } from "@/components/wheel/life-wheel";
-import { ageText, dateText, dayOf } from "@/lib/journal/dates";
+import { dayOf } from "@/lib/journal/dates";
 import {
   areasRatedIn,
   averageOf,
@@ -17,8 +17,9 @@ import {
   MODE_NAMES,
   reflectionsWith,
 } from "@/lib/journal/history/check-ins";
-import { averageText } from "@/lib/journal/scores";
-import { slicesOf } from "@/lib/journal/wheel-slices";
+import { slicesOf } from "@/lib/journal/wheel/slices";
+import { ageText, dateText } from "@/lib/language/dates";
+import { averageText } from "@/lib/language/figures";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { ProPage } from "@/components/pro/pro-page";
-import type { ProFeature } from "@/lib/journal/plans";
+import type { ProFeature } from "@/lib/journal/pro/plans";
 import { countOf } from "@/lib/journal/wording";
 import { useJournal } from "@/lib/state/journal-store";
 

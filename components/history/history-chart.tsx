@@ -11,7 +11,8 @@ import { haptic } from "@/lib/device/haptics";
 import type { CheckIn } from "@/lib/journal/history/check-ins";
 import { type AreaLine, areaLines } from "@/lib/journal/history/lines";
 import { nearestIndex, type TimeAxis, timeAxis } from "@/lib/journal/history/time-axis";
-import { describeWheel, slicesOf } from "@/lib/journal/wheel-slices";
+import { slicesOf } from "@/lib/journal/wheel/slices";
+import { describeWheel } from "@/lib/language/figures";
 import { GAPS } from "@/lib/look/scales";
 
 import { AreaLegend, type PickProps } from "./area-legend";

@@ -6,7 +6,7 @@ import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import type { Assessment, LifeArea } from "@/lib/journal/schema";
-import { figureOrDash, scoreText } from "@/lib/journal/scores";
+import { figureOrDash, scoreText } from "@/lib/language/figures";
 import { GAPS } from "@/lib/look/scales";
 
 /** Whether a grid of areas has room for two to a line. */

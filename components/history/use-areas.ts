@@ -1,4 +1,4 @@
-import { areasInOrder } from "@/lib/journal/lookups";
+import { areasInOrder } from "@/lib/journal/areas/lookups";
 import type { LifeArea } from "@/lib/journal/schema";
 import { useJournal } from "@/lib/state/journal-store";
 

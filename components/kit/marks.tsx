@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { changeText, type FigureText } from "@/lib/journal/scores";
+import { changeText, type FigureText } from "@/lib/language/figures";
 import { tinted } from "@/lib/look/colour";
 import { CORNERS } from "@/lib/look/scales";
 

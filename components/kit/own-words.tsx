@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { openingOf } from "@/lib/journal/opening";
+import { openingOf } from "@/lib/journal/text/opening";
 import { GAPS } from "@/lib/look/scales";
 
 import { AppText } from "./app-text";

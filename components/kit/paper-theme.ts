@@ -1,6 +1,6 @@
 import type { SwitchProps } from "react-native-paper";
 
-import { remembered } from "@/lib/journal/remembered";
+import { memoized } from "@/lib/journal/collections";
 import type { Look } from "@/lib/look/look";
 import { FACES } from "@/lib/look/type";
 
@@ -9,7 +9,7 @@ import { useLook } from "./look";
 type PaperTheme = SwitchProps["theme"];
 
 // Only what differs from Paper's own theme. Importing that theme would bundle all of Paper.
-const paperThemeFor = remembered((look: Look): PaperTheme => ({
+const paperThemeFor = memoized((look: Look): PaperTheme => ({
   dark: look.mode === "dark",
   fonts: {
     bodyMedium: { fontFamily: FACES.text },

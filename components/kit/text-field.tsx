@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from "react";
 import { TextInput, type TextInputProps, useWindowDimensions } from "react-native";
 
-import { countCharacters, TEXT_LIMITS } from "@/lib/journal/fields";
+import { countCharacters, TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 import { TYPE } from "@/lib/look/type";
 

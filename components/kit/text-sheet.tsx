@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import * as v from "valibot";
 
-import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/fields";
+import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import type { Outcome } from "@/lib/state/apply";
 import { commitSlot, draftSlot, type Slot, useDraft } from "@/lib/state/drafts";
 

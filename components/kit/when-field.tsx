@@ -3,7 +3,8 @@ import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 
-import { dateText, localDateAt } from "@/lib/journal/dates";
+import { localDateAt } from "@/lib/journal/dates";
+import { dateText } from "@/lib/language/dates";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
 

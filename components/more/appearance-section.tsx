@@ -6,7 +6,7 @@ import { useLook } from "@/components/kit/look";
 import { Panel, Section } from "@/components/kit/panel";
 import { PillChoice } from "@/components/kit/pills";
 import { SwatchChoice } from "@/components/kit/swatch-choice";
-import { changePreferences } from "@/lib/journal/settings";
+import { changePreferences } from "@/lib/journal/edits/settings";
 import { COLOUR_THEMES } from "@/lib/look/palettes";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";

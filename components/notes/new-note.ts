@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import * as v from "valibot";
 
 import { newId } from "@/lib/device/ids";
-import { hasText, uuid } from "@/lib/journal/fields";
+import { hasText, uuid } from "@/lib/journal/schema/fields";
 import { commitSlot, draftSlot, readSlot, useSlot, useSlotPart } from "@/lib/state/drafts";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
 

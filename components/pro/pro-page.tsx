@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { ActionButton } from "@/components/kit/buttons";
 import { Page } from "@/components/kit/page";
 import { EmptyState } from "@/components/kit/panel";
-import type { ProFeature } from "@/lib/journal/plans";
+import type { ProFeature } from "@/lib/journal/pro/plans";
 import { useAllows } from "@/lib/state/journal-store";
 import { requirePro } from "@/lib/state/pro-gate";
 

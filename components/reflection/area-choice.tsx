@@ -4,8 +4,8 @@ import { Row } from "@/components/kit/flow";
 import { Pill } from "@/components/kit/pills";
 import { Sheet } from "@/components/kit/sheet";
 import { suggestedAreas } from "@/lib/journal/assessment/standing";
-import { scoreText } from "@/lib/journal/scores";
-import type { Slice } from "@/lib/journal/wheel-slices";
+import type { Slice } from "@/lib/journal/wheel/slices";
+import { scoreText } from "@/lib/language/figures";
 
 interface AreaChoiceProps {
   slices: readonly Slice[];

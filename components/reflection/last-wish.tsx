@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Panel, Section } from "@/components/kit/panel";
-import { dateText, dayOf } from "@/lib/journal/dates";
-import { hasText } from "@/lib/journal/fields";
-import { reflectionsByArea } from "@/lib/journal/lookups";
+import { dayOf } from "@/lib/journal/dates";
+import { reflectionsByArea } from "@/lib/journal/reflection/lookups";
+import { hasText } from "@/lib/journal/schema/fields";
+import { dateText } from "@/lib/language/dates";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
-import { AreaScore } from "@/components/area/area-score";
+import { AreaScore } from "@/components/area-story/area-score";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
@@ -10,7 +10,7 @@ import { Page } from "@/components/kit/page";
 import { announce } from "@/lib/device/announce";
 import { suggestedAreas } from "@/lib/journal/assessment/standing";
 import { addReflection } from "@/lib/journal/reflection/edits";
-import type { Slice } from "@/lib/journal/wheel-slices";
+import type { Slice } from "@/lib/journal/wheel/slices";
 import { apply } from "@/lib/state/apply";
 import { useStanding } from "@/lib/state/assessment";
 import { showMessage } from "@/lib/state/prompts";

@@ -3,10 +3,11 @@ import type { ReactElement, ReactNode } from "react";
 import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
-import { dateText, dayOf } from "@/lib/journal/dates";
-import { hasText } from "@/lib/journal/fields";
+import { dayOf } from "@/lib/journal/dates";
 import { checkInText } from "@/lib/journal/reflection/form";
 import type { Reflection } from "@/lib/journal/schema";
+import { hasText } from "@/lib/journal/schema/fields";
+import { dateText } from "@/lib/language/dates";
 
 interface ReflectionCardProps {
   reflection: Reflection;

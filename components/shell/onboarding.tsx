@@ -14,8 +14,8 @@ import { Scroller } from "@/components/kit/scroller";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { NOT_MEDICAL } from "@/lib/content/notices";
 import { announce } from "@/lib/device/announce";
-import { DEFAULT_AREAS } from "@/lib/journal/blank";
-import { finishOnboarding } from "@/lib/journal/settings";
+import { finishOnboarding } from "@/lib/journal/edits/settings";
+import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 

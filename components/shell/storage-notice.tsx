@@ -6,7 +6,7 @@ import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { themedStyles } from "@/components/kit/look";
-import { collectionsText } from "@/lib/journal/collection-words";
+import { collectionsText } from "@/lib/language/collections";
 import { GAPS } from "@/lib/look/scales";
 import { useJournalStore } from "@/lib/state/journal-store";
 import { ask, showMessage } from "@/lib/state/prompts";

@@ -8,6 +8,7 @@ import { useEffect } from "react";
 import { Platform } from "react-native";
 
 import { useJournalStore } from "@/lib/state/journal-store";
+import { followLanguage, useLanguageKey } from "@/lib/state/language";
 import { openJournal } from "@/lib/state/session";
 import { watchSurroundings } from "@/lib/state/surroundings";
 
@@ -20,17 +21,19 @@ const FONT_FILES = {
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Reads the journal and the fonts behind the splash screen, and tells when both are there. */
+/** Reads the journal, the fonts and the catalog behind the splash screen, and tells when all are there. */
 export function useLaunch(): boolean {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   // A browser sets the text again when a font arrives. A phone does not, so it waits.
   const fontsReady = fontsLoaded || fontError !== null || Platform.OS === "web";
-  const ready = useJournalStore((state) => state.phase !== "opening") && fontsReady;
+  const worded = useLanguageKey() !== undefined;
+  const ready = useJournalStore((state) => state.phase !== "opening") && fontsReady && worded;
 
   useEffect(() => {
     void openJournal();
     return watchSurroundings();
   }, []);
+  useEffect(followLanguage, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

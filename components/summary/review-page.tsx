@@ -12,9 +12,6 @@ import { Panel, Section } from "@/components/kit/panel";
 import { ProLock } from "@/components/pro/pro-page";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { YEAR_PROMPTS } from "@/lib/content/year-prompts";
-import { progressText } from "@/lib/journal/compass/goal-words";
-import { dateText } from "@/lib/journal/dates";
-import { hasText } from "@/lib/journal/fields";
 import {
   deleteReview,
   type ReviewContents,
@@ -22,7 +19,10 @@ import {
   reviewTitle,
 } from "@/lib/journal/reviews/reviews";
 import type { Review } from "@/lib/journal/schema";
-import { scoreText } from "@/lib/journal/scores";
+import { hasText } from "@/lib/journal/schema/fields";
+import { dateText } from "@/lib/language/dates";
+import { scoreText } from "@/lib/language/figures";
+import { progressText } from "@/lib/language/goals";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
 import { askToDelete } from "@/lib/state/prompts";

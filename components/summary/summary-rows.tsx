@@ -4,10 +4,11 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/kit/list-row";
 import { RowFigure } from "@/components/kit/record-list";
 import { goalById } from "@/lib/journal/compass/goals";
-import { dateText, doneDayOf, localDateAt } from "@/lib/journal/dates";
+import { doneDayOf, localDateAt } from "@/lib/journal/dates";
 import { openingOf } from "@/lib/journal/notes/notes";
 import { reviewTitle, reviewWords } from "@/lib/journal/reviews/reviews";
 import type { Note, Review, Step } from "@/lib/journal/schema";
+import { dateText } from "@/lib/language/dates";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 

@@ -1,7 +1,7 @@
 import { haptic } from "@/lib/device/haptics";
-import { heldValues } from "@/lib/journal/lookups";
-import { planOf } from "@/lib/journal/plans";
+import { planOf } from "@/lib/journal/pro/plans";
 import { letGo, placeWord } from "@/lib/journal/values/choosing";
+import { heldValues } from "@/lib/journal/values/lookups";
 import { hasWriting } from "@/lib/journal/values/meanings";
 import { rankOf } from "@/lib/journal/values/words";
 import { apply } from "@/lib/state/apply";

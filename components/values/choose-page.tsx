@@ -5,7 +5,7 @@ import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
 import { EmptyState } from "@/components/kit/panel";
 import { PillChoice } from "@/components/kit/pills";
-import { heldValues } from "@/lib/journal/lookups";
+import { heldValues } from "@/lib/journal/values/lookups";
 import { shortlistGroups, wordGroups, wordsIn } from "@/lib/journal/values/words";
 import { useJournal } from "@/lib/state/journal-store";
 

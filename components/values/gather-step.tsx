@@ -5,7 +5,7 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { Section } from "@/components/kit/panel";
 import { Pill, PillChoice } from "@/components/kit/pills";
-import { PLANS } from "@/lib/journal/plans";
+import { PLANS } from "@/lib/journal/pro/plans";
 import type { Gathering } from "@/lib/journal/values/card-sort";
 import { mostChoices } from "@/lib/journal/values/ranking";
 import { countOf } from "@/lib/journal/wording";

@@ -7,7 +7,7 @@ import { useWindowShape } from "@/components/kit/look";
 import { TextField } from "@/components/kit/text-field";
 import { MEANING_FIELDS } from "@/lib/content/value-prompts";
 import { announce } from "@/lib/device/announce";
-import { hasText } from "@/lib/journal/fields";
+import { hasText } from "@/lib/journal/schema/fields";
 import { heldValue, type MeaningField, writeMeaning } from "@/lib/journal/values/meanings";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
 import { discardText, TextSheet } from "@/components/kit/text-sheet";
-import { TEXT_LIMITS } from "@/lib/journal/fields";
 import type { Value } from "@/lib/journal/schema";
+import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import { clashFor, correctWord, removeWord } from "@/lib/journal/values/choosing";
 import { apply } from "@/lib/state/apply";
 import { currentJournal } from "@/lib/state/journal-store";

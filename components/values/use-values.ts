@@ -2,9 +2,9 @@ import { useNavigation } from "expo-router";
 import { useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
 
-import { heldValues } from "@/lib/journal/lookups";
-import { planOf } from "@/lib/journal/plans";
+import { planOf } from "@/lib/journal/pro/plans";
 import type { Journal, Value } from "@/lib/journal/schema";
+import { heldValues } from "@/lib/journal/values/lookups";
 import { currentJournal, useJournal, useJournalStore } from "@/lib/state/journal-store";
 
 /** For a selector that builds a list: it re-renders only when the list's items change. */

@@ -9,7 +9,7 @@ import { MissingPage } from "@/components/kit/missing-page";
 import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
 import { Settling } from "@/components/kit/settling";
-import { heldValues } from "@/lib/journal/lookups";
+import { heldValues } from "@/lib/journal/values/lookups";
 import {
   finishDescribing,
   heldValue,

@@ -4,10 +4,10 @@ import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
 import { Panel, Section } from "@/components/kit/panel";
 import { MEANING_FIELDS } from "@/lib/content/value-prompts";
-import { dateText } from "@/lib/journal/dates";
-import { hasText } from "@/lib/journal/fields";
+import { hasText } from "@/lib/journal/schema/fields";
 import type { Wording } from "@/lib/journal/values/meanings";
 import { earlierWordings, spellText } from "@/lib/journal/values/past";
+import { dateText } from "@/lib/language/dates";
 import { useJournal } from "@/lib/state/journal-store";
 
 import { FirstFew } from "./first-few";

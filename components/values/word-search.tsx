@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { TextField } from "@/components/kit/text-field";
 import { announce } from "@/lib/device/announce";
-import { countCharacters, hasText, TEXT_LIMITS } from "@/lib/journal/fields";
+import { countCharacters, hasText, TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import { shortlistWord } from "@/lib/journal/values/choosing";
 import { searchWords, tidyWord, wordGroups, wordKey, wordsIn } from "@/lib/journal/values/words";
 import { countOf } from "@/lib/journal/wording";

@@ -8,8 +8,8 @@ import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
 import { changeIn } from "@/lib/journal/assessment/standing";
-import { changeWords, scoreText } from "@/lib/journal/scores";
-import type { Slice } from "@/lib/journal/wheel-slices";
+import type { Slice } from "@/lib/journal/wheel/slices";
+import { changeWords, scoreText } from "@/lib/language/figures";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
 export function openArea(id: string): void {

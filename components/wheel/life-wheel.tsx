@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from "react-native";
 
-import type { FigureText } from "@/lib/journal/scores";
-import { wedgeAt } from "@/lib/journal/wheel-geometry";
-import { describeWheel, type Slice } from "@/lib/journal/wheel-slices";
+import { wedgeAt } from "@/lib/journal/wheel/geometry";
+import type { Slice } from "@/lib/journal/wheel/slices";
+import type { FigureText } from "@/lib/language/figures";
+import { describeWheel } from "@/lib/language/figures";
 
 import { Wedge, WheelArt } from "./wheel-art";
 import { RimName, WedgeFigure } from "./wheel-labels";

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { useLook } from "@/components/kit/look";
-import { reachOf, spokesPath, wedgePath } from "@/lib/journal/wheel-geometry";
-import type { Slice } from "@/lib/journal/wheel-slices";
+import { reachOf, spokesPath, wedgePath } from "@/lib/journal/wheel/geometry";
+import type { Slice } from "@/lib/journal/wheel/slices";
 
 interface MiniWheelProps {
   slices: readonly Slice[];

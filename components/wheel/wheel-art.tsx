@@ -9,8 +9,8 @@ import {
   reachOf,
   spokesPath,
   wedgePath,
-} from "@/lib/journal/wheel-geometry";
-import type { Slice } from "@/lib/journal/wheel-slices";
+} from "@/lib/journal/wheel/geometry";
+import type { Slice } from "@/lib/journal/wheel/slices";
 import { tinted } from "@/lib/look/colour";
 
 /** Which wedge of how many, on a wheel whose square has this side. */

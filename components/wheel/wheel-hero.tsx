@@ -5,9 +5,9 @@ import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, NamedFigure } from "@/components/kit/marks";
 import { figuresOf } from "@/lib/journal/assessment/standing";
-import { averageText, changeWords, scoreText } from "@/lib/journal/scores";
-import { cornerDepth } from "@/lib/journal/wheel-geometry";
-import type { Slice } from "@/lib/journal/wheel-slices";
+import { cornerDepth } from "@/lib/journal/wheel/geometry";
+import type { Slice } from "@/lib/journal/wheel/slices";
+import { averageText, changeWords, scoreText } from "@/lib/language/figures";
 
 import { openArea } from "./area-rows";
 import { LifeWheel } from "./life-wheel";

@@ -7,7 +7,8 @@ import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { Section } from "@/components/kit/panel";
 import { standingSentence } from "@/lib/journal/assessment/standing";
-import { ageText, dateText, dayOf, monthName, monthOf } from "@/lib/journal/dates";
+import { dayOf, monthOf } from "@/lib/journal/dates";
+import { ageText, dateText, monthName } from "@/lib/language/dates";
 import { useStanding } from "@/lib/state/assessment";
 import { useToday } from "@/lib/state/surroundings";
 

@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { Text } from "react-native";
 
 import { themedStyles, useLook } from "@/components/kit/look";
-import type { FigureText } from "@/lib/journal/scores";
-import { FIGURE_SIZE, figureOn } from "@/lib/journal/wedge-figure";
-import { NAME_HEIGHT, namePlace, radiusWithNames } from "@/lib/journal/wheel-geometry";
-import type { Slice } from "@/lib/journal/wheel-slices";
+import { NAME_HEIGHT, namePlace, radiusWithNames } from "@/lib/journal/wheel/geometry";
+import type { Slice } from "@/lib/journal/wheel/slices";
+import { FIGURE_SIZE, figureOn } from "@/lib/journal/wheel/wedge-figure";
+import type { FigureText } from "@/lib/language/figures";
+import { figureOrDash } from "@/lib/language/figures";
 import { inkOn } from "@/lib/look/colour";
 import { FACES } from "@/lib/look/type";
 
@@ -43,7 +44,8 @@ export function WedgeFigure(
   const styles = useStyles();
   const look = useLook();
   const radius = radiusWithNames(size, count);
-  const { text, x, y, inside } = figureOn({ index, count, radius, score }, show);
+  const text = figureOrDash(score, show);
+  const { x, y, inside } = figureOn({ index, count, radius, score }, text);
   const box = { left: (size - FIGURE.width) / 2 + x, top: (size - FIGURE.height) / 2 + y };
   return (
     <Text

@@ -7,10 +7,10 @@ import { Column, Row } from "@/components/kit/flow";
 import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { Section } from "@/components/kit/panel";
-import { averageText } from "@/lib/journal/scores";
 import type { AreaYear, YearFigures } from "@/lib/journal/year/figures";
-import { areaSentence, baselineText, shareText } from "@/lib/journal/year/sentences";
 import { TREND_SIZE, trendPaths } from "@/lib/journal/year/trend-geometry";
+import { averageText } from "@/lib/language/figures";
+import { areaSentence, baselineText, shareText } from "@/lib/language/year";
 import { GAPS } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
 

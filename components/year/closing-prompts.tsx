@@ -9,7 +9,7 @@ import { OwnWords } from "@/components/kit/own-words";
 import { Panel, Section } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
 import { YEAR_PROMPTS } from "@/lib/content/year-prompts";
-import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/fields";
+import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import {
   answeredPrompts,
   closeYear,

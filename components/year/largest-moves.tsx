@@ -8,17 +8,12 @@ import { Column, Row } from "@/components/kit/flow";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { OwnWords } from "@/components/kit/own-words";
 import { Panel, Section } from "@/components/kit/panel";
-import { groupedBy } from "@/lib/journal/remembered";
+import { groupedBy } from "@/lib/journal/collections";
 import type { Reflection } from "@/lib/journal/schema";
-import { changeWords } from "@/lib/journal/scores";
 import type { YearFigures } from "@/lib/journal/year/figures";
 import { largestMoves, type Move, wordsAbout } from "@/lib/journal/year/moves";
-import {
-  missingMoveSentence,
-  moveSentence,
-  moveTitle,
-  reflectionParts,
-} from "@/lib/journal/year/sentences";
+import { changeWords } from "@/lib/language/figures";
+import { missingMoveSentence, moveSentence, moveTitle, reflectionParts } from "@/lib/language/year";
 import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
 

@@ -11,10 +11,11 @@ import { Sheet } from "@/components/kit/sheet";
 import { Tap } from "@/components/kit/tap";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
-import { dateText, monthName, monthOf, yearOf } from "@/lib/journal/dates";
-import { averageText } from "@/lib/journal/scores";
+import { monthOf, yearOf } from "@/lib/journal/dates";
 import { type MonthFigures, monthFigures, type YearFigures } from "@/lib/journal/year/figures";
-import { monthSentence } from "@/lib/journal/year/sentences";
+import { dateText, monthName } from "@/lib/language/dates";
+import { averageText } from "@/lib/language/figures";
+import { monthSentence } from "@/lib/language/year";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
 

@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
 import { Panel, Section } from "@/components/kit/panel";
 import { type Deed, deedsIn } from "@/lib/journal/year/deeds";
-import { dayText, deedSentence, deedTitle } from "@/lib/journal/year/sentences";
+import { dayText, deedSentence, deedTitle } from "@/lib/language/year";
 
 import { CardGrid } from "./card-grid";
 import { useYearSource } from "./use-year-source";

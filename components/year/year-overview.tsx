@@ -10,9 +10,9 @@ import { NamedFigure } from "@/components/kit/marks";
 import { EmptyState, Panel } from "@/components/kit/panel";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { yearOf } from "@/lib/journal/dates";
-import { averageText } from "@/lib/journal/scores";
 import { averageWheel, type YearFigures } from "@/lib/journal/year/figures";
-import { coverageSentence, headlineFigures, standings } from "@/lib/journal/year/sentences";
+import { averageText } from "@/lib/language/figures";
+import { coverageSentence, headlineFigures, standings } from "@/lib/language/year";
 import { GAPS } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { AppText } from "@/components/kit/app-text";
 import { yearOf } from "@/lib/journal/dates";
 import type { YearFigures } from "@/lib/journal/year/figures";
-import { HOW_FIGURES_ARE_MADE } from "@/lib/journal/year/sentences";
+import { HOW_FIGURES_ARE_MADE } from "@/lib/language/year";
 import { useToday } from "@/lib/state/surroundings";
 
 import { ClosingPrompts, LastYearsAnswers } from "./closing-prompts";

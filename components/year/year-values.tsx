@@ -5,8 +5,8 @@ import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
 import { OwnWords } from "@/components/kit/own-words";
 import { Panel, Section } from "@/components/kit/panel";
-import { turnsSentence } from "@/lib/journal/year/sentences";
 import { valueChangesIn } from "@/lib/journal/year/value-changes";
+import { turnsSentence } from "@/lib/language/year";
 import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
 

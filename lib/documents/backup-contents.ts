@@ -1,6 +1,6 @@
-import { DEFAULT_AREAS, withDefaultAreas } from "@/lib/journal/blank";
-import type { Edit } from "@/lib/journal/edit";
+import type { Edit } from "@/lib/journal/edits/edit";
 import { type Journal, LIST_NAMES, type ListName } from "@/lib/journal/schema";
+import { DEFAULT_AREAS, withDefaultAreas } from "@/lib/journal/schema/blank";
 import { countOf, listOf } from "@/lib/journal/wording";
 
 /** The records that a person would count. Answers, marks and unchosen words go with them. */

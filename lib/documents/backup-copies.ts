@@ -1,7 +1,7 @@
-import { checksum } from "@/lib/journal/checksum";
-import { groupedBy } from "@/lib/journal/remembered";
+import { groupedBy } from "@/lib/journal/collections";
 
 import { type Backup, readBackupData } from "./backup-reader";
+import { checksum } from "./checksum";
 
 /** A safety copy holds a backup's `data`. Its name says the rest, so listing reads no file. */
 export interface Copy {

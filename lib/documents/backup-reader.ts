@@ -1,9 +1,5 @@
 import * as v from "valibot";
 
-import { BLANK_JOURNAL } from "@/lib/journal/blank";
-import { type Fault, identityOf, recordFault, settingsFault } from "@/lib/journal/checks";
-import { timestamp } from "@/lib/journal/fields";
-import { soundRecordTest } from "@/lib/journal/quick-check";
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -12,6 +8,10 @@ import {
   type ListName,
   type Settings,
 } from "@/lib/journal/schema";
+import { BLANK_JOURNAL } from "@/lib/journal/schema/blank";
+import { type Fault, identityOf, recordFault, settingsFault } from "@/lib/journal/schema/checks";
+import { timestamp } from "@/lib/journal/schema/fields";
+import { soundRecordTest } from "@/lib/journal/schema/quick-check";
 
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./backup";
 import { excessOf, LARGEST_BACKUP, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";

@@ -1,6 +1,6 @@
-import { withDefaultAreas } from "@/lib/journal/blank";
-import { remembered } from "@/lib/journal/remembered";
+import { memoized } from "@/lib/journal/collections";
 import { type CollectionName, type Journal, LIST_NAMES } from "@/lib/journal/schema";
+import { withDefaultAreas } from "@/lib/journal/schema/blank";
 
 // One measure for saving, exporting and importing, so that what one allows the others do too.
 
@@ -16,7 +16,7 @@ export function byteLength(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-export const jsonBytes = remembered((value: object): number => byteLength(JSON.stringify(value)));
+export const jsonBytes = memoized((value: object): number => byteLength(JSON.stringify(value)));
 
 /** Spares most journals the measuring: a UTF-16 unit is three bytes at most. */
 export function surelyFits(jsonLength: number): boolean {

@@ -6,7 +6,7 @@ import { saveAssessment } from "@/lib/journal/assessment/save";
 import { addAnchor } from "@/lib/journal/compass/anchors";
 import { addGoal, deleteGoal } from "@/lib/journal/compass/goals";
 import { addStep, tickStep } from "@/lib/journal/compass/steps";
-import { runEdit } from "@/lib/journal/edit";
+import { runEdit } from "@/lib/journal/edits/edit";
 import { deleteAssessment } from "@/lib/journal/history/delete-assessment";
 import { writeNote } from "@/lib/journal/notes/notes";
 import { addReflection, describeTen } from "@/lib/journal/reflection/edits";

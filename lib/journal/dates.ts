@@ -13,11 +13,6 @@ interface Dated {
   localDate?: string;
 }
 
-const MONTH_NAMES =
-  "January February March April May June July August September October November December".split(
-    " ",
-  );
-
 /** The day of an instant in the device's time zone. */
 export function localDateAt(instant: string | Date): string {
   return dayjs(instant).format("YYYY-MM-DD");
@@ -66,27 +61,12 @@ export function monthOf(date: string): number {
   return Number(date.slice(5, 7));
 }
 
-export function monthName(month: number): string {
-  return MONTH_NAMES[month - 1] ?? "";
-}
-
 /** Days since 1970. Counted in UTC so that a clock change never makes a day longer. */
 export function dayNumber(date: string): number {
   return Date.UTC(yearOf(date), monthOf(date) - 1, Number(date.slice(8, 10))) / 86_400_000;
 }
 
-/** "6 Jan 2027", or "6 Jan" when `today` is given and in the same year. */
-export function dateText(date: string, today?: string): string {
-  const dayAndMonth = `${Number(date.slice(8, 10))} ${monthName(monthOf(date)).slice(0, 3)}`;
-  return today && yearOf(today) === yearOf(date) ? dayAndMonth : `${dayAndMonth} ${yearOf(date)}`;
-}
-
-/** "today", "yesterday", "3 weeks ago". A day that is still ahead, after flying west, is today. */
-export function ageText(date: string, today: string): string {
-  const days = dayNumber(today) - dayNumber(date);
-  if (days < 2) return days === 1 ? "yesterday" : "today";
-  if (days < 14) return `${days} days ago`;
-  const months = dayjs(today).diff(date, "month");
-  if (months < 2) return `${Math.floor(days / 7)} weeks ago`;
-  return months < 24 ? `${months} months ago` : `${Math.floor(months / 12)} years ago`;
+/** Whole calendar months from one day to a later one. */
+export function monthsBetween(earlier: string, later: string): number {
+  return dayjs(later).diff(earlier, "month");
 }

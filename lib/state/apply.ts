@@ -1,4 +1,5 @@
-import type { Edit } from "@/lib/journal/edit";
+import type { Edit } from "@/lib/journal/edits/edit";
+import { refusalText } from "@/lib/language/refusals";
 
 import { requirePro } from "./pro-gate";
 import { celebrate, showMessage } from "./prompts";
@@ -32,7 +33,7 @@ export async function apply<Input>(edit: Edit<Input>, input: Input): Promise<Out
     return { saved: false, remedy };
   }
   if (result.refused === "rule") {
-    showMessage(result.message);
+    showMessage(refusalText(result.code));
   } else if (result.refused === "needsAnswer") {
     return { saved: false, needsAnswer: true };
   } else if (await requirePro(result.feature)) {

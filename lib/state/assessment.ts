@@ -9,11 +9,11 @@ import {
   sliderScore,
   withSlider,
 } from "@/lib/journal/assessment/draft";
+import { latestAssessment } from "@/lib/journal/assessment/lookups";
 import { saveAssessment } from "@/lib/journal/assessment/save";
 import { type Standing, standingOf } from "@/lib/journal/assessment/standing";
 import { localDateAt } from "@/lib/journal/dates";
-import { latestAssessment } from "@/lib/journal/lookups";
-import { allows } from "@/lib/journal/plans";
+import { allows } from "@/lib/journal/pro/plans";
 
 import { apply } from "./apply";
 import { commitSlot, draftSlot, readSlot, useSlotPart, writeSlot } from "./drafts";

@@ -2,10 +2,10 @@ import { handOverFile } from "@/lib/device/files";
 import { fittedBackup, type Gaps } from "@/lib/documents/backup";
 import type { Backup } from "@/lib/documents/backup-reader";
 import { LARGEST_BACKUP } from "@/lib/documents/backup-size";
-import { collectionsText } from "@/lib/journal/collection-words";
 import { type Moment, momentAt } from "@/lib/journal/dates";
-import { plainDate } from "@/lib/journal/fields";
 import type { Journal } from "@/lib/journal/schema";
+import { plainDate } from "@/lib/journal/schema/fields";
+import { collectionsText } from "@/lib/language/collections";
 
 import { type Notice, showNotice, whileBusy } from "./backup-status";
 import { commitSlot, deviceSlot } from "./drafts";

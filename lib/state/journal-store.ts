@@ -1,8 +1,8 @@
 import { create } from "zustand";
 
-import { BLANK_JOURNAL } from "@/lib/journal/blank";
-import { allows, type ProFeature } from "@/lib/journal/plans";
+import { allows, type ProFeature } from "@/lib/journal/pro/plans";
 import type { Journal } from "@/lib/journal/schema";
+import { BLANK_JOURNAL } from "@/lib/journal/schema/blank";
 import type { Opened } from "@/lib/storage/journal-storage";
 
 export interface JournalState extends Opened {

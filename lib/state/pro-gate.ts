@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { create } from "zustand";
 
-import { allows, type ProFeature } from "@/lib/journal/plans";
+import { allows, type ProFeature } from "@/lib/journal/pro/plans";
 
 import { currentJournal } from "./journal-store";
 

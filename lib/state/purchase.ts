@@ -5,6 +5,7 @@ import { proStore } from "@/lib/device/billing/choose-store";
 import { isConnected } from "@/lib/device/connection";
 import { watchPresence } from "@/lib/device/presence";
 import { localDateAt } from "@/lib/journal/dates";
+import { recordEntitlement } from "@/lib/journal/edits/settings";
 import {
   type Occasion,
   type PurchaseNotes,
@@ -12,7 +13,6 @@ import {
   standingAfter,
   type StoreAnswer,
 } from "@/lib/journal/pro/entitlement";
-import { recordEntitlement } from "@/lib/journal/settings";
 
 import { apply } from "./apply";
 import { commitSlot, deviceSlot, readSlot } from "./drafts";

@@ -11,9 +11,9 @@ import {
   watchReminderTaps,
 } from "@/lib/device/notifications";
 import { watchPresence } from "@/lib/device/presence";
+import { changePreferences } from "@/lib/journal/edits/settings";
 import { mayStillArrive, monthlyTimeOf } from "@/lib/journal/reminder/timing";
 import type { Settings } from "@/lib/journal/schema";
-import { changePreferences } from "@/lib/journal/settings";
 
 import { apply } from "./apply";
 import { commitSlot, deviceSlot, readSlot } from "./drafts";

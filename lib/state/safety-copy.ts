@@ -6,8 +6,8 @@ import { watchPresence } from "@/lib/device/presence";
 import { backupData } from "@/lib/documents/backup";
 import { filledLists, hasEntries } from "@/lib/documents/backup-contents";
 import { copiesBySeries, type Copy, copyName } from "@/lib/documents/backup-copies";
-import { checksum } from "@/lib/journal/checksum";
-import { NO_CHANGE } from "@/lib/journal/edit";
+import { checksum } from "@/lib/documents/checksum";
+import { NO_CHANGE } from "@/lib/journal/edits/edit";
 import { type Journal, LIST_NAMES } from "@/lib/journal/schema";
 
 import { commitSlot, deviceSlot, readSlot } from "./drafts";

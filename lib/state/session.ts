@@ -5,7 +5,7 @@ import { claimJournal } from "@/lib/device/sole-window";
 import type { Gaps } from "@/lib/documents/backup";
 import { replaceJournal } from "@/lib/documents/backup-contents";
 import { momentAt } from "@/lib/journal/dates";
-import type { Edit } from "@/lib/journal/edit";
+import type { Edit } from "@/lib/journal/edits/edit";
 import { COLLECTION_NAMES, type CollectionName, type Journal } from "@/lib/journal/schema";
 import { EditQueue, type Settled } from "@/lib/storage/edit-queue";
 import { JournalStorage, type Opened } from "@/lib/storage/journal-storage";

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import * as v from "valibot";
 
-import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/fields";
+import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/schema/fields";
 
 import type { Outcome } from "./apply";
 import { commitSlot, draftSlot, readSlot, useSlot } from "./drafts";

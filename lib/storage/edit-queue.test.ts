@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 
-import { refuse } from "@/lib/journal/edit";
+import { refuse } from "@/lib/journal/edits/edit";
 import { contextOn, NEW_JOURNAL } from "@/testing/journals";
 
 import { EditQueue } from "./edit-queue";

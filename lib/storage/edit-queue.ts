@@ -1,5 +1,5 @@
 import type { Moment } from "@/lib/journal/dates";
-import { type Accepted, type Edit, type EditResult, runEdit } from "@/lib/journal/edit";
+import { type Accepted, type Edit, type EditResult, runEdit } from "@/lib/journal/edits/edit";
 import type { Journal } from "@/lib/journal/schema";
 
 /** What became of an edit: saved, refused, or accepted but not saved. */

@@ -4,10 +4,10 @@ import { isDeepStrictEqual } from "node:util";
 
 import { BLANK_DRAFT } from "@/lib/journal/assessment/draft";
 import { saveAssessment } from "@/lib/journal/assessment/save";
-import { DEFAULT_AREAS } from "@/lib/journal/blank";
+import { changePreferences } from "@/lib/journal/edits/settings";
 import { addReflection } from "@/lib/journal/reflection/edits";
 import { BLANK_REFLECTION } from "@/lib/journal/reflection/form";
-import { changePreferences } from "@/lib/journal/settings";
+import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { inventJournal } from "@/testing/invent-journal";
 import { edited, NEW_JOURNAL } from "@/testing/journals";
 import { PhoneStorage } from "@/testing/phone-storage";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { DEFAULT_AREAS } from "@/lib/journal/blank";
+import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { inventJournal } from "@/testing/invent-journal";
 import { NEW_JOURNAL, storageEntries, testId, threeYears } from "@/testing/journals";
 import { PhoneStorage } from "@/testing/phone-storage";

@@ -1,6 +1,6 @@
 import { excessBytes, surelyFits } from "@/lib/documents/backup-size";
-import { BLANK_JOURNAL, withDefaultAreas } from "@/lib/journal/blank";
 import { COLLECTION_NAMES, type CollectionName, type Journal } from "@/lib/journal/schema";
+import { BLANK_JOURNAL, withDefaultAreas } from "@/lib/journal/schema/blank";
 
 import { HeadWriter, readMarker } from "./head-writer";
 import { headKey, type KeyValueStore, partPrefix, undoKey } from "./keys";

@@ -1,8 +1,5 @@
 import * as v from "valibot";
 
-import { BLANK_JOURNAL } from "@/lib/journal/blank";
-import { identityOf } from "@/lib/journal/checks";
-import { soundRecordTest } from "@/lib/journal/quick-check";
 import {
   type CollectionName,
   type Journal,
@@ -10,6 +7,9 @@ import {
   type Settings,
   settingsSchema,
 } from "@/lib/journal/schema";
+import { BLANK_JOURNAL } from "@/lib/journal/schema/blank";
+import { identityOf } from "@/lib/journal/schema/checks";
+import { soundRecordTest } from "@/lib/journal/schema/quick-check";
 
 import { type Found, parseJson, partPrefix } from "./keys";
 import { type Part, type SplitHead, splitHeadSchema } from "./parts";

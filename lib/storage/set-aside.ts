@@ -1,5 +1,5 @@
-import { checksum } from "@/lib/journal/checksum";
-import { groupedBy } from "@/lib/journal/remembered";
+import { checksum } from "@/lib/documents/checksum";
+import { groupedBy } from "@/lib/journal/collections";
 import type { CollectionName } from "@/lib/journal/schema";
 
 import { type KeyValueStore, SET_ASIDE_PREFIX, sliceText } from "./keys";

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { type Edit, needsPro } from "@/lib/journal/edit";
+import { type Edit, needsPro } from "@/lib/journal/edits/edit";
 import type { Journal } from "@/lib/journal/schema";
 import { apply } from "@/lib/state/apply";
 import { currentJournal } from "@/lib/state/journal-store";

@@ -2,7 +2,7 @@ import { act, cleanupAsync, fireEvent, screen } from "@testing-library/react-nat
 import { screen as routes } from "expo-router/testing-library";
 import { Linking, Platform } from "react-native";
 
-import type { Edit } from "@/lib/journal/edit";
+import type { Edit } from "@/lib/journal/edits/edit";
 import type { Journal } from "@/lib/journal/schema";
 import { apply } from "@/lib/state/apply";
 import { currentJournal } from "@/lib/state/journal-store";

@@ -1,1 +1,1 @@
-export { AreasScreen as default } from "@/components/areas/areas-screen";
+export { AreasScreen as default } from "@/components/area-settings/areas-screen";

@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 
-import { hasText } from "@/lib/journal/fields";
+import { hasText } from "@/lib/journal/schema/fields";
 
 import { type Content, type Markup, markup } from "./markup";
 

@@ -1,5 +1,3 @@
-import type { FigureText } from "@/lib/journal/scores";
-import { FIGURE_SIZE, figureOn } from "@/lib/journal/wedge-figure";
 import {
   NAME_HEIGHT,
   namePlace,
@@ -7,9 +5,12 @@ import {
   reachOf,
   spokesPath,
   wedgePath,
-} from "@/lib/journal/wheel-geometry";
-import type { Slice } from "@/lib/journal/wheel-slices";
+} from "@/lib/journal/wheel/geometry";
+import type { Slice } from "@/lib/journal/wheel/slices";
+import { FIGURE_SIZE, figureOn } from "@/lib/journal/wheel/wedge-figure";
 import { TREND_SIZE, trendPaths } from "@/lib/journal/year/trend-geometry";
+import type { FigureText } from "@/lib/language/figures";
+import { figureOrDash } from "@/lib/language/figures";
 import { inkOn, tinted } from "@/lib/look/colour";
 
 import { type Markup, markup } from "./markup";
@@ -34,7 +35,8 @@ export function wheelShapes(slices: readonly Slice[], size: number, radius = siz
 
 function wedgeFigures(slices: readonly Slice[], radius: number, show?: FigureText): Markup {
   const figures = slices.map(({ color, score }, index) => {
-    const { text, x, y, inside } = figureOn({ index, count: slices.length, radius, score }, show);
+    const text = figureOrDash(score, show);
+    const { x, y, inside } = figureOn({ index, count: slices.length, radius, score }, text);
     return markup`<text x="${Math.round(WHEEL_SIZE / 2 + x)}" y="${Math.round(WHEEL_SIZE / 2 + y)}" dy="0.35em" fill="${inside ? inkOn(color) : PAPER_LOOK.strong}">${text}</text>`;
   });
   return markup`<svg class="figure" width="${WHEEL_SIZE}" height="${WHEEL_SIZE}" font-size="${FIGURE_SIZE}" text-anchor="middle">${figures}</svg>`;

@@ -1,17 +1,14 @@
-import { dateText, dayOf, doneDayOf, inDateOrder } from "@/lib/journal/dates";
-import {
-  activeAreas,
-  goalMetOn,
-  type HeldValue,
-  heldValues,
-  latestAssessment,
-  stepsByGoal,
-} from "@/lib/journal/lookups";
+import { activeAreas } from "@/lib/journal/areas/lookups";
+import { latestAssessment } from "@/lib/journal/assessment/lookups";
+import { goalMetOn, stepsByGoal } from "@/lib/journal/compass/lookups";
+import { dayOf, doneDayOf, inDateOrder } from "@/lib/journal/dates";
 import type { Goal, Journal, Review } from "@/lib/journal/schema";
-import { scoreText } from "@/lib/journal/scores";
-import { slicesOf } from "@/lib/journal/wheel-slices";
+import { type HeldValue, heldValues } from "@/lib/journal/values/lookups";
+import { slicesOf } from "@/lib/journal/wheel/slices";
 import { countOf } from "@/lib/journal/wording";
 import { answeredPrompts } from "@/lib/journal/year/close-year";
+import { dateText } from "@/lib/language/dates";
+import { scoreText } from "@/lib/language/figures";
 
 import { hint, passage, section, stepTable } from "./blocks";
 import { type Markup, markup } from "./markup";

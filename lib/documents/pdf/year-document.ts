@@ -1,8 +1,6 @@
 import { clsx } from "clsx";
 
-import { dateText, monthName } from "@/lib/journal/dates";
 import type { Journal } from "@/lib/journal/schema";
-import { averageText, changeText, type FigureText } from "@/lib/journal/scores";
 import { answeredPrompts, closingReview } from "@/lib/journal/year/close-year";
 import { type Deed, deedsIn } from "@/lib/journal/year/deeds";
 import {
@@ -12,6 +10,9 @@ import {
   yearFigures,
 } from "@/lib/journal/year/figures";
 import { largestMoves, wordsAbout } from "@/lib/journal/year/moves";
+import { type ValueChange, valueChangesIn } from "@/lib/journal/year/value-changes";
+import { dateText, monthName } from "@/lib/language/dates";
+import { averageText, changeText, type FigureText } from "@/lib/language/figures";
 import {
   baselineText,
   coverageSentence,
@@ -27,8 +28,7 @@ import {
   shareText,
   standings,
   turnsSentence,
-} from "@/lib/journal/year/sentences";
-import { type ValueChange, valueChangesIn } from "@/lib/journal/year/value-changes";
+} from "@/lib/language/year";
 
 import { hint, passage, section, stepTable } from "./blocks";
 import { type Markup, markup } from "./markup";

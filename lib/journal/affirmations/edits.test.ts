@@ -1,7 +1,7 @@
 import { contextOn, edited, NEW_JOURNAL, threeYears } from "@/testing/journals";
 
-import { runEdit } from "../edit";
 import { deleteAffirmation, setUseInBreathing, writeAffirmation } from "./edits";
+import { runEdit } from "../edits/edit";
 
 test("a new affirmation is trimmed and used in breathing, and counts emoji once", () => {
   const text = "🌱".repeat(200);

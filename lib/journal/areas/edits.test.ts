@@ -11,8 +11,8 @@ import {
   withPro,
 } from "@/testing/journals";
 
-import { type Edit, type EditResult, runEdit } from "../edit";
-import { activeAreas } from "../lookups";
+import { activeAreas } from "./lookups";
+import { type Edit, type EditResult, runEdit } from "../edits/edit";
 import type { Journal } from "../schema";
 import { addToWheel, removeArea, restyleArea, WHEEL_FULL } from "./edits";
 import { freshColour, inactiveAreas } from "./rules";

@@ -1,9 +1,9 @@
-import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edit";
-import { activeAreas } from "../lookups";
-import { oneLine } from "../one-line";
-import { allows, PLANS } from "../plans";
-import type { LifeArea } from "../schema";
+import { activeAreas } from "./lookups";
 import { isDeletable, isRated, nameProblem, needsReplacement } from "./rules";
+import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edits/edit";
+import { allows, PLANS } from "../pro/plans";
+import type { LifeArea } from "../schema";
+import { oneLine } from "../text/one-line";
 
 export type AreaLook = Pick<LifeArea, "name" | "color">;
 
@@ -20,15 +20,15 @@ function withPro<Input>(edit: Edit<Input>): Edit<Input> {
 /** Adds an area after the others, or reactivates one in its old place. */
 export const addToWheel = withPro<Newcomer>((journal, newcomer, { newId }) => {
   const { lifeAreas } = journal;
-  if (activeAreas(journal).length >= PLANS.pro.maxAreas) return refuse(WHEEL_FULL);
+  if (activeAreas(journal).length >= PLANS.pro.maxAreas) return refuse("wheelFull");
   if ("id" in newcomer) {
     if (!lifeAreas.some(({ id, active }) => id === newcomer.id && !active)) {
-      return refuse("That area is already on the wheel, or has been deleted.");
+      return refuse("areaUnavailable");
     }
     return { changes: { lifeAreas: patchRecord(lifeAreas, newcomer.id, { active: true }) } };
   }
   const problem = nameProblem(lifeAreas, newcomer.name);
-  if (problem) return refuse(problem);
+  if (problem) return refuse("nameUnusable");
   const added: LifeArea = {
     id: newId(),
     name: oneLine(newcomer.name),
@@ -47,7 +47,7 @@ export const restyleArea = withPro<AreaLook & { id: string; confirmed?: boolean 
     if (!area) return NO_CHANGE;
     const name = oneLine(input.name);
     const problem = nameProblem(journal.lifeAreas, name, id);
-    if (problem) return refuse(problem);
+    if (problem) return refuse("nameUnusable");
     const renamed = name !== oneLine(area.name);
     if (renamed && !confirmed && isRated(journal, id)) return { refused: "needsAnswer" };
     return { changes: { lifeAreas: patchRecord(journal.lifeAreas, id, { name, color }) } };

@@ -1,10 +1,11 @@
 import { AREA_COLOURS } from "@/lib/look/palettes";
 
-import { hasText } from "../fields";
-import { activeAreas, areasInOrder, reflectionsByArea } from "../lookups";
-import { oneLine } from "../one-line";
-import { PLANS } from "../plans";
+import { activeAreas, areasInOrder } from "./lookups";
+import { PLANS } from "../pro/plans";
+import { reflectionsByArea } from "../reflection/lookups";
 import type { Journal, LifeArea } from "../schema";
+import { hasText } from "../schema/fields";
+import { oneLine } from "../text/one-line";
 
 /** Every area that is not on the wheel. Without Pro, that is all but the default eight. */
 export function inactiveAreas(journal: Pick<Journal, "lifeAreas" | "settings">): LifeArea[] {

@@ -1,12 +1,12 @@
 import * as v from "valibot";
 
 import { statementsFor } from "@/lib/content/statements";
+import { dateText } from "@/lib/language/dates";
 
-import { dateText } from "../dates";
-import { assessmentsInOrder } from "../lookups";
-import { remembered } from "../remembered";
+import { assessmentsInOrder } from "./lookups";
+import { memoized } from "../collections";
 import type { Journal, LifeArea } from "../schema";
-import { scoreFromAnswers } from "../scores";
+import { scoreFromAnswers } from "../wheel/scores";
 
 /** An assessment under way. It holds both modes, so switching loses neither. */
 export const assessmentDraftSchema = v.object({
@@ -38,7 +38,7 @@ export function begunText({ begunOn }: AssessmentDraft, today: string): string |
 }
 
 /** Each area's most recent score, from whichever assessment rated it last. */
-export const mostRecentScores = remembered((assessments: Journal["assessments"]): Scores =>
+export const mostRecentScores = memoized((assessments: Journal["assessments"]): Scores =>
   assessmentsInOrder(assessments).reduce((all, { scores }) => Object.assign(all, scores), {}),
 );
 

@@ -1,6 +1,7 @@
-import { hasText } from "../fields";
+import { scoreText } from "@/lib/language/figures";
+
 import type { LifeArea } from "../schema";
-import { scoreText } from "../scores";
+import { hasText } from "../schema/fields";
 
 // What stands beside an area while it is being rated.
 

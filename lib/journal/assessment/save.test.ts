@@ -7,11 +7,11 @@ import {
   withPro,
 } from "@/testing/journals";
 
-import { DEFAULT_AREAS } from "../blank";
-import { latestAssessment } from "../lookups";
 import { areasLeft, BLANK_DRAFT, withAnswer, withSlider } from "./draft";
+import { latestAssessment } from "./lookups";
 import { saveAssessment } from "./save";
 import { answersBehind } from "./standing";
+import { DEFAULT_AREAS } from "../schema/blank";
 
 const [HEALTH] = DEFAULT_AREAS;
 const scoresIn = (journal) => Object.values(latestAssessment(journal).scores);

@@ -1,11 +1,12 @@
 import { statementsFor } from "@/lib/content/statements";
 
+import { activeAreas } from "../areas/lookups";
 import { dayOf } from "../dates";
-import { type Edit, patchRecord, refuse } from "../edit";
-import { activeAreas, assessmentsInOrder } from "../lookups";
-import type { QuestionAnswer } from "../schema";
-import { scoreFromAnswers } from "../scores";
 import { answersIn, areasLeft, type AssessmentDraft, mostRecentScores, sliderScore } from "./draft";
+import { assessmentsInOrder } from "./lookups";
+import { type Edit, patchRecord, refuse } from "../edits/edit";
+import type { QuestionAnswer } from "../schema";
+import { scoreFromAnswers } from "../wheel/scores";
 
 /** Saves the mode that is showing. Today's assessment is replaced only when asked, and keeps its id. */
 export const saveAssessment: Edit<{ draft: AssessmentDraft; replace?: boolean }> = (
@@ -14,7 +15,7 @@ export const saveAssessment: Edit<{ draft: AssessmentDraft; replace?: boolean }>
   { now, newId },
 ) => {
   const areas = activeAreas(journal);
-  if (areasLeft(draft, areas).length > 0) return refuse("Answer every statement before you save.");
+  if (areasLeft(draft, areas).length > 0) return refuse("statementsLeft");
   const todays = assessmentsInOrder(journal.assessments).findLast(
     (assessment) => dayOf(assessment) === now.localDate,
   );

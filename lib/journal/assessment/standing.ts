@@ -1,12 +1,14 @@
 import { statementsFor } from "@/lib/content/statements";
+import { scoreText } from "@/lib/language/figures";
 
+import { assessmentsInOrder, latestAssessment } from "./lookups";
+import { activeAreas } from "../areas/lookups";
 import { inactiveAreas } from "../areas/rules";
-import { DEFAULT_AREAS } from "../blank";
-import { activeAreas, assessmentsInOrder, latestAssessment } from "../lookups";
-import { allows } from "../plans";
+import { allows } from "../pro/plans";
 import type { Assessment, Journal } from "../schema";
-import { meanScore, scoreChange, scoreText } from "../scores";
-import { type Slice, slicesOf } from "../wheel-slices";
+import { DEFAULT_AREAS } from "../schema/blank";
+import { meanScore, scoreChange } from "../wheel/scores";
+import { type Slice, slicesOf } from "../wheel/slices";
 import { countOf, listOf } from "../wording";
 
 // How things stand in the latest assessment: what the home screen and an area's page say.

@@ -2,9 +2,9 @@ import fc from "fast-check";
 
 import { NEW_JOURNAL, threeYears } from "@/testing/journals";
 
-import { heldValues } from "../lookups";
 import { cueAt, cuesOf } from "./cues";
 import { breathAt } from "./pacing";
+import { heldValues } from "../values/lookups";
 
 test("every instant of every cycle counts 4 in, 2 held and 6 out", () => {
   const seconds = [

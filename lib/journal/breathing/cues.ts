@@ -1,6 +1,6 @@
-import { hasText } from "../fields";
-import { heldValues } from "../lookups";
 import type { Journal } from "../schema";
+import { hasText } from "../schema/fields";
+import { heldValues } from "../values/lookups";
 
 /** What one cycle shows. */
 export interface Cue {

@@ -1,12 +1,12 @@
 import fc from "fast-check";
 
+import { caveats, rowLabel, summarySentence } from "@/lib/language/compare";
 import { someAssessments } from "@/testing/arbitrary-assessments";
 import { assessmentOn, TWELVE_AREAS } from "@/testing/journals";
 
-import { DEFAULT_AREAS } from "../blank";
 import { byLargestChange, comparisonOf } from "./comparison";
-import { caveats, rowLabel, summarySentence } from "./sentences";
 import { checkInsOf } from "../history/check-ins";
+import { DEFAULT_AREAS } from "../schema/blank";
 
 // The reference works on decimal text and finds a mean by trying every candidate.
 const tenths = (score) => Number(score.toFixed(1).replace(".", ""));

@@ -1,5 +1,5 @@
 import type { Assessment, LifeArea } from "../schema";
-import { meanScore, scoreChange } from "../scores";
+import { meanScore, scoreChange } from "../wheel/scores";
 
 /** A score that is missing means "not rated", and then there is no change either. */
 export interface AreaChange {

@@ -1,8 +1,8 @@
 import { assessmentOn, NEW_JOURNAL, testId } from "@/testing/journals";
 
-import { DEFAULT_AREAS } from "../blank";
 import { excerptOf, storiesBetween } from "./stories";
 import { checkInsOf } from "../history/check-ins";
+import { DEFAULT_AREAS } from "../schema/blank";
 
 const [health, career] = DEFAULT_AREAS;
 const assessments = ["2026-01-10", "2026-02-10", "2026-03-10"].map((day) =>

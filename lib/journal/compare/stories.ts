@@ -1,6 +1,6 @@
+import { groupedBy } from "../collections";
 import { compareInstants, compareText, doneDayOf } from "../dates";
 import { type CheckIn, reflectionsWith } from "../history/check-ins";
-import { groupedBy } from "../remembered";
 import type { Journal, Reflection, Step } from "../schema";
 import { type Pair, SIDES } from "./pairs";
 

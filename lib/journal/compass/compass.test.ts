@@ -3,8 +3,7 @@ import fc from "fast-check";
 import { GOAL_ID, stepId, withGoal } from "@/testing/goals";
 import { contextOn, edited, NEW_JOURNAL, testId, threeYears, withPro } from "@/testing/journals";
 
-import { type Edit, type EditResult, runEdit } from "../edit";
-import { goalMetOn } from "../lookups";
+import { goalMetOn } from "./lookups";
 import type { Journal } from "../schema";
 import { addAnchor } from "./anchors";
 import { completedGoals, goalsInOrder, recentSteps, stepsOf } from "./goal-lists";
@@ -19,6 +18,7 @@ import {
   reviseGoal,
 } from "./goals";
 import { addStep, deleteStep, putStepBack, tickStep } from "./steps";
+import { type Edit, type EditResult, runEdit } from "../edits/edit";
 
 const DETAILS: GoalDetails = { title: " Run 5 km ", horizon: 1, valueIds: [] };
 const NEEDS_PRO = { refused: "pro", feature: "goals" };

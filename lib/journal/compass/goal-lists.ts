@@ -1,8 +1,8 @@
 import { compareInstants, compareText, doneDayOf } from "../dates";
-import { goalMetOn, stepsByGoal } from "../lookups";
-import { oneLine } from "../one-line";
-import { remembered } from "../remembered";
+import { goalMetOn, stepsByGoal } from "./lookups";
+import { memoized } from "../collections";
 import type { Goal, Journal, Reflection, Step } from "../schema";
+import { oneLine } from "../text/one-line";
 
 export const GOAL_STATUSES = ["active", "done", "archived"] as const;
 
@@ -17,7 +17,7 @@ export function doneCount(steps: readonly Step[]): number {
 }
 
 /** Active, then done, then archived; the newest first within each. */
-export const goalsInOrder = remembered((goals: Journal["goals"]): readonly Goal[] =>
+export const goalsInOrder = memoized((goals: Journal["goals"]): readonly Goal[] =>
   [...goals]
     .reverse()
     .sort(
@@ -27,7 +27,7 @@ export const goalsInOrder = remembered((goals: Journal["goals"]): readonly Goal[
     ),
 );
 
-export const activeGoals = remembered((goals: Journal["goals"]): readonly Goal[] =>
+export const activeGoals = memoized((goals: Journal["goals"]): readonly Goal[] =>
   goalsInOrder(goals).filter((goal) => goal.status === "active"),
 );
 
@@ -54,23 +54,23 @@ function latestDoneFirst<Item extends { doneAt?: string }>(
 
 type Plans = Pick<Journal, "goals" | "steps">;
 
-/** As `remembered`, for a list that depends on both collections. */
-function rememberedForPlans<Item>(
+/** As `memoized`, for a list that depends on both collections. */
+function memoizedForGoals<Item>(
   derive: (plans: Plans) => readonly Item[],
 ): (plans: Plans) => readonly Item[] {
-  const lookUp = remembered((goals: Plans["goals"]) =>
-    remembered((steps: Plans["steps"]) => derive({ goals, steps })),
+  const lookUp = memoized((goals: Plans["goals"]) =>
+    memoized((steps: Plans["steps"]) => derive({ goals, steps })),
   );
   return ({ goals, steps }) => lookUp(goals)(steps);
 }
 
-export const completedGoals = rememberedForPlans(({ goals, steps }) => {
+export const completedGoals = memoizedForGoals(({ goals, steps }) => {
   const done = goals.filter((goal) => goal.status === "done");
   return latestDoneFirst(done, (goal) => goalMetOn(goal, steps));
 });
 
 /** A step whose goal is gone is skipped. */
-export const recentSteps = rememberedForPlans(({ goals, steps }) => {
+export const recentSteps = memoizedForGoals(({ goals, steps }) => {
   const known = new Set(goals.map((goal) => goal.id));
   const done = steps.filter((step) => step.done && known.has(step.goalId));
   return latestDoneFirst(done, doneDayOf);

@@ -1,13 +1,13 @@
 import type { Moment } from "../dates";
-import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edit";
-import { goalMetOn } from "../lookups";
-import { oneLine } from "../one-line";
-import { planOf } from "../plans";
+import { goalMetOn } from "./lookups";
+import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edits/edit";
+import { planOf } from "../pro/plans";
 import type { Goal, Journal } from "../schema";
+import { oneLine } from "../text/one-line";
 
 export type GoalDetails = Pick<Goal, "title" | "horizon" | "areaId" | "valueIds" | "targetDate">;
 
-export const GOAL_GONE = refuse("This goal has been deleted.");
+export const GOAL_GONE = refuse("goalGone");
 export const NOT_DONE = { doneAt: undefined, doneLocalDate: undefined };
 
 export function doneAt(now: Moment): Pick<Goal, "doneAt" | "doneLocalDate"> {

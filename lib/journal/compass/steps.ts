@@ -6,7 +6,7 @@ import {
   patchRecord,
   refuse,
   withoutRecord,
-} from "../edit";
+} from "../edits/edit";
 import type { Goal, Journal, Step } from "../schema";
 import { stepsOf } from "./goal-lists";
 import { allowsHorizon, completed, doneAt, GOAL_GONE, goalById, NOT_DONE, reopened } from "./goals";
@@ -19,7 +19,7 @@ function inOpenGoal(
 ): EditResult {
   const goal = goalById(journal, goalId);
   if (!goal) return GOAL_GONE;
-  if (goal.status === "archived") return refuse("Restore this goal to change its steps.");
+  if (goal.status === "archived") return refuse("goalArchived");
   return change(goal);
 }
 

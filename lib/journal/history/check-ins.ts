@@ -1,8 +1,10 @@
-import { dateText, dayOf, inDateOrder } from "../dates";
-import { assessmentsInOrder } from "../lookups";
-import { groupedBy, remembered } from "../remembered";
+import { dateText } from "@/lib/language/dates";
+
+import { assessmentsInOrder } from "../assessment/lookups";
+import { groupedBy, memoized } from "../collections";
+import { dayOf, inDateOrder } from "../dates";
 import type { Assessment, Journal, LifeArea, Reflection } from "../schema";
-import { meanScore } from "../scores";
+import { meanScore } from "../wheel/scores";
 
 /** An assessment with its place in time. */
 export interface CheckIn extends Assessment {
@@ -13,7 +15,7 @@ export interface CheckIn extends Assessment {
 
 export const MODE_NAMES = { slider: "sliders", questions: "questions" } as const;
 
-const datedInOrder = remembered((list: Journal["assessments"]): readonly CheckIn[] =>
+const datedInOrder = memoized((list: Journal["assessments"]): readonly CheckIn[] =>
   [...groupedBy(assessmentsInOrder(list), dayOf)].flatMap(([day, sameDay]) =>
     sameDay.map((assessment, at) => ({
       ...assessment,
@@ -37,9 +39,9 @@ export function averageOf(areas: readonly LifeArea[], { scores }: Assessment): n
 }
 
 /** Under their assessment's id, or else under their day. */
-const reflectionsByOccasion = remembered((assessments: Journal["assessments"]) => {
+const reflectionsByOccasion = memoized((assessments: Journal["assessments"]) => {
   const known = new Set(assessments.map(({ id }) => id));
-  return remembered((reflections: Journal["reflections"]) =>
+  return memoized((reflections: Journal["reflections"]) =>
     groupedBy(reflections, (each) =>
       each.assessmentId && known.has(each.assessmentId) ? each.assessmentId : dayOf(each),
     ),

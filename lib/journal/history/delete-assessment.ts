@@ -1,5 +1,5 @@
-import { type Edit, needsPro, NO_CHANGE, withoutRecord } from "../edit";
-import { allows } from "../plans";
+import { type Edit, needsPro, NO_CHANGE, withoutRecord } from "../edits/edit";
+import { allows } from "../pro/plans";
 
 /** Its answers go with it. Reflections and reviews are the user's words, and stay. */
 export const deleteAssessment: Edit<string> = (journal, id) => {

@@ -1,4 +1,6 @@
-import { dateText, dayNumber, monthName, monthOf, yearOf } from "../dates";
+import { dateText, monthName } from "@/lib/language/dates";
+
+import { dayNumber, monthOf, yearOf } from "../dates";
 import { firstDayOfMonth, monthNumber } from "./months";
 
 export interface Tick {

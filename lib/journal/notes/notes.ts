@@ -1,9 +1,9 @@
+import { memoized } from "../collections";
 import { compareInstants } from "../dates";
-import { type Edit, NO_CHANGE, patchRecord, withoutRecord } from "../edit";
-import { hasText } from "../fields";
-import { oneLine } from "../one-line";
-import { remembered } from "../remembered";
+import { type Edit, NO_CHANGE, patchRecord, withoutRecord } from "../edits/edit";
 import type { Journal, Note } from "../schema";
+import { hasText } from "../schema/fields";
+import { oneLine } from "../text/one-line";
 
 /** Makes the note with its first words, so one that was never written in leaves no record. */
 export const writeNote: Edit<Pick<Note, "id" | "text">> = ({ notes }, { id, text }, { now }) => {
@@ -24,7 +24,7 @@ export const deleteNote: Edit<string> = ({ notes }, id) => ({
 });
 
 /** The one last written in comes first. */
-export const notesInOrder = remembered((notes: Journal["notes"]): readonly Note[] =>
+export const notesInOrder = memoized((notes: Journal["notes"]): readonly Note[] =>
   [...notes].sort((a, b) => compareInstants(a.updatedAt, b.updatedAt)).reverse(),
 );
 

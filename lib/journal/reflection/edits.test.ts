@@ -1,9 +1,9 @@
 import { contextOn, edited, NEW_JOURNAL, threeYears } from "@/testing/journals";
 
-import { DEFAULT_AREAS } from "../blank";
-import { latestAssessment } from "../lookups";
 import { addReflection, reviseReflection } from "./edits";
 import { BLANK_REFLECTION, checkInText, formOf, toggleSpot } from "./form";
+import { latestAssessment } from "../assessment/lookups";
+import { DEFAULT_AREAS } from "../schema/blank";
 
 const areaId = DEFAULT_AREAS[0].id;
 const add = (journal, form) =>

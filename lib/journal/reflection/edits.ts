@@ -1,9 +1,9 @@
-import { type Edit, patchRecord, refuse, withoutRecord } from "../edit";
-import { latestAssessment } from "../lookups";
+import { latestAssessment } from "../assessment/lookups";
+import { type Edit, patchRecord, refuse, withoutRecord } from "../edits/edit";
 import type { Reflection } from "../schema";
 import { hasCheckIn, isBlank, type ReflectionForm, USUAL_INTENSITY } from "./form";
 
-const NOTHING_WRITTEN = refuse("Write a few words, or note a feeling, before you save.");
+const NOTHING_WRITTEN = refuse("reflectionEmpty");
 
 function storedFields(
   form: ReflectionForm,

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
-import { fitsLimit, hasText, TEXT_LIMITS } from "../fields";
 import type { Reflection } from "../schema";
+import { fitsLimit, hasText, TEXT_LIMITS } from "../schema/fields";
 import { capitalised, listOf } from "../wording";
 
 export const reflectionFormSchema = v.object({

@@ -1,11 +1,14 @@
-import { dateText, dayOf, inDateOrder } from "../dates";
-import { type Edit, withoutRecord } from "../edit";
-import { areasInOrder, latestAssessment } from "../lookups";
-import { allows } from "../plans";
-import { remembered } from "../remembered";
-import { reviewSnapshot } from "../review-snapshot";
+import { dateText } from "@/lib/language/dates";
+
+import { areasInOrder } from "../areas/lookups";
+import { latestAssessment } from "../assessment/lookups";
+import { memoized } from "../collections";
+import { dayOf, inDateOrder } from "../dates";
+import { reviewSnapshot } from "./snapshot";
+import { type Edit, withoutRecord } from "../edits/edit";
+import { allows } from "../pro/plans";
 import type { Journal, Review } from "../schema";
-import { type Slice, slicesOf } from "../wheel-slices";
+import { type Slice, slicesOf } from "../wheel/slices";
 import { answeredPrompts } from "../year/close-year";
 
 export const saveReview: Edit<string> = (journal, comment, { now, newId }) => {
@@ -24,7 +27,7 @@ export const deleteReview: Edit<string> = ({ reviews }, id) => ({
 });
 
 /** Newest first. */
-export const reviewsInOrder = remembered((reviews: Journal["reviews"]): readonly Review[] =>
+export const reviewsInOrder = memoized((reviews: Journal["reviews"]): readonly Review[] =>
   inDateOrder(reviews).reverse(),
 );
 

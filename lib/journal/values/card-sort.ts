@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
-import { heldValues } from "../lookups";
-import { planOf, PLANS } from "../plans";
+import { heldValues } from "./lookups";
+import { planOf, PLANS } from "../pro/plans";
 import type { Journal } from "../schema";
 import { mostChoices, type Pair, standing } from "./ranking";
 import { shortlistGroups, wordGroups, wordKey, wordsIn } from "./words";

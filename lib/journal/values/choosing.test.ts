@@ -2,11 +2,6 @@ import fc from "fast-check";
 
 import { contextOn, edited, NEW_JOURNAL, testId, threeYears, withPro } from "@/testing/journals";
 
-import { type Edit, runEdit } from "../edit";
-import { heldValues } from "../lookups";
-import { planOf } from "../plans";
-import type { Journal } from "../schema";
-import { recordEntitlement } from "../settings";
 import {
   acceptRanking,
   clashFor,
@@ -16,10 +11,15 @@ import {
   removeWord,
   shortlistWord,
 } from "./choosing";
+import { heldValues } from "./lookups";
 import { cycleMark } from "./matrix";
 import { finishDescribing, heldValue, valueAfter, writeMeaning } from "./meanings";
 import { earlierWordings, pastValues, spellText } from "./past";
 import { valueFor, wordGroups, wordsIn } from "./words";
+import { type Edit, runEdit } from "../edits/edit";
+import { recordEntitlement } from "../edits/settings";
+import { planOf } from "../pro/plans";
+import type { Journal } from "../schema";
 
 const WORDS = wordsIn(wordGroups([])).map(({ word }) => word);
 const [DAY_1, DAY_2, DAY_3] = ["2027-01-06", "2027-01-07", "2027-03-01"];

@@ -1,3 +1,4 @@
+import { heldValues } from "./lookups";
 import {
   type Accepted,
   type Edit,
@@ -8,9 +9,8 @@ import {
   type Refusal,
   refuse,
   withoutRecord,
-} from "../edit";
-import { heldValues } from "../lookups";
-import { allows, planOf, PLANS } from "../plans";
+} from "../edits/edit";
+import { allows, planOf, PLANS } from "../pro/plans";
 import type { ChosenValue, Journal, Value } from "../schema";
 import { hasPast, putDown, takenUp } from "./past";
 import { builtInWord, tidyWord, valueFor } from "./words";
@@ -33,9 +33,7 @@ function hold(journal: Journal, ids: readonly string[], { now }: EditContext): A
   const before = heldIds(journal);
   const adding = ids.some((id) => !before.includes(id));
   if (adding && ids.length > planOf(journal.settings).maxValues) {
-    return allows(journal.settings, "values")
-      ? refuse(`You can hold ${PLANS.pro.maxValues} values at once. Let one go to choose another.`)
-      : needsPro("values");
+    return allows(journal.settings, "values") ? refuse("valuesFull") : needsPro("values");
   }
 
   const choices = new Map(journal.chosenValues.map((choice) => [choice.valueId, choice]));
@@ -107,7 +105,7 @@ export function clashFor(journal: Journal, valueId: string, word: string): strin
 
 export const correctWord: Edit<{ valueId: string; word: string }> = (journal, input) => {
   const clash = clashFor(journal, input.valueId, input.word);
-  if (clash) return refuse(clash);
+  if (clash) return refuse("wordTaken");
   const values = patchRecord(journal.values, input.valueId, { word: tidyWord(input.word) });
   return { changes: { values } };
 };

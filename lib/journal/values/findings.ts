@@ -1,6 +1,8 @@
-import { heldValues, latestAssessment } from "../lookups";
+import { scoreText } from "@/lib/language/figures";
+
+import { heldValues } from "./lookups";
+import { latestAssessment } from "../assessment/lookups";
 import type { Journal } from "../schema";
-import { scoreText } from "../scores";
 import { countOf, listOf } from "../wording";
 import { type Mark, markAt, matrixAreas } from "./matrix";
 

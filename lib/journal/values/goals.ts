@@ -1,10 +1,10 @@
-import { groupedBy, remembered } from "../remembered";
+import { groupedBy, memoized } from "../collections";
 import type { Goal, Journal } from "../schema";
 
 const STATUS_ORDER: readonly Goal["status"][] = ["active", "done", "archived"];
 const NONE: readonly Goal[] = [];
 
-const goalsByValue = remembered((goals: Journal["goals"]) => {
+const goalsByValue = memoized((goals: Journal["goals"]) => {
   const links = [...goals]
     .reverse()
     .sort((a, b) => STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status))

@@ -1,7 +1,7 @@
-import { type Edit, needsPro } from "../edit";
-import { activeAreas, areasInOrder } from "../lookups";
-import { allows } from "../plans";
-import { remembered } from "../remembered";
+import { activeAreas, areasInOrder } from "../areas/lookups";
+import { memoized } from "../collections";
+import { type Edit, needsPro } from "../edits/edit";
+import { allows } from "../pro/plans";
 import type { Journal, LifeArea, MatrixCell } from "../schema";
 
 /** A cell with no mark has not been considered, which is not the same as neutral. */
@@ -10,7 +10,7 @@ export type CellPlace = Pick<MatrixCell, "valueId" | "areaId">;
 
 const CYCLE: readonly Mark[] = [undefined, 1, 0, -1];
 
-const marksByPlace = remembered(
+const marksByPlace = memoized(
   (cells: Journal["matrixCells"]) =>
     new Map(cells.map(({ valueId, areaId, mark }) => [valueId + areaId, mark])),
 );

@@ -1,7 +1,7 @@
-import { type Edit, NO_CHANGE, patchRecord, refuse } from "../edit";
-import { hasText } from "../fields";
-import { type HeldValue, heldValues } from "../lookups";
+import { type HeldValue, heldValues } from "./lookups";
+import { type Edit, NO_CHANGE, patchRecord, refuse } from "../edits/edit";
 import type { ChosenValue, Journal } from "../schema";
+import { hasText } from "../schema/fields";
 
 export type MeaningField = "meaning" | "inDailyLife";
 
@@ -41,7 +41,7 @@ interface Writing {
  */
 export const writeMeaning: Edit<Writing> = (journal, { valueId, field, text }, { now }) => {
   const held = heldValue(journal, valueId);
-  if (!held) return refuse("Choose this value again to write about it.");
+  if (!held) return refuse("valueLetGo");
   const { value, ...choice } = held;
   if (choice[field] === text) return NO_CHANGE;
 

@@ -1,4 +1,6 @@
-import { compareText, dateText } from "../dates";
+import { dateText } from "@/lib/language/dates";
+
+import { compareText } from "../dates";
 import type { ChosenValue, Journal, Value } from "../schema";
 import { capitalised } from "../wording";
 import { hasWriting, type Wording, wordingOf } from "./meanings";

@@ -1,7 +1,7 @@
 import { VALUE_WORD_SETS } from "@/lib/content/value-words";
 
-import { heldValues } from "../lookups";
-import { groupedBy, remembered } from "../remembered";
+import { heldValues } from "./lookups";
+import { groupedBy, memoized } from "../collections";
 import type { Journal, Value } from "../schema";
 
 /** A word on offer. A built-in word has no record until it is first chosen or shortlisted. */
@@ -41,7 +41,7 @@ export function glossOf(word: string): string {
   return builtInWord(word)?.gloss ?? "Your own word";
 }
 
-const valuesByKey = remembered((values: Journal["values"]) =>
+const valuesByKey = memoized((values: Journal["values"]) =>
   groupedBy(values, (value) => wordKey(value.word)),
 );
 
@@ -63,7 +63,7 @@ export function rankOf(journal: Journal, word: string): number {
 }
 
 /** Every word on offer, the user's own first. */
-export const wordGroups = remembered((values: Journal["values"]): readonly WordGroup[] => {
+export const wordGroups = memoized((values: Journal["values"]): readonly WordGroup[] => {
   const words = [...valuesByKey(values).values()].flatMap((matches) => {
     const shown = matches.find(({ word, hidden }) => !hidden && !builtInWord(word));
     return shown ? { word: shown.word } : [];
@@ -78,7 +78,7 @@ export function narrowed(groups: readonly WordGroup[], keep: (word: Word) => boo
     .filter(({ words }) => words.length > 0);
 }
 
-export const shortlistGroups = remembered((values: Journal["values"]): readonly WordGroup[] => {
+export const shortlistGroups = memoized((values: Journal["values"]): readonly WordGroup[] => {
   const keys = new Set(values.flatMap((value) => (value.shortlisted ? wordKey(value.word) : [])));
   return narrowed(wordGroups(values), ({ word }) => keys.has(wordKey(word)));
 });
@@ -94,7 +94,7 @@ function plain(text: string): string {
     .replaceAll("’", "'");
 }
 
-const searchText = remembered(({ word, gloss = "" }: Word) => plain(`${word} ${gloss}`));
+const searchText = memoized(({ word, gloss = "" }: Word) => plain(`${word} ${gloss}`));
 
 /** Finds each part of the query in a word or its gloss, ignoring case and accents. */
 export function searchWords(groups: readonly WordGroup[], query: string): WordGroup[] {

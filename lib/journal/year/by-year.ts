@@ -1,6 +1,7 @@
+import { assessmentsInOrder } from "../assessment/lookups";
+import { groupedBy, memoized } from "../collections";
+import { goalMetOn } from "../compass/lookups";
 import { dayOf, doneDayOf, monthOf, yearOf } from "../dates";
-import { assessmentsInOrder, goalMetOn } from "../lookups";
-import { groupedBy, remembered } from "../remembered";
 import type { Assessment, Goal, Journal, Step } from "../schema";
 
 // Each collection is sorted into years once, so opening a year reads only that year's records.
@@ -25,14 +26,14 @@ function datedIn<Item>(year: number, dayOfItem: DayOf<Item>, items?: Item[]): On
 
 const tickedOn: DayOf<Step> = (step) => (step.done ? doneDayOf(step) : undefined);
 
-const checkInsByYear = remembered((list: Journal["assessments"]) =>
+const checkInsByYear = memoized((list: Journal["assessments"]) =>
   byYear(assessmentsInOrder(list), dayOf),
 );
 
-const stepsByYear = remembered((steps: Journal["steps"]) => byYear(steps, tickedOn));
+const stepsByYear = memoized((steps: Journal["steps"]) => byYear(steps, tickedOn));
 
 /** By their own dates. A goal that has none was met in the year of one of its steps. */
-const goalsByYear = remembered((goals: Journal["goals"]) =>
+const goalsByYear = memoized((goals: Journal["goals"]) =>
   byYear(goals, (goal) => (goal.status === "active" ? undefined : doneDayOf(goal))),
 );
 

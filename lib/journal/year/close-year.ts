@@ -1,11 +1,11 @@
 import { YEAR_PROMPTS } from "@/lib/content/year-prompts";
 
-import { type Edit, needsPro, patchRecord, refuse } from "../edit";
-import { hasText } from "../fields";
-import { allows } from "../plans";
-import { reviewSnapshot } from "../review-snapshot";
-import type { Journal, Review } from "../schema";
 import { checkInsIn } from "./by-year";
+import { type Edit, needsPro, patchRecord, refuse } from "../edits/edit";
+import { allows } from "../pro/plans";
+import { reviewSnapshot } from "../reviews/snapshot";
+import type { Journal, Review } from "../schema";
+import { hasText } from "../schema/fields";
 
 export type YearEnd = NonNullable<Review["yearEnd"]>;
 export type YearAnswers = Omit<YearEnd, "year">;
@@ -28,7 +28,7 @@ export function answeredPrompts(answers?: YearAnswers): { label: string; text: s
  */
 export const closeYear: Edit<YearEnd> = (journal, { year, ...answers }, { now, newId }) => {
   if (!allows(journal.settings, "year")) return needsPro("year");
-  if (answeredPrompts(answers).length === 0) return refuse("Answer at least one prompt first.");
+  if (answeredPrompts(answers).length === 0) return refuse("noPromptAnswered");
   const earlier = closingReview(journal.reviews, year);
   const yearEnd = {
     ...earlier?.yearEnd,

@@ -1,5 +1,5 @@
+import { groupedBy } from "../collections";
 import { compareText } from "../dates";
-import { groupedBy } from "../remembered";
 import type { Goal, Step } from "../schema";
 import { goalsMetIn, type OnDay, stepsDoneIn, type YearSource } from "./by-year";
 

@@ -1,10 +1,10 @@
+import { areasInOrder } from "../areas/lookups";
+import { groupedBy } from "../collections";
 import { monthOf } from "../dates";
-import { areasInOrder } from "../lookups";
-import { groupedBy } from "../remembered";
 import type { Assessment, LifeArea } from "../schema";
-import { meanScore, scoreChange } from "../scores";
-import type { Slice } from "../wheel-slices";
 import { checkInsIn, goalsMetIn, type OnDay, stepsDoneIn, type YearSource } from "./by-year";
+import { meanScore, scoreChange } from "../wheel/scores";
+import type { Slice } from "../wheel/slices";
 
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
 

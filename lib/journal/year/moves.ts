@@ -1,8 +1,8 @@
 import { dayOf, inDateOrder, yearOf } from "../dates";
-import { hasText } from "../fields";
 import type { Journal, LifeArea, Reflection } from "../schema";
-import { scoreChange } from "../scores";
 import type { Rating, YearFigures } from "./figures";
+import { hasText } from "../schema/fields";
+import { scoreChange } from "../wheel/scores";
 
 /** An area's way from its first rating of the year to its last. */
 export interface Move {

@@ -1,4 +1,12 @@
 import {
+  baselineText,
+  coverageSentence,
+  missingMoveSentence,
+  moveSentence,
+  standings,
+  turnsSentence,
+} from "@/lib/language/year";
+import {
   assessmentOn,
   contextOn,
   edited,
@@ -13,14 +21,6 @@ import { openingYear, yearsToOffer } from "./by-year";
 import { closeYear, closingReview } from "./close-year";
 import { yearFigures } from "./figures";
 import { largestMoves, wordsAbout } from "./moves";
-import {
-  baselineText,
-  coverageSentence,
-  missingMoveSentence,
-  moveSentence,
-  standings,
-  turnsSentence,
-} from "./sentences";
 import { valueChangesIn } from "./value-changes";
 
 const TODAY = "2027-01-06";

@@ -1,6 +1,6 @@
 import { compareText, yearOf } from "../dates";
-import { hasText } from "../fields";
 import type { Journal, Value } from "../schema";
+import { hasText } from "../schema/fields";
 
 export interface ValueChange {
   value: Value;

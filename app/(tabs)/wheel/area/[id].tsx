@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { AreaPage } from "@/components/area/area-page";
+import { AreaPage } from "@/components/area-story/area-page";
 
 export default function AreaRoute(): ReactElement {
   return <AreaPage id={useLocalSearchParams<{ id: string }>().id} />;

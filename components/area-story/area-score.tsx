@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/kit/app-text";
+import { Column, Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
+import { ChangePill, Dot } from "@/components/kit/marks";
+import { MiniWheel } from "@/components/wheel/mini-wheel";
+import { scoreBand } from "@/lib/content/statements";
+import { changeIn } from "@/lib/journal/assessment/standing";
+import { dayOf } from "@/lib/journal/dates";
+import type { LifeArea } from "@/lib/journal/schema";
+import { dateText } from "@/lib/language/dates";
+import { changeWords, scoreText } from "@/lib/language/figures";
+import { useStanding } from "@/lib/state/assessment";
+import { useToday } from "@/lib/state/surroundings";
+
+/** An area's latest score, beside its place on the wheel. */
+export function AreaScore({ area }: { area: Pick<LifeArea, "id" | "color"> }): ReactElement {
+  const today = useToday();
+  const { largeText } = useWindowShape();
+  const { latest, previous, slices } = useStanding();
+  const score = latest?.scores[area.id];
+  const change = changeIn({ score, earlier: previous?.scores[area.id] });
+  const caption =
+    latest && score !== undefined
+      ? `${scoreBand(score)} · ${dateText(dayOf(latest), today)}`
+      : "You can reflect without a score.";
+  const figure = score === undefined ? "Not rated" : `${scoreText(score)} out of 10`;
+  return (
+    <Row gap="inset">
+      <Column
+        gap="none"
+        fill
+        accessible
+        role="group"
+        aria-label={[figure, change === undefined ? [] : changeWords(change), caption]
+          .flat()
+          .join(", ")}
+      >
+        <Row wrap>
+          <Dot colour={area.color} />
+          {score === undefined ? (
+            <AppText kind="headline">{figure}</AppText>
+          ) : (
+            <Row align="baseline">
+              <AppText kind="figureHuge">{scoreText(score)}</AppText>
+              <AppText kind="figure" ink="soft">
+                / 10
+              </AppText>
+            </Row>
+          )}
+          {change !== undefined && <ChangePill change={change} />}
+        </Row>
+        <AppText>{caption}</AppText>
+      </Column>
+      {!largeText && (
+        <MiniWheel
+          slices={slices.map((slice) => (slice.id === area.id ? slice : { ...slice, score: 0 }))}
+          size={68}
+          ghosts
+          focusId={area.id}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Moment } from "../dates";
+import type { ProFeature } from "../pro/plans";
+import { type Journal, LIST_NAMES } from "../schema";
+import type { RefusalCode } from "./refusal-codes";
+import { type Fault, recordFault, settingsFault } from "../schema/checks";
+
+export interface EditContext {
+  now: Moment;
+  newId: () => string;
+}
+
+export interface Accepted {
+  /** Only the collections that changed. Records that did not change keep their identity. */
+  changes: Partial<Journal>;
+  /** The record that the edit made, for a screen that goes on to it. */
+  id?: string;
+  /** Plays confetti once the change is saved. */
+  celebrate?: boolean;
+}
+
+export type Refusal =
+  | { refused: "pro"; feature: ProFeature }
+  | { refused: "rule"; code: RefusalCode }
+  /** The caller must ask the user something, then try again with the answer. */
+  | { refused: "needsAnswer" };
+
+export type EditResult = Accepted | Refusal;
+
+/** The only way that data changes. Pure: it may be run again on another journal after a rollback. */
+export type Edit<Input> = (journal: Journal, input: Input, context: EditContext) => EditResult;
+
+export const NO_CHANGE: Accepted = { changes: {} };
+
+export function needsPro(feature: ProFeature): Refusal {
+  return { refused: "pro", feature };
+}
+
+export function refuse(code: RefusalCode): Refusal {
+  return { refused: "rule", code };
+}
+
+/** Patches the record with this id and leaves the others as they are. */
+export function patchRecord<Item extends { id: string }>(
+  list: readonly Item[],
+  id: string,
+  patch: Partial<Item>,
+): Item[] {
+  return list.map((item) => (item.id === id ? { ...item, ...patch } : item));
+}
+
+export function withoutRecord<Item extends { id: string }>(
+  list: readonly Item[],
+  id: string,
+): Item[] {
+  return list.filter((item) => item.id !== id);
+}
+
+function firstFault(journal: Journal, changes: Partial<Journal>): Fault | undefined {
+  for (const list of LIST_NAMES) {
+    const records = changes[list];
+    if (!records) continue;
+    const known = new Set<unknown>(journal[list]);
+    for (const record of records) {
+      const fault = known.has(record) ? undefined : recordFault(list, record);
+      if (fault) return fault;
+    }
+  }
+  return changes.settings && settingsFault(changes.settings);
+}
+
+/** Runs an edit and holds its new records to the schema, so that whatever is saved reads back. */
+export function runEdit<Input>(
+  journal: Journal,
+  edit: Edit<Input>,
+  input: Input,
+  context: EditContext,
+): EditResult {
+  const result = edit(journal, input, context);
+  if ("refused" in result) return result;
+  return firstFault(journal, result.changes) ? refuse("outsideLimits") : result;
+}

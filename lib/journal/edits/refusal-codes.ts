@@ -1,0 +1,15 @@
+/** Why an edit was refused. lib/language/refusals.ts words each. */
+export type RefusalCode =
+  | "outsideLimits"
+  | "nothingWritten"
+  | "statementsLeft"
+  | "reflectionEmpty"
+  | "wheelFull"
+  | "areaUnavailable"
+  | "nameUnusable"
+  | "valuesFull"
+  | "wordTaken"
+  | "valueLetGo"
+  | "goalGone"
+  | "goalArchived"
+  | "noPromptAnswered";
