@@ -5,7 +5,8 @@ import { AppText } from "@/components/kit/app-text";
 import { ListPage } from "@/components/kit/page";
 import { EmptyState, Panel } from "@/components/kit/panel";
 import type { Value } from "@/lib/journal/schema";
-import { earlierWordings, pastValues, spellText } from "@/lib/journal/values/past";
+import { earlierWordings, pastValues } from "@/lib/journal/values/past";
+import { spellText } from "@/lib/language/values";
 
 import { Excerpt } from "./excerpt";
 import { useJournalList } from "./use-values";

@@ -6,8 +6,9 @@ import { Panel, Section } from "@/components/kit/panel";
 import { MEANING_FIELDS } from "@/lib/content/value-prompts";
 import { hasText } from "@/lib/journal/schema/fields";
 import type { Wording } from "@/lib/journal/values/meanings";
-import { earlierWordings, spellText } from "@/lib/journal/values/past";
+import { earlierWordings } from "@/lib/journal/values/past";
 import { dateText } from "@/lib/language/dates";
+import { spellText } from "@/lib/language/values";
 import { useJournal } from "@/lib/state/journal-store";
 
 import { FirstFew } from "./first-few";

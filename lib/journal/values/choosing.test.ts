@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { spellText } from "@/lib/language/values";
 import { contextOn, edited, NEW_JOURNAL, testId, threeYears, withPro } from "@/testing/journals";
 
 import {
@@ -14,7 +15,7 @@ import {
 import { heldValues } from "./lookups";
 import { cycleMark } from "./matrix";
 import { finishDescribing, heldValue, valueAfter, writeMeaning } from "./meanings";
-import { earlierWordings, pastValues, spellText } from "./past";
+import { earlierWordings, pastValues } from "./past";
 import { valueFor, wordGroups, wordsIn } from "./words";
 import { type Edit, runEdit } from "../edits/edit";
 import { recordEntitlement } from "../edits/settings";

@@ -1,5 +1,3 @@
-import { scoreText } from "@/lib/language/figures";
-
 import { heldValues } from "./lookups";
 import { latestAssessment } from "../assessment/lookups";
 import type { Journal } from "../schema";
@@ -60,7 +58,7 @@ export function conflictFindings(journal: Journal): string[] {
     .sort((a, b) => a.score - b.score)
     .map(
       ({ area, score, words }) =>
-        `${area.name}, which you rated ${scoreText(score)}, conflicts with ${listOf(words)}.`,
+        `${area.name}, which you rated ${score}, conflicts with ${listOf(words)}.`,
     );
   return findings.length > 0
     ? findings

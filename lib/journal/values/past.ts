@@ -1,11 +1,8 @@
-import { dateText } from "@/lib/language/dates";
-
 import { compareText } from "../dates";
 import type { ChosenValue, Journal, Value } from "../schema";
-import { capitalised } from "../wording";
 import { hasWriting, type Wording, wordingOf } from "./meanings";
 
-type Spell = NonNullable<Value["spells"]>[number];
+export type Spell = NonNullable<Value["spells"]>[number];
 
 /** A value as it is chosen, and the wording that it brings back. */
 export function takenUp(value: Value, today: string): { value: Value; wording: Wording } {
@@ -60,13 +57,4 @@ export function pastValues({
   return values
     .filter((value) => hasPast(value) && !chosenValues.some(({ valueId }) => valueId === value.id))
     .sort((a, b) => compareText(letGoOn(b), letGoOn(a)));
-}
-
-/** "Chosen 3 Mar 2024, let go 6 Jan 2027". An imported spell may lack either date. */
-export function spellText({ chosenOn, letGoOn }: Spell = {}): string {
-  const parts = [
-    chosenOn && `chosen ${dateText(chosenOn)}`,
-    letGoOn && `let go ${dateText(letGoOn)}`,
-  ];
-  return capitalised(parts.filter(Boolean).join(", "));
 }
