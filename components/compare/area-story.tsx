@@ -17,6 +17,7 @@ import { dayOf } from "@/lib/journal/dates";
 import type { Reflection } from "@/lib/journal/schema";
 import { openingOf } from "@/lib/journal/text/opening";
 import { dateText } from "@/lib/language/dates";
+import { assessmentDate } from "@/lib/language/history";
 
 import { SIDE_NAMES, SideName } from "./side-name";
 
@@ -55,7 +56,7 @@ export function WholeStory({ pair, story }: { pair: Pair; story: AreaStory }): R
         <TwoSides room={lopsided ? Infinity : ROOM_FOR_TWO[wordy ? "long" : "short"]}>
           {SIDES.map((side) => (
             <Column key={side}>
-              <SideName side={side} date={pair[side].label} />
+              <SideName side={side} date={assessmentDate(pair[side])} />
               {story[side].length === 0 && <AppText>Nothing written about this area.</AppText>}
               {story[side].map((reflection) => (
                 <Words key={reflection.id} reflection={reflection} assessedOn={pair[side].day} />

@@ -15,6 +15,7 @@ import {
   SIDES,
 } from "@/lib/journal/compare/pairs";
 import type { CheckIn } from "@/lib/journal/history/check-ins";
+import { assessmentDate } from "@/lib/language/history";
 import { GAPS } from "@/lib/look/scales";
 
 import { CheckInPicker } from "./check-in-picker";
@@ -44,14 +45,14 @@ export function PairChoice(props: PairChoiceProps): ReactElement {
         {SIDES.map((side) => (
           <Panel
             key={side}
-            aria-label={`${SIDE_NAMES[side]}: ${pair[side].label}`}
+            aria-label={`${SIDE_NAMES[side]}: ${assessmentDate(pair[side])}`}
             accessibilityHint="Chooses another assessment"
             onPress={() => setPicking(side)}
             style={[styles.side, !largeText && styles.half]}
           >
             <Column gap="none" fill>
               <SideName side={side} />
-              <AppText kind={narrow ? "small" : "strong"}>{pair[side].label}</AppText>
+              <AppText kind={narrow ? "small" : "strong"}>{assessmentDate(pair[side])}</AppText>
             </Column>
             <CheckInWheel checkIn={pair[side]} size={narrow ? 26 : 38} />
           </Panel>

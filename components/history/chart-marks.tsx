@@ -3,6 +3,7 @@ import { Text, View } from "react-native";
 
 import { themedStyles } from "@/components/kit/look";
 import type { Tick } from "@/lib/journal/history/time-axis";
+import { tickLabel } from "@/lib/language/history";
 import { FACES } from "@/lib/look/type";
 
 const LABEL = { width: 42, height: 16 };
@@ -16,13 +17,16 @@ export function TickLabels({ ticks, width }: { ticks: Tick[]; width: number }): 
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.ticks}>
-      {ticks.map(({ x, label }) => (
+      {ticks.map((tick) => (
         <Text
-          key={x}
+          key={tick.day}
           allowFontScaling={false}
-          style={[styles.label, { left: Math.min(x - LABEL.width / 2, width - LABEL.width + 8) }]}
+          style={[
+            styles.label,
+            { left: Math.min(tick.x - LABEL.width / 2, width - LABEL.width + 8) },
+          ]}
         >
-          {label}
+          {tickLabel(tick)}
         </Text>
       ))}
     </View>

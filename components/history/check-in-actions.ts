@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { PairRequest } from "@/lib/journal/compare/pairs";
 import type { CheckIn } from "@/lib/journal/history/check-ins";
 import { deleteAssessment } from "@/lib/journal/history/delete-assessment";
+import { assessmentDate } from "@/lib/language/history";
 import { apply } from "@/lib/state/apply";
 import { requirePro } from "@/lib/state/pro-gate";
 import { ask, showMessage } from "@/lib/state/prompts";
@@ -22,7 +23,7 @@ export function openCompare(tab: HomeTab, request: PairRequest): void {
 export async function offerToDelete(checkIn: CheckIn, onAgreed?: () => void): Promise<void> {
   if (!(await requirePro("history"))) return;
   const agreed = await ask({
-    title: `Delete the assessment of ${checkIn.label}?`,
+    title: `Delete the assessment of ${assessmentDate(checkIn)}?`,
     message: "Its scores and answers will be gone for good. Your reflections and reviews stay.",
     action: "Delete",
     destructive: true,

@@ -6,6 +6,7 @@ import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { areasRatedIn, averageOf, type CheckIn, MODE_NAMES } from "@/lib/journal/history/check-ins";
 import { slicesOf } from "@/lib/journal/wheel/slices";
 import { averageText } from "@/lib/language/figures";
+import { assessmentDate } from "@/lib/language/history";
 
 import { useAreas } from "./use-areas";
 
@@ -31,7 +32,7 @@ export function CheckInLine({ checkIn, hint, oneLine }: CheckInLineProps): React
       <CheckInWheel checkIn={checkIn} size={40} />
       <Column gap="none" fill>
         <AppText kind="strong" numberOfLines={lines}>
-          {checkIn.label}
+          {assessmentDate(checkIn)}
         </AppText>
         <AppText kind="hint" numberOfLines={lines}>
           {hint ?? `Average ${average} · ${MODE_NAMES[checkIn.mode]}`}

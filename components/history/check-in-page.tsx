@@ -20,6 +20,7 @@ import {
 import { slicesOf } from "@/lib/journal/wheel/slices";
 import { ageText, dateText } from "@/lib/language/dates";
 import { averageText } from "@/lib/language/figures";
+import { assessmentDate } from "@/lib/language/history";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
@@ -52,7 +53,7 @@ export function CheckInPage({ checkIn, tab, onDeleting }: CheckInPageProps): Rea
       }),
   );
   return (
-    <Page title={checkIn.label} wide>
+    <Page title={assessmentDate(checkIn)} wide>
       <SideBySide
         first={
           <>

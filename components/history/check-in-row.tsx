@@ -7,6 +7,7 @@ import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
 import { areasRatedIn, type CheckIn } from "@/lib/journal/history/check-ins";
+import { assessmentDate } from "@/lib/language/history";
 import { GAPS } from "@/lib/look/scales";
 
 import { offerToDelete, openCheckIn, openCompare } from "./check-in-actions";
@@ -35,13 +36,13 @@ export function CheckInRow({ checkIn, withScores, canCompare }: CheckInRowProps)
         {canCompare && (
           <ActionButton
             label="Compare"
-            aria-label={`Compare ${checkIn.label}`}
+            aria-label={`Compare ${assessmentDate(checkIn)}`}
             tone="plain"
             onPress={() => openCompare("wheel", { from: checkIn.id })}
           />
         )}
         <IconAction
-          label={`Delete ${checkIn.label}`}
+          label={`Delete ${assessmentDate(checkIn)}`}
           icon="bin"
           ink="quiet"
           onPress={() => offerToDelete(checkIn)}

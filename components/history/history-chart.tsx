@@ -13,6 +13,7 @@ import { type AreaLine, areaLines } from "@/lib/journal/history/lines";
 import { nearestIndex, type TimeAxis, timeAxis } from "@/lib/journal/history/time-axis";
 import { slicesOf } from "@/lib/journal/wheel/slices";
 import { describeWheel } from "@/lib/language/figures";
+import { assessmentDate } from "@/lib/language/history";
 import { GAPS } from "@/lib/look/scales";
 
 import { AreaLegend, type PickProps } from "./area-legend";
@@ -76,7 +77,7 @@ function ReadableChart(
     if (!next) return;
     setReadId(next.id);
     const areas = lines.map(({ area }) => area);
-    announce(`${next.label}. ${describeWheel(slicesOf(areas, next.scores))}`);
+    announce(`${assessmentDate(next)}. ${describeWheel(slicesOf(areas, next.scores))}`);
   };
   const labels = <TickLabels ticks={axis.ticks} width={width} />;
   return (
@@ -84,7 +85,7 @@ function ReadableChart(
       <Row>
         <IconAction label="Earlier date" icon="left" disabled={at === 0} onPress={() => step(-1)} />
         <AppText kind="subheading" level={2} align="center" fill>
-          {reading.label}
+          {assessmentDate(reading)}
         </AppText>
         <IconAction
           label="Later date"
@@ -115,7 +116,7 @@ function ReadableChart(
       </Scrubber>
       {apart && lines.length > STRIPS_IN_VIEW && (
         <AppText kind="subheading" align="center" aria-hidden>
-          {reading.label}
+          {assessmentDate(reading)}
         </AppText>
       )}
       {!apart && <AreaLegend lines={lines} at={at} picked={picked} onPick={onPick} />}

@@ -1,29 +1,24 @@
-import { dateText } from "@/lib/language/dates";
-
 import { assessmentsInOrder } from "../assessment/lookups";
 import { groupedBy, memoized } from "../collections";
 import { dayOf, inDateOrder } from "../dates";
 import type { Assessment, Journal, LifeArea, Reflection } from "../schema";
+import { type PlaceInDay, placesInDay } from "./same-day";
 import { meanScore } from "../wheel/scores";
 
 /** An assessment with its place in time. */
 export interface CheckIn extends Assessment {
   day: string;
-  /** Its date, and "(1 of 2)" when an import has brought two for one day. */
-  label: string;
+  /** Only when an import has brought several for one day. */
+  inDay?: PlaceInDay;
 }
 
 export const MODE_NAMES = { slider: "sliders", questions: "questions" } as const;
 
-const datedInOrder = memoized((list: Journal["assessments"]): readonly CheckIn[] =>
-  [...groupedBy(assessmentsInOrder(list), dayOf)].flatMap(([day, sameDay]) =>
-    sameDay.map((assessment, at) => ({
-      ...assessment,
-      day,
-      label: dateText(day) + (sameDay.length > 1 ? ` (${at + 1} of ${sameDay.length})` : ""),
-    })),
-  ),
-);
+const datedInOrder = memoized((list: Journal["assessments"]): readonly CheckIn[] => {
+  const inOrder = assessmentsInOrder(list);
+  const places = placesInDay(inOrder);
+  return inOrder.map((each) => ({ ...each, day: dayOf(each), inDay: places.get(each) }));
+});
 
 /** Oldest first. A store selector may return it. */
 export function checkInsOf(journal: Pick<Journal, "assessments">): readonly CheckIn[] {

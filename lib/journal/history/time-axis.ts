@@ -1,11 +1,11 @@
-import { dateText, monthName } from "@/lib/language/dates";
-
-import { dayNumber, monthOf, yearOf } from "../dates";
+import { dayNumber, monthOf } from "../dates";
 import { firstDayOfMonth, monthNumber } from "./months";
 
 export interface Tick {
   x: number;
-  label: string;
+  day: string;
+  /** What begins on that day, and so what the tick is named after. */
+  marks: "year" | "month" | "day";
 }
 
 export interface TimeAxis {
@@ -32,13 +32,10 @@ export function timeAxis(days: readonly string[], left: number, right: number): 
   const firstMonth = Math.ceil(monthNumber(first) / step) * step;
   for (let month = firstMonth; month <= monthNumber(last); month += step) {
     const day = firstDayOfMonth(month);
-    const label = monthOf(day) === 1 ? String(yearOf(day)) : monthName(monthOf(day)).slice(0, 3);
-    if (day >= first) ticks.push({ x: xOf(day), label });
+    if (day >= first)
+      ticks.push({ x: xOf(day), day, marks: monthOf(day) === 1 ? "year" : "month" });
   }
-  const ends = [...new Set([first, last])].map((day) => ({
-    x: xOf(day),
-    label: dateText(day, day),
-  }));
+  const ends = [...new Set([first, last])].map((day): Tick => ({ x: xOf(day), day, marks: "day" }));
   return { xs: days.map(xOf), ticks: ticks.length > 1 ? ticks : ends };
 }
 

@@ -1,11 +1,10 @@
-import { dateText } from "@/lib/language/dates";
-
 import { areasInOrder } from "../areas/lookups";
 import { latestAssessment } from "../assessment/lookups";
 import { memoized } from "../collections";
 import { dayOf, inDateOrder } from "../dates";
 import { reviewSnapshot } from "./snapshot";
 import { type Edit, withoutRecord } from "../edits/edit";
+import { placesInDay } from "../history/same-day";
 import { allows } from "../pro/plans";
 import type { Journal, Review } from "../schema";
 import { type Slice, slicesOf } from "../wheel/slices";
@@ -31,8 +30,13 @@ export const reviewsInOrder = memoized((reviews: Journal["reviews"]): readonly R
   inDateOrder(reviews).reverse(),
 );
 
+/** A review that closes a year is known by that year, so it takes no place among its day's. */
+export const reviewPlaces = memoized((reviews: Journal["reviews"]) =>
+  placesInDay(inDateOrder(reviews.filter(({ yearEnd }) => !yearEnd))),
+);
+
 export function reviewTitle(review: Review): string {
-  return review.yearEnd ? `Closing ${review.yearEnd.year}` : `Review of ${dateText(dayOf(review))}`;
+  return review.yearEnd ? `Closing ${review.yearEnd.year}` : `Review of ${dayOf(review)}`;
 }
 
 /** What stands for a review in a list: its comment, or the first of a year's closing answers. */
