@@ -1,0 +1,46 @@
+import { withMarkedWords, withPseudoLanguage } from "@/testing/pseudo-language";
+import { CROWDED_JOURNAL, pathsOf, ROUTES } from "@/testing/routes";
+
+import { expect, test } from "./app";
+import { layoutFaults } from "./layout-faults";
+
+const TABS = ["wheel", "values", "compass", "summary", "more", "paywall"];
+
+/** What the system writes, and the app's name. */
+const NOT_OURS =
+  /\b((Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(t|r?uary|ch|il|e|y|ust|t?ember|ober)?|[ap]m|Wheel Life)\b/g;
+
+/** Runs in the page. */
+function everythingSaid(): string[] {
+  return [...document.querySelectorAll("body *:not(script, noscript, style)")].flatMap(
+    (element) => [
+      ...[...element.childNodes].map((node) => node.nodeValue ?? ""),
+      ...["aria-label", "aria-valuetext", "placeholder"].map(
+        (key) => element.getAttribute(key) ?? "",
+      ),
+    ],
+  );
+}
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+for (const tab of TABS) {
+  test(`under /${tab}, a language 40% longer leaves no English and fits`, async ({ app, page }) => {
+    await page.route("**/entry-*.js", async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, body: withPseudoLanguage(await response.text()) });
+    });
+    const journal = withMarkedWords(CROWDED_JOURNAL);
+    for (const path of ROUTES.filter((route) => route.startsWith(`/${tab}`)).flatMap(pathsOf)) {
+      await app.open({ journal, path });
+      await page.evaluate(async () => {
+        await document.fonts.ready;
+        await new Promise((idle) => requestAnimationFrame(() => requestIdleCallback(idle)));
+      });
+      const said = await page.evaluate(everythingSaid);
+      const english = said.filter((text) => /[a-z]{2}/i.test(text.replace(NOT_OURS, "")));
+      expect.soft([...new Set(english)], path).toEqual([]);
+      expect.soft(await page.evaluate(layoutFaults), path).toEqual([]);
+    }
+  });
+}
