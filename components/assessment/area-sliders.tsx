@@ -5,9 +5,9 @@ import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
 import { Dot } from "@/components/kit/marks";
 import { scoreBand, statementsFor } from "@/lib/content/statements";
-import { ownTen, sliderStatus } from "@/lib/journal/assessment/guide";
 import type { LifeArea } from "@/lib/journal/schema";
 import { hasText } from "@/lib/journal/schema/fields";
+import { ownTen, sliderStatus } from "@/lib/language/assessment";
 import { GAPS } from "@/lib/look/scales";
 import {
   rateArea,

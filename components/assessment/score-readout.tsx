@@ -5,8 +5,8 @@ import { AppText } from "@/components/kit/app-text";
 import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { scoreBand } from "@/lib/content/statements";
-import { ownTen } from "@/lib/journal/assessment/guide";
 import type { LifeArea } from "@/lib/journal/schema";
+import { ownTen } from "@/lib/language/assessment";
 import { useAssessmentDraft, useDraftScore } from "@/lib/state/assessment";
 
 /** Names the score under the finger. It keeps to two lines, so that nothing shifts beneath it. */

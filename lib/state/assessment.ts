@@ -2,7 +2,6 @@ import { haptic } from "@/lib/device/haptics";
 import {
   type AssessmentDraft,
   assessmentDraftSchema,
-  begunText,
   BLANK_DRAFT,
   isUnderWay,
   mostRecentScores,
@@ -14,6 +13,7 @@ import { saveAssessment } from "@/lib/journal/assessment/save";
 import { type Standing, standingOf } from "@/lib/journal/assessment/standing";
 import { localDateAt } from "@/lib/journal/dates";
 import { allows } from "@/lib/journal/pro/plans";
+import { begunText } from "@/lib/language/assessment";
 
 import { apply } from "./apply";
 import { commitSlot, draftSlot, readSlot, useSlotPart, writeSlot } from "./drafts";

@@ -1,7 +1,6 @@
 import * as v from "valibot";
 
 import { statementsFor } from "@/lib/content/statements";
-import { dateText } from "@/lib/language/dates";
 
 import { assessmentsInOrder } from "./lookups";
 import { memoized } from "../collections";
@@ -30,11 +29,6 @@ const UNANSWERED = [0, 0, 0];
 
 export function isUnderWay(draft: AssessmentDraft): boolean {
   return Object.keys({ ...draft.sliders, ...draft.answers }).length > 0;
-}
-
-/** When a draft was begun, if that was before today. */
-export function begunText({ begunOn }: AssessmentDraft, today: string): string | undefined {
-  return begunOn && begunOn < today ? dateText(begunOn, today) : undefined;
 }
 
 /** Each area's most recent score, from whichever assessment rated it last. */

@@ -1,10 +1,40 @@
 import { memoized } from "../collections";
-import { inDateOrder } from "../dates";
+import { dayNumber, dayOf, inDateOrder } from "../dates";
+import { allows } from "../pro/plans";
 import type { Assessment, Journal } from "../schema";
 
-/** Oldest first. */
-export const assessmentsInOrder = memoized((list: Journal["assessments"]) => inDateOrder(list));
+type Assessments = Journal["assessments"];
 
-export function latestAssessment(journal: Pick<Journal, "assessments">): Assessment | undefined {
-  return assessmentsInOrder(journal.assessments).at(-1);
+/** Oldest first. */
+export const assessmentsInOrder = memoized((list: Assessments) => inDateOrder(list));
+
+/** Dated by a clock that was wrong, then or now. Tomorrow counts as today, as after flying west. */
+export function isAhead(assessment: Assessment, today: string): boolean {
+  const day = dayOf(assessment);
+  return day > today && dayNumber(day) - dayNumber(today) > 1;
+}
+
+/** Oldest first, without those dated ahead. */
+export function assessmentsSoFar(list: Assessments, today: string): Assessments {
+  const ordered = assessmentsInOrder(list);
+  const count = ordered.findLastIndex((assessment) => !isAhead(assessment, today)) + 1;
+  return count === ordered.length ? ordered : ordered.slice(0, count);
+}
+
+/** One dated ahead is the latest only when they all are. */
+export function latestAssessment(
+  journal: Pick<Journal, "assessments">,
+  today = "9999-12-31",
+): Assessment | undefined {
+  const ordered = assessmentsInOrder(journal.assessments);
+  return ordered.findLast((assessment) => !isAhead(assessment, today)) ?? ordered.at(-1);
+}
+
+/** Whether its scores may be shown and corrected. Without Pro, only the latest's may. */
+export function mayOpenAssessment(
+  journal: Pick<Journal, "assessments" | "settings">,
+  id: string,
+  today: string,
+): boolean {
+  return allows(journal.settings, "history") || latestAssessment(journal, today)?.id === id;
 }

@@ -1,5 +1,4 @@
 import { statementsFor } from "@/lib/content/statements";
-import { scoreText } from "@/lib/language/figures";
 
 import { assessmentsInOrder, latestAssessment } from "./lookups";
 import { activeAreas } from "../areas/lookups";
@@ -9,7 +8,6 @@ import type { Assessment, Journal } from "../schema";
 import { DEFAULT_AREAS } from "../schema/blank";
 import { meanScore, scoreChange } from "../wheel/scores";
 import { type Slice, slicesOf } from "../wheel/slices";
-import { countOf, listOf } from "../wording";
 
 // How things stand in the latest assessment: what the home screen and an area's page say.
 
@@ -68,26 +66,6 @@ export function figuresOf(slices: readonly Slice[]): WheelFigures | undefined {
   const lowest = Math.min(...scores);
   const averageChange = changeIn({ score: average, earlier: before });
   return { average, highest, lowest, spread: scoreChange(lowest, highest), averageChange };
-}
-
-/** "Fullest in Career. Most room in Health and Finances." */
-export function standingSentence(slices: readonly Slice[]): string {
-  const figures = figuresOf(slices);
-  if (!figures) return "The areas on your wheel now were not rated that day.";
-  if (figures.spread === 0) return `Every area you rated stands at ${scoreText(figures.highest)}.`;
-  const namesAt = (score: number): string =>
-    shortList(slices.filter((slice) => slice.score === score).map((slice) => slice.name));
-  return `Fullest in ${namesAt(figures.highest)}. Most room in ${namesAt(figures.lowest)}.`;
-}
-
-/** About a line on a phone. Any longer, and the sentence pushes the wheel down the screen. */
-const LIST_LENGTH = 42;
-
-/** As many of the names as fit, and always the first: "Health, Career and 3 others". */
-function shortList(names: readonly string[], shown = names.length): string {
-  const rest = names.length - shown;
-  const list = listOf(rest > 0 ? [...names.slice(0, shown), countOf(rest, "other")] : names);
-  return shown > 1 && list.length > LIST_LENGTH ? shortList(names, shown - 1) : list;
 }
 
 export interface Suggestion {

@@ -31,6 +31,8 @@ export const assessment = v.object({
   id: uuid,
   createdAt: timestamp,
   localDate: v.optional(plainDate),
+  /** When its scores were last given, if that was later on its own day. */
+  ratedAt: v.optional(timestamp),
   mode: oneOf(["slider", "questions"]),
   scores: byId(score),
   /** The month in a line. */

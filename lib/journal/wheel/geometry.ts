@@ -53,6 +53,18 @@ export function wedgePath(index: number, count: number, reach: number): string {
   return `${arcPath(index, count, reach)}L0 0Z`;
 }
 
+/** A whole wedge, drawn in from its edges so that its outline clears the spokes and the rim. */
+export function hollowPath(index: number, count: number, radius: number): string {
+  const inset = Math.min(3, radius / 20);
+  const reach = radius - inset / 2;
+  const middle = middleAngle(index, count);
+  const half = Math.PI / count - Math.asin(inset / reach);
+  const at = (turn: number): string => coordinates(pointAt(middle + turn, reach));
+  const arc = `A${reach.toFixed(2)} ${reach.toFixed(2)} 0 0 1 `;
+  const tip = pointAt(middle, inset / Math.sin(Math.PI / Math.max(count, 2)));
+  return `M${at(-half)}${arc}${at(0)}${arc}${at(half)}L${coordinates(tip)}Z`;
+}
+
 /** The lines between all wedges, as one path. */
 export function spokesPath(count: number, radius: number): string {
   return Array.from(
