@@ -6,6 +6,8 @@ import { useLook } from "./look";
 import { Path, Svg } from "./plain-svg";
 
 const RING = "M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0";
+const EYE =
+  "M2.5 12S6 5.5 12 5.5 21.5 12 21.5 12 18 18.5 12 18.5 2.5 12 2.5 12zM9 12a3 3 0 1 0 6 0a3 3 0 1 0-6 0";
 
 /** Outlines on a 24-point grid. */
 const DRAWINGS = {
@@ -26,6 +28,8 @@ const DRAWINGS = {
   lock: "M7 11h10a1.5 1.5 0 0 1 1.5 1.5v6A1.5 1.5 0 0 1 17 20H7a1.5 1.5 0 0 1-1.5-1.5v-6A1.5 1.5 0 0 1 7 11zM8.5 11V8a3.5 3.5 0 0 1 7 0v3",
   bin: "M4.5 7h15M9.5 7V4.5h5V7M6.5 7l1 13h9l1-13M10.5 11v5M13.5 11v5",
   pencil: "M4 20l1-4.5L16 4.5l3.5 3.5-11 11zM13.5 7l3.5 3.5",
+  eye: EYE,
+  eyeShut: `${EYE}M4.5 20l15-16`,
   bookmark: "M7 4h10v16l-5-4-5 4z",
   undo: "M9 5L4.5 9.5 9 14M4.5 9.5H15a4.75 4.75 0 0 1 0 9.5h-4",
   heart: "M12 20s-8-4.7-8-10.3A4.4 4.4 0 0 1 12 7.2a4.4 4.4 0 0 1 8 2.5C20 15.3 12 20 12 20z",
