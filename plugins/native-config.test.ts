@@ -48,10 +48,30 @@ async function permissionsOf(variant: string): Promise<Record<"kept" | "blocked"
   return { kept: names(false), blocked: names(true) };
 }
 
+function libraryManifests(): string[] {
+  const { packages } = JSON.parse(readFileSync("node_modules/.package-lock.json", "utf8"));
+  return Object.keys(packages)
+    .map((folder) => join(folder, "android/src/main/AndroidManifest.xml"))
+    .filter((path) => existsSync(path));
+}
+
+test("the layout stays left to right on both phones", () => {
+  expect(textOf("ios/WheelLife/Info.plist")).toContain(
+    "<key>ExpoLocalization_supportsRTL</key><false/>",
+  );
+  expect(textOf("android/app/src/main/res/values/strings.xml")).toMatch(
+    /"ExpoLocalization_supportsRTL"[^>]*>false</,
+  );
+});
+
 describe("Android", () => {
-  test("the main manifest asks only to vibrate, and blocks what libraries would add", async () => {
+  test("the main manifest asks only to vibrate and to unlock, and blocks what libraries would add", async () => {
     const { kept, blocked } = await permissionsOf("main");
-    expect(kept).toEqual(["android.permission.VIBRATE"]);
+    expect(kept.sort()).toEqual([
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
+      "android.permission.VIBRATE",
+    ]);
     expect(blocked).toEqual(
       expect.arrayContaining([
         "android.permission.INTERNET",
@@ -65,6 +85,24 @@ describe("Android", () => {
     );
   });
 
+  test("no library brings a permission that is neither needed nor blocked", async () => {
+    const { blocked } = await permissionsOf("main");
+    const asked = await Promise.all(
+      libraryManifests().map(AndroidConfig.Manifest.readAndroidManifestAsync),
+    );
+    const names = asked.flatMap((manifest) => AndroidConfig.Permissions.getPermissions(manifest));
+    const kept = new Set(names.filter((name) => !blocked.includes(name)));
+    expect([...kept].sort().map((name) => name.replace("android.permission.", ""))).toEqual([
+      "ACCESS_NETWORK_STATE",
+      "ACCESS_WIFI_STATE",
+      "POST_NOTIFICATIONS",
+      "RECEIVE_BOOT_COMPLETED",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+      "VIBRATE",
+    ]);
+  });
+
   test("nothing that the reminder, NetInfo or billing needs is blocked", async () => {
     const { blocked } = await permissionsOf("main");
     const needed = /POST_NOTIFICATIONS|RECEIVE_BOOT_COMPLETED|ACCESS_NETWORK_STATE|BILLING/;
@@ -75,18 +113,23 @@ describe("Android", () => {
     expect((await permissionsOf(variant)).kept).toContain("android.permission.INTERNET");
   });
 
-  test("neither cloud backup nor a transfer to a new phone takes the app's data", async () => {
+  test("cloud backup takes nothing, and a transfer takes the journal and no preferences", async () => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await manifestOf("main"));
     expect(application.$).toMatchObject({
       "android:allowBackup": "false",
       "android:dataExtractionRules": "@xml/data_extraction_rules",
     });
+    expect(application.$["android:fullBackupContent"]).toBeUndefined();
     const exclude = ["root", "file", "database", "sharedpref", "external"].map((domain) => ({
       $: { domain, path: "." },
     }));
+    const include = [
+      { $: { domain: "database", path: "." } },
+      { $: { domain: "file", path: "safety-copies" } },
+    ];
     const rules = textOf("android/app/src/main/res/xml/data_extraction_rules.xml");
     expect(await XML.parseXMLAsync(rules)).toEqual({
-      "data-extraction-rules": { "cloud-backup": [{ exclude }], "device-transfer": [{ exclude }] },
+      "data-extraction-rules": { "cloud-backup": [{ exclude }], "device-transfer": [{ include }] },
     });
   });
 
@@ -105,6 +148,23 @@ describe("Android", () => {
 });
 
 describe("iOS", () => {
+  test("a scene starts the app, without which iOS 27 ends it at launch", () => {
+    expect(textOf("ios/WheelLife/Info.plist")).toContain(
+      "<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>",
+    );
+    const delegate = textOf("ios/WheelLife/AppDelegate.swift");
+    expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(delegate).not.toContain("startReactNative");
+  });
+
+  test("Face ID is all that it asks to use, and it says why", () => {
+    expect(
+      textOf("ios/WheelLife/Info.plist").match(/\w+UsageDescription<\/key><string>[^<]*/g),
+    ).toEqual([
+      "NSFaceIDUsageDescription</key><string>Wheel Life uses Face ID to unlock your journal.",
+    ]);
+  });
+
   test("there is no push entitlement and no background mode", () => {
     expect(textOf("ios/WheelLife/WheelLife.entitlements")).not.toContain("<key>");
     expect(textOf("ios/WheelLife/Info.plist")).not.toContain("UIBackgroundModes");

@@ -8,20 +8,23 @@ const EXCLUDE_ALL = ["root", "file", "database", "sharedpref", "external"]
   .map((domain) => `    <exclude domain="${domain}" path="." />`)
   .join("\n");
 
+// Whatever is not included stays behind. Preferences must: secure store's are sealed with a key
+// that never leaves the phone, and expo-notifications' would list a reminder that has no alarm.
 const RULES = `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>
   <cloud-backup>
 ${EXCLUDE_ALL}
   </cloud-backup>
   <device-transfer>
-${EXCLUDE_ALL}
+    <include domain="database" path="." />
+    <include domain="file" path="safety-copies" />
   </device-transfer>
 </data-extraction-rules>
 `;
 
 /**
- * From Android 12, `allowBackup: false` no longer stops a phone-to-phone transfer, which would
- * copy the journal and the cached Pro flag without the user choosing to.
+ * Lets the journal and its safety copies move straight to a new phone, and never to the cloud.
+ * From Android 12 such a transfer follows these rules, whatever `allowBackup` says.
  * @type {import("expo/config-plugins").ConfigPlugin}
  */
 module.exports = (config) => {
