@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from "node:fs";
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { resolve } from "node:path";
 
 import { extraArguments, install, run } from "./run.mjs";
@@ -16,5 +16,24 @@ function localSchema() {
   return { EXPO_UNIVERSE_DIR: root };
 }
 
+const IPHONE_FLAG = "--iphone";
+const forIphone = process.argv.includes(IPHONE_FLAG);
+const sdk = parseInt(JSON.parse(readFileSync("package.json", "utf8")).dependencies.expo);
+
+const STEPS = `
+A phone needs the Expo Go for SDK ${sdk}. The one in the app stores runs another SDK.
+
+  Android  Install it from https://expo.dev/go, then scan the code below with it.
+  iPhone   Install it from https://sign.expo.dev. Sign in to one Expo account, both in Expo Go
+           and with "npx expo login". ${forIphone ? "Then" : `Run "npm start -- ${IPHONE_FLAG}", then`} scan the code with the camera.
+  Browser  Press w.
+
+Keep the phone on the same network as this computer.`;
+
 install();
-run(`expo start --go ${extraArguments}`, localSchema());
+console.log(STEPS);
+// An iPhone's Expo Go wants the name of the account, which Expo leaves out while offline.
+run(
+  `expo start --go ${extraArguments.replace(JSON.stringify(IPHONE_FLAG), "")}`,
+  forIphone ? { EXPO_OFFLINE: "0" } : localSchema(),
+);
