@@ -4,9 +4,12 @@ import { Platform } from "react-native";
 
 import type { ChosenFile } from "@/lib/documents/backup-reader";
 
-import { OUTBOX_FOLDER, shareFromOutbox } from "./outbox";
+import { CACHE_FOLDERS, emptiedCacheFolder, removeIfPossible } from "./cache";
+import { shareFromOutbox } from "./outbox";
 
-/** iOS never shows a sheet that is asked for while the picker is still sliding away. */
+type Reader<Result> = (file: ChosenFile) => Promise<Result>;
+
+/** iOS never shows a sheet that is asked for while the picker slides away, and tells of no end to that. */
 const PICKER_CLOSES_MS = 500;
 
 let picking = false;
@@ -16,18 +19,22 @@ export function handOverFile(name: string, type: string, text: string): Promise<
 }
 
 /** Has the user choose a file, and lends it to `read`. Nothing comes back if they cancel. */
-export async function withChosenFile<Result>(
-  read: (file: ChosenFile) => Promise<Result>,
-): Promise<Result | undefined> {
+export async function withChosenFile<Result>(read: Reader<Result>): Promise<Result | undefined> {
   // A second picker would throw, so a double tap counts as a cancel.
   if (picking) return undefined;
   picking = true;
-  // Any type, since Android greys out JSON files under a JSON filter. iOS makes its own copy.
-  const options = { type: "*/*", copyToCacheDirectory: Platform.OS !== "ios" };
+  // Any type, since Android greys out JSON files under a JSON filter. No copy, since the picker
+  // would make one before the size is known, in a folder that Android's Expo Go cannot read.
+  const options = { type: "*/*", copyToCacheDirectory: false };
   const { assets } = await getDocumentAsync(options).finally(() => (picking = false));
   if (!assets?.[0]) return undefined;
-  const copy = new File(assets[0].uri);
-  if (Platform.OS === "ios") await new Promise((closed) => setTimeout(closed, PICKER_CLOSES_MS));
+  const chosen = new File(assets[0].uri);
+  return Platform.OS === "ios" ? readSystemCopy(chosen, read) : readOriginal(chosen, read);
+}
+
+/** iOS hands over a copy, which is the app's to remove. */
+async function readSystemCopy<Result>(copy: File, read: Reader<Result>): Promise<Result> {
+  await new Promise((closed) => setTimeout(closed, PICKER_CLOSES_MS));
   try {
     return await read(copy);
   } finally {
@@ -35,17 +42,23 @@ export async function withChosenFile<Result>(
   }
 }
 
-/** Clears what earlier launches exported, picked or printed, and nothing else in the cache. */
-export function sweepCache(): void {
-  for (const folder of [OUTBOX_FOLDER, "DocumentPicker", "Print"]) {
-    removeIfPossible(new Directory(Paths.cache, folder));
+/** Android hands over the user's own file. Deleting or moving it would destroy their backup. */
+async function readOriginal<Result>(original: File, read: Reader<Result>): Promise<Result> {
+  if (original.size > 0) return read(original);
+  // Some providers give no size. A copy has one, so a huge file is still refused unread.
+  const folder = emptiedCacheFolder(CACHE_FOLDERS.picked);
+  try {
+    const copy = new File(folder, "chosen");
+    await original.copy(copy);
+    return await read(copy);
+  } finally {
+    removeIfPossible(folder);
   }
 }
 
-function removeIfPossible(entry: File | Directory): void {
-  try {
-    if (entry.exists) entry.delete();
-  } catch {
-    // The next launch tries again, and the system clears these folders when it needs the space.
+/** Clears what earlier launches exported, picked or printed, and nothing else in the cache. */
+export function sweepCache(): void {
+  for (const folder of Object.values(CACHE_FOLDERS)) {
+    removeIfPossible(new Directory(Paths.cache, folder));
   }
 }

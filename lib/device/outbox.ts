@@ -1,7 +1,7 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-export const OUTBOX_FOLDER = "outbox";
+import { CACHE_FOLDERS, emptiedCacheFolder } from "./cache";
 
 /**
  * Android's receiver may read a file after the sheet has closed. So exports take turns in this many
@@ -11,19 +11,16 @@ const TRAYS = 3;
 let shares = 0;
 
 /**
- * Has `fill` write or move a file into place, then opens the share sheet on it. Phones only.
+ * Has `fill` write a file, then opens the share sheet on it. Phones only.
  * A save and a cancel both resolve.
  */
 export async function shareFromOutbox(
   name: string,
   mimeType: string,
-  fill: (file: File) => void | Promise<void>,
+  fill: (file: File) => void,
 ): Promise<void> {
-  const tray = new Directory(Paths.cache, OUTBOX_FOLDER, String(shares % TRAYS));
-  if (tray.exists) tray.delete();
-  tray.create({ intermediates: true });
-  const file = new File(tray, name);
-  await fill(file);
+  const file = new File(emptiedCacheFolder(CACHE_FOLDERS.outbox, String(shares % TRAYS)), name);
+  fill(file);
   shares++;
   await shareAsync(file.uri, { mimeType });
 }

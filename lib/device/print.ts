@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import { PAGE_MARGIN, pageHtml, type PdfDocument } from "@/lib/documents/pdf/page";
 
+import { removeIfPossible } from "./cache";
 import { shareFromOutbox } from "./outbox";
 
 /** A4, in points. */
@@ -14,14 +15,16 @@ const MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, lef
 export async function printDocument(document: PdfDocument): Promise<void> {
   // iOS takes its margins from the options, and Android from the page's CSS.
   // Without `textZoom`, Android prints at the phone's text size.
-  const { uri } = await printToFileAsync(
+  const page =
     Platform.OS === "ios"
-      ? { ...PAPER, html: pageHtml(document, 0), margins: MARGINS }
-      : { ...PAPER, html: pageHtml(document), textZoom: 100 },
-  );
+      ? { html: pageHtml(document, 0), margins: MARGINS }
+      : { html: pageHtml(document), textZoom: 100 };
+  // The bytes are asked for, since Android's Expo Go cannot read the file that the printer writes.
+  const { uri, base64 } = await printToFileAsync({ ...PAPER, ...page, base64: true });
   // One failure on iOS resolves with an error in place of the file.
-  if (typeof uri !== "string") throw new Error("The PDF was not rendered.");
+  if (!base64) throw new Error("The PDF was not rendered.");
+  removeIfPossible(new File(uri));
   await shareFromOutbox(`${document.name}.pdf`, "application/pdf", (file) =>
-    new File(uri).move(file),
+    file.write(base64, { encoding: "base64" }),
   );
 }
