@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -7,40 +8,42 @@ import { Panel, Section } from "@/components/kit/panel";
 import { PillChoice } from "@/components/kit/pills";
 import { SwatchChoice } from "@/components/kit/swatch-choice";
 import { changePreferences } from "@/lib/journal/edits/settings";
-import { COLOUR_THEMES } from "@/lib/look/palettes";
+import { colourThemeName } from "@/lib/language/colours";
+import { COLOUR_THEMES, type ColourThemeId } from "@/lib/look/palettes";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
 
-const THEME_MODES = [
-  { value: "system", label: "System" },
-  { value: "light", label: "Light" },
-  { value: "dark", label: "Dark" },
-] as const;
+const THEME_IDS = Object.keys(COLOUR_THEMES) as ColourThemeId[];
 
 export function AppearanceSection(): ReactElement {
   const { themeMode, palette } = useJournal(({ settings }) => settings);
   const { mode } = useLook();
-  const palettes = Object.entries(COLOUR_THEMES).map(([value, theme]) => ({
-    value,
-    name: theme.name,
-    colour: theme[mode].accent,
+  const modes = [
+    { value: "system", label: t({ message: "System", context: "theme" }) },
+    { value: "light", label: t({ message: "Light", context: "theme" }) },
+    { value: "dark", label: t({ message: "Dark", context: "theme" }) },
+  ] as const;
+  const palettes = THEME_IDS.map((id) => ({
+    value: id,
+    name: colourThemeName(id),
+    colour: COLOUR_THEMES[id][mode].accent,
   }));
   return (
-    <Section title="Appearance">
+    <Section title={t`Appearance`}>
       <Panel>
-        <AppText kind="strong">Theme</AppText>
+        <AppText kind="strong">{t`Theme`}</AppText>
         <PillChoice
-          label="Theme"
-          options={THEME_MODES}
+          label={t`Theme`}
+          options={modes}
           value={themeMode}
           onChange={(value) => apply(changePreferences, { themeMode: value })}
         />
         <AppText kind="strong" style={styles.next}>
-          Colour theme
+          {t`Colour theme`}
         </AppText>
         <SwatchChoice
-          label="Colour theme"
+          label={t`Colour theme`}
           options={palettes}
           across={palettes.length}
           value={palette}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -10,11 +11,15 @@ import { useAllows } from "@/lib/state/journal-store";
 export function JournalLinks(): ReactElement {
   const unlocked = useAllows("areas");
   return (
-    <Section title="Your journal">
+    <Section title={t`Your journal`}>
       <Panel rows>
         <ListRow
-          title="Life areas"
-          hint={`Rename, recolour and add areas${unlocked ? "" : " with Pro"}`}
+          title={t`Life areas`}
+          hint={
+            unlocked
+              ? t`Rename, recolour and add areas`
+              : t`Rename, recolour and add areas with Pro`
+          }
           after={unlocked ? undefined : <Icon name="lock" ink="quiet" size={16} />}
           onPress={() => router.navigate("/more/areas")}
         />

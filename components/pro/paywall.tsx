@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useIsFocused } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -11,13 +12,12 @@ import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
 import { Panel, Section } from "@/components/kit/panel";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
-import { ALWAYS_FREE, PRO_FEATURE_WORDS, PRO_OPENING, PRO_OWNED } from "@/lib/content/pro";
 import { activeAreas } from "@/lib/journal/areas/lookups";
-import { latestAssessment } from "@/lib/journal/assessment/lookups";
 import { PRO_FEATURES, type ProFeature } from "@/lib/journal/pro/plans";
 import { slicesOf } from "@/lib/journal/wheel/slices";
-import { countOf } from "@/lib/journal/wording";
+import { proFeatureWords } from "@/lib/language/pro";
 import { GAPS } from "@/lib/look/scales";
+import { useLatestAssessment } from "@/lib/state/assessment-lookups";
 import { useJournal } from "@/lib/state/journal-store";
 import { paywallClosed } from "@/lib/state/pro-gate";
 import { usePurchase } from "@/lib/state/purchase";
@@ -31,7 +31,7 @@ const LOOKING_BACK: readonly ProFeature[] = ["history", "compare", "year"];
 export function Paywall({ feature }: { feature?: ProFeature }): ReactElement {
   const isPro = useJournal(({ settings }) => settings.isPro);
   const [cameWithPro] = useState(isPro);
-  const settled = usePurchase((state) => state.asking === undefined);
+  const settled = usePurchase((state) => !state.asking);
   const finished = useIsFocused() && isPro && !cameWithPro && settled;
 
   useEffect(() => paywallClosed, []);
@@ -42,7 +42,7 @@ export function Paywall({ feature }: { feature?: ProFeature }): ReactElement {
   const owned = isPro && cameWithPro;
   const asked = owned ? undefined : feature;
   return (
-    <Page title="Wheel Life Pro" wide>
+    <Page title={t`Wheel Life Pro`} wide>
       <SideBySide
         first={
           <>
@@ -52,20 +52,20 @@ export function Paywall({ feature }: { feature?: ProFeature }): ReactElement {
         }
         second={
           <>
-            <Section title={asked ? "Also in Pro" : "In Pro"}>
+            <Section title={asked ? t`Also in Pro` : t`In Pro`}>
               <Panel rows>
                 {PRO_FEATURES.filter((other) => other !== asked).map((other) => (
                   <ListRow
                     key={other}
-                    title={PRO_FEATURE_WORDS[other].name}
-                    hint={PRO_FEATURE_WORDS[other].detail}
+                    title={proFeatureWords(other).name}
+                    hint={proFeatureWords(other).detail}
                     before={<Icon name="check" ink="accent" size={18} />}
                   />
                 ))}
               </Panel>
             </Section>
-            <Section title="Always free">
-              <AppText>{ALWAYS_FREE}</AppText>
+            <Section title={t`Always free`}>
+              <AppText>{t`Assessments, reflections, 5 values, 1-year goals, breathing, notes, reminders and backup. Without Pro, nothing you have written is deleted.`}</AppText>
             </Section>
           </>
         }
@@ -76,21 +76,24 @@ export function Paywall({ feature }: { feature?: ProFeature }): ReactElement {
 
 function Opening({ feature, owned }: { feature?: ProFeature; owned: boolean }): ReactElement {
   const areas = useJournal(activeAreas);
-  const latest = useJournal(latestAssessment);
+  const latest = useLatestAssessment();
   const saved = useJournal(({ assessments }) => assessments.length);
   const { largeText, columnWidth } = useWindowShape();
   const { headline, detail } = owned
-    ? PRO_OWNED
+    ? { headline: t`Pro is yours`, detail: t`Everything below is unlocked on this device.` }
     : feature
-      ? PRO_FEATURE_WORDS[feature]
-      : PRO_OPENING;
+      ? proFeatureWords(feature)
+      : {
+          headline: t`Take the longer view`,
+          detail: t`See what has changed over the months, and shape the wheel to your life.`,
+        };
   return (
     <Panel featured>
       <Row gap="inset">
         <Column gap="tight" fill>
           {feature && (
             <AppText kind="caps" ink="accent">
-              {PRO_FEATURE_WORDS[feature].name}
+              {proFeatureWords(feature).name}
             </AppText>
           )}
           <AppText kind="headline" level={2} maxFontSizeMultiplier={1.5}>
@@ -105,15 +108,18 @@ function Opening({ feature, owned }: { feature?: ProFeature; owned: boolean }): 
           />
         )}
       </Row>
-      <AppText>
-        {detail}
-        {feature &&
-          LOOKING_BACK.includes(feature) &&
-          ` You have ${countOf(saved, "assessment")} so far.`}
-      </AppText>
+      <AppText>{detail}</AppText>
+      {feature && LOOKING_BACK.includes(feature) && (
+        <AppText>
+          {plural(saved, {
+            one: "You have # assessment so far.",
+            other: "You have # assessments so far.",
+          })}
+        </AppText>
+      )}
       {!owned && (
         <AppText kind="small" style={styles.terms}>
-          One purchase, yours to keep. No subscription.
+          {t`One purchase, yours to keep. No subscription.`}
         </AppText>
       )}
     </Panel>

@@ -1,35 +1,35 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useEffect, useState } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
-import { NO_CHARGE, STORE_CHARGE, STORE_REPLIES } from "@/lib/content/pro";
-import { fetchPrice, storeIsLocal, usePurchase } from "@/lib/state/purchase";
+import { askStore, fetchPrice, storeIsLocal, usePurchase } from "@/lib/state/purchase";
 
-import { StoreReply, useStoreReply } from "./store-reply";
+import { PurchaseNotice } from "./purchase-notice";
 
 /** The price, Buy and Restore. Buy works without a price, since the store's own sheet shows one. */
 export function ProOffer(): ReactElement {
   const asking = usePurchase((state) => state.asking);
-  const [reply, ask] = useStoreReply();
-  const { price, answered } = usePrice(asking === undefined);
-  const noPrice = answered && !price && !asking ? STORE_REPLIES.unreachable : undefined;
+  const { price, answered } = usePrice(!asking);
   return (
     <Column>
       <ActionButton
-        label={price ? `Buy Pro for ${price}` : "Buy Pro"}
-        disabled={asking !== undefined}
-        onPress={() => ask("buy")}
+        label={price ? t`Buy Pro for ${price}` : t`Buy Pro`}
+        disabled={asking}
+        onPress={() => askStore("buy")}
       />
       <ActionButton
-        label="Restore purchase"
+        label={t`Restore purchase`}
         tone="outline"
-        disabled={asking !== undefined}
-        onPress={() => ask("restore")}
+        disabled={asking}
+        onPress={() => askStore("restore")}
       />
-      <StoreReply text={asking ? "Waiting for the store…" : (reply ?? noPrice)} />
+      <PurchaseNotice fallback={answered && !price ? "unreachable" : undefined} />
       <AppText kind="hint" align="center">
-        {storeIsLocal() ? NO_CHARGE : STORE_CHARGE}
+        {storeIsLocal()
+          ? t`This build uses a test store. No money is charged.`
+          : t`Paid through your store account. The store sees none of your journal.`}
       </AppText>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 
@@ -10,6 +11,7 @@ import { requirePro } from "@/lib/state/pro-gate";
 
 interface LockProps {
   feature: ProFeature;
+  /** A whole sentence, such as "The matrix is part of Pro". */
   title: string;
   /** What is waiting behind the lock. */
   message: string;
@@ -32,19 +34,31 @@ export function usePaywallOnArrival(feature: ProFeature): void {
 
 export function ProLock({ feature, title, message }: LockProps): ReactElement {
   return (
-    <EmptyState title={`${title} is part of Pro`} message={message}>
-      <ActionButton label="Unlock with Pro" icon="lock" onPress={() => requirePro(feature)} />
+    <EmptyState title={title} message={message}>
+      <ActionButton label={t`Unlock with Pro`} icon="lock" onPress={() => requirePro(feature)} />
     </EmptyState>
   );
 }
 
+interface ProPageProps extends Omit<LockProps, "title"> {
+  /** The page's own title. */
+  title: string;
+  children: ReactNode;
+}
+
 /** The one gate for Pro screens: `children` with Pro, and otherwise a lock and the paywall. */
-export function ProPage({ children, ...lock }: LockProps & { children: ReactNode }): ReactNode {
-  usePaywallOnArrival(lock.feature);
-  if (useAllows(lock.feature)) return children;
+export function ProPage({ feature, title, message, children }: ProPageProps): ReactNode {
+  usePaywallOnArrival(feature);
+  if (useAllows(feature)) return children;
   return (
-    <Page title={lock.title}>
-      <ProLock {...lock} />
+    <Page title={title}>
+      <ProLock feature={feature} title={lockTitle(feature)} message={message} />
     </Page>
   );
+}
+
+function lockTitle(feature: ProFeature): string {
+  if (feature === "history") return t`History is part of Pro`;
+  if (feature === "compare") return t`Compare is part of Pro`;
+  return feature === "year" ? t`Year in review is part of Pro` : t`This is part of Pro`;
 }

@@ -1,3 +1,4 @@
+import { selectOrdinal, t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/kit/app-text";
@@ -10,23 +11,22 @@ import { ToggleRow } from "@/components/kit/toggle-row";
 import { WhenField } from "@/components/kit/when-field";
 import { CAN_NOTIFY, openSystemSettings } from "@/lib/device/notifications";
 import { changePreferences } from "@/lib/journal/edits/settings";
-import { ordinal } from "@/lib/journal/reminder/timing";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
-import { useReminderBlock } from "@/lib/state/reminder";
+import { type ReminderProblem, useReminder } from "@/lib/state/reminder";
 
 const DAYS = Array.from({ length: 28 }, (_, at) => ({ value: at + 1, label: `${at + 1}` }));
 
 export function ReminderSection(): ReactElement {
   return (
-    <Section title="Reminder">
+    <Section title={t`Reminder`}>
       {CAN_NOTIFY ? (
         <ReminderSettings />
       ) : (
         <Panel rows>
           <ListRow
-            title="Monthly reminder"
-            hint="Reminders need the phone app. A browser can't send one while it is closed."
+            title={t`Monthly reminder`}
+            hint={t`Reminders need the phone app. A browser can't send one while it is closed.`}
           />
         </Panel>
       )}
@@ -36,13 +36,13 @@ export function ReminderSection(): ReactElement {
 
 function ReminderSettings(): ReactElement {
   const { reminderOn, reminderDay, reminderTime } = useJournal(({ settings }) => settings);
-  const { blocked } = useReminderBlock();
+  const { problem } = useReminder();
   return (
     <>
       <Panel rows>
         <ToggleRow
-          title="Monthly reminder"
-          hint="One notification a month, when it is time to check in"
+          title={t`Monthly reminder`}
+          hint={t`One notification a month, when it is time to check in`}
           value={reminderOn}
           onChange={(on) => apply(changePreferences, { reminderOn: on })}
         />
@@ -50,22 +50,30 @@ function ReminderSettings(): ReactElement {
       </Panel>
       {reminderOn && (
         <WhenField
-          label="Time"
+          label={t({ message: "Time", comment: "The time of day of the reminder" })}
           mode="time"
           value={reminderTime}
           onChange={(time) => apply(changePreferences, { reminderTime: time })}
         />
       )}
-      {blocked && (
-        <Panel featured>
-          <AppText>
-            Notifications are off for Wheel Life. Allow them in the system settings, then turn the
-            reminder on again.
-          </AppText>
-          <ActionButton label="Open system settings" tone="outline" onPress={openSystemSettings} />
-        </Panel>
-      )}
+      {problem && <ProblemNotice problem={problem} />}
     </>
+  );
+}
+
+function ProblemNotice({ problem }: { problem: ReminderProblem }): ReactElement {
+  const text = {
+    notAllowed: t`Notifications are off for Wheel Life. Allow them in the system settings, then turn the reminder on again.`,
+    notSet: t`Couldn't set the reminder. Turn it on to try again.`,
+    notCancelled: t`Couldn't stop the reminder, so it may still arrive. You can turn notifications off in the system settings.`,
+  }[problem];
+  return (
+    <Panel featured>
+      <AppText>{text}</AppText>
+      {problem !== "notSet" && (
+        <ActionButton label={t`Open system settings`} tone="outline" onPress={openSystemSettings} />
+      )}
+    </Panel>
   );
 }
 
@@ -78,13 +86,18 @@ function DayRow({ day }: { day: number }): ReactElement {
   return (
     <>
       <ListRow
-        title="Day"
-        hint={`The ${ordinal(day)} of each month`}
+        title={t({ message: "Day", comment: "The day of the month of the reminder" })}
+        hint={selectOrdinal(day, {
+          one: "The #st of each month",
+          two: "The #nd of each month",
+          few: "The #rd of each month",
+          other: "The #th of each month",
+        })}
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <Sheet title="Day of the month" onClose={() => setChoosing(false)}>
-          <PillChoice label="Day of the month" options={DAYS} value={day} onChange={choose} />
+        <Sheet title={t`Day of the month`} onClose={() => setChoosing(false)}>
+          <PillChoice label={t`Day of the month`} options={DAYS} value={day} onChange={choose} />
         </Sheet>
       )}
     </>

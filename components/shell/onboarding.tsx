@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,26 +13,28 @@ import { Tag } from "@/components/kit/marks";
 import { PageFrame, PageHeading } from "@/components/kit/page-frame";
 import { Scroller } from "@/components/kit/scroller";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
-import { NOT_MEDICAL } from "@/lib/content/notices";
 import { announce } from "@/lib/device/announce";
 import { finishOnboarding } from "@/lib/journal/edits/settings";
 import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
+import { notMedicalNotice } from "@/lib/language/notices";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 
-const CARDS = [
-  {
-    title: "Your life, at a glance",
-    text: "Rate eight areas of your life in a minute, say what your values mean, and see what a month or a year changes.",
-    icon: undefined,
-  },
-  {
-    title: "Yours alone",
-    text: "There is no account, server or analytics. What you write stays on this device, so export a backup now and then.",
-    icon: "lock",
-  },
-  { title: "A place to reflect", text: NOT_MEDICAL, icon: "heart" },
-] as const;
+function wordedCards() {
+  return [
+    {
+      title: t`Your life, at a glance`,
+      text: t`Rate eight areas of your life in a minute, say what your values mean, and see what a month or a year changes.`,
+      icon: undefined,
+    },
+    {
+      title: t`Yours alone`,
+      text: t`There is no account, server or analytics. What you write stays on this device, so export a backup now and then.`,
+      icon: "lock",
+    },
+    { title: t`A place to reflect`, text: notMedicalNotice(), icon: "heart" },
+  ] as const;
+}
 
 const EMBLEM = DEFAULT_AREAS.map((area, index) => ({
   ...area,
@@ -43,13 +46,15 @@ export function Onboarding(): ReactElement {
   const { height, gutter, largeText } = useWindowShape();
   const paddingBottom = useSafeAreaInsets().bottom + GAPS.section;
   const [index, setIndex] = useState(0);
-  const card = CARDS[index] ?? CARDS[0];
-  const isLast = index === CARDS.length - 1;
+  const cards = wordedCards();
+  const card = cards[index] ?? cards[0];
+  const [position, total] = [index + 1, cards.length];
+  const isLast = position === total;
   const size = Math.min(240, height * (largeText ? 0.15 : 0.3));
 
   const turnTo = (next: number): void => {
     setIndex(next);
-    announce(`${CARDS[next]?.title}. ${CARDS[next]?.text}`);
+    announce(`${cards[next]?.title}. ${cards[next]?.text}`);
   };
 
   return (
@@ -68,10 +73,7 @@ export function Onboarding(): ReactElement {
           )}
         </View>
         <Column gap="loose" style={styles.words}>
-          <PageHeading
-            title={card.title}
-            above={<Tag text={`${index + 1} of ${CARDS.length}`} />}
-          />
+          <PageHeading title={card.title} above={<Tag text={t`${position} of ${total}`} />} />
           <AppText kind="words" ink="soft">
             {card.text}
           </AppText>
@@ -82,10 +84,10 @@ export function Onboarding(): ReactElement {
         style={[styles.column, { paddingHorizontal: gutter, paddingTop: GAPS.row, paddingBottom }]}
       >
         {index > 0 && (
-          <ActionButton label="Back" tone="tinted" fill onPress={() => turnTo(index - 1)} />
+          <ActionButton label={t`Back`} tone="tinted" fill onPress={() => turnTo(index - 1)} />
         )}
         <ActionButton
-          label={isLast ? "Start" : "Next"}
+          label={isLast ? t`Start` : t`Next`}
           fill
           onPress={() => (isLast ? apply(finishOnboarding, undefined) : turnTo(index + 1))}
         />

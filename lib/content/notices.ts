@@ -1,6 +1,3 @@
-export const NOT_MEDICAL =
-  "Wheel Life is a tool for self-reflection. It is not a medical device and does not replace professional care. If you are struggling, please talk to a doctor or someone you trust.";
-
 /** How each collection is named when a notice has to speak of it. */
 export const COLLECTION_WORDS = {
   settings: "settings",

@@ -1,8 +1,10 @@
+import { t } from "@lingui/core/macro";
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   IosAuthorizationStatus,
@@ -26,10 +28,9 @@ const REMINDER = "monthly-reminder";
 /** Android prompts only once a channel exists, and its permission says nothing of a muted one. */
 async function channelIsOpen(): Promise<boolean> {
   if (Platform.OS !== "android") return true;
-  const channel = await setNotificationChannelAsync(REMINDER, {
-    name: "Monthly reminder",
-    importance: AndroidImportance.DEFAULT,
-  });
+  const wanted = { name: t`Monthly reminder`, importance: AndroidImportance.DEFAULT };
+  // Expo Go cannot make a channel. The reminder then arrives on the library's general one.
+  const channel = await setNotificationChannelAsync(REMINDER, wanted).catch(() => null);
   return channel?.importance !== AndroidImportance.NONE;
 }
 
@@ -47,16 +48,27 @@ export async function mayNotify({ prompt }: { prompt: boolean }): Promise<boolea
   return prompt && permission.canAskAgain && permits(await requestPermissionsAsync());
 }
 
-export async function scheduleMonthly(text: string, time: MonthlyTime): Promise<void> {
+export interface ScheduledReminder {
+  /** What it was scheduled with. A reminder that 1.0.0 set has none. */
+  key?: unknown;
+}
+
+export async function scheduledReminder(): Promise<ScheduledReminder | undefined> {
+  const requests = await getAllScheduledNotificationsAsync();
+  const request = requests.find(({ identifier }) => identifier === REMINDER);
+  return request && { key: request.content.data?.key };
+}
+
+export async function scheduleReminder(time: MonthlyTime, key: string): Promise<void> {
   const type = SchedulableTriggerInputTypes.MONTHLY;
   await scheduleNotificationAsync({
     identifier: REMINDER,
-    content: { title: "Wheel Life", body: text },
+    content: { title: "Wheel Life", body: t`Time for your monthly check-in`, data: { key } },
     trigger: { type, channelId: REMINDER, ...time },
   });
 }
 
-export function cancelMonthly(): Promise<void> {
+export function cancelReminder(): Promise<void> {
   return cancelScheduledNotificationAsync(REMINDER);
 }
 

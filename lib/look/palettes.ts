@@ -1,7 +1,6 @@
 /** Ink and accent keep 4.5:1 on every surface. `partner` is for gradients, never for text. */
 export const COLOUR_THEMES = {
   dawn: {
-    name: "Dawn",
     dark: {
       accent: "#FF7E9D",
       partner: "#FFB38A",
@@ -20,7 +19,6 @@ export const COLOUR_THEMES = {
     },
   },
   heather: {
-    name: "Heather",
     dark: {
       accent: "#BD9BFF",
       partner: "#8FA8FF",
@@ -39,7 +37,6 @@ export const COLOUR_THEMES = {
     },
   },
   tide: {
-    name: "Tide",
     dark: {
       accent: "#55C8E8",
       partner: "#62E0C4",
@@ -58,7 +55,6 @@ export const COLOUR_THEMES = {
     },
   },
   meadow: {
-    name: "Meadow",
     dark: {
       accent: "#86D67A",
       partner: "#D2E06A",
@@ -77,7 +73,6 @@ export const COLOUR_THEMES = {
     },
   },
   honey: {
-    name: "Honey",
     dark: {
       accent: "#F5B950",
       partner: "#F7905E",
@@ -118,18 +113,19 @@ export const INKS = {
 
 /** The colours offered for an area. */
 export const AREA_COLOURS = [
-  { name: "Green", color: "#1FA172" },
-  { name: "Blue", color: "#4A8BEB" },
-  { name: "Gold", color: "#B8860B" },
-  { name: "Rose", color: "#EB5585" },
-  { name: "Orange", color: "#E06C2B" },
-  { name: "Olive", color: "#689818" },
-  { name: "Magenta", color: "#D15BC8" },
-  { name: "Teal", color: "#1A9BB0" },
-  { name: "Purple", color: "#9A6BF0" },
-  { name: "Indigo", color: "#7580E8" },
-  { name: "Clay", color: "#B57A62" },
-  { name: "Slate", color: "#7D8DA3" },
+  { name: "green", color: "#1FA172" },
+  { name: "blue", color: "#4A8BEB" },
+  { name: "gold", color: "#B8860B" },
+  { name: "rose", color: "#EB5585" },
+  { name: "orange", color: "#E06C2B" },
+  { name: "olive", color: "#689818" },
+  { name: "magenta", color: "#D15BC8" },
+  { name: "teal", color: "#1A9BB0" },
+  { name: "purple", color: "#9A6BF0" },
+  { name: "indigo", color: "#7580E8" },
+  { name: "clay", color: "#B57A62" },
+  { name: "slate", color: "#7D8DA3" },
 ] as const;
 
 export type ColourThemeId = keyof typeof COLOUR_THEMES;
+export type AreaColourName = (typeof AREA_COLOURS)[number]["name"];

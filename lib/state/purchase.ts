@@ -1,6 +1,6 @@
+import { t } from "@lingui/core/macro";
 import { create } from "zustand";
 
-import { ALREADY_OWNED, PRO_WITHDRAWN, STORE_REPLIES } from "@/lib/content/pro";
 import { proStore } from "@/lib/device/billing/choose-store";
 import { isConnected } from "@/lib/device/connection";
 import { watchPresence } from "@/lib/device/presence";
@@ -8,25 +8,34 @@ import { localDateAt } from "@/lib/journal/dates";
 import { recordEntitlement } from "@/lib/journal/edits/settings";
 import {
   type Occasion,
+  ownershipAfter,
   type PurchaseNotes,
   PurchaseNotesSchema,
-  standingAfter,
   type StoreAnswer,
 } from "@/lib/journal/pro/entitlement";
+import { type PurchaseStatus, purchaseStatus } from "@/lib/journal/pro/status";
+import { purchaseStatusText } from "@/lib/language/pro";
 
 import { apply } from "./apply";
-import { commitSlot, deviceSlot, readSlot } from "./drafts";
-import { currentJournal } from "./journal-store";
+import { commitSlot, deviceSlot, readSlot, useSlot } from "./drafts";
+import { currentJournal, useJournal } from "./journal-store";
 import { showMessage } from "./prompts";
 import { mayWrite } from "./session";
+import { useToday } from "./surroundings";
 
 /** Long enough for the first screen to be drawn before the store is woken. */
 export const LAUNCH_CHECK_DELAY_MS = 400;
 
 const NOTES = deviceSlot("purchase", PurchaseNotesSchema);
 
-/** `asking` is the button whose answer is awaited. */
-export const usePurchase = create<{ asking?: "buy" | "restore" }>(() => ({}));
+interface Purchase {
+  /** Buy or Restore is waiting for the store. */
+  asking: boolean;
+  /** The store's last answer to one of them. */
+  reply?: StoreAnswer;
+}
+
+export const usePurchase = create<Purchase>(() => ({ asking: false }));
 
 let lastRequest: Promise<unknown> = Promise.resolve();
 
@@ -41,36 +50,52 @@ async function keepNotes(notes: PurchaseNotes): Promise<void> {
 
 const unreachable = (): "unreachable" => "unreachable";
 
-async function heed(occasion: Occasion, answer: StoreAnswer, notes: PurchaseNotes): Promise<void> {
+async function recordAnswer(
+  occasion: Occasion,
+  answer: StoreAnswer,
+  notes: PurchaseNotes,
+): Promise<void> {
   const { isPro } = currentJournal().settings;
-  const after = standingAfter({ isPro, notes }, occasion, answer, localDateAt(new Date()));
-  if (after.isPro !== isPro) {
-    // If this fails the notes stay as they are, so a purchase is granted at the next check.
-    if (!(await apply(recordEntitlement, after.isPro)).saved) return;
-    showMessage(after.isPro ? STORE_REPLIES.owned : PRO_WITHDRAWN);
-  } else if (answer === "owned" && occasion !== "check") {
-    showMessage(STORE_REPLIES.owned);
+  const after = ownershipAfter({ isPro, notes }, occasion, answer, localDateAt(new Date()));
+  const changed = after.isPro !== isPro;
+  // If this fails the notes stay as they are, so a purchase is granted at the next check.
+  if (changed && !(await apply(recordEntitlement, after.isPro)).saved) return;
+  if (changed && isPro) {
+    showMessage(
+      t`The store no longer lists Pro for this account. Everything you wrote is still here.`,
+    );
+  } else if (changed || (answer === "owned" && occasion !== "check")) {
+    showMessage(t`Pro is unlocked. Thank you.`);
   }
   await keepNotes(after.notes);
 }
 
-async function request(occasion: "buy" | "restore"): Promise<string | undefined> {
+async function request(occasion: "buy" | "restore"): Promise<void> {
   const notes = readNotes();
   // Stored first, because the system may end the app while the store's sheet is up.
   if (occasion === "buy") await keepNotes({ ...notes, begun: true });
-  const answer = await proStore()[occasion]().catch(unreachable);
-  await heed(occasion, answer, notes);
-  // Unlocking has had its own message, which outlives the paywall.
-  return answer === "owned" ? undefined : STORE_REPLIES[answer];
+  const reply = await proStore()[occasion]().catch(unreachable);
+  await recordAnswer(occasion, reply, notes);
+  usePurchase.setState({ reply });
 }
 
-/** Buys or restores Pro. Gives what there is to tell the user if that did not unlock it. */
-export async function askStore(occasion: "buy" | "restore"): Promise<string | undefined> {
-  if (usePurchase.getState().asking) return undefined;
-  usePurchase.setState({ asking: occasion });
-  const reply = request(occasion).finally(() => usePurchase.setState({ asking: undefined }));
-  lastRequest = reply;
-  return reply;
+/** Buys or restores Pro. */
+export async function askStore(occasion: "buy" | "restore"): Promise<void> {
+  if (usePurchase.getState().asking) return;
+  usePurchase.setState({ asking: true, reply: undefined });
+  lastRequest = request(occasion).finally(() => usePurchase.setState({ asking: false }));
+  await lastRequest;
+}
+
+export function forgetStoreReply(): void {
+  usePurchase.setState({ reply: undefined });
+}
+
+export function usePurchaseStatus(): PurchaseStatus | undefined {
+  const isPro = useJournal(({ settings }) => settings.isPro);
+  const notes = useSlot(NOTES) ?? {};
+  const reply = usePurchase((state) => state.reply);
+  return purchaseStatus({ isPro, notes }, reply, useToday());
 }
 
 export function fetchPrice(): Promise<string | undefined> {
@@ -90,7 +115,8 @@ async function checkEntitlement(): Promise<boolean> {
   const answer = await proStore().checkEntitlement().catch(unreachable);
   // A button pressed meanwhile has a newer answer than this one.
   if (lastRequest !== waitedFor || !mayWrite()) return false;
-  await heed("check", answer, readNotes());
+  await recordAnswer("check", answer, readNotes());
+  if (answer === "owned" || answer === "pending") forgetStoreReply();
   return answer === "owned" && !currentJournal().settings.isPro;
 }
 
@@ -99,13 +125,19 @@ async function checkIfConnected(): Promise<boolean> {
 }
 
 async function restoreFromMessage(): Promise<void> {
-  const reply = await askStore("restore");
-  if (reply) showMessage(reply);
+  await askStore("restore");
+  const ownership = { isPro: currentJournal().settings.isPro, notes: readNotes() };
+  const status = purchaseStatus(ownership, usePurchase.getState().reply, localDateAt(new Date()));
+  forgetStoreReply();
+  if (status) showMessage(purchaseStatusText(status));
 }
 
 async function checkAtLaunch(): Promise<void> {
   if (!(await checkIfConnected())) return;
-  showMessage(ALREADY_OWNED, { label: "Unlock", onPress: () => void restoreFromMessage() });
+  showMessage(t`You already own Pro. Restore your purchase to use it here.`, {
+    label: t({ message: "Unlock", context: "Pro" }),
+    onPress: () => void restoreFromMessage(),
+  });
 }
 
 /** Checks Pro at launch, on each return to the app, and whenever the store has news. */

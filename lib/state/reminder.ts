@@ -1,13 +1,16 @@
+import { i18n } from "@lingui/core";
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
-import * as v from "valibot";
 import { create } from "zustand";
 
 import {
   CAN_NOTIFY,
-  cancelMonthly,
+  cancelReminder,
   mayNotify,
   openSystemSettings,
-  scheduleMonthly,
+  type ScheduledReminder,
+  scheduledReminder,
+  scheduleReminder,
   watchReminderTaps,
 } from "@/lib/device/notifications";
 import { watchPresence } from "@/lib/device/presence";
@@ -16,81 +19,88 @@ import { mayStillArrive, monthlyTimeOf } from "@/lib/journal/reminder/timing";
 import type { Settings } from "@/lib/journal/schema";
 
 import { apply } from "./apply";
-import { commitSlot, deviceSlot, readSlot } from "./drafts";
 import { currentJournal, useJournalStore } from "./journal-store";
 import { usePaywallWait } from "./pro-gate";
 import { closeModals, showMessage } from "./prompts";
 import { mayWrite } from "./session";
 
-const REMINDER_TEXT = "Time for your monthly check-in";
+/** Why the reminder is not as the user set it. */
+export type ReminderProblem = "notAllowed" | "notSet" | "notCancelled";
 
-/** What this install last scheduled, and in which time zone. Empty while the reminder is off. */
-const SCHEDULED = deviceSlot("reminder", v.string());
-
-/** Set from when the system turns the reminder down until it allows notifications again. */
-export const useReminderBlock = create(() => ({ blocked: false }));
+export const useReminder = create<{ problem?: ReminderProblem }>(() => ({}));
 
 let turningOff = false;
 let lastSync: Promise<void> = Promise.resolve();
 
-function wishOf({ reminderOn, reminderDay, reminderTime }: Settings): string {
+function timingKey({ reminderOn, reminderDay, reminderTime }: Settings): string {
   return reminderOn ? `${reminderDay} ${reminderTime}` : "off";
 }
 
-async function unschedule(): Promise<void> {
-  if (readSlot(SCHEDULED)) await commitSlot(SCHEDULED, undefined);
-  await cancelMonthly();
+async function schedule(
+  settings: Settings,
+  scheduled: ScheduledReminder | undefined,
+): Promise<ReminderProblem | undefined> {
+  const time = monthlyTimeOf(settings);
+  const key = `${timingKey(settings)} ${new Date().getTimezoneOffset()}`;
+  const unchanged = scheduled?.key === key;
+  try {
+    // A reminder that is new to this phone asks, also after an import or a transfer. One whose
+    // permission was withdrawn does not.
+    if (!(await mayNotify({ prompt: !scheduled }))) return "notAllowed";
+    // Even when unchanged: Android drops alarms on a force stop, and ignores a change of clock.
+    if (!unchanged || !mayStillArrive(time, new Date())) await scheduleReminder(time, key);
+    return undefined;
+  } catch {
+    return unchanged ? undefined : "notSet";
+  }
 }
 
-async function turnOff(): Promise<void> {
+function cancel(): Promise<ReminderProblem | undefined> {
+  return cancelReminder().then(
+    () => undefined,
+    () => "notCancelled",
+  );
+}
+
+async function turnOff(problem: ReminderProblem): Promise<void> {
   // Not followed, since a failed save turns the setting on again and would repeat this for ever.
   turningOff = true;
-  await apply(changePreferences, { reminderOn: false });
+  const { saved } = await apply(changePreferences, { reminderOn: false });
   turningOff = false;
-  await unschedule();
-}
-
-async function schedule(settings: Settings): Promise<void> {
-  const time = monthlyTimeOf(settings);
-  const now = new Date();
-  const wish = `${wishOf(settings)} ${now.getTimezoneOffset()}`;
-  const known = readSlot(SCHEDULED) === wish;
-  if (known && mayStillArrive(time, now)) return;
-  try {
-    // Even when known: Android drops alarms on a force stop, and ignores a change of clock.
-    await scheduleMonthly(REMINDER_TEXT, time);
-    if (!known) await commitSlot(SCHEDULED, wish);
-  } catch {
-    if (known) return;
-    showMessage("Couldn't set the reminder. Turn it on to try again.");
-    await turnOff();
+  if (!saved) return;
+  if (problem === "notAllowed") {
+    showMessage(t`Your monthly reminder is off, because notifications aren't allowed.`, {
+      label: t({ message: "Settings", comment: "Opens the phone's settings" }),
+      onPress: () => void openSystemSettings(),
+    });
+  } else {
+    showMessage(t`Your monthly reminder is off, because this phone couldn't set it.`);
   }
+  await cancel();
 }
 
 async function matchSettings(): Promise<void> {
+  // The system is asked, because a note of ours would travel to a new phone without the alarm.
+  // If it cannot say, the reminder is taken to be there, so that it is still replaced or cancelled.
+  const scheduled = await scheduledReminder().catch((): ScheduledReminder => ({}));
   // Settings that could not be read say nothing about what the user wants.
   if (!mayWrite()) return;
   const { settings } = currentJournal();
-  if (!settings.reminderOn) {
-    await unschedule();
-    const blocked = useReminderBlock.getState().blocked && !(await mayNotify({ prompt: false }));
-    return useReminderBlock.setState({ blocked });
+  if (settings.reminderOn) {
+    const problem = await schedule(settings, scheduled);
+    useReminder.setState({ problem });
+    if (problem) await turnOff(problem);
+  } else if (scheduled) {
+    useReminder.setState({ problem: await cancel() });
+  } else if (useReminder.getState().problem === "notAllowed") {
+    const allowed = await mayNotify({ prompt: false }).catch(() => false);
+    if (allowed) useReminder.setState({ problem: undefined });
   }
-  // A new reminder, an imported one too, asks. One whose permission was withdrawn does not.
-  const isNew = readSlot(SCHEDULED) === undefined;
-  const blocked = !(await mayNotify({ prompt: isNew }));
-  useReminderBlock.setState({ blocked });
-  if (!blocked) return schedule(settings);
-  showMessage("Your monthly reminder is off, because notifications aren't allowed.", {
-    label: "Settings",
-    onPress: () => void openSystemSettings(),
-  });
-  await turnOff();
 }
 
-/** One at a time, so that the last change wins. A failure is tried again on the next return. */
+/** One at a time, so that the last change wins. */
 function sync(): void {
-  lastSync = lastSync.then(matchSettings).catch(() => undefined);
+  lastSync = lastSync.then(matchSettings, matchSettings);
 }
 
 function openAssessment(): void {
@@ -100,16 +110,16 @@ function openAssessment(): void {
   router.navigate("/wheel/assess", { withAnchor: true });
 }
 
-/** Keeps the one notification in step with the settings, the permission and the time zone. */
+/** Keeps the one notification in step with the settings, permission, time zone and language. */
 export function watchReminder(): () => void {
   if (!CAN_NOTIFY) return () => undefined;
-  useReminderBlock.setState({ blocked: false });
   sync();
   const stops = [
     useJournalStore.subscribe(({ journal }, before) => {
-      if (!turningOff && wishOf(journal.settings) !== wishOf(before.journal.settings)) sync();
+      if (!turningOff && timingKey(journal.settings) !== timingKey(before.journal.settings)) sync();
     }),
     watchPresence(sync),
+    i18n.on("change", sync),
     watchReminderTaps(openAssessment),
   ];
   return () => stops.forEach((stop) => stop());

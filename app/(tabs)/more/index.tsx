@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { BackupSection } from "@/components/backup/backup-section";
@@ -10,20 +11,20 @@ import { AppearanceSection } from "@/components/more/appearance-section";
 import { JournalLinks } from "@/components/more/journal-links";
 import { ProSection } from "@/components/pro/pro-section";
 import { ReminderSection } from "@/components/reminder/reminder-section";
-import { NOT_MEDICAL } from "@/lib/content/notices";
+import { notMedicalNotice } from "@/lib/language/notices";
 
 export default function MoreRoute(): ReactElement {
   return (
     <Page>
-      <PageHeading title="More" lead="Backup, Pro, your reminder and the app's look." />
+      <PageHeading title={t`More`} lead={t`Backup, Pro, your reminder and the app's look.`} />
       <JournalLinks />
       <BackupSection />
       <ProSection />
       <AfterFirstFrame>
         <ReminderSection />
         <AppearanceSection />
-        <Section title="Not medical advice">
-          <AppText>{NOT_MEDICAL}</AppText>
+        <Section title={t`Not medical advice`}>
+          <AppText>{notMedicalNotice()}</AppText>
         </Section>
       </AfterFirstFrame>
     </Page>

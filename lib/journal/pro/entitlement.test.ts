@@ -1,14 +1,14 @@
 import fc from "fast-check";
 
-import { type Occasion, type Standing, standingAfter, type StoreAnswer } from "./entitlement";
+import { type Occasion, type Ownership, ownershipAfter, type StoreAnswer } from "./entitlement";
 
-const FREE: Standing = { isPro: false, notes: {} };
-const PRO: Standing = { isPro: true, notes: {} };
+const FREE: Ownership = { isPro: false, notes: {} };
+const PRO: Ownership = { isPro: true, notes: {} };
 
 type Exchange = [occasion: Occasion, answer: StoreAnswer, today: string];
 
-function after(start: Standing, exchanges: Exchange[]): Standing {
-  return exchanges.reduce((standing, exchange) => standingAfter(standing, ...exchange), start);
+function after(start: Ownership, exchanges: Exchange[]): Ownership {
+  return exchanges.reduce((ownership, exchange) => ownershipAfter(ownership, ...exchange), start);
 }
 
 const UNSURE: StoreAnswer[] = ["pending", "unreachable", "failed", "cancelled", "notAllowed"];
@@ -59,6 +59,11 @@ describe("a purchase missing from Play's list", () => {
   test("ends Pro only when it is still missing three days later", () => {
     expect(after(PRO, ["06", "06", "08"].map(missingOn)).isPro).toBe(true);
     expect(after(PRO, ["06", "09"].map(missingOn))).toEqual(FREE);
+  });
+
+  test("still ends Pro if it was first missed with the clock at 2099", () => {
+    const run: Exchange[] = [["check", "unlisted", "2099-03-05"], missingOn("06"), missingOn("09")];
+    expect(after(PRO, run)).toEqual(FREE);
   });
 
   test("is forgotten once the purchase is listed again", () => {

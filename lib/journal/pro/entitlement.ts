@@ -21,13 +21,15 @@ export type StoreAnswer = RestoreAnswer | BuyAnswer;
 export const PurchaseNotesSchema = v.object({
   /** A purchase was begun here and the store may yet confirm it. */
   begun: v.optional(v.boolean()),
+  /** The last day on which the store called a purchase pending. */
+  pendingOn: v.optional(v.string()),
   /** The first day of a run of "unlisted" answers. */
   unlistedSince: v.optional(v.string()),
 });
 
 export type PurchaseNotes = v.InferOutput<typeof PurchaseNotesSchema>;
 
-export interface Standing {
+export interface Ownership {
   isPro: boolean;
   notes: PurchaseNotes;
 }
@@ -36,33 +38,38 @@ export interface Standing {
 export type Occasion = "buy" | "restore" | "check";
 
 /** Google Play's list can be empty by mistake, so Pro outlasts it by this many days. */
-export const DAYS_OF_DOUBT = 3;
+const UNLISTED_GRACE_DAYS = 3;
 
 /** The one place that decides whether an answer grants Pro, withdraws it or changes nothing. */
-export function standingAfter(
-  before: Standing,
+export function ownershipAfter(
+  before: Ownership,
   occasion: Occasion,
   answer: StoreAnswer,
   today: string,
-): Standing {
+): Ownership {
   const { isPro, notes } = before;
+  // A refunded purchase may be followed by a new one that still waits for approval.
+  const without: Ownership = { isPro: false, notes: notes.begun ? { begun: true } : {} };
+  const begun = occasion === "buy" ? { ...notes, begun: true } : notes;
   switch (answer) {
     case "owned":
       return { isPro: isPro || occasion !== "check" || notes.begun === true, notes: {} };
     case "notOwned":
-      // A refunded purchase may be followed by a new one that still waits for approval.
-      return { isPro: false, notes: notes.begun ? { begun: true } : {} };
+      // Apple's Restore says this while an Ask to Buy request is still open.
+      return occasion === "restore" && !isPro ? before : without;
     case "unlisted": {
-      if (!isPro) return before;
-      const unlistedSince = notes.unlistedSince ?? today;
-      const certain = dayNumber(today) - dayNumber(unlistedSince) >= DAYS_OF_DOUBT;
-      return certain ? { isPro: false, notes: {} } : { isPro, notes: { ...notes, unlistedSince } };
+      // A first day that lies ahead was noted under a wrong clock.
+      const { unlistedSince: noted = today } = notes;
+      const unlistedSince = noted < today ? noted : today;
+      const inGrace = dayNumber(today) - dayNumber(unlistedSince) < UNLISTED_GRACE_DAYS;
+      return isPro && inGrace ? { isPro, notes: { ...notes, unlistedSince } } : without;
     }
     case "pending":
+      return { isPro, notes: { ...begun, pendingOn: today } };
     case "unreachable":
     case "failed":
       // The payment may have gone through although the answer never arrived.
-      return occasion === "buy" ? { isPro, notes: { ...notes, begun: true } } : before;
+      return { isPro, notes: begun };
     case "cancelled":
     case "notAllowed":
       return before;

@@ -25,9 +25,3 @@ export function mayStillArrive({ day, hour, minute }: MonthlyTime, now: Date): b
     return since >= 0 && since < LATENESS_MS;
   });
 }
-
-/** "1st", "12th", "22nd". */
-export function ordinal(day: number): string {
-  const suffix = day > 10 && day < 14 ? undefined : ["th", "st", "nd", "rd"][day % 10];
-  return `${day}${suffix ?? "th"}`;
-}
