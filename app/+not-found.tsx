@@ -1,7 +1,8 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { MissingPage } from "@/components/kit/missing-page";
 
 export default function UnknownRoute(): ReactElement {
-  return <MissingPage what="page" home="/wheel" homeLabel="Go to the wheel" />;
+  return <MissingPage title={t`This page isn't here`} home="/wheel" />;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from "react";
+import type { ReactElement } from "react";
 
 import type { Ink } from "@/lib/look/look";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
@@ -30,24 +30,11 @@ export function ActionButton({
   icon,
   fill,
   style,
-  onPress,
   ...rest
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const working = useRef(false);
-  // A double tap acts once: while the promise that `onPress` returned is open, presses are ignored.
-  const pressOnce = (): void => {
-    if (working.current) return;
-    const result = onPress();
-    working.current = result instanceof Promise;
-    if (result instanceof Promise) void result.finally(() => (working.current = false));
-  };
   return (
-    <Tap
-      style={[styles.button, styles[tone], fill && styles.fill, style]}
-      onPress={pressOnce}
-      {...rest}
-    >
+    <Tap style={[styles.button, styles[tone], fill && styles.fill, style]} {...rest}>
       {icon && <Icon name={icon} ink={TONE_INKS[tone]} size={17} />}
       <AppText kind="strong" ink={TONE_INKS[tone]} align="center">
         {label}

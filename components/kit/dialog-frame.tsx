@@ -1,26 +1,21 @@
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { announce } from "@/lib/device/announce";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
+import { useKeyboardTop } from "./keyboard";
 import { themedStyles } from "./look";
-import { noteTouch, TapShield, useShieldedShifts } from "./tap-shield";
+import { noteTouch, TapShield, useShieldOnOpenAndClose } from "./tap-shield";
 import { useDismissal } from "./use-dismissal";
 
 interface DialogFrameProps {
   label: string;
   onClose: () => void;
   visible?: boolean;
+  /** The id of the sheet that this frames. */
+  sheet?: string;
   /** Rests on the bottom edge, within reach of a thumb. */
   low?: boolean;
   /** It opens from inside a sheet. */
@@ -35,6 +30,7 @@ export function DialogFrame({
   label,
   onClose,
   visible = true,
+  sheet,
   low,
   nested,
   children,
@@ -42,14 +38,15 @@ export function DialogFrame({
 }: DialogFrameProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  useDismissal(onClose);
-  useShieldedShifts();
+  const keyboardTop = useKeyboardTop();
+  useDismissal(onClose, { sheet });
+  useShieldOnOpenAndClose();
   const content = (
-    <>
-      <KeyboardAvoidingView
-        behavior="padding"
+    <View style={styles.scrim}>
+      {/* Not `KeyboardAvoidingView`, which ignores a keyboard that is already up. */}
+      <View
         onStartShouldSetResponderCapture={noteTouch}
-        style={[styles.scrim, low && styles.low]}
+        style={[styles.room, low && styles.low, { maxHeight: keyboardTop }]}
       >
         <View
           style={[styles.box, { marginTop: top + GAPS.inset, marginBottom: bottom + GAPS.row }]}
@@ -58,10 +55,10 @@ export function DialogFrame({
           {children}
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </KeyboardAvoidingView>
+      </View>
       {overlay}
-      <TapShield whole />
-    </>
+      <TapShield startsWhole />
+    </View>
   );
   if (nested && Platform.OS === "ios") return <Cover label={label}>{content}</Cover>;
   return (
@@ -94,12 +91,12 @@ function Cover({ label, children }: { label: string; children: ReactNode }): Rea
 }
 
 const useStyles = themedStyles((look) => ({
-  scrim: {
+  scrim: { flex: 1, backgroundColor: "#00000099" },
+  room: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: GAPS.row,
-    backgroundColor: "#00000099",
   },
   low: { justifyContent: "flex-end" },
   outside: StyleSheet.absoluteFill,

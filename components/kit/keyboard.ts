@@ -57,15 +57,21 @@ export function useFieldReveal(
   return { reveal, scrollProps };
 }
 
-const useKeyboard = create(() => ({ height: Keyboard.metrics?.()?.height ?? 0 }));
+const useKeyboard = create(() => ({ frame: Keyboard.metrics?.() }));
 // iOS shortens the page before its keyboard rises, and a field must shrink with it.
-const WHEN = Platform.OS === "ios" ? "Will" : "Did";
-Keyboard.addListener(`keyboard${WHEN}Show`, ({ endCoordinates: { height } }) =>
-  useKeyboard.setState({ height }),
-);
-Keyboard.addListener(`keyboard${WHEN}Hide`, () => useKeyboard.setState({ height: 0 }));
+const [SHOW, HIDE] =
+  Platform.OS === "ios"
+    ? (["keyboardWillShow", "keyboardWillHide"] as const)
+    : (["keyboardDidShow", "keyboardDidHide"] as const);
+Keyboard.addListener(SHOW, ({ endCoordinates }) => useKeyboard.setState({ frame: endCoordinates }));
+Keyboard.addListener(HIDE, () => useKeyboard.setState({ frame: undefined }));
 
 /** How much of the window the keyboard covers. A browser shortens the window instead. */
 export function useKeyboardHeight(): number {
-  return useKeyboard(({ height }) => height);
+  return useKeyboard(({ frame }) => frame?.height ?? 0);
+}
+
+/** Missing while it is down, and when iOS reports 0 because it prefers cross-fades. */
+export function useKeyboardTop(): number | undefined {
+  return useKeyboard(({ frame }) => frame?.screenY || undefined);
 }

@@ -6,7 +6,7 @@ import { GAPS } from "@/lib/look/scales";
 import { AppText } from "./app-text";
 import { Column } from "./flow";
 import { Icon } from "./icon";
-import { Tap } from "./tap";
+import { Tap, type TapProps } from "./tap";
 
 interface ListRowProps {
   title: string;
@@ -15,6 +15,7 @@ interface ListRowProps {
   /** Defaults to a chevron on a row that can be pressed. Put a control here only if it cannot. */
   after?: ReactNode;
   onPress?: () => unknown;
+  doubleTap?: TapProps["doubleTap"];
   "aria-label"?: string;
 }
 

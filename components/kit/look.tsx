@@ -32,6 +32,9 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 
 export const RAIL_WIDTH = 96;
 
+/** True inside `FullScreen`. */
+export const WithoutTabs = createContext(false);
+
 interface WindowShape {
   width: number;
   height: number;
@@ -52,10 +55,11 @@ export const PAGE_WIDTHS = { normal: 720, wide: 1120 } as const;
 /** Worked out from the window and not measured, so that a page is right in its first frame. */
 export function useWindowShape(): WindowShape {
   const { width, height, fontScale } = useWindowDimensions();
+  const withoutTabs = use(WithoutTabs);
   const hasRail = width >= WIDTHS.rail;
   const hasColumns = width >= WIDTHS.columns;
   const gutter = gutterFor(width);
-  const room = width - (hasRail ? RAIL_WIDTH : 0) - 2 * gutter;
+  const room = width - (hasRail && !withoutTabs ? RAIL_WIDTH : 0) - 2 * gutter;
   const pageWidth = Math.min(room, PAGE_WIDTHS.normal);
   const columnWidth = hasColumns ? (Math.min(room, PAGE_WIDTHS.wide) - gutter) / 2 : pageWidth;
   const textScale = fontScale * sizeFactor;

@@ -1,24 +1,34 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useEffect } from "react";
 import { Snackbar } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { announce } from "@/lib/device/announce";
 import { CORNERS } from "@/lib/look/scales";
-import { dismissMessage, type Message } from "@/lib/state/prompts";
+import { dismissMessage, type Message, usePrompts } from "@/lib/state/prompts";
 
 import { AppText } from "./app-text";
-import { useKeyboardHeight } from "./keyboard";
 import { themedStyles } from "./look";
-import { BAR_HEIGHT } from "./page-frame";
 import { usePaperTheme } from "./paper-theme";
+import { usePress } from "./tap";
 
-export function MessageBar({ text, action }: Message): ReactElement {
+/** Time to notice it and read it, and more if there is something to decide. */
+function lifetimeMs({ text, action }: Message): number {
+  return (action ? 8000 : 3000) + 60 * text.length;
+}
+
+function end(id: number): void {
+  if (usePrompts.getState().message?.id === id) dismissMessage();
+}
+
+export function MessageBar(message: Message): ReactElement {
+  const { id, text, action } = message;
   const styles = useStyles();
   const theme = usePaperTheme();
-  // While typing, the bottom is the keyboard's and the caret's, and the title bar holds Save.
-  const typing = useKeyboardHeight() > 0;
-  const top = useSafeAreaInsets().top + BAR_HEIGHT;
-  useEffect(() => announce(text), [text]);
+  const onPress = usePress(() => action?.onPress(), "once");
+  useEffect(() => {
+    announce(text);
+    return () => end(id);
+  }, [id, text]);
   return (
     <Snackbar
       visible
@@ -26,18 +36,20 @@ export function MessageBar({ text, action }: Message): ReactElement {
       role="alert"
       accessibilityLiveRegion="none"
       elevation={0}
-      duration={8000}
-      onDismiss={dismissMessage}
-      action={action ?? { label: "OK" }}
-      wrapperStyle={[styles.place, typing && { top, bottom: "auto" }]}
+      duration={lifetimeMs(message)}
+      onDismiss={() => end(id)}
+      action={{ label: action?.label ?? t`OK`, onPress, maxFontSizeMultiplier: 1.4 }}
+      wrapperStyle={styles.place}
       style={styles.bar}
     >
-      <AppText ink="strong">{text}</AppText>
+      <AppText ink="strong" maxFontSizeMultiplier={1.4}>
+        {text}
+      </AppText>
     </Snackbar>
   );
 }
 
 const useStyles = themedStyles((look) => ({
-  place: { bottom: 68, maxWidth: 560, alignSelf: "center", zIndex: 2 },
+  place: { position: "relative", maxWidth: 560, alignSelf: "center", paddingBottom: 0 },
   bar: { borderRadius: CORNERS.control, borderWidth: 1, borderColor: look.tintLine },
 }));

@@ -1,26 +1,36 @@
-import { type Href, router } from "expo-router";
+import { i18n } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ActionButton } from "./buttons";
 import { Page } from "./page";
 import { EmptyState } from "./panel";
 
+const HOMES = {
+  "/wheel": msg`Go to the wheel`,
+  "/values": msg`Go to my values`,
+  "/compass": msg`Go to Compass`,
+  "/summary": msg`Go to Summary`,
+};
+
 interface MissingPageProps {
-  /** What the link was for, such as "goal". */
-  what: string;
-  home: Href;
-  homeLabel: string;
+  /** Such as "This goal isn't here". */
+  title?: string;
+  home: keyof typeof HOMES;
+  what?: string;
+  homeLabel?: string;
 }
 
 /** Where an unknown link, or the link of a deleted record, lands. */
-export function MissingPage({ what, home, homeLabel }: MissingPageProps): ReactElement {
+export function MissingPage({ title, what, home }: MissingPageProps): ReactElement {
   return (
-    <Page title="Not found">
+    <Page title={t`Not found`}>
       <EmptyState
-        title={`This ${what} isn't here`}
-        message="It may have been deleted, or the link may be incomplete. The rest of your journal is as you left it."
+        title={title ?? `This ${what} isn't here`}
+        message={t`It may have been deleted, or the link may be incomplete. The rest of your journal is as you left it.`}
       >
-        <ActionButton label={homeLabel} onPress={() => router.dismissTo(home)} />
+        <ActionButton label={i18n._(HOMES[home])} onPress={() => router.dismissTo(home)} />
       </EmptyState>
     </Page>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -7,6 +8,7 @@ import { GAPS } from "@/lib/look/scales";
 import { AppText } from "./app-text";
 import { ActionButton } from "./buttons";
 import { Column } from "./flow";
+import { UserText } from "./user-text";
 
 /** Something the user wrote, under a small label. A long passage starts folded. */
 export function OwnWords({ label, text = "" }: { label: string; text?: string }): ReactElement {
@@ -16,11 +18,11 @@ export function OwnWords({ label, text = "" }: { label: string; text?: string })
   return (
     <Column gap="none">
       <AppText kind="hint">{label}</AppText>
-      {whole ? <AppText kind="words">{unfolded ? whole : opening}</AppText> : null}
+      {whole ? <UserText>{unfolded ? whole : opening}</UserText> : null}
       {opening !== whole && (
         <ActionButton
           tone="plain"
-          label={unfolded ? "Show less" : "Read all"}
+          label={unfolded ? t`Show less` : t`Read all`}
           aria-expanded={unfolded}
           onPress={() => setUnfolded(!unfolded)}
           style={styles.fold}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type Href, router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, type ViewStyle } from "react-native";
@@ -9,9 +10,10 @@ import { AppText } from "./app-text";
 import { IconAction } from "./buttons";
 import { Column, Row } from "./flow";
 import { PAGE_WIDTHS, useLook, useWindowShape } from "./look";
-import { noteTouch, useShieldedShifts } from "./tap-shield";
+import { MessagePlace } from "./message-place";
+import { noteTouch, useShieldOnOpenAndClose } from "./tap-shield";
 
-export const BAR_HEIGHT = 66;
+const BAR_HEIGHT = 66;
 
 /** Goes back, or to `fallback` when a link opened this screen and there is nothing behind it. */
 export function goBack(fallback: Href = "/wheel"): void {
@@ -27,6 +29,8 @@ export interface FrameProps {
   onBack?: () => void;
   /** Has room for `SideBySide` on a wide window. */
   wide?: boolean;
+  /** Buttons that stay at the bottom. A passing message stands above them, so they never move. */
+  buttons?: ReactNode;
 }
 
 /** The centred column that a page's content stands in. */
@@ -45,11 +49,12 @@ export function PageFrame({
   action,
   onBack,
   wide,
+  buttons,
   children,
 }: FrameProps & { children: ReactNode }): ReactElement {
   const { top, right } = useSafeAreaInsets();
   const column = usePageColumn(wide);
-  useShieldedShifts(title !== undefined);
+  useShieldOnOpenAndClose(title !== undefined);
   const ground = { backgroundColor: useLook().ground, paddingTop: top, paddingRight: right };
   return (
     <KeyboardAvoidingView
@@ -61,7 +66,7 @@ export function PageFrame({
       {title !== undefined && (
         <Row gap="tight" style={[column, styles.bar]}>
           <IconAction
-            label="Back"
+            label={t`Back`}
             icon="left"
             ink="strong"
             onPress={onBack ?? goBack}
@@ -74,6 +79,8 @@ export function PageFrame({
         </Row>
       )}
       {children}
+      <MessagePlace />
+      {buttons}
     </KeyboardAvoidingView>
   );
 }

@@ -8,7 +8,7 @@ import { Column } from "./flow";
 import { RevealField, useFieldReveal } from "./keyboard";
 import { ListCell } from "./list-cell";
 import { type FrameProps, PageFrame, usePageColumn } from "./page-frame";
-import { Scroller } from "./scroller";
+import { Scroller, type ScrollerProps } from "./scroller";
 
 function useContentStyle({ title, wide }: FrameProps): ViewStyle {
   const paddingBottom = GAPS.section + useSafeAreaInsets().bottom;
@@ -17,11 +17,17 @@ function useContentStyle({ title, wide }: FrameProps): ViewStyle {
 }
 
 /** A scrolling screen whose children are its sections. */
-export function Page({ children, ...frame }: FrameProps & { children: ReactNode }): ReactElement {
+export function Page({
+  children,
+  topKey,
+  ...frame
+}: FrameProps & Pick<ScrollerProps, "children" | "topKey">): ReactElement {
   const content = useContentStyle(frame);
   return (
     <PageFrame {...frame}>
-      <Scroller contentContainerStyle={[content, styles.sections]}>{children}</Scroller>
+      <Scroller topKey={topKey} contentContainerStyle={[content, styles.sections]}>
+        {children}
+      </Scroller>
     </PageFrame>
   );
 }
@@ -41,6 +47,7 @@ export function ListPage<Item>({
   action,
   onBack,
   wide,
+  buttons,
   children,
   empty,
   footer,
@@ -53,7 +60,7 @@ export function ListPage<Item>({
     list.current?.scrollToOffset({ offset }),
   );
   return (
-    <PageFrame title={title} action={action} onBack={onBack} wide={wide}>
+    <PageFrame title={title} action={action} onBack={onBack} wide={wide} buttons={buttons}>
       <View ref={frame} collapsable={false} style={styles.fill}>
         <RevealField value={reveal}>
           <FlatList

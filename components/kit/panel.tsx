@@ -47,7 +47,7 @@ export function Panel({
 
 interface SectionProps {
   title: string;
-  /** At the other end of the title's line. Text is set as a small figure. */
+  /** At the other end of the title's line. */
   aside?: ReactNode;
   children?: ReactNode;
 }
@@ -60,7 +60,7 @@ export function Section({ title, aside, children }: SectionProps): ReactElement 
           {title}
         </AppText>
         {typeof aside === "string" ? (
-          <AppText kind="figureSmall" ink="soft">
+          <AppText kind="hint" ink="soft">
             {aside}
           </AppText>
         ) : (

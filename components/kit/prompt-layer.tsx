@@ -1,25 +1,22 @@
 import type { ReactElement } from "react";
 
-import { usePrompts } from "@/lib/state/prompts";
+import { QUESTION, topSheet, usePrompts } from "@/lib/state/prompts";
 
-import { AfterFirstFrame } from "./after-first-frame";
 import { Confetti } from "./confetti";
-import { MessageBar } from "./message-bar";
+import { InLanguage } from "./in-language";
 import { QuestionDialog } from "./question-dialog";
 
 /** Draws the prompts if it is on top. A sheet is a window of its own, and covers the rest. */
 export function PromptLayer({ sheet }: { sheet?: string }): ReactElement | null {
-  const { question, message, confetti, sheets } = usePrompts();
-  if (sheets.at(-1) !== sheet) return null;
+  const question = usePrompts(QUESTION.current);
+  const confetti = usePrompts((prompts) => prompts.confetti);
+  if (usePrompts(topSheet) !== sheet) return null;
   return (
-    <>
-      {question && <QuestionDialog {...question} nested={sheet !== undefined} />}
-      {message && (
-        <AfterFirstFrame>
-          <MessageBar key={message.text} {...message} />
-        </AfterFirstFrame>
+    <InLanguage>
+      {question && (
+        <QuestionDialog {...question} answer={QUESTION.answer} nested={sheet !== undefined} />
       )}
       {confetti > 0 && <Confetti key={confetti} />}
-    </>
+    </InLanguage>
   );
 }

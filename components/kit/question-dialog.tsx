@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -9,6 +10,7 @@ import { ActionButton } from "./buttons";
 import { DialogFrame } from "./dialog-frame";
 import { Row } from "./flow";
 import { Scroller } from "./scroller";
+import { UserText } from "./user-text";
 
 export function QuestionDialog({
   title,
@@ -24,9 +26,9 @@ export function QuestionDialog({
         <AppText kind="heading" level={2}>
           {title}
         </AppText>
-        {message ? <AppText>{message}</AppText> : null}
+        {message ? <UserText kind="body">{message}</UserText> : null}
         <Row wrap style={styles.actions}>
-          <ActionButton label="Cancel" tone="outline" fill onPress={() => answer(false)} />
+          <ActionButton label={t`Cancel`} tone="outline" fill onPress={() => answer(false)} />
           <ActionButton
             label={action}
             tone={destructive ? "destructive" : "solid"}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type Href, router } from "expo-router";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -21,7 +22,8 @@ interface FewRecordsProps<Item> extends RecordsProps<Item> {
   /** The page that has them all, and how many it has if that is more than `items`. */
   all: Href;
   total?: number;
-  /** What else that page has, as in "See all 9, with archived". */
+  /** In place of "See all 9", where that page has more than this list. */
+  allLabel?: string;
   besides?: string;
   /** The most rows to show. Keep it small, so that a tab opens as quickly in year ten as ever. */
   few?: number;
@@ -35,11 +37,11 @@ export function FewRecords<Item extends { id: string }>({
   empty,
   all,
   total = items.length,
-  besides,
+  allLabel,
   few = 3,
 }: FewRecordsProps<Item>): ReactElement {
   const shown = items.slice(0, few);
-  const seeAll = `See all ${total}${besides ? `, with ${besides}` : ""}`;
+  const seeAll = allLabel ?? t`See all ${total}`;
   return (
     <Panel rows>
       {shown.length === 0 && <AppText style={styles.empty}>{empty}</AppText>}
@@ -112,10 +114,19 @@ export function RecordList<Item extends { id: string }>({
   );
 }
 
-/** A count or a date at the end of a row. */
+/** A count at the end of a row. */
 export function RowFigure({ text }: { text: string }): ReactElement {
   return (
     <AppText kind="figureSmall" ink="soft" align="right" style={styles.figure}>
+      {text}
+    </AppText>
+  );
+}
+
+/** A date or a phrase at the end of a row. */
+export function RowAside({ text }: { text: string }): ReactElement {
+  return (
+    <AppText kind="hint" ink="soft" align="right" style={styles.figure}>
       {text}
     </AppText>
   );

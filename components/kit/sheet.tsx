@@ -1,15 +1,16 @@
-import { type ReactElement, type ReactNode, useEffect, useId } from "react";
+import { t } from "@lingui/core/macro";
+import { type ReactElement, type ReactNode, useId } from "react";
 import { StyleSheet } from "react-native";
 
 import { GAPS } from "@/lib/look/scales";
-import { usePaywallWait } from "@/lib/state/pro-gate";
-import { usePrompts } from "@/lib/state/prompts";
+import { isWaitingOnScreen, usePrompts } from "@/lib/state/prompts";
 
 import { AppText } from "./app-text";
 import { IconAction } from "./buttons";
 import { DialogFrame } from "./dialog-frame";
 import { Row } from "./flow";
 import { useWindowShape } from "./look";
+import { MessagePlace } from "./message-place";
 import { PromptLayer } from "./prompt-layer";
 import { Scroller } from "./scroller";
 
@@ -27,23 +28,20 @@ interface SheetProps {
 export function Sheet({ title, onClose, action, holdsList, children }: SheetProps): ReactElement {
   const id = useId();
   const { hasRail } = useWindowShape();
-  const visible = usePaywallWait((wait) => !wait.release);
-  useEffect(() => {
-    if (!visible) return;
-    usePrompts.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
-    return () => usePrompts.setState(({ sheets }) => ({ sheets: sheets.filter((s) => s !== id) }));
-  }, [id, visible]);
+  const visible = !usePrompts(isWaitingOnScreen);
 
   return (
     <DialogFrame
       label={title}
       onClose={onClose}
       visible={visible}
+      sheet={id}
       low={!hasRail}
       overlay={<PromptLayer sheet={id} />}
     >
+      <MessagePlace sheet={id} />
       <Row gap="tight" style={styles.bar}>
-        <IconAction label="Close" icon="close" onPress={onClose} />
+        <IconAction label={t`Close`} icon="close" onPress={onClose} />
         <AppText kind="subheading" level={2} fill numberOfLines={2}>
           {title}
         </AppText>

@@ -1,21 +1,22 @@
-import { type ReactElement, useLayoutEffect } from "react";
-import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { type ReactElement, useEffect, useLayoutEffect, useState } from "react";
+import { type GestureResponderEvent, Pressable, StyleSheet } from "react-native";
 import { create } from "zustand";
 
-import { useSettling } from "./settling";
+// When a tap changes what is under the finger, the second half of a double tap must not land on
+// what has taken its place. Only that spot is covered, so the rest of the screen answers at once.
 
-// When a tap opens or closes something, the second half of a double tap must not land on what
-// has taken its place. Only that spot is covered, so the rest of the screen answers at once.
+/** Longer than the gap in a double tap, and shorter than it takes to read a word. */
+const DOUBLE_TAP_MS = 300;
+/** Further than a finger strays in a double tap, and short of the middle of the next control. */
+const REACH = 32;
 
-interface Spot {
-  left: number;
-  top: number;
+interface Shield {
+  spot?: { left: number; top: number };
+  onTap?: () => void;
 }
 
-const REACH = 60;
-
-let lastTouch: Spot | undefined;
-const useShield = create<{ turn: number; spot?: Spot }>(() => ({ turn: 0 }));
+let lastTouch: Shield["spot"];
+const useShield = create<Shield>(() => ({}));
 
 /** For `onStartShouldSetResponderCapture`. It only watches. */
 export function noteTouch({ nativeEvent }: GestureResponderEvent): false {
@@ -23,26 +24,40 @@ export function noteTouch({ nativeEvent }: GestureResponderEvent): false {
   return false;
 }
 
-export function shieldLastTouch(): void {
-  if (lastTouch) useShield.setState(({ turn }) => ({ turn: turn + 1, spot: lastTouch }));
+export function shieldLastTouch(onTap?: () => void): void {
+  if (lastTouch) useShield.setState({ spot: lastTouch, onTap });
 }
 
 /** For a page or a dialog, which comes and goes under the finger. */
-export function useShieldedShifts(shifts = true): void {
+export function useShieldOnOpenAndClose(enabled = true): void {
   useLayoutEffect(() => {
-    if (!shifts) return;
+    if (!enabled) return;
     shieldLastTouch();
-    return shieldLastTouch;
-  }, [shifts]);
+    return () => shieldLastTouch();
+  }, [enabled]);
 }
 
-/** Lies over the app. A dialog's covers the `whole` of it, so that nothing is answered unread. */
-export function TapShield({ whole }: { whole?: boolean }): ReactElement | null {
-  const { turn, spot } = useShield();
-  const settling = useSettling(turn);
-  const place = whole ? styles.whole : spot && [styles.spot, spot];
-  if (!settling || !place) return null;
-  return <View testID="tap-shield" collapsable={false} style={[styles.shield, place]} />;
+/** Lies over a window. A dialog's `startsWhole`, so that nothing in it is answered unread. */
+export function TapShield({ startsWhole }: { startsWhole?: boolean }): ReactElement | null {
+  const shield = useShield();
+  const [lifted, setLifted] = useState<Shield>();
+  useEffect(() => {
+    const wait = setTimeout(() => setLifted(shield), DOUBLE_TAP_MS);
+    return () => clearTimeout(wait);
+  }, [shield]);
+
+  const place = startsWhole && !lifted ? styles.whole : shield.spot && [styles.spot, shield.spot];
+  if (lifted === shield || !place) return null;
+  return (
+    <Pressable
+      testID="tap-shield"
+      aria-hidden
+      tabIndex={-1}
+      android_disableSound
+      onPress={shield.onTap}
+      style={[styles.shield, place]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

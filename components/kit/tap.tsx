@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useLayoutEffect, useRef } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -8,21 +8,62 @@ import {
 } from "react-native";
 
 import { keyHandlers } from "./keys";
+import { shieldLastTouch } from "./tap-shield";
 
 export interface TapProps extends Omit<PressableProps, "style" | "onPress"> {
+  /** If it returns a promise, further presses are ignored until that settles. */
   onPress: () => unknown;
+  /**
+   * For a press that changes or moves what is under the finger: a double tap then runs `onPress`
+   * once, or twice, and never reaches anything else.
+   */
+  doubleTap?: "once" | "twice";
   style?: StyleProp<ViewStyle>;
 }
 
+/** Guards an action as `Tap` does, for one that a field's Enter key runs too. */
+export function usePress(
+  action: TapProps["onPress"],
+  doubleTap?: TapProps["doubleTap"],
+): () => void {
+  const state = useRef({ action, working: false });
+  useLayoutEffect(() => {
+    state.current.action = action;
+  }, [action]);
+  return () => press(state.current, doubleTap);
+}
+
+function press(
+  state: { action: TapProps["onPress"]; working: boolean },
+  doubleTap: TapProps["doubleTap"],
+): void {
+  if (state.working) return;
+  if (doubleTap) shieldLastTouch(doubleTap === "twice" ? () => press(state, doubleTap) : undefined);
+  const result = state.action();
+  if (!(result instanceof Promise) || doubleTap === "twice") return;
+  state.working = true;
+  void result.finally(() => {
+    state.working = false;
+    // A save may change the screen only as it ends.
+    if (doubleTap) shieldLastTouch();
+  });
+}
+
 /** Anything that can be pressed. A button unless it is given another role. */
-export function Tap({ onPress, style, role = "button", ...rest }: TapProps): ReactElement {
-  const press = (): void => void onPress();
+export function Tap({
+  onPress,
+  doubleTap,
+  style,
+  role = "button",
+  ...rest
+}: TapProps): ReactElement {
+  const guarded = usePress(onPress, doubleTap);
   return (
     <Pressable
       role={role}
-      onPress={press}
+      onPress={guarded}
       // A browser gives the space bar to buttons only.
-      {...(role !== "button" && !rest.disabled && keyHandlers({ " ": press }))}
+      {...(role !== "button" && !rest.disabled && keyHandlers({ " ": guarded }))}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
       {...rest}
     />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useRef } from "react";
 import { TextInput, type TextInputProps, useWindowDimensions } from "react-native";
 
@@ -41,7 +42,9 @@ export function TextField({
   const minHeight = Math.min(maxHeight, lines * (TYPE.words.lineHeight ?? 0) + 2 * PADDING);
   const counted = limit < TEXT_LIMITS.prose || input.value.length > limit * 0.9;
   const count = counted ? countCharacters(input.value) : 0;
-  const problem = count > limit ? `${count - limit} over the limit` : error;
+  const excess = count - limit;
+  const problem =
+    excess > 0 ? t({ message: `${excess} over the limit`, comment: "Characters" }) : error;
   useSpokenChanges(problem);
 
   return (
@@ -102,6 +105,7 @@ const useStyles = themedStyles((look) => ({
     color: look.strong,
   },
   multiline: { lineHeight: TYPE.words.lineHeight, textAlignVertical: "top", ...GROWS_WITH_TEXT },
-  focused: { borderColor: look.accent },
+  // Not the accent, which in a warm palette would pass for an error.
+  focused: { borderColor: look.soft, backgroundColor: look.card },
   wrong: { borderColor: look.destructive },
 }));

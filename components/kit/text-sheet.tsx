@@ -1,21 +1,24 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 import * as v from "valibot";
 
 import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import type { Outcome } from "@/lib/state/apply";
-import { commitSlot, draftSlot, type Slot, useDraft } from "@/lib/state/drafts";
+import { draftAt } from "@/lib/state/draft-kinds";
+import { useDraft } from "@/lib/state/drafts/use-draft";
+import type { Draft } from "@/lib/state/drafts/versions";
 
 import { ActionButton } from "./buttons";
+import { DraftNotice } from "./draft-notice";
 import { Sheet } from "./sheet";
+import { usePress } from "./tap";
 import { TextField } from "./text-field";
-import { UnsavedNotice } from "./unsaved-notice";
-import { useOnce } from "./use-once";
 
 interface TextSheetProps {
   title: string;
   label: string;
-  /** The name of the draft that keeps the text if the sheet is closed without saving. */
-  draft: string;
+  /** Keeps the text if the sheet is closed without saving. */
+  draft: Draft<string> | string;
   initial?: string;
   /** Makes the text required, and Enter saves it. Without a limit it is prose, and may be left empty. */
   limit?: number;
@@ -27,18 +30,13 @@ interface TextSheetProps {
   children?: ReactNode;
 }
 
-const textSlot = (draft: string): Slot<string> => draftSlot(draft, v.string());
-
-/** Forgets unsaved text, once the record that it belongs to is gone. */
-export function discardText(draft: string): Promise<void> {
-  return commitSlot(textSlot(draft), undefined);
-}
+export async function discardText(_draft: string): Promise<void> {}
 
 /** A sheet that asks for one piece of text. */
 export function TextSheet({
   title,
   label,
-  draft,
+  draft: given,
   initial = "",
   limit,
   errorFor,
@@ -46,22 +44,20 @@ export function TextSheet({
   onClose,
   children,
 }: TextSheetProps): ReactElement {
-  const [text, setText, clear] = useDraft(textSlot(draft), initial);
+  const draft = typeof given === "string" ? (draftAt(`draft:${given}`) as Draft<string>) : given;
+  const { value: text, change: setText, save: saveText } = useDraft(draft, initial);
   const isProse = limit === undefined;
   const error = errorFor?.(text);
   const ready = (isProse || hasText(text)) && fitsLimit(text, limit ?? TEXT_LIMITS.prose) && !error;
-  const save = useOnce(async () => {
-    if (!ready || !(await onSave(text)).saved) return false;
-    clear();
-    onClose();
-    return true;
+  const save = usePress(async () => {
+    if (ready && (await saveText(onSave)).saved) onClose();
   });
 
   return (
     <Sheet
       title={title}
       onClose={onClose}
-      action={<ActionButton label="Save" disabled={!ready} onPress={save} />}
+      action={<ActionButton label={t`Save`} disabled={!ready} onPress={save} />}
     >
       <TextField
         label={label}
@@ -79,7 +75,7 @@ export function TextSheet({
           onSubmitEditing: save,
         })}
       />
-      <UnsavedNotice differs={initial !== "" && text !== initial} onDiscard={clear} />
+      <DraftNotice draft={draft} />
       {children}
     </Sheet>
   );

@@ -1,18 +1,22 @@
 import { NavigationContext } from "expo-router/react-navigation";
 import { use, useEffect, useEffectEvent } from "react";
 
-import { usePaywallWait } from "@/lib/state/pro-gate";
-import { usePrompts } from "@/lib/state/prompts";
+import { isWaitingOnScreen, registerDialog } from "@/lib/state/prompts";
 
-/** Closes a modal when the app moves on from under it, as it does on a reminder or a browser's Back. */
-export function useDismissal(onClose: () => void): void {
-  // Missing for a modal that stands outside the navigator.
+/** Lists a dialog for `closeDialogs`, and closes it when its screen is left, as by a browser's Back. */
+export function useDismissal(
+  onClose: () => void,
+  { open = true, sheet }: { open?: boolean; sheet?: string },
+): void {
+  // Missing for a dialog that stands outside the navigator.
   const screen = use(NavigationContext);
   const close = useEffectEvent(onClose);
-  useEffect(() => usePrompts.subscribe((now, was) => now.sweeps > was.sweeps && close()), []);
-  // A sheet waits behind the paywall, so that its action can carry on after a purchase.
-  useEffect(
-    () => screen?.addListener("blur", () => usePaywallWait.getState().release ?? close()),
-    [screen],
-  );
+  useEffect(() => {
+    if (!open) return;
+    const stops = [
+      registerDialog({ sheet, close: () => close() }),
+      screen?.addListener("blur", () => isWaitingOnScreen() || close()),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  }, [open, screen, sheet]);
 }

@@ -2,12 +2,13 @@ import { type RefObject, use, useEffect, useEffectEvent, useState } from "react"
 import { Platform, type TextInput, type TextInputProps } from "react-native";
 
 import { RevealField } from "./keyboard";
-import { SETTLING_MS } from "./settling";
 
 type FocusProps = Pick<TextInputProps, "autoFocus" | "onFocus" | "onBlur" | "onContentSizeChange">;
 
 /** Android raises no keyboard for a field that takes the focus while its dialog is opening. */
 const FOCUSES_LATE = Platform.OS === "android";
+/** A modal's `onShow` comes before its window has the focus, and no event follows. */
+const WINDOW_FOCUS_MS = 300;
 
 /** Whether a field has the focus, and the props that keep it in view while it does. */
 export function useFieldFocus(
@@ -27,7 +28,7 @@ export function useFieldFocus(
 
   useEffect(() => {
     if (!autoFocus || !FOCUSES_LATE) return;
-    const wait = setTimeout(() => field.current?.focus(), SETTLING_MS);
+    const wait = setTimeout(() => field.current?.focus(), WINDOW_FOCUS_MS);
     return () => clearTimeout(wait);
   }, [autoFocus, field]);
 

@@ -1,8 +1,12 @@
+import { t } from "@lingui/core/macro";
+
 import type { Edit } from "@/lib/journal/edits/edit";
 import { refusalText } from "@/lib/language/refusals";
 
+import { runAutosaves } from "./drafts/saving";
+import { dropSpentDrafts } from "./drafts/upkeep";
 import { requirePro } from "./pro-gate";
-import { celebrate, showMessage } from "./prompts";
+import { celebrate, dismissMessage, showMessage } from "./prompts";
 import { saveRemedy } from "./save-failure";
 import { queueEdit } from "./session";
 
@@ -16,24 +20,34 @@ export interface Outcome {
   remedy?: string;
 }
 
+let editsUnderWay = 0;
+/** Why the last edit was not made. It goes when one is. */
+let complaint: string | undefined;
+
 /**
- * Makes an edit. It shows at once, and the promise settles when it is saved or taken back.
- * The user is told of a refusal or a failure. A Pro limit opens the paywall, and the edit carries
- * on after a purchase.
+ * Makes an edit, behind any typing that was waiting to be saved. It shows at once, and the promise
+ * settles when it is saved or taken back. The user is told of a refusal or a failure. A Pro limit
+ * opens the paywall, and the edit carries on after a purchase.
  */
 export async function apply<Input>(edit: Edit<Input>, input: Input): Promise<Outcome> {
-  const result = await queueEdit(edit, input);
+  void runAutosaves();
+  const settled = queueEdit(edit, input);
+  editsUnderWay++;
+  const result = await settled.finally(() => editsUnderWay--);
+  // A deletion that is still under way may yet be taken back.
+  if (editsUnderWay === 0) dropSpentDrafts();
   if ("changes" in result) {
+    if (complaint && Object.keys(result.changes).length > 0) dismissMessage(complaint);
     if (result.celebrate) celebrate();
     return { saved: true, id: result.id };
   }
   if ("failed" in result) {
     const remedy = saveRemedy(result.failed);
-    showMessage(`Couldn't save that. ${remedy}`);
+    showMessage((complaint = t`Couldn't save that. ${remedy}`));
     return { saved: false, remedy };
   }
   if (result.refused === "rule") {
-    showMessage(refusalText(result.code));
+    showMessage((complaint = refusalText(result.code)));
   } else if (result.refused === "needsAnswer") {
     return { saved: false, needsAnswer: true };
   } else if (await requirePro(result.feature)) {

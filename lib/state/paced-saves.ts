@@ -1,3 +1,5 @@
+import * as saving from "./drafts/saving";
+
 /** Slower than two a second, and quick enough that a kill loses at most a word. */
 const PAUSE_MS = 600;
 
@@ -18,11 +20,12 @@ export async function saveNow(key: unknown): Promise<void> {
 
 /** For when the app may be about to be killed, or an export must hold the last keystroke. */
 export async function saveAllNow(): Promise<void> {
-  await Promise.all([...waiting.keys()].map(saveNow));
+  await Promise.all([saving.saveAllNow(), ...[...waiting.keys()].map(saveNow)]);
 }
 
 /** For when the journal that these saves were meant for has been replaced. */
 export function dropWaitingSaves(): void {
   for (const { timer } of waiting.values()) clearTimeout(timer);
   waiting.clear();
+  saving.dropWaitingSaves();
 }

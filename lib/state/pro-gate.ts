@@ -1,32 +1,28 @@
 import { router } from "expo-router";
-import { create } from "zustand";
 
 import { allows, type ProFeature } from "@/lib/journal/pro/plans";
 
 import { currentJournal } from "./journal-store";
+import { createPrompt } from "./prompts";
 
-/** Set while the paywall is open over another screen, where an action may be waiting. */
-export const usePaywallWait = create<{ release?: () => void }>(() => ({}));
+const PAYWALL = createPrompt<{ feature?: ProFeature }>({ isScreen: true });
 
-/** Settles when the paywall closes. While one is open, a second call does nothing. */
-export async function showPaywall(feature?: ProFeature): Promise<void> {
-  if (usePaywallWait.getState().release) return;
-  await new Promise<void>((release) => {
-    usePaywallWait.setState({ release });
-    router.push(feature ? `/paywall?feature=${feature}` : "/paywall");
-  });
+export const usePaywallWait = { getState: () => ({ release: PAYWALL.current() }) };
+
+/** Tells, when the paywall closes, if Pro was bought. While one is open, a second call says no. */
+export async function showPaywall(feature?: ProFeature): Promise<boolean> {
+  if (PAYWALL.current()) return false;
+  const bought = PAYWALL.open({ feature });
+  router.push(feature ? `/paywall?feature=${feature}` : "/paywall");
+  return bought;
 }
 
-/** True at once with Pro. Otherwise opens the paywall and tells, when it closes, if Pro was bought. */
+/** True at once with Pro, and otherwise after a purchase. */
 export async function requirePro(feature: ProFeature): Promise<boolean> {
-  const allowed = (): boolean => allows(currentJournal().settings, feature);
-  if (!allowed()) await showPaywall(feature);
-  return allowed();
+  return allows(currentJournal().settings, feature) || showPaywall(feature);
 }
 
 /** The paywall calls this as it goes, by whichever way it was closed. */
 export function paywallClosed(): void {
-  const { release } = usePaywallWait.getState();
-  usePaywallWait.setState({ release: undefined });
-  release?.();
+  PAYWALL.answer(currentJournal().settings.isPro);
 }

@@ -4,6 +4,7 @@ import { watchReducedMotion } from "@/lib/device/motion";
 import { watchPresence } from "@/lib/device/presence";
 import { localDateAt } from "@/lib/journal/dates";
 
+import { watchDrafts } from "./drafts/upkeep";
 import { saveAllNow } from "./paced-saves";
 
 const useSurroundings = create(() => ({ today: localDateAt(new Date()), reducedMotion: false }));
@@ -29,6 +30,7 @@ export function watchSurroundings(): () => void {
   readClock();
   const stops = [
     watchPresence((inForeground) => (inForeground ? readClock() : void saveAllNow())),
+    watchDrafts(),
     watchReducedMotion((reducedMotion) => useSurroundings.setState({ reducedMotion })),
     () => clearTimeout(midnight),
   ];

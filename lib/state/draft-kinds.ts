@@ -1,0 +1,198 @@
+import { t } from "@lingui/core/macro";
+import type { Href } from "expo-router";
+import * as v from "valibot";
+
+import { assessmentDraftSchema, isUnderWay } from "@/lib/journal/assessment/draft";
+import { memoized } from "@/lib/journal/collections";
+import { formOf, isBlank, reflectionFormSchema } from "@/lib/journal/reflection/form";
+import { type Journal, RECORD_SCHEMAS } from "@/lib/journal/schema";
+import { colour, uuid } from "@/lib/journal/schema/fields";
+import { movesSchema } from "@/lib/journal/values/card-sort";
+import { closingReview } from "@/lib/journal/year/close-year";
+
+import { type Draft, openVersion, versionsOf } from "./drafts/versions";
+
+// Every draft that the app keeps. The keys are stored, so they never change.
+
+/** Asked at every keystroke, so each list is searched once for each id. */
+const foundIn = memoized((_list: readonly unknown[]) => new Map<string, number>());
+
+function byId<Item extends { id: string }>(list: readonly Item[], id: string): Item | undefined {
+  const index = foundIn(list).get(id) ?? list.findLastIndex((item) => item.id === id);
+  foundIn(list).set(id, index);
+  return list[index];
+}
+
+const at = (title: string, href: Href): ReturnType<Draft["place"]> => ({ title, href });
+const form = <Value>(draft: Draft<Value>): Draft<Value> => draft;
+const text = (draft: Omit<Draft<string>, "schema" | "words">): Draft<string> =>
+  form({ schema: v.string(), words: (typed) => typed, ...draft });
+
+const assessment = (draft: Pick<Draft, "key" | "exists">, href: Href) =>
+  form({
+    ...draft,
+    schema: assessmentDraftSchema,
+    words: () => "",
+    isBegun: isUnderWay,
+    place: () => at(t`Assessment`, href),
+  });
+
+const { horizon, areaId, valueIds, targetDate } = RECORD_SCHEMAS.goals.entries;
+const GOAL = v.object({ title: v.string(), horizon, areaId, valueIds, targetDate });
+
+/** What a new goal grows from, as its link names it. */
+function goalSource({ reflections, lifeAreas, values }: Journal, id: string): string | undefined {
+  if (byId(reflections, id)) return "reflection";
+  return byId(lifeAreas, id) ? "area" : byId(values, id) && "value";
+}
+
+/** Each is named as its key is, in camel case, and takes the key's further parts. */
+export const DRAFTS = {
+  /** Today's, or a correction of the one with this id. */
+  assessment: (id?: string) =>
+    id
+      ? assessment(
+          { key: `draft:assessment:${id}`, exists: ({ assessments }) => !!byId(assessments, id) },
+          `/wheel/assess?edit=${id}`,
+        )
+      : assessment({ key: "draft:assessment" }, "/wheel/assess"),
+  assessmentOn: (date: string) =>
+    assessment({ key: `draft:assessment-on:${date}` }, `/wheel/assess?date=${date}`),
+  area: (id = "new") =>
+    form({
+      key: `draft:area:${id}`,
+      schema: v.object({ name: v.string(), color: colour }),
+      words: ({ name }) => name,
+      saved: ({ lifeAreas }) => {
+        const area = byId(lifeAreas, id);
+        return area && { name: area.name, color: area.color };
+      },
+      exists: ({ lifeAreas }) => id === "new" || !!byId(lifeAreas, id),
+      place: () => at(t`Area`, "/more/areas"),
+    }),
+  vision: (id: string) =>
+    text({
+      key: `draft:vision:${id}`,
+      saved: ({ lifeAreas }) => byId(lifeAreas, id)?.vision,
+      exists: ({ lifeAreas }) => !!byId(lifeAreas, id),
+      place: () => at(t`What a 10 looks like for me`, `/wheel/area/${id}`),
+    }),
+  /** A new one by its area's id, or changes to a saved one by its own. */
+  reflection: (id: string) =>
+    form({
+      key: `draft:reflection:${id}`,
+      schema: reflectionFormSchema,
+      words: ({ goingWell, toChange, feeling }) => [goingWell, toChange, feeling].join("\n"),
+      isBegun: (fields) => !isBlank(fields),
+      saved: ({ reflections }) => {
+        const reflection = byId(reflections, id);
+        return reflection && formOf(reflection);
+      },
+      exists: ({ lifeAreas, reflections }) => !!(byId(lifeAreas, id) ?? byId(reflections, id)),
+      place: ({ lifeAreas }) =>
+        at(t`Reflection`, byId(lifeAreas, id) ? `/wheel/area/${id}` : `/wheel/reflection/${id}`),
+    }),
+
+  value: (id: string, field: "meaning" | "inDailyLife") =>
+    text({
+      key: `draft:value:${id}:${field}`,
+      saved: ({ chosenValues }) => chosenValues.find(({ valueId }) => valueId === id)?.[field],
+      exists: ({ values }) => !!byId(values, id),
+      place: () => at(t`A value's meaning`, `/values/value/${id}`),
+    }),
+  word: (id: string) =>
+    text({
+      key: `draft:word:${id}`,
+      saved: ({ values }) => byId(values, id)?.word,
+      exists: ({ values }) => !!byId(values, id),
+      place: () => at(t`Your own word`, "/values/choose"),
+    }),
+  helpMeChoose: () =>
+    form({
+      key: "draft:help-me-choose",
+      schema: movesSchema,
+      words: () => "",
+      isBegun: (moves) => moves.length > 0,
+      place: () => at(t`Help me choose`, "/values/sort"),
+    }),
+
+  /** By the id of the reflection, area or value that it grows from, if any. */
+  newGoal: (id?: string) =>
+    form({
+      key: id ? `draft:new-goal:${id}` : "draft:new-goal",
+      schema: GOAL,
+      words: ({ title }) => title,
+      exists: (journal) => !id || !!goalSource(journal, id),
+      place: (journal) =>
+        at(t`New goal`, `/compass/new-goal?${id ? `${goalSource(journal, id)}=${id}` : ""}`),
+    }),
+  goal: (id: string) =>
+    form({
+      key: `draft:goal:${id}`,
+      schema: GOAL,
+      words: ({ title }) => title,
+      saved: ({ goals }) => v.parse(v.optional(GOAL), byId(goals, id)),
+      exists: ({ goals }) => !!byId(goals, id),
+      place: () => at(t`Goal`, `/compass/edit-goal/${id}`),
+    }),
+  newStep: (goalId: string) =>
+    text({
+      key: `draft:new-step:${goalId}`,
+      exists: ({ goals }) => !!byId(goals, goalId),
+      place: () => at(t`New step`, `/compass/goal/${goalId}`),
+    }),
+  step: (id: string) =>
+    text({
+      key: `draft:step:${id}`,
+      saved: ({ steps }) => byId(steps, id)?.text,
+      exists: ({ steps }) => !!byId(steps, id),
+      place: ({ steps }) => at(t`Step`, `/compass/goal/${byId(steps, id)?.goalId}`),
+    }),
+  anchor: (kind: string) =>
+    text({ key: `draft:anchor:${kind}`, place: () => at(t`Anchor`, `/compass/anchors/${kind}`) }),
+  affirmation: (id = "new") =>
+    text({
+      key: `draft:affirmation:${id}`,
+      saved: ({ affirmations }) => byId(affirmations, id)?.text,
+      exists: ({ affirmations }) => id === "new" || !!byId(affirmations, id),
+      place: () => at(t`Affirmation`, "/values/affirmations"),
+    }),
+
+  /** The id of the note that has no record yet, by which its words can be opened again. */
+  unsavedNote: (): Draft<string> => ({
+    key: "draft:unsaved-note",
+    schema: uuid,
+    words: () => "",
+    place: () => at(t`Note`, "/summary"),
+  }),
+  note: (id: string): Draft<string> =>
+    text({
+      key: `draft:note:${id}`,
+      saved: ({ notes }) => byId(notes, id)?.text,
+      exists: ({ notes }) => !!byId(notes, id) || isUnsavedNote(id),
+      place: () => at(t`Note`, `/summary/note/${id}`),
+    }),
+  review: () => text({ key: "draft:review", place: () => at(t`Review`, "/summary") }),
+  yearEnd: (year: number | string) =>
+    form({
+      key: `draft:year-end:${year}`,
+      schema: v.object({ keep: v.string(), letGo: v.string(), focus: v.string() }),
+      words: ({ keep, letGo, focus }) => [keep, letGo, focus].join("\n"),
+      saved: ({ reviews }) => closingReview(reviews, Number(year))?.yearEnd,
+      place: () => at(t`Closing answers: ${year}`, `/summary/year?year=${year}`),
+    }),
+};
+
+/** Words begun over saved text belong to a note that had a record, and has been deleted. */
+function isUnsavedNote(id: string): boolean {
+  const wasSaved = versionsOf(DRAFTS.note(id)).some(({ over }) => over);
+  return !wasSaved && openVersion(DRAFTS.unsavedNote())?.value === id;
+}
+
+/** Nothing for a key that a later release wrote. */
+export function draftAt(key: string): Draft | undefined {
+  const [, kind = "", ...parts] = key.split(":");
+  const name = kind.replace(/-(.)/g, (_dash, letter: string) => letter.toUpperCase());
+  const make = Object.entries(DRAFTS).find(([known]) => known === name)?.[1];
+  return (make as ((...parts: string[]) => Draft) | undefined)?.(...parts);
+}
