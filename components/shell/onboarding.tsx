@@ -57,8 +57,30 @@ export function Onboarding(): ReactElement {
     announce(`${cards[next]?.title}. ${cards[next]?.text}`);
   };
 
+  const buttons = (
+    <Row
+      style={[styles.column, { paddingHorizontal: gutter, paddingTop: GAPS.row, paddingBottom }]}
+    >
+      {index > 0 && (
+        <ActionButton
+          label={t`Back`}
+          tone="tinted"
+          fill
+          doubleTap="once"
+          onPress={() => turnTo(index - 1)}
+        />
+      )}
+      <ActionButton
+        label={isLast ? t`Start` : t`Next`}
+        fill
+        doubleTap="once"
+        onPress={() => (isLast ? apply(finishOnboarding, undefined) : turnTo(index + 1))}
+      />
+    </Row>
+  );
+
   return (
-    <PageFrame>
+    <PageFrame buttons={buttons}>
       <Scroller
         key={index}
         contentContainerStyle={[styles.column, styles.card, { padding: gutter }]}
@@ -80,18 +102,6 @@ export function Onboarding(): ReactElement {
           {isLast && <ImportButton />}
         </Column>
       </Scroller>
-      <Row
-        style={[styles.column, { paddingHorizontal: gutter, paddingTop: GAPS.row, paddingBottom }]}
-      >
-        {index > 0 && (
-          <ActionButton label={t`Back`} tone="tinted" fill onPress={() => turnTo(index - 1)} />
-        )}
-        <ActionButton
-          label={isLast ? t`Start` : t`Next`}
-          fill
-          onPress={() => (isLast ? apply(finishOnboarding, undefined) : turnTo(index + 1))}
-        />
-      </Row>
     </PageFrame>
   );
 }

@@ -17,7 +17,7 @@ import { type PurchaseStatus, purchaseStatus } from "@/lib/journal/pro/status";
 import { purchaseStatusText } from "@/lib/language/pro";
 
 import { apply } from "./apply";
-import { commitSlot, deviceSlot, readSlot, useSlot } from "./drafts";
+import { deviceFact, readFact, storeFact, useFact } from "./device-facts";
 import { currentJournal, useJournal } from "./journal-store";
 import { showMessage } from "./prompts";
 import { mayWrite } from "./session";
@@ -26,7 +26,7 @@ import { useToday } from "./surroundings";
 /** Long enough for the first screen to be drawn before the store is woken. */
 export const LAUNCH_CHECK_DELAY_MS = 400;
 
-const NOTES = deviceSlot("purchase", PurchaseNotesSchema);
+const NOTES = deviceFact("purchase", PurchaseNotesSchema);
 
 interface Purchase {
   /** Buy or Restore is waiting for the store. */
@@ -39,13 +39,16 @@ export const usePurchase = create<Purchase>(() => ({ asking: false }));
 
 let lastRequest: Promise<unknown> = Promise.resolve();
 
+const hasPro = (): boolean => currentJournal().settings.isPro;
+const lacksPro = (): boolean => !hasPro();
+
 function readNotes(): PurchaseNotes {
-  return readSlot(NOTES) ?? {};
+  return readFact(NOTES) ?? {};
 }
 
 async function keepNotes(notes: PurchaseNotes): Promise<void> {
   if (JSON.stringify(notes) === JSON.stringify(readNotes())) return;
-  await commitSlot(NOTES, Object.keys(notes).length > 0 ? notes : undefined);
+  await storeFact(NOTES, Object.keys(notes).length > 0 ? notes : undefined);
 }
 
 const unreachable = (): "unreachable" => "unreachable";
@@ -55,19 +58,18 @@ async function recordAnswer(
   answer: StoreAnswer,
   notes: PurchaseNotes,
 ): Promise<void> {
-  const { isPro } = currentJournal().settings;
+  const isPro = hasPro();
   const after = ownershipAfter({ isPro, notes }, occasion, answer, localDateAt(new Date()));
   const changed = after.isPro !== isPro;
   // If this fails the notes stay as they are, so a purchase is granted at the next check.
   if (changed && !(await apply(recordEntitlement, after.isPro)).saved) return;
-  if (changed && isPro) {
-    showMessage(
-      t`The store no longer lists Pro for this account. Everything you wrote is still here.`,
-    );
-  } else if (changed || (answer === "owned" && occasion !== "check")) {
-    showMessage(t`Pro is unlocked. Thank you.`);
-  }
   await keepNotes(after.notes);
+  if (changed && isPro) {
+    const text = t`The store no longer lists Pro for this account. Everything you wrote is still here.`;
+    showMessage(text, undefined, lacksPro);
+  } else if (changed || (answer === "owned" && occasion !== "check")) {
+    showMessage(t`Pro is unlocked. Thank you.`, undefined, hasPro);
+  }
 }
 
 async function request(occasion: "buy" | "restore"): Promise<void> {
@@ -93,7 +95,7 @@ export function forgetStoreReply(): void {
 
 export function usePurchaseStatus(): PurchaseStatus | undefined {
   const isPro = useJournal(({ settings }) => settings.isPro);
-  const notes = useSlot(NOTES) ?? {};
+  const notes = useFact(NOTES) ?? {};
   const reply = usePurchase((state) => state.reply);
   return purchaseStatus({ isPro, notes }, reply, useToday());
 }
@@ -117,7 +119,7 @@ async function checkEntitlement(): Promise<boolean> {
   if (lastRequest !== waitedFor || !mayWrite()) return false;
   await recordAnswer("check", answer, readNotes());
   if (answer === "owned" || answer === "pending") forgetStoreReply();
-  return answer === "owned" && !currentJournal().settings.isPro;
+  return answer === "owned" && lacksPro();
 }
 
 async function checkIfConnected(): Promise<boolean> {
@@ -126,7 +128,7 @@ async function checkIfConnected(): Promise<boolean> {
 
 async function restoreFromMessage(): Promise<void> {
   await askStore("restore");
-  const ownership = { isPro: currentJournal().settings.isPro, notes: readNotes() };
+  const ownership = { isPro: hasPro(), notes: readNotes() };
   const status = purchaseStatus(ownership, usePurchase.getState().reply, localDateAt(new Date()));
   forgetStoreReply();
   if (status) showMessage(purchaseStatusText(status));
@@ -134,10 +136,8 @@ async function restoreFromMessage(): Promise<void> {
 
 async function checkAtLaunch(): Promise<void> {
   if (!(await checkIfConnected())) return;
-  showMessage(t`You already own Pro. Restore your purchase to use it here.`, {
-    label: t({ message: "Unlock", context: "Pro" }),
-    onPress: () => void restoreFromMessage(),
-  });
+  const unlock = { label: t({ message: "Unlock", context: "Pro" }), onPress: restoreFromMessage };
+  showMessage(t`You already own Pro. Restore your purchase to use it here.`, unlock, lacksPro);
 }
 
 /** Checks Pro at launch, on each return to the app, and whenever the store has news. */

@@ -20,8 +20,7 @@ import type { Settings } from "@/lib/journal/schema";
 
 import { apply } from "./apply";
 import { currentJournal, useJournalStore } from "./journal-store";
-import { usePaywallWait } from "./pro-gate";
-import { closeModals, showMessage } from "./prompts";
+import { closeDialogs, isWaitingOnScreen, showMessage } from "./prompts";
 import { mayWrite } from "./session";
 
 /** Why the reminder is not as the user set it. */
@@ -68,13 +67,14 @@ async function turnOff(problem: ReminderProblem): Promise<void> {
   const { saved } = await apply(changePreferences, { reminderOn: false });
   turningOff = false;
   if (!saved) return;
+  const isOff = (): boolean => !currentJournal().settings.reminderOn;
   if (problem === "notAllowed") {
-    showMessage(t`Your monthly reminder is off, because notifications aren't allowed.`, {
-      label: t({ message: "Settings", comment: "Opens the phone's settings" }),
-      onPress: () => void openSystemSettings(),
-    });
+    const text = t`Your monthly reminder is off, because notifications aren't allowed.`;
+    const label = t({ message: "Settings", comment: "Opens the phone's settings" });
+    showMessage(text, { label, onPress: openSystemSettings }, isOff);
   } else {
-    showMessage(t`Your monthly reminder is off, because this phone couldn't set it.`);
+    const text = t`Your monthly reminder is off, because this phone couldn't set it.`;
+    showMessage(text, undefined, isOff);
   }
   await cancel();
 }
@@ -104,9 +104,9 @@ function sync(): void {
 }
 
 function openAssessment(): void {
-  closeModals();
+  closeDialogs();
   // Or a second set of tabs would open over the paywall, with its action waiting for ever.
-  if (usePaywallWait.getState().release) router.back();
+  if (isWaitingOnScreen()) router.back();
   router.navigate("/wheel/assess", { withAnchor: true });
 }
 
