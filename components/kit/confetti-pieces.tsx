@@ -8,6 +8,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { AREA_COLOURS } from "@/lib/look/palettes";
 import { useCalmMotion } from "@/lib/state/surroundings";
@@ -20,11 +21,17 @@ const PIECES = Array.from({ length: 36 }, (_, index) => ({
   colour: AREA_COLOURS[index % 9]?.color,
 }));
 
-export function ConfettiPieces({ duration }: { duration: number }): ReactElement[] {
+const FLIGHT = { duration: 1600, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+
+export function ConfettiPieces({ onEnd }: { onEnd: () => void }): ReactElement[] {
   const time = useSharedValue(0);
   useEffect(() => {
-    time.set(withTiming(1, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
-  }, [duration, time]);
+    time.set(
+      withTiming(1, FLIGHT, (finished) => {
+        if (finished) scheduleOnRN(onEnd);
+      }),
+    );
+  }, [onEnd, time]);
   return PIECES.map((piece) => <Piece key={piece.across} time={time} {...piece} />);
 }
 

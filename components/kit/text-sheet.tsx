@@ -1,6 +1,5 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
-import * as v from "valibot";
 
 import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import type { Outcome } from "@/lib/state/apply";

@@ -1,4 +1,4 @@
-import { type CSSProperties, type ReactElement, useState } from "react";
+import { type CSSProperties, type ReactElement, useRef, useState } from "react";
 
 import type { Look } from "@/lib/look/look";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
@@ -7,6 +7,7 @@ import { TYPE } from "@/lib/look/type";
 import { AppText } from "./app-text";
 import { Column } from "./flow";
 import { useLook } from "./look";
+import { Pill } from "./pills";
 import type { WhenFieldProps } from "./when-field";
 
 export function WhenField({
@@ -79,8 +80,11 @@ function inputStyle(look: Look): CSSProperties {
     boxSizing: "border-box",
     width: "100%",
     minHeight: TOUCH_SIZE + GAPS.tight,
-    padding: "0 14px",
-    border: `1px solid ${look.hairline}`,
+    paddingBlock: 0,
+    paddingInline: 14,
+    borderWidth: 1,
+    borderStyle: "solid",
+    borderColor: look.hairline,
     borderRadius: CORNERS.control,
     outlineColor: look.soft,
     backgroundColor: look.well,

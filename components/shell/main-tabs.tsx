@@ -1,5 +1,7 @@
+import { i18n, type MessageDescriptor } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
 import type { ReactElement } from "react";
-import { View, type ViewStyle } from "react-native";
+import { Platform, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/kit/app-text";
@@ -11,13 +13,19 @@ import { FACES } from "@/lib/look/type";
 
 import { Sliding } from "./sliding";
 
-export const MAIN_TABS: readonly { route: string; label: string; icon: IconName }[] = [
-  { route: "wheel", label: "Wheel", icon: "wheel" },
-  { route: "values", label: "Values", icon: "gem" },
-  { route: "compass", label: "Compass", icon: "compass" },
-  { route: "summary", label: "Summary", icon: "page" },
-  { route: "more", label: "More", icon: "sliders" },
+export const MAIN_TABS: readonly { route: string; label: MessageDescriptor; icon: IconName }[] = [
+  { route: "wheel", label: msg({ message: "Wheel", context: "tab" }), icon: "wheel" },
+  { route: "values", label: msg({ message: "Values", context: "tab" }), icon: "gem" },
+  { route: "compass", label: msg({ message: "Compass", context: "tab" }), icon: "compass" },
+  { route: "summary", label: msg({ message: "Summary", context: "tab" }), icon: "page" },
+  { route: "more", label: msg({ message: "More", context: "tab" }), icon: "sliders" },
 ];
+
+/** iOS has no trait for a tab. VoiceOver calls a button in a tab bar "tab, 1 of 5". */
+const ROLES =
+  Platform.OS === "ios"
+    ? ({ bar: { accessibilityRole: "tabbar", collapsable: false }, tab: "button" } as const)
+    : ({ bar: { role: "tablist" }, tab: "tab" } as const);
 
 interface MainTabsProps {
   current: string | undefined;
@@ -36,7 +44,7 @@ export function MainTabs({ current, onOpen }: MainTabsProps): ReactElement {
   const slot = hasRail ? styles.railSlot : styles.barSlot;
   return (
     <View role="navigation" style={edge}>
-      <View role="tablist" style={!hasRail && styles.across}>
+      <View {...ROLES.bar} style={!hasRail && styles.across}>
         <Sliding
           x={hasRail ? 0 : (index * width) / MAIN_TABS.length}
           y={hasRail ? index * SLOT_HEIGHT : 0}
@@ -67,14 +75,14 @@ interface TabProps extends Pick<MainTabsProps, "onOpen"> {
 function Tab({ tab, chosen, slot, onOpen }: TabProps): ReactElement {
   const styles = useStyles();
   return (
-    <Tap role="tab" aria-selected={chosen} onPress={() => onOpen(tab.route)} style={slot}>
+    <Tap role={ROLES.tab} aria-selected={chosen} onPress={() => onOpen(tab.route)} style={slot}>
       <Icon name={tab.icon} ink={chosen ? "accent" : "quiet"} />
       <AppText
         ink={chosen ? "strong" : "quiet"}
         maxFontSizeMultiplier={1.2}
         style={[styles.label, chosen && styles.chosenLabel]}
       >
-        {tab.label}
+        {i18n._(tab.label)}
       </AppText>
     </Tap>
   );

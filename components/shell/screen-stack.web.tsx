@@ -2,6 +2,7 @@ import { Navigator } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Scene, Scenes } from "./scenes";
+import { screenLayout } from "./screen-stack-content";
 
 /** In a browser, expo-router's Stack forces a layout for each stack and builds unused headers. */
 export function ScreenStack(): ReactElement {
@@ -18,9 +19,9 @@ function TopScreen(): ReactElement {
   return (
     <NavigationContent>
       <Scenes>
-        {state.routes.map(({ key }, index) => (
-          <Scene key={key} shown={index === state.index}>
-            {descriptors[key]?.render()}
+        {state.routes.map((route, index) => (
+          <Scene key={route.key} shown={index === state.index}>
+            {screenLayout({ route, children: descriptors[route.key]?.render() })}
           </Scene>
         ))}
       </Scenes>

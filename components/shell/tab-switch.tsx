@@ -9,6 +9,8 @@ import {
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useTabsHidden } from "@/components/kit/full-screen";
+import { InLanguage } from "@/components/kit/in-language";
 import { useWindowShape } from "@/components/kit/look";
 import { haptic } from "@/lib/device/haptics";
 
@@ -27,6 +29,7 @@ interface TabSwitchProps {
 /** The open tab and the tab bar. A visited tab shows at once, and the router follows a frame later. */
 export function TabSwitch({ scenes, current, onOpen, onRewind }: TabSwitchProps): ReactElement {
   const { hasRail } = useWindowShape();
+  const tabsHidden = useTabsHidden();
   const { bottom } = useSafeAreaInsets();
   const [ahead, setAhead] = useState<{ name: string; from: string | undefined }>();
   if (ahead && ahead.from !== current) setAhead(undefined);
@@ -47,8 +50,8 @@ export function TabSwitch({ scenes, current, onOpen, onRewind }: TabSwitchProps)
 
   return (
     <View style={[styles.frame, hasRail && styles.railed]}>
-      {/* Beside a rail, no tab bar keeps the screens clear of the system's own. */}
-      <View style={[styles.frame, hasRail && { paddingBottom: bottom }]}>
+      {/* Without the tab bar, nothing else keeps the screens clear of the system's own. */}
+      <View style={[styles.frame, (hasRail || tabsHidden) && { paddingBottom: bottom }]}>
         <Scenes>
           {scenes.map(({ key, name, content }) => (
             <Scene key={key} shown={name === shown}>
@@ -57,7 +60,7 @@ export function TabSwitch({ scenes, current, onOpen, onRewind }: TabSwitchProps)
           ))}
         </Scenes>
       </View>
-      <MainTabs current={shown} onOpen={press} />
+      <InLanguage>{!tabsHidden && <MainTabs current={shown} onOpen={press} />}</InLanguage>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { memoized } from "@/lib/journal/collections";
 import { formOf, isBlank, reflectionFormSchema } from "@/lib/journal/reflection/form";
 import { type Journal, RECORD_SCHEMAS } from "@/lib/journal/schema";
 import { colour, uuid } from "@/lib/journal/schema/fields";
-import { movesSchema } from "@/lib/journal/values/card-sort";
+import { movesSchema } from "@/lib/journal/values/moves";
 import { closingReview } from "@/lib/journal/year/close-year";
 
 import { type Draft, openVersion, versionsOf } from "./drafts/versions";
@@ -98,7 +98,7 @@ export const DRAFTS = {
       key: `draft:value:${id}:${field}`,
       saved: ({ chosenValues }) => chosenValues.find(({ valueId }) => valueId === id)?.[field],
       exists: ({ values }) => !!byId(values, id),
-      place: () => at(t`A value's meaning`, `/values/value/${id}`),
+      place: () => at(t`A value's meaning`, `/values/value/${id}?edit=1`),
     }),
   word: (id: string) =>
     text({
@@ -106,6 +106,12 @@ export const DRAFTS = {
       saved: ({ values }) => byId(values, id)?.word,
       exists: ({ values }) => !!byId(values, id),
       place: () => at(t`Your own word`, "/values/choose"),
+    }),
+  moment: (valueId: string) =>
+    text({
+      key: `draft:moment:${valueId}`,
+      exists: ({ values }) => !!byId(values, valueId),
+      place: () => at(t`A moment`, `/values/value/${valueId}`),
     }),
   helpMeChoose: () =>
     form({
@@ -181,7 +187,7 @@ export const DRAFTS = {
       saved: ({ reviews }) => closingReview(reviews, Number(year))?.yearEnd,
       place: () => at(t`Closing answers: ${year}`, `/summary/year?year=${year}`),
     }),
-};
+} satisfies Record<string, (...parts: never[]) => Draft>;
 
 /** Words begun over saved text belong to a note that had a record, and has been deleted. */
 function isUnsavedNote(id: string): boolean {
