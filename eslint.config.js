@@ -79,15 +79,7 @@ const WORDS = { regex: "^@lingui", message: "Rules return facts; lib/language wo
 /** What is not language: keys and codes, which are one word and no capitalised one, signs, and SVG paths. */
 const UNTRANSLATED = {
   ignore: ["^(?![A-Z][a-z])\\S*$", "^[^A-Za-z]*$", "^M\\d", "^use no memo$", "^Wheel Life$"],
-  ignoreNames: [
-    "BUILT_IN_GROUPS",
-    "CACHE_FOLDERS",
-    "d",
-    "viewBox",
-    "transform",
-    "fontFamily",
-    "testID",
-  ],
+  ignoreNames: ["CACHE_FOLDERS", "d", "viewBox", "transform", "fontFamily", "testID"],
   ignoreFunctions: ["Error", "RegExp", "console.*", "require*"],
 };
 
@@ -152,6 +144,11 @@ module.exports = defineConfig([
     files: ["lib/{journal,storage}/**"],
     ignores: TESTS,
     rules: { "no-restricted-imports": bannedImports(PLATFORM, WORDS) },
+  },
+  // These hold the English names that journals store. lib/language shows them.
+  {
+    files: ["lib/content/{areas,value-words}.ts"],
+    rules: { "lingui/no-unlocalized-strings": "off" },
   },
   { files: ["lib/device/connection.ts"], rules: { "no-restricted-imports": bannedImports() } },
 ]);
