@@ -7,6 +7,8 @@ import { create } from "zustand";
 
 /** Longer than the gap in a double tap, and shorter than it takes to read a word. */
 const DOUBLE_TAP_MS = 300;
+/** Taps that are meant as several come more slowly. */
+const TAP_AGAIN_MS = 500;
 /** Further than a finger strays in a double tap, and short of the middle of the next control. */
 const REACH = 32;
 
@@ -42,7 +44,7 @@ export function TapShield({ startsWhole }: { startsWhole?: boolean }): ReactElem
   const shield = useShield();
   const [lifted, setLifted] = useState<Shield>();
   useEffect(() => {
-    const wait = setTimeout(() => setLifted(shield), DOUBLE_TAP_MS);
+    const wait = setTimeout(() => setLifted(shield), shield.onTap ? TAP_AGAIN_MS : DOUBLE_TAP_MS);
     return () => clearTimeout(wait);
   }, [shield]);
 

@@ -57,7 +57,7 @@ export function Tap({
   role = "button",
   ...rest
 }: TapProps): ReactElement {
-  const guarded = usePress(onPress, doubleTap);
+  const guarded = usePress(() => rest.disabled || onPress(), doubleTap);
   return (
     <Pressable
       role={role}

@@ -10,6 +10,7 @@ import { colour, uuid } from "@/lib/journal/schema/fields";
 import { movesSchema } from "@/lib/journal/values/moves";
 import { closingReview } from "@/lib/journal/year/close-year";
 
+import { hasUnreadRecords } from "./drafts/side-store";
 import { type Draft, openVersion, versionsOf } from "./drafts/versions";
 
 // Every draft that the app keeps. The keys are stored, so they never change.
@@ -192,7 +193,7 @@ export const DRAFTS = {
 /** Words begun over saved text belong to a note that had a record, and has been deleted. */
 function isUnsavedNote(id: string): boolean {
   const wasSaved = versionsOf(DRAFTS.note(id)).some(({ over }) => over);
-  return !wasSaved && openVersion(DRAFTS.unsavedNote())?.value === id;
+  return !wasSaved && (openVersion(DRAFTS.unsavedNote())?.value === id || hasUnreadRecords());
 }
 
 /** Nothing for a key that a later release wrote. */

@@ -123,7 +123,10 @@ export function showMessage(
   holds?: Message["holds"],
 ): void {
   if (holds?.() === false) return;
-  usePrompts.setState({ message: { id: ++messagesShown, text, action, holds } });
+  // A failure that comes at every pause in typing must not make the page jump each time.
+  const showing = usePrompts.getState().message;
+  const id = showing?.text === text && !action ? showing.id : ++messagesShown;
+  usePrompts.setState({ message: { id, text, action, holds } });
 }
 
 /** Unless `isSafe` says otherwise, the offer ends at the next change to the journal or a draft. */

@@ -47,7 +47,7 @@ export async function clearDrafts(): Promise<void> {
 /** Removes the drafts of records that are gone, and versions that a save has overtaken. */
 export function dropSpentDrafts(): void {
   // A record that could not be read has not been deleted.
-  if (!mayWrite() || incompleteCollections().length > 0 || hasUnreadRecords()) return;
+  if (!mayWrite() || incompleteCollections().length > 0) return;
   const spent = storedDraftKeys().filter((key) => {
     const draft = draftAt(draftKeyOf(key));
     if (!draft || beingSaved.includes(key)) return false;

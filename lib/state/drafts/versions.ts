@@ -54,20 +54,21 @@ export function freeKey({ key }: Draft): SideKey {
   return records[key] === undefined && records[UNLISTED] !== null ? key : `${key}+${Date.now()}`;
 }
 
-/** Every selector runs on every change to any draft, so a record is checked only once. */
-const checked = new WeakMap<object, Version>();
-
-function versionAt<Value>(key: SideKey, { schema }: Draft<Value>): Version<Value> | undefined {
-  const record = useSideStore.getState()[key];
-  const known = checked.get(Object(record));
-  if (known) return known as Version<Value>;
+function parsed(key: SideKey, record: unknown, { schema }: Draft): Version | undefined {
   // 1.0.0 stored the bare value, and dated only an assessment.
   const dated = v.is(v.object({ begunOn: plainDate }), record) && { begunOn: record.begunOn };
   const { value, ...facts } = v.is(storedSchema, record) ? record : { value: record, ...dated };
-  if (!v.is(schema, value)) return undefined;
-  const version = { ...facts, key, value };
-  checked.set(Object(record), version);
-  return version;
+  return v.is(schema, value) ? { ...facts, key, value } : undefined;
+}
+
+/** Every selector runs on every change to any draft, so a record is checked only once. */
+const checked = new Map<SideKey, { record: unknown; version?: Version }>();
+
+function versionAt<Value>(key: SideKey, draft: Draft<Value>): Version<Value> | undefined {
+  const record = useSideStore.getState()[key];
+  if (checked.get(key)?.record !== record)
+    checked.set(key, { record, version: parsed(key, record, draft) });
+  return checked.get(key)?.version as Version<Value> | undefined;
 }
 
 /** Newest first. There is more than one only after a fault, or from 1.0.0. */
