@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/kit/app-text";
 import { Dot } from "@/components/kit/marks";
 import type { LifeArea } from "@/lib/journal/schema";
+import { areaName } from "@/lib/language/names";
 import { GAPS } from "@/lib/look/scales";
 
 interface AreaNamesProps {
@@ -16,10 +17,10 @@ interface AreaNamesProps {
 export function AreaNames({ areas, kind, note }: AreaNamesProps): ReactElement {
   return (
     <View style={styles.line}>
-      {areas.map(({ id, color, name }) => (
-        <View key={id} style={styles.name}>
-          <Dot colour={color} />
-          <AppText kind={kind}>{name}</AppText>
+      {areas.map((area) => (
+        <View key={area.id} style={styles.name}>
+          <Dot colour={area.color} />
+          <AppText kind={kind}>{areaName(area)}</AppText>
         </View>
       ))}
       {note ? <AppText kind={kind}>{note}</AppText> : null}

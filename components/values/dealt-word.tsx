@@ -4,7 +4,9 @@ import { Animated, Platform, StyleSheet } from "react-native";
 import { AppText } from "@/components/kit/app-text";
 import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
-import { glossOf } from "@/lib/journal/values/words";
+import { Tap } from "@/components/kit/tap";
+import { glossText } from "@/lib/language/value-glosses";
+import { wordText } from "@/lib/language/value-words";
 import { useCalmMotion } from "@/lib/state/surroundings";
 
 interface DealtWordProps {
@@ -27,20 +29,29 @@ export function DealtWord({ word, turn, height, onPress }: DealtWordProps): Reac
     Animated.spring(scale, { toValue: 1, speed: 30, useNativeDriver }).start();
   }, [calm, scale, turn]);
 
+  const card = (
+    <Panel featured style={[styles.card, { minHeight: height }]}>
+      <AppText
+        kind={largeText ? "subheading" : pageWidth < 320 ? "headline" : "display"}
+        ink="accent"
+        align="center"
+      >
+        {wordText(word)}
+      </AppText>
+      <AppText kind="words" ink="soft" align="center">
+        {glossText(word)}
+      </AppText>
+    </Panel>
+  );
   return (
     <Animated.View style={{ transform: [{ scale }] }}>
-      <Panel featured onPress={onPress} style={[styles.card, { minHeight: height }]}>
-        <AppText
-          kind={largeText ? "subheading" : pageWidth < 320 ? "headline" : "display"}
-          ink="accent"
-          align="center"
-        >
-          {word}
-        </AppText>
-        <AppText kind="words" ink="soft" align="center">
-          {glossOf(word)}
-        </AppText>
-      </Panel>
+      {onPress ? (
+        <Tap doubleTap="once" onPress={onPress}>
+          {card}
+        </Tap>
+      ) : (
+        card
+      )}
     </Animated.View>
   );
 }

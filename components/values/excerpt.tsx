@@ -1,14 +1,11 @@
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/kit/app-text";
+import { UserText } from "@/components/kit/user-text";
+import { cutTo } from "@/lib/journal/text/opening";
 
 /** More than five lines hold on any screen, so a very long text costs no more to lay out. */
 const ENOUGH = 800;
 
-export function Excerpt({ text }: { text: string }): ReactElement {
-  return (
-    <AppText kind="words" numberOfLines={5}>
-      {text.slice(0, ENOUGH)}
-    </AppText>
-  );
+export function Excerpt({ text, lines = 5 }: { text: string; lines?: number }): ReactElement {
+  return <UserText numberOfLines={lines}>{cutTo(text, ENOUGH)}</UserText>;
 }

@@ -19,7 +19,12 @@ export function FirstFew<Item>({ items, more, children }: FirstFewProps<Item>): 
     <>
       {items.slice(0, shown).map(children)}
       {items.length > shown && (
-        <ActionButton label={more} tone="plain" onPress={() => setShown(shown + EACH_TIME)} />
+        <ActionButton
+          label={more}
+          tone="plain"
+          doubleTap="once"
+          onPress={() => setShown(shown + EACH_TIME)}
+        />
       )}
     </>
   );

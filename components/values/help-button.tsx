@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -8,7 +9,7 @@ import { useSortUnderWay } from "./use-moves";
 export function HelpButton({ tone }: { tone: "tinted" | "outline" }): ReactElement {
   return (
     <ActionButton
-      label={useSortUnderWay() ? "Help me choose: carry on" : "Help me choose"}
+      label={useSortUnderWay() ? t`Help me choose: carry on` : t`Help me choose`}
       tone={tone}
       onPress={() => router.navigate("/values/sort")}
     />

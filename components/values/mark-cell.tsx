@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -8,8 +9,10 @@ import { Tap } from "@/components/kit/tap";
 import { announce } from "@/lib/device/announce";
 import { haptic } from "@/lib/device/haptics";
 import type { LifeArea, Value } from "@/lib/journal/schema";
-import { cycleMark, type Mark, markAt } from "@/lib/journal/values/matrix";
-import { capitalised } from "@/lib/journal/wording";
+import { cycleMark, type Mark, markAt, setMark } from "@/lib/journal/values/matrix";
+import { cellLabel, markName } from "@/lib/language/matrix";
+import { areaName } from "@/lib/language/names";
+import { valueWord } from "@/lib/language/value-words";
 import { tinted } from "@/lib/look/colour";
 import type { Ink } from "@/lib/look/look";
 import { CORNERS, TOUCH_SIZE } from "@/lib/look/scales";
@@ -18,43 +21,66 @@ import { apply } from "@/lib/state/apply";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
 
 const MARKS = [
-  { mark: 1, name: "supports", symbol: "+", ink: "gain" },
-  { mark: 0, name: "neutral", symbol: "=", ink: "soft" },
-  { mark: -1, name: "conflict", symbol: "−", ink: "onAccent" },
+  { mark: 1, tile: "supports", symbol: "+", ink: "gain" },
+  { mark: 0, tile: "neutral", symbol: "=", ink: "soft" },
+  { mark: -1, tile: "conflict", symbol: "−", ink: "onAccent" },
 ] as const;
 
-function shownAs(mark: Mark): (typeof MARKS)[number] | undefined {
-  return MARKS.find((each) => each.mark === mark);
-}
-
-function nameOf(mark: Mark): string {
-  return shownAs(mark)?.name ?? "not marked";
-}
-
-interface MarkCellProps {
+interface CellProps {
   value: Value;
   area: LifeArea;
-  width: number;
 }
 
-export function MarkCell({ value, area, width }: MarkCellProps): ReactElement {
+/** A cell of the grid, where each tap brings the next mark. */
+export function MarkCell({ value, area, width }: CellProps & { width: number }): ReactElement {
   const styles = useStyles();
   const place = { valueId: value.id, areaId: area.id };
   const mark = useJournal(({ matrixCells }) => markAt(matrixCells, place));
-  const shown = shownAs(mark);
+  const shown = MARKS.find((each) => each.mark === mark);
   const cycle = async (): Promise<void> => {
     haptic("tick");
     const { saved } = await apply(cycleMark, place);
-    if (saved) announce(nameOf(markAt(currentJournal().matrixCells, place)));
+    if (saved) announce(markName(markAt(currentJournal().matrixCells, place)));
   };
   return (
     <Tap
-      aria-label={`${value.word} in ${area.name}: ${nameOf(mark)}`}
-      onPress={cycle}
-      style={[styles.tile, styles[shown?.name ?? "unmarked"], styles.cell, { width }]}
+      aria-label={cellLabel(valueWord(value), areaName(area), mark)}
+      // Quick taps all count here, so the press does not wait for its save.
+      onPress={() => void cycle()}
+      style={[styles.tile, styles[shown?.tile ?? "unmarked"], styles.cell, { width }]}
     >
       {shown && <Sign {...shown} />}
     </Tap>
+  );
+}
+
+/** The same cell with its three marks side by side. Touching the one that is set clears it. */
+export function MarkChoice({ value, area }: CellProps): ReactElement {
+  const styles = useStyles();
+  const place = { valueId: value.id, areaId: area.id };
+  const current = useJournal(({ matrixCells }) => markAt(matrixCells, place));
+  const word = valueWord(value);
+  const name = areaName(area);
+  const pick = (mark: Mark): Promise<unknown> => {
+    haptic("tick");
+    return apply(setMark, { ...place, mark: mark === current ? undefined : mark });
+  };
+  return (
+    <Row role="radiogroup" aria-label={t`${word} in ${{ area: name }}`} gap="tight">
+      {MARKS.map(({ mark, tile, symbol, ink }) => (
+        <Tap
+          key={tile}
+          role="radio"
+          doubleTap="once"
+          aria-checked={mark === current}
+          aria-label={cellLabel(word, name, mark)}
+          onPress={() => pick(mark)}
+          style={[styles.tile, styles[mark === current ? tile : "unmarked"], styles.option]}
+        >
+          <Sign symbol={symbol} ink={mark === current ? ink : "quiet"} />
+        </Tap>
+      ))}
+    </Row>
   );
 }
 
@@ -63,12 +89,12 @@ export function MarkKey(): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="loose" wrap>
-      {MARKS.map(({ name, symbol, ink }) => (
-        <Row key={name} gap="tight">
-          <View aria-hidden style={[styles.tile, styles[name], styles.sample]}>
+      {MARKS.map(({ mark, tile, symbol, ink }) => (
+        <Row key={tile} gap="tight">
+          <View aria-hidden style={[styles.tile, styles[tile], styles.sample]}>
             <Sign symbol={symbol} ink={ink} />
           </View>
-          <AppText kind="hint">{capitalised(name)}</AppText>
+          <AppText kind="hint">{markName(mark)}</AppText>
         </Row>
       ))}
     </Row>
@@ -85,6 +111,7 @@ function Sign({ symbol, ink }: { symbol: string; ink: Ink }): ReactElement {
 
 const useStyles = themedStyles((look) => ({
   cell: { minHeight: TOUCH_SIZE },
+  option: { minHeight: TOUCH_SIZE, width: TOUCH_SIZE },
   sample: { minWidth: (TYPE.heading.lineHeight ?? 0) + 2 },
   tile: {
     alignItems: "center",

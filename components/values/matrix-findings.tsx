@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -5,21 +6,23 @@ import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
 import { themedStyles } from "@/components/kit/look";
 import { Panel, Section } from "@/components/kit/panel";
-import { conflictFindings, supportFinding } from "@/lib/journal/values/findings";
+import { conflictFinding, supportFinding } from "@/lib/journal/values/findings";
+import { conflictSentences, supportSentences } from "@/lib/language/matrix";
 import { GAPS } from "@/lib/look/scales";
+import { useLatestAssessment } from "@/lib/state/assessment-lookups";
 import { useJournal } from "@/lib/state/journal-store";
-
-import { useJournalList } from "./use-values";
 
 /** What the matrix shows, in sentences. */
 export function MatrixFindings(): ReactElement {
-  const support = useJournal(supportFinding);
-  const conflicts = useJournalList(conflictFindings);
+  const journal = useJournal((whole) => whole);
+  const latest = useLatestAssessment();
+  const support = supportSentences(supportFinding(journal));
+  const conflicts = conflictSentences(latest && conflictFinding(journal, latest));
   const paddingBottom = GAPS.section + useSafeAreaInsets().bottom;
   return (
     <Column gap="section" style={[useStyles().findings, { paddingBottom }]}>
-      <Finding title="Least support" lines={[support]} />
-      <Finding title="Conflicts in low areas" lines={conflicts} />
+      <Finding title={t`Least support`} lines={support} />
+      <Finding title={t`Conflicts in low areas`} lines={conflicts} />
     </Column>
   );
 }

@@ -1,21 +1,24 @@
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { t } from "@lingui/core/macro";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
-import { PageFrame, usePageColumn } from "@/components/kit/page-frame";
+import { usePageColumn } from "@/components/kit/page-frame";
 import { PillChoice } from "@/components/kit/pills";
 import { Scroller } from "@/components/kit/scroller";
 import type { LifeArea, Value } from "@/lib/journal/schema";
 import { matrixAreas } from "@/lib/journal/values/matrix";
+import { areaName } from "@/lib/language/names";
+import { valueWord } from "@/lib/language/value-words";
 import { GAPS } from "@/lib/look/scales";
-import { useAllows } from "@/lib/state/journal-store";
 
-import { MarkCell, MarkKey } from "./mark-cell";
+import { MarkCell } from "./mark-cell";
 import { MatrixFindings } from "./matrix-findings";
-import { MatrixHeadings } from "./matrix-headings";
+import { LongHeadings, MatrixHeadings } from "./matrix-headings";
 import { CELL_GAP, type MatrixLayout, matrixLayout } from "./matrix-layout";
 import { useJournalList } from "./use-values";
 
@@ -23,47 +26,44 @@ import { useJournalList } from "./use-values";
 const HEIGHT_PER_FIRST_ROW = 130;
 
 /** Areas down the page and values across it, under headings that stay in view. */
-export function MatrixGrid({ title, values }: { title: string; values: Value[] }): ReactElement {
+export function MatrixGrid({ values, intro }: { values: Value[]; intro: ReactNode }): ReactElement {
   const areas = useJournalList(matrixAreas);
-  const open = useAllows("matrix");
   const column = usePageColumn(false);
   const { pageWidth, height, largeText } = useWindowShape();
   const [wanted, setWanted] = useState(0);
   const layout = matrixLayout(pageWidth, values.length, largeText);
   const { perPage } = layout;
-  const pages = Array.from({ length: Math.ceil(values.length / perPage) }, (_, value) => ({
-    value,
-    label: `Values ${value * perPage + 1}–${Math.min(values.length, (value + 1) * perPage)}`,
-  }));
+  const pages = Array.from({ length: Math.ceil(values.length / perPage) }, (_, value) => {
+    const first = value * perPage + 1;
+    const last = Math.min(values.length, first + perPage - 1);
+    return { value, label: t`Values ${first}–${last}` };
+  });
   const page = Math.min(wanted, pages.length - 1);
   const shown = values.slice(page * perPage, (page + 1) * perPage);
-  // The rows below the first screenful follow without holding up the first frame.
-  const whole = useDeferredValue(true, false);
+  const headings = { words: shown.map(valueWord), firstRank: page * perPage + 1, layout };
   const firstRows = Math.ceil(height / HEIGHT_PER_FIRST_ROW);
+  const rows = areas.map((area) => (
+    <AreaRow key={area.id} area={area} values={shown} layout={layout} />
+  ));
 
   return (
-    <PageFrame title={title}>
-      <Scroller contentContainerStyle={column} stickyHeaderIndices={[1]}>
-        <Column gap="loose">
-          <AppText>
-            {open
-              ? "Does each area support a value, or pull against it? Tap a cell to change its mark."
-              : "Your marks are kept for you to read. Changing them is part of Pro."}
-          </AppText>
-          <MarkKey />
-          {pages.length > 1 && (
-            <PillChoice label="Values to show" options={pages} value={page} onChange={setWanted} />
-          )}
-        </Column>
-        <MatrixHeadings values={shown} layout={layout} />
-        <View>
-          {areas.slice(0, whole ? undefined : firstRows).map((area) => (
-            <AreaRow key={area.id} area={area} values={shown} layout={layout} />
-          ))}
-        </View>
-        {whole && <MatrixFindings />}
-      </Scroller>
-    </PageFrame>
+    <Scroller contentContainerStyle={column} stickyHeaderIndices={[1]}>
+      <Column gap="loose">
+        {intro}
+        {pages.length > 1 && (
+          <PillChoice label={t`Values to show`} options={pages} value={page} onChange={setWanted} />
+        )}
+        <LongHeadings {...headings} />
+      </Column>
+      <MatrixHeadings {...headings} />
+      <View>
+        {rows.slice(0, firstRows)}
+        <AfterFirstFrame>{rows.slice(firstRows)}</AfterFirstFrame>
+      </View>
+      <AfterFirstFrame>
+        <MatrixFindings />
+      </AfterFirstFrame>
+    </Scroller>
   );
 }
 
@@ -79,7 +79,7 @@ function AreaRow({ area, values, layout: { nameWidth, cellWidth } }: AreaRowProp
       <View style={[styles.name, nameWidth > 0 && { width: nameWidth }]}>
         <Dot colour={area.color} />
         <AppText kind="small" level={2}>
-          {area.name}
+          {areaName(area)}
         </AppText>
       </View>
       <View style={styles.cells}>

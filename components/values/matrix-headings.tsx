@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { themedStyles } from "@/components/kit/look";
-import type { Value } from "@/lib/journal/schema";
+import { isolated } from "@/lib/language/names";
 import { GAPS } from "@/lib/look/scales";
 import { TYPE } from "@/lib/look/type";
 
@@ -11,30 +11,66 @@ import { CELL_GAP, type MatrixLayout } from "./matrix-layout";
 
 /** A generous letter, as a share of the type size. */
 const LETTER_WIDTH = 0.58;
+/** Capitals and the scripts whose letters are about square. */
+const WIDE_LETTER = /(?!^)[A-Z]|[\u2e80-\ud7ff\uff00-\uff60]/g;
 const TALLEST = 132;
 
-/** The values over their columns, turned on end when they don't fit. Each cell names its own. */
-export function MatrixHeadings(props: { values: Value[]; layout: MatrixLayout }): ReactElement {
-  const styles = useStyles();
-  const { cellWidth, nameWidth } = props.layout;
+interface HeadingsProps {
+  words: string[];
+  firstRank: number;
+  layout: MatrixLayout;
+}
+
+interface Heading {
+  text: string;
+  length: number;
+  /** Too long to show whole, so it starts with its rank, which tells it from others like it. */
+  cut: boolean;
+}
+
+function useHeadings({ words, firstRank, layout }: HeadingsProps): Heading[] {
   const size = (TYPE.small.fontSize ?? 0) * Math.min(2, useWindowDimensions().fontScale);
-  const longest = Math.max(...props.values.map(({ word }) => word.length));
-  const length = Math.min(TALLEST, longest * size * LETTER_WIDTH + GAPS.tight);
+  return words.map((word, at) => {
+    const wide = word.match(WIDE_LETTER)?.length ?? 0;
+    const length = ((word.length - wide) * LETTER_WIDTH + wide) * size + GAPS.tight;
+    const cut = length > Math.max(TALLEST, layout.cellWidth);
+    return { text: cut ? `${firstRank + at}. ${isolated(word)}` : word, length, cut };
+  });
+}
+
+/** The values over their columns, turned on end when they don't fit. Each cell names its own. */
+export function MatrixHeadings(props: HeadingsProps): ReactElement {
+  const styles = useStyles();
+  const headings = useHeadings(props);
+  const { cellWidth, nameWidth } = props.layout;
+  const longest = Math.max(...headings.map(({ length }) => length));
+  const length = Math.min(TALLEST, longest);
   const turned = length > cellWidth;
   return (
     <View aria-hidden style={styles.bar}>
       <View style={[styles.words, { paddingLeft: nameWidth }]}>
-        {props.values.map(({ id, word }) => (
-          <View key={id} style={[styles.place, { width: cellWidth }, turned && { height: length }]}>
-            <View style={turned && [styles.turned, { width: length }]}>
+        {headings.map(({ text }, at) => (
+          <View key={at} style={[styles.place, { width: cellWidth }, turned && { height: length }]}>
+            <View style={turned ? [styles.turned, { width: length }] : { maxWidth: cellWidth }}>
               <AppText kind="small" ink="accent" numberOfLines={1}>
-                {word}
+                {text}
               </AppText>
             </View>
           </View>
         ))}
       </View>
     </View>
+  );
+}
+
+/** The headings that are cut short over their columns, in full. */
+export function LongHeadings(props: HeadingsProps): ReactElement | null {
+  const lines = useHeadings(props).flatMap(({ text, cut }) => (cut ? text : []));
+  if (lines.length === 0) return null;
+  return (
+    <AppText kind="small" ink="accent">
+      {lines.join("\n")}
+    </AppText>
   );
 }
 

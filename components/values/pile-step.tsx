@@ -1,3 +1,5 @@
+import { i18n } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
@@ -7,7 +9,9 @@ import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Section } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
 import type { Sorting } from "@/lib/journal/values/card-sort";
-import { glossOf } from "@/lib/journal/values/words";
+import { isolated } from "@/lib/language/names";
+import { glossText } from "@/lib/language/value-glosses";
+import { wordText } from "@/lib/language/value-words";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
 import { DealtWord } from "./dealt-word";
@@ -15,9 +19,21 @@ import { StepHeading } from "./step-heading";
 import { makeMove } from "./use-moves";
 
 const PILE_BUTTONS = [
-  { pile: "bottom", label: "Not now", ink: "soft" },
-  { pile: "middle", label: "Matters", ink: "accent" },
-  { pile: "top", label: "Essential", ink: "onAccent" },
+  {
+    pile: "bottom",
+    label: msg({ message: "Not now", context: "how much a value matters" }),
+    ink: "soft",
+  },
+  {
+    pile: "middle",
+    label: msg({ message: "Matters", context: "how much a value matters" }),
+    ink: "accent",
+  },
+  {
+    pile: "top",
+    label: msg({ message: "Essential", context: "how much a value matters" }),
+    ink: "onAccent",
+  },
 ] as const;
 
 export function PileStep({ word, piles, sorted, total }: Sorting): ReactElement {
@@ -28,22 +44,23 @@ export function PileStep({ word, piles, sorted, total }: Sorting): ReactElement 
       <Column gap="inset">
         <StepHeading
           step={1}
-          question="How much does this matter to you?"
-          count={`${sorted} of ${total} sorted`}
+          question={t`How much does this matter to you?`}
+          count={t`${sorted} of ${total} sorted`}
           done={sorted / total}
-          spoken={`${word}. ${glossOf(word)}`}
+          spoken={`${wordText(word)}. ${glossText(word)}`}
         />
         <DealtWord word={word} turn={sorted} height={Math.min(240, height * 0.27)} />
         <Column style={!largeText && styles.across}>
           {PILE_BUTTONS.map(({ pile, label, ink }) => (
             <Tap
               key={pile}
-              aria-label={label}
+              doubleTap="once"
+              aria-label={i18n._(label)}
               onPress={() => makeMove({ did: "place", word, pile })}
               style={[styles.pile, styles[pile], !largeText && styles.share]}
             >
               <AppText kind="strong" ink={ink}>
-                {label}
+                {i18n._(label)}
               </AppText>
               <AppText kind="figureSmall" ink={ink}>
                 {piles[pile].length}
@@ -52,17 +69,17 @@ export function PileStep({ word, piles, sorted, total }: Sorting): ReactElement 
           ))}
         </Column>
         <ActionButton
-          label="Finish sorting"
+          label={t`Finish sorting`}
           tone="outline"
+          doubleTap="once"
           onPress={() => makeMove({ did: "stop" })}
         />
       </Column>
-      <Section title="Essential so far">
-        {piles.top.length > 0 && <AppText kind="words">{piles.top.join(" · ")}</AppText>}
-        <AppText kind="hint">
-          Go with your first feeling, and finish whenever you have enough. Words that you chose or
-          shortlisted start in this pile.
-        </AppText>
+      <Section title={t`Essential so far`}>
+        {piles.top.length > 0 && (
+          <AppText kind="words">{piles.top.map(wordText).map(isolated).join(" · ")}</AppText>
+        )}
+        <AppText kind="hint">{t`Go with your first feeling, and finish whenever you have enough. Words that you chose or shortlisted start in this pile.`}</AppText>
       </Section>
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -5,13 +6,16 @@ import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { EmptyState, Panel, Section } from "@/components/kit/panel";
-import { Settling } from "@/components/kit/settling";
 import { announce } from "@/lib/device/announce";
-import { placeWord } from "@/lib/journal/values/choosing";
+import type { Value } from "@/lib/journal/schema";
+import { moveValue } from "@/lib/journal/values/choosing";
+import { chosenIds } from "@/lib/journal/values/lookups";
+import { valueWord } from "@/lib/language/value-words";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
+import { currentJournal } from "@/lib/state/journal-store";
 
-import { release } from "./choice-actions";
+import { letValueGo } from "./choice-actions";
 import { RankBadge } from "./rank-badge";
 import { useChosenWords } from "./use-values";
 
@@ -21,34 +25,32 @@ export function RankList(): ReactElement {
   if (chosen.length === 0) {
     return (
       <EmptyState
-        title="Nothing chosen yet"
-        message="Tap a word under All to choose it. You can put your choices in order here."
+        title={t`Nothing chosen yet`}
+        message={t`Tap a word under All to choose it. You can put your choices in order here.`}
       />
     );
   }
   return (
-    <Section title="Most important first">
-      <Settling turn={chosen.length}>
-        {chosen.map(({ id, word }, at) => (
-          <RankRow key={id} word={word} rank={at + 1} total={chosen.length} />
-        ))}
-      </Settling>
+    <Section title={t`Most important first`}>
+      {chosen.map((value, at) => (
+        <RankRow key={value.id} value={value} rank={at + 1} total={chosen.length} />
+      ))}
     </Section>
   );
 }
 
-function RankRow({
-  word,
-  rank,
-  total,
-}: {
-  word: string;
+interface RankRowProps {
+  value: Value;
   rank: number;
   total: number;
-}): ReactElement {
-  const moveTo = async (to: number): Promise<void> => {
-    const { saved } = await apply(placeWord, { word, rank: to });
-    if (saved) announce(`${word} is now number ${to} of ${total}`);
+}
+
+function RankRow({ value, rank, total }: RankRowProps): ReactElement {
+  const word = valueWord(value);
+  const move = async (by: number): Promise<void> => {
+    const { saved } = await apply(moveValue, { valueId: value.id, by });
+    const newRank = chosenIds(currentJournal()).indexOf(value.id) + 1;
+    if (saved) announce(t`${word} is now number ${newRank} of ${total}`);
   };
   return (
     <Panel rows style={styles.row}>
@@ -58,22 +60,25 @@ function RankRow({
       </Row>
       <Row gap="none" style={styles.buttons}>
         <IconAction
-          label={`Move ${word} up`}
+          label={t`Move ${word} up`}
           icon="up"
+          doubleTap="twice"
           disabled={rank === 1}
-          onPress={() => moveTo(rank - 1)}
+          onPress={() => move(-1)}
         />
         <IconAction
-          label={`Move ${word} down`}
+          label={t`Move ${word} down`}
           icon="down"
+          doubleTap="twice"
           disabled={rank === total}
-          onPress={() => moveTo(rank + 1)}
+          onPress={() => move(1)}
         />
         <IconAction
-          label={`Let ${word} go`}
+          label={t`Let ${word} go`}
           icon="close"
+          doubleTap="once"
           ink="quiet"
-          onPress={() => release(word)}
+          onPress={() => letValueGo(value)}
         />
       </Row>
     </Panel>

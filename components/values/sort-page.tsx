@@ -1,52 +1,53 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { ActionButton, IconAction } from "@/components/kit/buttons";
+import { DraftNotice } from "@/components/kit/draft-notice";
 import { Page } from "@/components/kit/page";
-import { Settling } from "@/components/kit/settling";
-import { sortStep, turnsIn } from "@/lib/journal/values/card-sort";
+import { sortStep } from "@/lib/journal/values/card-sort";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { discardDraft } from "@/lib/state/drafts/draft";
 import { useJournal } from "@/lib/state/journal-store";
 import { ask } from "@/lib/state/prompts";
 
 import { GatherStep } from "./gather-step";
 import { PileStep } from "./pile-step";
 import { ResultStep } from "./result-step";
-import { clearMoves, undoMove, useMoves } from "./use-moves";
+import { undoMove, useMoves } from "./use-moves";
+import { useWordGroups } from "./use-values";
 import { WeighStep } from "./weigh-step";
 
 /** "Help me choose": sort into piles, check the top pile, weigh pairs, accept the result. */
 export function SortPage(): ReactElement {
   const moves = useMoves();
-  const now = sortStep(
-    useJournal((journal) => journal),
-    moves,
-  );
+  const journal = useJournal((whole) => whole);
+  const now = sortStep(journal, useWordGroups(), moves);
   const begun = moves.length > 0;
   return (
     // The key starts each step at the top of the page.
     <Page
       key={now.step}
-      title="Help me choose"
+      title={t`Help me choose`}
       action={
-        <IconAction label="Undo" icon="undo" ink="accent" disabled={!begun} onPress={undoMove} />
+        <IconAction label={t`Undo`} icon="undo" ink="accent" disabled={!begun} onPress={undoMove} />
       }
     >
-      <Settling turn={turnsIn(moves)} gap="section">
-        {now.step === "sort" && <PileStep {...now} />}
-        {now.step === "gather" && <GatherStep {...now} />}
-        {now.step === "weigh" && <WeighStep {...now} />}
-        {now.step === "result" && <ResultStep ranked={now.ranked} />}
-        {begun && <ActionButton label="Start again" tone="plain" onPress={startAgain} />}
-      </Settling>
+      <DraftNotice draft={DRAFTS.helpMeChoose()} />
+      {now.step === "sort" && <PileStep {...now} />}
+      {now.step === "gather" && <GatherStep {...now} />}
+      {now.step === "weigh" && <WeighStep {...now} />}
+      {now.step === "result" && <ResultStep ranked={now.ranked} />}
+      {begun && <ActionButton label={t`Start again`} tone="plain" onPress={startAgain} />}
     </Page>
   );
 }
 
 async function startAgain(): Promise<void> {
   const sure = await ask({
-    title: "Start again?",
-    message: "Your piles and answers here are cleared. Your chosen values stay as they are.",
-    action: "Clear",
+    title: t`Start again?`,
+    message: t`Your piles and answers here are cleared. Your chosen values stay as they are.`,
+    action: t({ message: "Clear", comment: "A verb" }),
     destructive: true,
   });
-  if (sure) await clearMoves();
+  if (sure) discardDraft(DRAFTS.helpMeChoose());
 }

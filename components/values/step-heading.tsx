@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useEffect } from "react";
 
 import { AppText } from "@/components/kit/app-text";
@@ -21,8 +22,8 @@ export function StepHeading(props: StepHeadingProps): ReactElement {
   return (
     <Column>
       <Row spread wrap>
-        <AppText kind="caps">{`Step ${step} of 3`}</AppText>
-        <AppText kind="figureSmall" ink="soft">
+        <AppText kind="caps">{t`Step ${step} of 3`}</AppText>
+        <AppText kind="hint" ink="soft">
           {count}
         </AppText>
       </Row>

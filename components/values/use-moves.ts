@@ -1,35 +1,27 @@
 import { haptic } from "@/lib/device/haptics";
-import { type Move, movesSchema } from "@/lib/journal/values/card-sort";
-import {
-  commitSlot,
-  draftSlot,
-  readSlot,
-  useSlot,
-  useSlotPart,
-  writeSlot,
-} from "@/lib/state/drafts";
+import { type Move, movesFromStore, movesToStore } from "@/lib/journal/values/moves";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { readDraft, writeDraft } from "@/lib/state/drafts/draft";
+import { useDraftPart } from "@/lib/state/drafts/use-draft";
+import { currentJournal, useJournal } from "@/lib/state/journal-store";
 
-const SLOT = draftSlot("help-me-choose", movesSchema);
-const NONE: readonly Move[] = [];
+const DRAFT = DRAFTS.helpMeChoose();
 
 /** The moves made in "Help me choose". They are a draft, and touch nothing in the journal. */
 export function useMoves(): readonly Move[] {
-  return useSlot(SLOT) ?? NONE;
+  const journal = useJournal((whole) => whole);
+  return movesFromStore(journal, useDraftPart(DRAFT, (moves) => moves) ?? []);
 }
 
 export function useSortUnderWay(): boolean {
-  return useSlotPart(SLOT, (moves) => Boolean(moves?.length));
+  return useDraftPart(DRAFT, (moves) => Boolean(moves?.length));
 }
 
 export function makeMove(move: Move): void {
   haptic("tick");
-  writeSlot(SLOT, [...(readSlot(SLOT) ?? []), move]);
+  writeDraft(DRAFT, movesToStore(currentJournal(), [...(readDraft(DRAFT) ?? []), move]));
 }
 
 export function undoMove(): void {
-  writeSlot(SLOT, readSlot(SLOT)?.slice(0, -1) ?? []);
-}
-
-export function clearMoves(): Promise<void> {
-  return commitSlot(SLOT, undefined);
+  writeDraft(DRAFT, readDraft(DRAFT)?.slice(0, -1) ?? []);
 }

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -5,9 +6,8 @@ import { AppText } from "@/components/kit/app-text";
 import { Row } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
 import { goalsServing } from "@/lib/journal/values/goals";
+import { choiceOf } from "@/lib/journal/values/lookups";
 import { areasMarked } from "@/lib/journal/values/matrix";
-import { heldValue } from "@/lib/journal/values/meanings";
-import { countOf } from "@/lib/journal/wording";
 import { useJournal } from "@/lib/state/journal-store";
 
 import { AreaNames } from "./area-names";
@@ -29,31 +29,32 @@ export function ValueCard({ id, word, rank }: ValueCardProps): ReactElement {
         <AppText kind="heading">{word}</AppText>
       </Row>
       <Meaning id={id} />
-      <Ties id={id} />
+      <AreasAndGoals id={id} />
     </Panel>
   );
 }
 
 function Meaning({ id }: { id: string }): ReactElement {
-  const text = useJournalInView((journal) => heldValue(journal, id)?.meaning.trim());
+  const text = useJournalInView((journal) => choiceOf(journal, id)?.meaning.trim());
   return text ? (
     <Excerpt text={text} />
   ) : (
-    <AppText>What does it mean to you? Add a sentence.</AppText>
+    <AppText>{t`What does it mean to you? Add a sentence.`}</AppText>
   );
 }
 
 const AREAS_NAMED = 3;
 
-function Ties({ id }: { id: string }): ReactElement | null {
+function AreasAndGoals({ id }: { id: string }): ReactElement | null {
   const areas = useJournalList((journal) => areasMarked(journal, id, 1));
   const goals = useJournal(
     (journal) => goalsServing(journal, id).filter(({ status }) => status === "active").length,
   );
   if (areas.length === 0 && goals === 0) return null;
+  const moreAreas = areas.length - AREAS_NAMED;
   const notes = [
-    areas.length > AREAS_NAMED && `+${areas.length - AREAS_NAMED} more`,
-    goals > 0 && countOf(goals, "goal"),
+    moreAreas > 0 && t`+${moreAreas} more`,
+    goals > 0 && plural(goals, { one: "# goal", other: "# goals" }),
   ];
   return (
     <AreaNames

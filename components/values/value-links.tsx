@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -6,9 +7,9 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { ListRow } from "@/components/kit/list-row";
 import { Panel, Section } from "@/components/kit/panel";
+import type { Goal } from "@/lib/journal/schema";
 import { goalsServing } from "@/lib/journal/values/goals";
 import { areasMarked } from "@/lib/journal/values/matrix";
-import { capitalised } from "@/lib/journal/wording";
 import { useAllows, useJournal } from "@/lib/state/journal-store";
 
 import { AreaNames } from "./area-names";
@@ -29,22 +30,22 @@ function Goals({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
   const goals = useJournal((journal) => goalsServing(journal, id));
   if (goals.length === 0 && !chosen) return null;
   return (
-    <Section title="Goals that serve it">
+    <Section title={t`Goals that serve it`}>
       <Panel rows>
-        <FirstFew items={goals} more="Show more goals">
+        <FirstFew items={goals} more={t`Show more goals`}>
           {(goal) => (
             <ListRow
               key={goal.id}
               title={goal.title}
-              hint={`${goal.horizon}-year goal · ${capitalised(goal.status)}`}
+              hint={goalHint(goal)}
               onPress={() => router.navigate(`/values/goal/${goal.id}`)}
             />
           )}
         </FirstFew>
         {chosen && goals[0]?.status !== "active" && (
           <ListRow
-            title="Add a goal"
-            hint="Something to do this year because of this value"
+            title={t`Add a goal`}
+            hint={t`Something to do this year because of this value`}
             onPress={() => router.navigate(`/values/new-goal?value=${id}`)}
           />
         )}
@@ -53,17 +54,22 @@ function Goals({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
   );
 }
 
+function goalHint({ horizon, status }: Goal): string {
+  if (status === "active") return t`${horizon}-year goal · Active`;
+  return status === "done" ? t`${horizon}-year goal · Done` : t`${horizon}-year goal · Archived`;
+}
+
 function Areas({ id, chosen }: { id: string; chosen: boolean }): ReactElement | null {
   const supporting = useJournalList((journal) => areasMarked(journal, id, 1));
-  const straining = useJournalList((journal) => areasMarked(journal, id, -1));
+  const conflicting = useJournalList((journal) => areasMarked(journal, id, -1));
   const open = useAllows("matrix");
   const sides = [
-    { title: "Supported by", areas: supporting },
-    { title: "Strained by", areas: straining },
+    { title: t`Supported by`, areas: supporting },
+    { title: t`In conflict with`, areas: conflicting },
   ].filter(({ areas }) => areas.length > 0);
   if (sides.length === 0 && !chosen) return null;
   return (
-    <Section title="In your life areas">
+    <Section title={t`In your life areas`}>
       <Panel>
         {sides.map(({ title, areas }) => (
           <Column key={title} gap="tight">
@@ -72,14 +78,14 @@ function Areas({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
           </Column>
         ))}
         {sides.length === 0 && (
-          <AppText>Mark which areas support this value, and which strain it.</AppText>
+          <AppText>{t`Mark which areas support this value, and which conflict with it.`}</AppText>
         )}
         {chosen && (
           <ActionButton
-            label="Open the matrix"
+            label={t`Mark its areas`}
             tone="tinted"
             icon={open ? undefined : "lock"}
-            onPress={() => router.navigate("/values/matrix")}
+            onPress={() => router.navigate(`/values/matrix?value=${id}`)}
           />
         )}
       </Panel>

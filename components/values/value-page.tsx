@@ -1,110 +1,107 @@
-import { router, useFocusEffect } from "expo-router";
-import { type ReactElement, useCallback } from "react";
+import { t } from "@lingui/core/macro";
+import { type ReactElement, useState } from "react";
 
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
-import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
+import { Column } from "@/components/kit/flow";
 import { MissingPage } from "@/components/kit/missing-page";
 import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
-import { Settling } from "@/components/kit/settling";
-import { heldValues } from "@/lib/journal/values/lookups";
-import {
-  finishDescribing,
-  heldValue,
-  isDescribed,
-  valueAfter,
-} from "@/lib/journal/values/meanings";
-import { glossOf } from "@/lib/journal/values/words";
-import { apply } from "@/lib/state/apply";
+import type { Value } from "@/lib/journal/schema";
+import { choiceOf, chosenIds, valueWithId } from "@/lib/journal/values/lookups";
+import { isDescribed, type MeaningField } from "@/lib/journal/values/meanings";
+import { glossText } from "@/lib/language/value-glosses";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
-import { saveAllNow } from "@/lib/state/paced-saves";
 
-import { choose, release } from "./choice-actions";
-import { MeaningInput } from "./meaning-input";
+import { chooseAgain, letValueGo } from "./choice-actions";
+import { deleteValue } from "./delete-actions";
+import { LivedMonths } from "./lived-months";
+import { hasUnsavedWording } from "./meaning-drafts";
+import { MeaningEditor } from "./meaning-editor";
+import { ValueHeading } from "./value-heading";
 import { ValueLinks } from "./value-links";
+import { ValueMoments } from "./value-moments";
 import { ValuePast } from "./value-past";
+import { ValueReading } from "./value-reading";
 
-/** The most letters that the largest type fits on one line of a small phone. */
-const LONGEST_LARGE = 14;
-
-/** A chosen value's editor, or what is kept of one that was let go. */
-export function ValuePage({ id }: { id: string }): ReactElement {
-  const word = useJournal(({ values }) => values.find((value) => value.id === id)?.word);
-  const { largeText } = useWindowShape();
-  const total = useJournal((journal) => heldValues(journal).length);
-  const rank = useJournal(
-    (journal) => heldValues(journal).findIndex((held) => held.valueId === id) + 1,
+/** A chosen value to read or to write about, or what is kept of one that was let go. */
+export function ValuePage({ id, edit }: { id: string; edit: boolean }): ReactElement {
+  const value = useJournal((journal) => valueWithId(journal, id));
+  const total = useJournal((journal) => chosenIds(journal).length);
+  const rank = useJournal((journal) => chosenIds(journal).indexOf(id) + 1);
+  const [cameToWrite] = useState(() => rank > 0 && (edit || needsWriting(id)));
+  const [editing, setEditing] = useState<{ focus?: MeaningField } | undefined>(
+    cameToWrite ? {} : undefined,
   );
-  if (word === undefined)
-    return <MissingPage what="value" home="/values" homeLabel="Go to my values" />;
+  if (!value) return <MissingPage title={t`This value isn't here`} home="/values" />;
 
   const chosen = rank > 0;
+  const done = (): void => (cameToWrite ? goBack("/values") : setEditing(undefined));
+  const takeBack = async (): Promise<void> => {
+    await chooseAgain(value);
+    if (hasUnsavedWording(id)) setEditing({});
+  };
   return (
     <Page
-      title={chosen ? `Value ${rank} of ${total}` : "Not chosen now"}
-      action={<ActionButton label="Done" tone="tinted" onPress={() => goBack("/values")} />}
+      title={chosen ? t`Value ${rank} of ${total}` : t`Not chosen now`}
+      action={
+        chosen && (
+          <ActionButton
+            label={editing ? t`Done` : t`Edit`}
+            tone="tinted"
+            doubleTap="once"
+            onPress={editing ? done : () => setEditing({})}
+          />
+        )
+      }
     >
-      <Column gap="none">
-        <AppText
-          kind={largeText ? "heading" : word.length > LONGEST_LARGE ? "headline" : "display"}
-          ink="accent"
-          level={2}
-        >
-          {word}
-        </AppText>
-        <AppText>{glossOf(word)}</AppText>
-      </Column>
-      {chosen ? (
-        <Editor key={id} id={id} rank={rank} />
+      {chosen && !editing ? (
+        <ValueReading value={value} onEdit={(focus) => setEditing({ focus })} />
       ) : (
-        <ActionButton label="Choose again" onPress={() => choose(word)} />
+        <WordAndGloss value={value} />
       )}
-      <ValuePast id={id} chosen={chosen} />
-      <ValueLinks id={id} chosen={chosen} />
-      {chosen && (
-        <ActionButton label="Let this value go" tone="outline" onPress={() => release(word)} />
+      {chosen && editing && <MeaningEditor id={id} rank={rank} focus={editing.focus} />}
+      {!chosen && <ActionButton label={t`Choose again`} doubleTap="once" onPress={takeBack} />}
+      {(!chosen || editing) && <ValuePast value={value} chosen={chosen} />}
+      {!(chosen && editing) && (
+        <>
+          <LivedMonths id={id} chosen={chosen} />
+          <ValueMoments id={id} chosen={chosen} />
+        </>
       )}
+      <AfterFirstFrame>
+        <ValueLinks id={id} chosen={chosen} />
+        {chosen && !editing && <ValuePast value={value} chosen />}
+        {chosen ? (
+          <ActionButton
+            label={t`Let this value go`}
+            tone="outline"
+            doubleTap="once"
+            onPress={() => letValueGo(value)}
+          />
+        ) : (
+          <ActionButton
+            label={t`Delete this value`}
+            tone="destructive"
+            icon="bin"
+            onPress={() => deleteValue(value)}
+          />
+        )}
+      </AfterFirstFrame>
     </Page>
   );
 }
 
-function Editor({ id, rank }: { id: string; rank: number }): ReactElement {
-  // A new function here would count as leaving, so it cannot be left to the compiler.
-  useFocusEffect(useCallback(() => watchVisit(id), [id]));
-  return (
-    <>
-      <MeaningInput valueId={id} field="meaning" firstPrompt={rank - 1} />
-      <MeaningInput valueId={id} field="inDailyLife" firstPrompt={rank - 1} />
-      <NextValue id={id} />
-    </>
-  );
+function needsWriting(id: string): boolean {
+  return !isDescribed(choiceOf(currentJournal(), id)) || hasUnsavedWording(id);
 }
 
-/** Returns what to do on leaving, by Back, Done, Next value or another tab. */
-function watchVisit(id: string): () => void {
-  const hasMeaning = (): boolean => isDescribed(heldValue(currentJournal(), id));
-  const hadMeaning = hasMeaning();
-  return () => {
-    void saveAllNow();
-    if (!hadMeaning && hasMeaning()) void apply(finishDescribing, id);
-  };
-}
-
-function NextValue({ id }: { id: string }): ReactElement {
-  const next = useJournal((journal) => valueAfter(journal, id)?.valueId);
+function WordAndGloss({ value }: { value: Value }): ReactElement {
   return (
-    <Row spread wrap>
-      <AppText kind="hint">Saves as you type</AppText>
-      {next && (
-        <Settling>
-          <ActionButton
-            label="Next value"
-            onPress={() => router.replace(`/values/value/${next}`)}
-          />
-        </Settling>
-      )}
-    </Row>
+    <Column gap="none">
+      <ValueHeading value={value} />
+      <AppText>{glossText(value.word)}</AppText>
+    </Column>
   );
 }

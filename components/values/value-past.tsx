@@ -1,34 +1,40 @@
+import { i18n } from "@lingui/core";
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { Column } from "@/components/kit/flow";
+import { IconAction } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
 import { Panel, Section } from "@/components/kit/panel";
+import { UserText } from "@/components/kit/user-text";
 import { MEANING_FIELDS } from "@/lib/content/value-prompts";
+import type { Value } from "@/lib/journal/schema";
 import { hasText } from "@/lib/journal/schema/fields";
 import type { Wording } from "@/lib/journal/values/meanings";
 import { earlierWordings } from "@/lib/journal/values/past";
 import { dateText } from "@/lib/language/dates";
 import { spellText } from "@/lib/language/values";
-import { useJournal } from "@/lib/state/journal-store";
+import { GAPS } from "@/lib/look/scales";
 
+import { deleteEarlierWording } from "./delete-actions";
 import { FirstFew } from "./first-few";
 
-/** When a value was held, and how it was put on earlier days. */
-export function ValuePast({ id, chosen }: { id: string; chosen: boolean }): ReactElement {
-  const value = useJournal(({ values }) => values.find((each) => each.id === id));
-  const wordings = value ? earlierWordings(value) : [];
-  const spells = (value?.spells ?? []).map(spellText).filter(hasText).reverse();
+/** How a value was put in earlier sittings, and when it was chosen. */
+export function ValuePast({ value, chosen }: { value: Value; chosen: boolean }): ReactElement {
+  const wordings = earlierWordings(value);
+  const spells = (value.spells ?? []).map(spellText).filter(hasText).reverse();
   return (
     <>
       {wordings.length > 0 && (
-        <Section title={chosen ? "Earlier versions" : "What you wrote"}>
-          <FirstFew items={wordings} more="Show older versions">
-            {(wording, at) => <Version key={at} {...wording} />}
+        <Section title={chosen ? t`Earlier wordings` : t`What you wrote`}>
+          <FirstFew items={wordings} more={t`Show older wordings`}>
+            {(wording, at) => <WordingCard key={at} valueId={value.id} wording={wording} />}
           </FirstFew>
         </Section>
       )}
-      {spells.length > 0 && (
-        <Section title="Over time">
+      {value.spells?.some(({ letGoOn }) => letGoOn) && (
+        <Section title={t`Over time`}>
           <AppText>{spells.join("\n")}</AppText>
         </Section>
       )}
@@ -36,23 +42,34 @@ export function ValuePast({ id, chosen }: { id: string; chosen: boolean }): Reac
   );
 }
 
-function Version({ meaning, inDailyLife, writtenOn }: Wording): ReactElement {
+function WordingCard({ valueId, wording }: { valueId: string; wording: Wording }): ReactElement {
+  const { meaning, inDailyLife, writtenOn } = wording;
+  const date = writtenOn && dateText(writtenOn);
   return (
-    <Panel>
-      <AppText kind="figureSmall" ink="quiet">
-        {writtenOn ? dateText(writtenOn) : "Undated"}
-      </AppText>
-      {hasText(meaning) && (
-        <AppText kind="words" selectable>
-          {meaning.trim()}
-        </AppText>
-      )}
-      {hasText(inDailyLife) && (
-        <Column gap="none">
-          <AppText kind="hint">{MEANING_FIELDS.inDailyLife.label}</AppText>
-          <AppText selectable>{inDailyLife.trim()}</AppText>
+    <Panel style={styles.card}>
+      <Row align="top" gap="none">
+        <Column gap="tight" fill style={styles.text}>
+          <AppText kind="hint">{date ?? t`Undated`}</AppText>
+          {hasText(meaning) && <UserText selectable>{meaning.trim()}</UserText>}
+          {hasText(inDailyLife) && (
+            <Column gap="none">
+              <AppText kind="hint">{i18n._(MEANING_FIELDS.inDailyLife.label)}</AppText>
+              <UserText selectable>{inDailyLife.trim()}</UserText>
+            </Column>
+          )}
         </Column>
-      )}
+        <IconAction
+          label={date ? t`Delete wording: ${date}` : t`Delete undated wording`}
+          icon="bin"
+          ink="quiet"
+          onPress={() => deleteEarlierWording(valueId, wording)}
+        />
+      </Row>
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: GAPS.tight, paddingRight: GAPS.tight, paddingBottom: GAPS.loose },
+  text: { paddingTop: GAPS.row },
+});

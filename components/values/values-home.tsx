@@ -1,7 +1,9 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 
 import { BreathingLinks } from "@/components/breathing/breathing-links";
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { ListRow } from "@/components/kit/list-row";
@@ -11,7 +13,7 @@ import { PageHeading } from "@/components/kit/page-frame";
 import { EmptyState, Panel, Section } from "@/components/kit/panel";
 import { describedCount } from "@/lib/journal/values/meanings";
 import { pastValues } from "@/lib/journal/values/past";
-import { countOf } from "@/lib/journal/wording";
+import { valueWord } from "@/lib/language/value-words";
 import { useAllows, useJournal } from "@/lib/state/journal-store";
 
 import { HelpButton } from "./help-button";
@@ -23,26 +25,30 @@ const FIRST_CARDS = 5;
 
 export function ValuesHome(): ReactElement {
   const chosen = useChosenWords();
-  const whole = useDeferredValue(true, chosen.length < FIRST_CARDS);
+  const cards = chosen.map((value, at) => (
+    <ValueCard key={value.id} id={value.id} word={valueWord(value)} rank={at + 1} />
+  ));
   return (
     <Page>
       <Column gap="loose">
         <PageHeading
-          title="My values"
+          title={t`My values`}
           above={chosen.length > 0 && <DescribedTag total={chosen.length} />}
         />
         {chosen.length > 0 ? <Actions /> : <Invitation />}
-        {chosen.slice(0, whole ? undefined : FIRST_CARDS).map((value, at) => (
-          <ValueCard key={value.id} id={value.id} word={value.word} rank={at + 1} />
-        ))}
+        {cards.slice(0, FIRST_CARDS)}
+        <AfterFirstFrame>{cards.slice(FIRST_CARDS)}</AfterFirstFrame>
       </Column>
-      {whole && <Elsewhere canReorder={chosen.length > 1} />}
+      <AfterFirstFrame>
+        <MoreLinks canReorder={chosen.length > 1} />
+      </AfterFirstFrame>
     </Page>
   );
 }
 
 function DescribedTag({ total }: { total: number }): ReactElement {
-  return <Tag text={`${useJournalInView(describedCount)} of ${total} described`} />;
+  const described = useJournalInView(describedCount);
+  return <Tag text={t`${described} of ${total} described`} />;
 }
 
 function Actions(): ReactElement {
@@ -50,13 +56,13 @@ function Actions(): ReactElement {
   return (
     <Row wrap>
       <ActionButton
-        label="Change"
+        label={t({ message: "Change", context: "button: change my values" })}
         tone="tinted"
         fill
         onPress={() => router.navigate("/values/choose")}
       />
       <ActionButton
-        label="Matrix"
+        label={t`Matrix`}
         tone="tinted"
         icon={open ? undefined : "lock"}
         fill
@@ -69,32 +75,35 @@ function Actions(): ReactElement {
 function Invitation(): ReactElement {
   return (
     <EmptyState
-      title="What matters most to you?"
-      message="Choose five words to steer by, then say what each one means in a sentence of your own. It takes about ten minutes, and you can change them whenever you change."
+      title={t`What matters most to you?`}
+      message={t`Choose five words to steer by, then say what each one means in a sentence of your own. It takes about ten minutes, and you can change them whenever you change.`}
     >
-      <ActionButton label="Choose values" onPress={() => router.navigate("/values/choose")} />
+      <ActionButton label={t`Choose values`} onPress={() => router.navigate("/values/choose")} />
       <HelpButton tone="outline" />
     </EmptyState>
   );
 }
 
-function Elsewhere({ canReorder }: { canReorder: boolean }): ReactElement {
+function MoreLinks({ canReorder }: { canReorder: boolean }): ReactElement {
   const past = useJournal((journal) => pastValues(journal).length);
   return (
-    <Section title="Keep them close">
+    <Section title={t`Keep them close`}>
       <Panel rows>
         <BreathingLinks tab="values" />
         {canReorder && (
           <ListRow
-            title="Reorder"
-            hint="Put what matters most first"
+            title={t`Reorder`}
+            hint={t`Put what matters most first`}
             onPress={() => router.navigate("/values/choose?show=chosen")}
           />
         )}
         {past > 0 && (
           <ListRow
-            title="Past values"
-            hint={`${countOf(past, "word")} that you once chose`}
+            title={t`Past values`}
+            hint={plural(past, {
+              one: "# word that you once chose",
+              other: "# words that you once chose",
+            })}
             onPress={() => router.navigate("/values/past")}
           />
         )}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -7,57 +8,63 @@ import { themedStyles } from "@/components/kit/look";
 import { Tap } from "@/components/kit/tap";
 import type { Value } from "@/lib/journal/schema";
 import { shortlistWord } from "@/lib/journal/values/choosing";
-import { glossOf, rankOf, valueFor, type Word } from "@/lib/journal/values/words";
+import { builtInWord, rankOf, valueFor } from "@/lib/journal/values/words";
+import { glossText } from "@/lib/language/value-glosses";
+import { wordText } from "@/lib/language/value-words";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
 
-import { choose, release } from "./choice-actions";
+import { chooseWord, letValueGo } from "./choice-actions";
 import { RankBadge } from "./rank-badge";
 
-interface WordCardProps extends Word {
+interface WordCardProps {
+  /** As it is stored. */
+  word: string;
   width: number;
   onEdit: (value: Value) => void;
 }
 
 /** The corner buttons lie over the checkbox, not inside it, so a screen reader reaches each. */
-export function WordCard({ word, gloss, width, onEdit }: WordCardProps): ReactElement {
+export function WordCard({ word, width, onEdit }: WordCardProps): ReactElement {
   const styles = useStyles();
   const value = useJournal((journal) => valueFor(journal, word));
   const rank = useJournal((journal) => rankOf(journal, word));
   const chosen = rank > 0;
-  const own = gloss ? undefined : value;
+  const own = builtInWord(word) ? undefined : value;
   const shortlisted = Boolean(value?.shortlisted);
-  const about = glossOf(word);
+  const name = wordText(word);
+  const gloss = glossText(word);
 
   return (
     <View style={{ width }}>
       <Tap
         role="checkbox"
+        doubleTap="once"
         aria-checked={chosen}
-        aria-label={`${word}${chosen ? `, number ${rank}` : ""}. ${about}`}
-        onPress={() => (chosen ? release(word) : choose(word))}
+        aria-label={chosen ? t`${name}, number ${rank}. ${gloss}` : `${name}. ${gloss}`}
+        onPress={() => (value && chosen ? letValueGo(value) : chooseWord(word))}
         style={[styles.card, own && styles.own, chosen && styles.chosen]}
       >
         {chosen ? (
           <View style={styles.ranked}>
             <AppText kind="strong" ink="accent" fill>
-              {word}
+              {name}
             </AppText>
             <RankBadge rank={rank} />
           </View>
         ) : (
           <AppText kind="strong" style={[styles.title, styles.clear]}>
-            {word}
+            {name}
           </AppText>
         )}
         <AppText kind="hint" ink={chosen ? "soft" : "quiet"} style={own && styles.clear}>
-          {about}
+          {gloss}
         </AppText>
       </Tap>
       {!chosen && (
         <IconAction
-          label={shortlisted ? `Take ${word} off the shortlist` : `Shortlist ${word}`}
+          label={shortlisted ? t`Take ${name} off the shortlist` : t`Shortlist ${name}`}
           icon="bookmark"
           ink={shortlisted ? "accent" : "quiet"}
           filled={shortlisted}
@@ -67,7 +74,7 @@ export function WordCard({ word, gloss, width, onEdit }: WordCardProps): ReactEl
       )}
       {own && (
         <IconAction
-          label={`Edit ${word}`}
+          label={t`Edit ${name}`}
           icon="pencil"
           ink="quiet"
           onPress={() => onEdit(own)}

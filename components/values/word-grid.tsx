@@ -1,11 +1,13 @@
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Section } from "@/components/kit/panel";
 import type { Value } from "@/lib/journal/schema";
 import type { WordGroup } from "@/lib/journal/values/words";
+import { groupTitle } from "@/lib/language/value-glosses";
 import { GAPS } from "@/lib/look/scales";
 
 import { OwnWordSheet } from "./own-word-sheet";
@@ -19,23 +21,25 @@ const FIRST_WORDS = 10;
 export function WordGrid({ groups }: { groups: readonly WordGroup[] }): ReactElement {
   const { pageWidth, largeText } = useWindowShape();
   const [editing, setEditing] = useState<Value>();
-  const whole = useDeferredValue(true, false);
   const room = pageWidth + GAPS.row;
   const fit = Math.floor(room / (CARD_WIDTHS[largeText ? "largeText" : "usual"] + GAPS.row));
   const width = Math.floor(room / Math.max(1, fit)) - GAPS.row;
   const firstGroups = (groups[0]?.words.length ?? 0) < FIRST_WORDS ? 2 : 1;
 
+  const section = (group: WordGroup): ReactElement => (
+    <Section key={group.id} title={groupTitle(group)}>
+      <Row wrap align="stretch">
+        {group.words.map((word) => (
+          <WordCard key={word} word={word} width={width} onEdit={setEditing} />
+        ))}
+      </Row>
+    </Section>
+  );
+
   return (
     <Column gap="section" style={styles.grid}>
-      {groups.slice(0, whole ? undefined : firstGroups).map(({ title, words }) => (
-        <Section key={title} title={title}>
-          <Row wrap align="stretch">
-            {words.map(({ word, gloss }) => (
-              <WordCard key={word} word={word} gloss={gloss} width={width} onEdit={setEditing} />
-            ))}
-          </Row>
-        </Section>
-      ))}
+      {groups.slice(0, firstGroups).map(section)}
+      <AfterFirstFrame>{groups.slice(firstGroups).map(section)}</AfterFirstFrame>
       {editing && <OwnWordSheet value={editing} onClose={() => setEditing(undefined)} />}
     </Column>
   );

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,30 +8,34 @@ import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { TextField } from "@/components/kit/text-field";
 import { announce } from "@/lib/device/announce";
-import { countCharacters, hasText, TEXT_LIMITS } from "@/lib/journal/schema/fields";
-import { shortlistWord } from "@/lib/journal/values/choosing";
-import { searchWords, tidyWord, wordGroups, wordKey, wordsIn } from "@/lib/journal/values/words";
-import { countOf } from "@/lib/journal/wording";
+import { countCharacters, TEXT_LIMITS } from "@/lib/journal/schema/fields";
+import { hasVisibleText } from "@/lib/journal/text/matching";
+import { oneLine } from "@/lib/journal/text/one-line";
+import { matchingWord, searchWords } from "@/lib/journal/values/word-matching";
+import { valueFor, wordsIn } from "@/lib/journal/values/words";
+import { isolated } from "@/lib/language/names";
+import { searchableText } from "@/lib/language/value-glosses";
+import { wordText } from "@/lib/language/value-words";
 import { GAPS } from "@/lib/look/scales";
-import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
 
+import { addOwnWord } from "./choice-actions";
+import { useWordGroups } from "./use-values";
 import { WordGrid } from "./word-grid";
-
-const LABEL = "Search, or add your own word";
 
 /** The search field. Its results stand in for `children`, which stay mounted and untouched. */
 export function WordSearch({ children }: { children: ReactNode }): ReactElement {
   const [typed, setTyped] = useState("");
   const { largeText } = useWindowShape();
-  const query = tidyWord(useDeferredValue(typed));
+  const label = t`Search, or add your own word`;
+  const query = oneLine(useDeferredValue(typed));
   return (
     <Column gap="loose" testID="word-search">
       <Row gap="tight">
         <Column fill>
           <TextField
-            label={LABEL}
-            placeholder={largeText ? "Search or add" : LABEL}
+            label={label}
+            placeholder={largeText ? t`Search or add` : label}
             hideLabel
             autoCorrect={false}
             enterKeyHint="search"
@@ -39,49 +44,52 @@ export function WordSearch({ children }: { children: ReactNode }): ReactElement 
           />
         </Column>
         {typed !== "" && (
-          <IconAction label="Clear search" icon="close" onPress={() => setTyped("")} />
+          <IconAction label={t`Clear search`} icon="close" onPress={() => setTyped("")} />
         )}
       </Row>
-      {hasText(query) && <Results query={query} />}
-      <View style={hasText(query) ? styles.hidden : styles.shown}>{children}</View>
+      {hasVisibleText(query) && <Results query={query} />}
+      <View style={hasVisibleText(query) ? styles.hidden : styles.shown}>{children}</View>
     </Column>
   );
 }
 
 function Results({ query }: { query: string }): ReactElement {
-  const groups = searchWords(
-    useJournal(({ values }) => wordGroups(values)),
-    query,
-  );
-  const found = wordsIn(groups);
-  const known = found.some(({ word }) => wordKey(word) === wordKey(query));
+  const groups = searchWords(useWordGroups(), query, searchableText);
+  const count = wordsIn(groups).length;
+  const match = useJournal((journal) => matchingWord(journal, query, wordText));
+  const removed = useJournal((journal) => valueFor(journal, match ?? "")?.hidden);
   const outcome =
-    found.length > 0
-      ? `${countOf(found.length, "word")} found. Tap a word to choose it.`
-      : "No word here matches that.";
+    count > 0
+      ? plural(count, {
+          one: "# word found. Tap a word to choose it.",
+          other: "# words found. Tap a word to choose it.",
+        })
+      : t`No word here matches that.`;
   useEffect(() => announce(outcome), [outcome]);
   return (
     <>
       <AppText kind="hint">{outcome}</AppText>
-      {!known && <AddWord word={query} />}
+      {(!match || removed) && <AddWord typed={match ?? query} />}
       <WordGrid groups={groups} />
     </>
   );
 }
 
-function AddWord({ word }: { word: string }): ReactElement {
-  const length = countCharacters(word);
+function AddWord({ typed }: { typed: string }): ReactElement {
+  const length = countCharacters(typed);
   const limit = TEXT_LIMITS.valueWord;
-  if (length > limit) {
-    return (
-      <AppText>{`A word of your own can have ${limit} characters. This has ${length}.`}</AppText>
-    );
-  }
-  const add = async (): Promise<void> => {
-    const { saved } = await apply(shortlistWord, { word, shortlisted: true });
-    if (saved) announce(`${word} is on your shortlist`);
-  };
-  return <ActionButton label={`Add “${word}”`} icon="plus" tone="tinted" onPress={add} />;
+  const word = isolated(typed);
+  return length > limit ? (
+    <AppText>{t`A word of your own can have ${limit} characters. This has ${length}.`}</AppText>
+  ) : (
+    <ActionButton
+      label={t`Add “${word}”`}
+      icon="plus"
+      doubleTap="once"
+      tone="tinted"
+      onPress={() => addOwnWord(typed)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ shown: { gap: GAPS.loose }, hidden: { display: "none" } });

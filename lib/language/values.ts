@@ -1,8 +1,13 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 
-import type { Spell } from "@/lib/journal/values/past";
+import type { Value } from "@/lib/journal/schema";
+import { CLOSEST, type LivedMonth } from "@/lib/journal/values/lived";
+import { earlierWordings, type Spell } from "@/lib/journal/values/past";
+import type { WordClash } from "@/lib/journal/values/word-matching";
 
-import { dateText } from "./dates";
+import { dateText, monthAndYear } from "./dates";
+import { isolated } from "./names";
+import { wordText } from "./value-words";
 
 /** An imported spell may lack either date. */
 export function spellText({ chosenOn, letGoOn }: Spell = {}): string {
@@ -11,4 +16,42 @@ export function spellText({ chosenOn, letGoOn }: Spell = {}): string {
   if (chosenDate && letGoDate) return t`Chosen ${chosenDate}, let go ${letGoDate}`;
   if (chosenDate) return t`Chosen ${chosenDate}`;
   return letGoDate ? t`Let go ${letGoDate}` : "";
+}
+
+/** "Yours since 3 Mar 2024 · 2 earlier wordings", or as much of that as is known. */
+export function chosenSinceText(value: Value): string {
+  const { chosenOn, letGoOn } = value.spells?.at(-1) ?? {};
+  const date = chosenOn && !letGoOn && dateText(chosenOn);
+  const count = earlierWordings(value).length;
+  const parts = [
+    date && t`Yours since ${date}`,
+    count > 0 && plural(count, { one: "# earlier wording", other: "# earlier wordings" }),
+  ];
+  return parts.filter(Boolean).join(" · ");
+}
+
+export function clashText(clash: WordClash): string {
+  const word = isolated(wordText(clash.word));
+  return clash.removed
+    ? t`You removed “${word}” earlier. Search for it to add it again.`
+    : t`${word} is already one of the words.`;
+}
+
+export function reviewsKeepingText(count: number): string {
+  if (count === 0) return "";
+  return plural(count, {
+    one: "# saved review keeps its own copy until you delete that review.",
+    other: "# saved reviews keep their own copies until you delete those reviews.",
+  });
+}
+
+/** For a screen reader. A month with no answer goes unsaid. */
+export function describeLived(months: readonly LivedMonth[]): string {
+  const answers = months
+    .flatMap(({ month: firstDay, closeness }) => {
+      const month = monthAndYear(firstDay);
+      return closeness ? t`${month}, ${closeness} of ${CLOSEST}` : [];
+    })
+    .join("; ");
+  return t`How closely I lived it: ${answers}`;
 }

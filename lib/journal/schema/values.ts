@@ -7,11 +7,18 @@ import {
   prose,
   requiredText,
   TEXT_LIMITS,
+  timestamp,
   uuid,
   wholeNumber,
 } from "./fields";
 
-const meaningFields = { meaning: prose, inDailyLife: prose, writtenOn: v.optional(plainDate) };
+const meaningFields = {
+  meaning: prose,
+  inDailyLife: prose,
+  writtenOn: v.optional(plainDate),
+  /** The last change, which tells whether the next is in the same sitting. */
+  writtenAt: v.optional(timestamp),
+};
 
 export const value = v.object({
   id: uuid,

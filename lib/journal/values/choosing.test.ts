@@ -5,29 +5,32 @@ import { contextOn, edited, NEW_JOURNAL, testId, threeYears, withPro } from "@/t
 
 import {
   acceptRanking,
-  clashFor,
-  correctWord,
+  addWord,
+  canUndoChoice,
   letGo,
   placeWord,
-  removeWord,
   shortlistWord,
+  undoChoice,
 } from "./choosing";
-import { heldValues } from "./lookups";
+import { choiceOf, chosenIds, chosenInOrder } from "./lookups";
 import { cycleMark } from "./matrix";
-import { finishDescribing, heldValue, valueAfter, writeMeaning } from "./meanings";
+import { finishDescribing, valueAfter, writeMeaning } from "./meanings";
+import { correctWord, removeWord } from "./own-words";
 import { earlierWordings, pastValues } from "./past";
+import { wordClash } from "./word-matching";
 import { valueFor, wordGroups, wordsIn } from "./words";
 import { type Edit, runEdit } from "../edits/edit";
 import { recordEntitlement } from "../edits/settings";
 import { planOf } from "../pro/plans";
 import type { Journal } from "../schema";
 
-const WORDS = wordsIn(wordGroups([])).map(({ word }) => word);
+const WORDS = wordsIn(wordGroups([]));
 const [DAY_1, DAY_2, DAY_3] = ["2027-01-06", "2027-01-07", "2027-03-01"];
 
 const idOf = (journal: Journal, word: string): string => valueFor(journal, word)?.id ?? testId(0);
-const held = (journal: Journal): string[] => heldValues(journal).map(({ value }) => value.word);
-const holding = (words: string[], from = NEW_JOURNAL): Journal =>
+const chosenWords = (journal: Journal): string[] =>
+  chosenInOrder(journal).map(({ value }) => value.word);
+const choosing = (words: string[], from = NEW_JOURNAL): Journal =>
   edited(from, acceptRanking, words);
 const tried = <Input>(journal: Journal, edit: Edit<Input>, input: Input, day?: string) =>
   runEdit(journal, edit, input, contextOn(day));
@@ -38,57 +41,78 @@ const without = (journal: Journal, word: string, day?: string): Journal =>
 
 describe("choosing", () => {
   test("a sixth value needs Pro, and a thirteenth gets a message", () => {
-    const sixth = tried(holding(WORDS.slice(0, 5)), placeWord, { word: "Joy" });
+    const sixth = tried(choosing(WORDS.slice(0, 5)), placeWord, { word: "Joy" });
     expect(sixth).toEqual({ refused: "pro", feature: "values" });
-    const twelve = holding(WORDS.slice(0, 12), withPro(NEW_JOURNAL));
+    const twelve = choosing(WORDS.slice(0, 12), withPro(NEW_JOURNAL));
     expect(tried(twelve, placeWord, { word: "Joy" })).toMatchObject({ refused: "rule" });
   });
 
   test("after losing Pro, extra values can be moved and written about", () => {
     const moved = edited(threeYears(), placeWord, { word: "Slowness", rank: 1 });
-    expect(heldValues(wrote(moved, "Slowness", "Walking"))[0]?.meaning).toBe("Walking");
-    expect(held(moved)).toHaveLength(7);
+    expect(chosenInOrder(wrote(moved, "Slowness", "Walking"))[0]?.meaning).toBe("Walking");
+    expect(chosenWords(moved)).toHaveLength(7);
   });
 
   test("a word that matches another, ignoring case, is that word", () => {
-    const journal = holding(["  hONESTY ", "Slow  living", "SLOW LIVING"]);
+    const journal = choosing(["  hONESTY ", "Slow  living", "SLOW LIVING"]);
     expect(journal.values).toMatchObject([
       { word: "Honesty", custom: false },
       { word: "Slow living", custom: true },
     ]);
     const valueId = idOf(journal, "Slow living");
-    for (const word of ["joy", " ", "x".repeat(31)]) {
+    for (const word of ["joy", "Jóy", " ", "\u200b", "x".repeat(31)]) {
       expect(tried(journal, correctWord, { valueId, word })).toMatchObject({ refused: "rule" });
     }
-    expect(held(edited(journal, correctWord, { valueId, word: "slow Living" }))[1]).toBe(
+    expect(chosenWords(edited(journal, correctWord, { valueId, word: "slow Living" }))[1]).toBe(
       "slow Living",
     );
   });
 
   test("removing a custom word deletes it, or hides it if it has a past", () => {
-    const fresh = holding(["Élan"]);
+    const fresh = choosing(["Élan"]);
     expect(edited(fresh, removeWord, idOf(fresh, "Élan")).values).toEqual([]);
     const hidden = edited(wrote(fresh, "Élan", "Spark"), removeWord, idOf(fresh, "Élan"));
     expect(wordsIn(wordGroups(hidden.values))).toHaveLength(60);
     expect(pastValues(hidden)).toMatchObject([{ word: "Élan" }]);
-    expect(clashFor(hidden, testId(1), "élan")).toMatch(/^You removed Élan/);
-    expect(heldValues(edited(hidden, placeWord, { word: "élan" }))).toMatchObject([
+    expect(wordClash(hidden, { valueId: testId(1), word: "élan" })).toEqual({
+      word: "Élan",
+      removed: true,
+    });
+    expect(chosenInOrder(edited(hidden, placeWord, { word: "élan" }))).toMatchObject([
       { meaning: "Spark", value: { hidden: undefined } },
     ]);
   });
 
+  test("an added word is chosen, or shortlisted when every place is taken", () => {
+    expect(chosenWords(edited(NEW_JOURNAL, addWord, "Ease"))).toEqual(["Ease"]);
+    const full = edited(choosing(WORDS.slice(0, 5)), addWord, "Ease");
+    expect(chosenWords(full)).toEqual(WORDS.slice(0, 5));
+    expect(valueFor(full, "Ease")).toMatchObject({ shortlisted: true });
+    expect(tried(NEW_JOURNAL, addWord, "\u200b")).toMatchObject({ refused: "rule" });
+  });
+
+  test("Undo brings a value back in its place, even past the free limit, until the next change", () => {
+    const seven = threeYears();
+    const six = without(seven, "Kindness");
+    const change = { before: chosenIds(seven), after: chosenIds(six) };
+    expect(edited(six, undoChoice, change).chosenValues).toEqual(seven.chosenValues);
+    const five = without(six, "Rest");
+    expect(canUndoChoice(five, change)).toBe(false);
+    expect(edited(five, undoChoice, change)).toEqual(five);
+  });
+
   test("a choice whose word is lost is kept, and takes no place", () => {
     const lost = { valueId: testId(7), rank: 1, meaning: "Still here", inDailyLife: "" };
-    const journal = holding(WORDS.slice(0, 5), { ...NEW_JOURNAL, chosenValues: [lost] });
+    const journal = choosing(WORDS.slice(0, 5), { ...NEW_JOURNAL, chosenValues: [lost] });
     expect(journal.chosenValues.at(-1)).toEqual({ ...lost, rank: 6 });
   });
 });
 
 describe("a value's past", () => {
-  const first = wrote(wrote(holding(["Rest"]), "Rest", "Sle"), "Rest", "Sleep");
+  const first = wrote(wrote(choosing(["Rest"]), "Rest", "Sle"), "Rest", "Sleep");
   const versions = (journal: Journal) => journal.values.flatMap(earlierWordings);
 
-  test("one version is kept for each day of change, and steady typing rewrites one collection", () => {
+  test("one version is kept for each sitting, and steady typing rewrites one collection", () => {
     const second = wrote(wrote(first, "Rest", "Stop", DAY_2), "Rest", "Stopping", DAY_2);
     expect(versions(wrote(second, "Rest", "Ease", DAY_3))).toMatchObject([
       { meaning: "Stopping", writtenOn: DAY_2 },
@@ -100,7 +124,29 @@ describe("a value's past", () => {
     });
   });
 
-  test("a slip that is put right on the same day leaves no version", () => {
+  test.each([
+    ["morning and evening", "2027-01-06T08:00:00Z", "2027-01-06T20:00:00Z", ["Half a"]],
+    ["across midnight", "2027-01-06T23:59:58Z", "2027-01-07T00:00:01Z", []],
+    ["with the clock put back", "2099-03-05T12:00:00Z", "2027-01-06T12:00:00Z", ["Half a"]],
+  ])("writing %s keeps the right versions", (_, earlier, later, kept) => {
+    let journal = choosing(["Rest"]);
+    for (const [at, text] of [
+      [earlier, "Half a"],
+      [later, "Half a sentence"],
+    ]) {
+      const context = { ...contextOn(), now: { at, localDate: at.slice(0, 10) } };
+      const result = writeMeaning(
+        journal,
+        { valueId: idOf(journal, "Rest"), field: "meaning", text },
+        context,
+      );
+      if ("changes" in result) journal = { ...journal, ...result.changes };
+    }
+    expect(journal.chosenValues).toMatchObject([{ meaning: "Half a sentence" }]);
+    expect(versions(journal).map(({ meaning }) => meaning)).toEqual(kept);
+  });
+
+  test("a slip that is put right in the same sitting leaves no version", () => {
     const journal = wrote(wrote(first, "Rest", "Sleepx", DAY_2), "Rest", "Sleep", DAY_2);
     expect(journal).toEqual(first);
   });
@@ -115,7 +161,7 @@ describe("a value's past", () => {
   });
 
   test("a change of mind within a day leaves no trace, either way round", () => {
-    expect(pastValues(without(holding(["Rest"]), "Rest"))).toEqual([]);
+    expect(pastValues(without(choosing(["Rest"]), "Rest"))).toEqual([]);
     expect(edited(without(first, "Rest", DAY_2), placeWord, { word: "Rest" }, DAY_2)).toEqual(
       first,
     );
@@ -136,7 +182,7 @@ describe("a value's past", () => {
 });
 
 test("the last meaning is celebrated, and Next value comes round to a blank one", () => {
-  const half = wrote(holding(["Rest", "Joy"]), "Joy", "Dancing");
+  const half = wrote(choosing(["Rest", "Joy"]), "Joy", "Dancing");
   const [rest, joy] = [idOf(half, "Rest"), idOf(half, "Joy")];
   expect(tried(half, finishDescribing, joy)).toMatchObject({ celebrate: false });
   expect(tried(without(half, "Rest"), finishDescribing, rest)).toMatchObject({ celebrate: false });
@@ -168,8 +214,8 @@ test("no sequence of edits loses a meaning or passes a limit", () => {
       const pages = new Map<string, Map<number, string>>();
       for (const { kind, word, words, rank, field, text } of actions) {
         const before = journal;
-        const count = held(before).length;
-        const valueId = heldValues(before)[rank % count]?.valueId ?? idOf(before, word);
+        const count = chosenWords(before).length;
+        const valueId = chosenInOrder(before)[rank % count]?.valueId ?? idOf(before, word);
         const day = new Date(Date.UTC(2027, 0, 1 + days)).toISOString().slice(0, 10);
         const run = <Input>(edit: Edit<Input>, input: Input): boolean => {
           const result = tried(before, edit, input, day);
@@ -186,24 +232,24 @@ test("no sequence of edits loses a meaning or passes a limit", () => {
         if (kind === "plan") run(recordEntitlement, !before.settings.isPro);
         if (kind === "tomorrow") days++;
         if (kind === "write" && run(writeMeaning, { valueId, field, text })) {
-          const now = heldValue(journal, valueId);
+          const now = choiceOf(journal, valueId);
           expect(now?.[field]).toBe(text);
           const page = `${now?.meaning}|${now?.inDailyLife}`;
           pages.set(valueId, (pages.get(valueId) ?? new Map()).set(days, page));
         }
 
-        const gained = heldValues(journal).some((each) => !heldValue(before, each.valueId));
+        const gained = chosenInOrder(journal).some((each) => !choiceOf(before, each.valueId));
         const limit = gained ? planOf(journal.settings).maxValues : count;
         expect(journal.chosenValues.length).toBeLessThanOrEqual(limit);
         expect(journal.chosenValues.map((each) => each.rank)).toEqual(
-          held(journal).map((_, at) => at + 1),
+          chosenWords(journal).map((_, at) => at + 1),
         );
         if (!journal.settings.isPro) expect(journal.matrixCells).toBe(before.matrixCells);
       }
 
       for (const [id, byDay] of pages) {
         const past = journal.values.find((value) => value.id === id)?.pastMeanings ?? [];
-        const kept = [...past, heldValue(journal, id) ?? []].flat();
+        const kept = [...past, choiceOf(journal, id) ?? []].flat();
         const texts = kept.map(({ meaning, inDailyLife }) => `${meaning}|${inDailyLife}`);
         const written = [...byDay.values()];
         expect(texts).toEqual(expect.arrayContaining(written.filter((page) => page !== "|")));

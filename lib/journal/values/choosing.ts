@@ -1,52 +1,49 @@
-import { heldValues } from "./lookups";
+import { chosenIds, valueWithId } from "./lookups";
+import { asChosen, asLetGo } from "./past";
+import { matchingWord } from "./word-matching";
+import { builtInWord, valueFor } from "./words";
 import {
   type Accepted,
   type Edit,
   type EditContext,
+  type EditResult,
   needsPro,
   NO_CHANGE,
   patchRecord,
-  type Refusal,
   refuse,
-  withoutRecord,
 } from "../edits/edit";
-import { allows, planOf, PLANS } from "../pro/plans";
+import { allows, planOf } from "../pro/plans";
 import type { ChosenValue, Journal, Value } from "../schema";
-import { hasPast, putDown, takenUp } from "./past";
-import { builtInWord, tidyWord, valueFor } from "./words";
+import { hasVisibleText } from "../text/matching";
+import { oneLine } from "../text/one-line";
 
-function heldIds(journal: Journal): string[] {
-  return heldValues(journal).map(({ valueId }) => valueId);
+/** How many more values the plan allows. Below 0 when Pro was lost with more than five chosen. */
+export function placesLeft(journal: Journal): number {
+  return planOf(journal.settings).maxValues - chosenIds(journal).length;
 }
 
 /** The journal with a record for this word, and that record's id. */
-function withWord(journal: Journal, word: string, { newId }: EditContext): [Journal, string] {
+function withWord(journal: Journal, typed: string, { newId }: EditContext): [Journal, string] {
+  const word = matchingWord(journal, typed) ?? oneLine(typed);
   const known = valueFor(journal, word);
   if (known) return [journal, known.id];
-  const builtIn = builtInWord(word);
-  const value: Value = { id: newId(), word: builtIn?.word ?? tidyWord(word), custom: !builtIn };
+  const value: Value = { id: newId(), word, custom: !builtInWord(word) };
   return [{ ...journal, values: [...journal.values, value] }, value.id];
 }
 
 /** Makes these the chosen values, in this order. Every change of choice passes through here. */
-function hold(journal: Journal, ids: readonly string[], { now }: EditContext): Accepted | Refusal {
-  const before = heldIds(journal);
-  const adding = ids.some((id) => !before.includes(id));
-  if (adding && ids.length > planOf(journal.settings).maxValues) {
-    return allows(journal.settings, "values") ? refuse("valuesFull") : needsPro("values");
-  }
-
+function setChosen(journal: Journal, ids: readonly string[], { now }: EditContext): Accepted {
   const choices = new Map(journal.chosenValues.map((choice) => [choice.valueId, choice]));
   const values = journal.values.map((value) => {
     const choice = choices.get(value.id);
     if (ids.includes(value.id) === Boolean(choice)) return value;
     if (choice) {
       choices.delete(value.id);
-      return putDown(value, choice, now.localDate);
+      return asLetGo(value, choice, now.localDate);
     }
-    const taken = takenUp(value, now.localDate);
-    choices.set(value.id, { ...taken.wording, valueId: value.id, rank: 0 });
-    return taken.value;
+    const chosen = asChosen(value, now.localDate);
+    choices.set(value.id, { ...chosen.wording, valueId: value.id, rank: 0 });
+    return chosen.value;
   });
 
   // A choice whose word was lost keeps its text, behind the others.
@@ -55,22 +52,46 @@ function hold(journal: Journal, ids: readonly string[], { now }: EditContext): A
     .map((choice, at): ChosenValue =>
       choice.rank === at + 1 ? choice : { ...choice, rank: at + 1 },
     );
-  const sameValues = !adding && ids.length === before.length;
+  const sameValues = values.every((value, at) => value === journal.values[at]);
   return { changes: sameValues ? { chosenValues } : { chosenValues, values } };
+}
+
+function setWithinPlan(journal: Journal, ids: readonly string[], context: EditContext): EditResult {
+  const before = chosenIds(journal);
+  const adding = ids.some((id) => !before.includes(id));
+  if (adding && ids.length > planOf(journal.settings).maxValues) {
+    return allows(journal.settings, "values") ? refuse("valuesFull") : needsPro("values");
+  }
+  return setChosen(journal, ids, context);
 }
 
 /** Puts a word at this rank, or last. It is chosen if it was not, and moved if it was. */
 export const placeWord: Edit<{ word: string; rank?: number }> = (before, input, context) => {
   const [journal, id] = withWord(before, input.word, context);
-  const ids = heldIds(journal).filter((other) => other !== id);
-  ids.splice(Math.max(0, (input.rank ?? Infinity) - 1), 0, id);
-  return hold(journal, ids, context);
+  return placeValue(journal, { valueId: id, rank: input.rank }, context);
 };
 
-export const letGo: Edit<string> = (journal, valueId, context) => {
-  const kept = heldIds(journal).filter((id) => id !== valueId);
-  return hold(journal, kept, context);
+/** As `placeWord`, for a word that has a record. */
+export const placeValue: Edit<{ valueId: string; rank?: number }> = (journal, input, context) => {
+  const ids = chosenIds(journal).filter((other) => other !== input.valueId);
+  ids.splice(Math.max(0, (input.rank ?? Infinity) - 1), 0, input.valueId);
+  return setWithinPlan(journal, ids, context);
 };
+
+/** From wherever it is by then, so that quick moves add up. */
+export const moveValue: Edit<{ valueId: string; by: number }> = (
+  journal,
+  { valueId, by },
+  context,
+) => {
+  const rank = chosenIds(journal).indexOf(valueId) + 1;
+  return rank > 0 ? placeValue(journal, { valueId, rank: rank + by }, context) : NO_CHANGE;
+};
+
+export function letGo(journal: Journal, valueId: string, context: EditContext): Accepted {
+  const kept = chosenIds(journal).filter((id) => id !== valueId);
+  return setChosen(journal, kept, context);
+}
 
 /** Replaces the chosen values with the result of "Help me choose". */
 export const acceptRanking: Edit<readonly string[]> = (before, words, context) => {
@@ -81,8 +102,22 @@ export const acceptRanking: Edit<readonly string[]> = (before, words, context) =
     journal = next;
     ids.add(id);
   }
-  return hold(journal, [...ids], context);
+  return setWithinPlan(journal, [...ids], context);
 };
+
+/** The chosen values' ids on either side of a change. */
+export type ChoiceChange = Record<"before" | "after", readonly string[]>;
+
+/** Only until the next change, which an Undo would wipe out. */
+export function canUndoChoice(journal: Journal, { before, after }: ChoiceChange): boolean {
+  return (
+    chosenIds(journal).join() === after.join() && before.every((id) => valueWithId(journal, id))
+  );
+}
+
+/** It brings back only what the user had, so no limit applies and it never asks for Pro. */
+export const undoChoice: Edit<ChoiceChange> = (journal, change, context) =>
+  canUndoChoice(journal, change) ? setChosen(journal, change.before, context) : NO_CHANGE;
 
 /** Shortlisting a word that is not on offer adds it, or brings it back if it was removed. */
 export const shortlistWord: Edit<{ word: string; shortlisted: boolean }> = (
@@ -94,40 +129,10 @@ export const shortlistWord: Edit<{ word: string; shortlisted: boolean }> = (
   return { changes: { values: patchRecord(values, id, { shortlisted, hidden: undefined }) } };
 };
 
-/** Why a value cannot take this spelling, if it cannot. */
-export function clashFor(journal: Journal, valueId: string, word: string): string | undefined {
-  const other = valueFor(journal, word);
-  if (other?.id === valueId) return undefined;
-  if (other?.hidden) return `You removed ${other.word} earlier. Search for it to add it again.`;
-  const taken = other ?? builtInWord(word);
-  return taken && `${taken.word} is already one of the words.`;
-}
-
-export const correctWord: Edit<{ valueId: string; word: string }> = (journal, input) => {
-  const clash = clashFor(journal, input.valueId, input.word);
-  if (clash) return refuse("wordTaken");
-  const values = patchRecord(journal.values, input.valueId, { word: tidyWord(input.word) });
-  return { changes: { values } };
-};
-
-/** Lets a custom word go and takes it off the list. One with a past or a link is only hidden. */
-export const removeWord: Edit<string> = (journal, valueId, context) => {
-  const released = letGo(journal, valueId, context);
-  if ("refused" in released) return released;
-  const { values, chosenValues } = { ...journal, ...released.changes };
-  const value = values.find(({ id }) => id === valueId);
-  if (!value || builtInWord(value.word)) return NO_CHANGE;
-  const linked =
-    journal.goals.some((goal) => goal.valueIds.includes(valueId)) ||
-    journal.matrixCells.some((cell) => cell.valueId === valueId) ||
-    journal.reviews.some((review) => review.snapshot.chosenValueIds.includes(valueId));
-  return {
-    changes: {
-      chosenValues,
-      values:
-        linked || hasPast(value)
-          ? patchRecord(values, valueId, { hidden: true, shortlisted: false })
-          : withoutRecord(values, valueId),
-    },
-  };
+/** A word that the user typed is chosen, or shortlisted when every place is taken. */
+export const addWord: Edit<string> = (journal, word, context) => {
+  if (!hasVisibleText(word)) return refuse("nothingWritten");
+  return placesLeft(journal) > 0
+    ? placeWord(journal, { word }, context)
+    : shortlistWord(journal, { word, shortlisted: true }, context);
 };

@@ -1,66 +1,68 @@
-import { heldValues } from "./lookups";
-import { latestAssessment } from "../assessment/lookups";
-import type { Journal } from "../schema";
-import { countOf, listOf } from "../wording";
+import { chosenInOrder } from "./lookups";
 import { type Mark, markAt, matrixAreas } from "./matrix";
+import type { Assessment, Journal, LifeArea, Value } from "../schema";
 
-// What the matrix shows, in sentences.
+export const LOW_SCORE = 5;
 
-const LOW_SCORE = 5;
-
-function some(count: number, noun: string): string {
-  return count === 0 ? `no ${noun}s` : countOf(count, noun);
+export interface SupportFinding {
+  /** Missing until two values have marks to compare. */
+  least?: { values: Value[]; supports: number; conflicts: number; allLevel: boolean };
+  /** The values with cells still to mark, which could change the finding. */
+  unfinished: Value[];
 }
 
-/** Least support is the fewest supporting areas, then the most conflicts. Ties are all named. */
-export function supportFinding(journal: Journal): string {
+/** A conflict cancels a supporting area, and of equals more conflicts count as less. Ties are all named. */
+export function supportFinding(journal: Journal): SupportFinding {
   const areas = matrixAreas(journal);
-  const tallies = heldValues(journal).map(({ valueId, value }) => {
+  const tallies = chosenInOrder(journal).map(({ valueId, value }) => {
     const marks = areas.map(({ id }) => markAt(journal.matrixCells, { valueId, areaId: id }));
     const count = (mark: Mark): number => marks.filter((each) => each === mark).length;
     const [supports, conflicts] = [count(1), count(-1)];
-    return { word: value.word, supports, conflicts, marked: supports + conflicts + count(0) > 0 };
+    return { value, supports, conflicts, net: supports - conflicts, unmarked: count(undefined) };
   });
-  const marked = tallies.filter((tally) => tally.marked);
-  const [least] = [...marked].sort((a, b) => a.supports - b.supports || b.conflicts - a.conflicts);
-  if (!least || marked.length < 2) return "Mark two or more values to see which has least support.";
+  const unfinished = tallies.flatMap(({ value, unmarked }) => (unmarked > 0 ? value : []));
+  const marked = tallies.filter(({ unmarked }) => unmarked < areas.length);
+  const [lowest] = [...marked].sort((a, b) => a.net - b.net || b.conflicts - a.conflicts);
+  if (!lowest || marked.length < 2) return { unfinished };
 
-  const tied = marked
-    .filter(
-      ({ supports, conflicts }) => supports === least.supports && conflicts === least.conflicts,
-    )
-    .map(({ word }) => word);
-  const detail = `${some(least.supports, "supporting area")} and ${some(least.conflicts, "conflict")}`;
-  const finding =
-    tied.length === marked.length
-      ? `The values you have marked are level, with ${detail} each.`
-      : tied.length > 1
-        ? `${listOf(tied)} have the least support, with ${detail} each.`
-        : `${least.word} has the least support, with ${detail}.`;
-  const unmarked = tallies.filter((tally) => !tally.marked).map(({ word }) => word);
-  return unmarked.length > 0 ? `${finding} Not marked yet: ${listOf(unmarked)}.` : finding;
+  const { supports, conflicts } = lowest;
+  const values = marked
+    .filter((tally) => tally.supports === supports && tally.conflicts === conflicts)
+    .map(({ value }) => value);
+  const allLevel = values.length === marked.length;
+  return { least: { values, supports, conflicts, allLevel }, unfinished };
 }
 
-/** A sentence for each low area of the latest assessment that has a conflict, lowest first. */
-export function conflictFindings(journal: Journal): string[] {
-  const scores = latestAssessment(journal)?.scores;
-  if (!scores) return ["Rate your areas to see whether any conflict falls in a low one."];
-  const findings = matrixAreas(journal)
-    .flatMap((area) => {
-      const score = scores[area.id];
-      const words = heldValues(journal)
-        .filter(({ valueId }) => markAt(journal.matrixCells, { valueId, areaId: area.id }) === -1)
-        .map(({ value }) => value.word);
-      return score !== undefined && score <= LOW_SCORE && words.length > 0
-        ? { area, score, words }
-        : [];
-    })
-    .sort((a, b) => a.score - b.score)
-    .map(
-      ({ area, score, words }) =>
-        `${area.name}, which you rated ${score}, conflicts with ${listOf(words)}.`,
-    );
-  return findings.length > 0
-    ? findings
-    : [`No conflict falls in an area that you last rated ${LOW_SCORE} or lower.`];
+export interface AreaConflict {
+  area: LifeArea;
+  score: number | undefined;
+  values: Value[];
+}
+
+export interface ConflictFinding {
+  /** In low areas, lowest first, and then in areas that were not rated and so may be low. */
+  conflicts: AreaConflict[];
+  /** The areas of either kind with cells still to mark, where a conflict could be unseen. */
+  unfinished: LifeArea[];
+  nothingMarked: boolean;
+}
+
+export function conflictFinding(journal: Journal, { scores }: Assessment): ConflictFinding {
+  const chosen = chosenInOrder(journal);
+  const rows = matrixAreas(journal).map((area) => {
+    const markedAs = (mark: Mark): Value[] =>
+      chosen.flatMap(({ valueId, value }) =>
+        markAt(journal.matrixCells, { valueId, areaId: area.id }) === mark ? value : [],
+      );
+    const score: number | undefined = scores[area.id];
+    return { area, score, values: markedAs(-1), unmarked: markedAs(undefined).length };
+  });
+  const low = rows
+    .filter(({ score = LOW_SCORE }) => score <= LOW_SCORE)
+    .sort((a, b) => (a.score ?? LOW_SCORE + 1) - (b.score ?? LOW_SCORE + 1));
+  return {
+    conflicts: low.filter(({ values }) => values.length > 0),
+    unfinished: low.flatMap(({ area, unmarked }) => (unmarked > 0 ? area : [])),
+    nothingMarked: rows.every(({ unmarked }) => unmarked === chosen.length),
+  };
 }

@@ -1,3 +1,4 @@
+import { conflictSentences, supportSentences } from "@/lib/language/matrix";
 import {
   assessmentOn,
   contextOn,
@@ -9,7 +10,7 @@ import {
 
 import type { Journal } from "../schema";
 import { acceptRanking } from "./choosing";
-import { conflictFindings, supportFinding } from "./findings";
+import { conflictFinding, supportFinding } from "./findings";
 import { cycleMark, markAt, matrixAreas } from "./matrix";
 
 const THREE = edited(withPro(NEW_JOURNAL), acceptRanking, ["Rest", "Joy", "Love"]);
@@ -48,31 +49,50 @@ test("after losing Pro, an extra area stays if it has marks", () => {
 
 test.each([
   [["++"], "Mark two or more values to see which has least support."],
-  [["++", "+-", "+0"], "Joy has the least support, with 1 supporting area and 1 conflict."],
   [
-    ["+", "0", "0"],
+    ["++000000", "+-000000", "+0000000"],
+    "Joy has the least support, with 1 supporting area and 1 conflict.",
+  ],
+  [
+    ["+0000000", "00000000", "00000000"],
     "Joy and Love have the least support, with no supporting areas and no conflicts each.",
   ],
   [
-    ["+", ".+"],
-    "The values you have marked are level, with 1 supporting area and no conflicts each. Not marked yet: Love.",
+    ["+0000000", "0+000000"],
+    "The values you have marked are level, with 1 supporting area and no conflicts each. That could change. Not fully marked yet: Love.",
   ],
-])("the marks %p read as %p", (rows, sentence) => {
-  expect(supportFinding(marked(rows))).toBe(sentence);
+  [
+    ["0", "+-------", "-"],
+    "Joy has the least support, with 1 supporting area and 7 conflicts. That could change. Not fully marked yet: Rest and Love.",
+  ],
+])("the marks %p read as %p", (rows, sentences) => {
+  expect(supportSentences(supportFinding(marked(rows))).join(" ")).toBe(sentences);
 });
 
-test("conflicts are named in the latest assessment's low areas, lowest first", () => {
-  const journal = marked(["----", ".-"]);
-  expect(conflictFindings(journal)).toEqual([expect.stringContaining("Rate your areas")]);
-  const assessments = [
-    assessmentOn("2026-01-01", [1, 1, 1, 1]),
-    assessmentOn("2026-06-01", [5, 0, 5.1]),
-  ];
-  expect(conflictFindings({ ...journal, assessments })).toEqual([
-    "Career, which you rated 0, conflicts with Rest and Joy.",
-    "Health, which you rated 5, conflicts with Rest.",
-  ]);
-  expect(conflictFindings({ ...THREE, assessments })).toEqual([
-    expect.stringContaining("No conflict"),
-  ]);
+const HIGH = [9, 9, 9, 9, 9, 9];
+
+test.each([
+  [
+    ["----", "0-", "00"],
+    [5, 0, 5.1, ...HIGH],
+    [
+      "Career, which you rated 0, conflicts with Rest and Joy.",
+      "Health, which you rated 5, conflicts with Rest.",
+    ],
+  ],
+  [[], [2, 2, ...HIGH], ["Mark the matrix to see whether any conflict falls in a low area."]],
+  [["++", "++", "+"], [2, 2, ...HIGH], ["Not fully marked yet: Career."]],
+  [
+    ["-", "0", "0"],
+    [undefined, 9, ...HIGH],
+    ["Health, which you did not rate last time, conflicts with Rest."],
+  ],
+  [
+    ["+-", "0", "0"],
+    [2, 9, ...HIGH],
+    ["No conflict falls in an area that you last rated 5 or lower."],
+  ],
+])("the marks %p beside the scores %p read as %p", (rows, scores, sentences) => {
+  const finding = conflictFinding(marked(rows), assessmentOn("2026-06-01", scores));
+  expect(conflictSentences(finding)).toEqual(sentences);
 });

@@ -19,17 +19,18 @@ export function markAt(cells: Journal["matrixCells"], { valueId, areaId }: CellP
   return marksByPlace(cells).get(valueId + areaId);
 }
 
-function markAfter(mark: Mark): Mark {
-  return CYCLE[CYCLE.indexOf(mark) + 1];
-}
-
-export const cycleMark: Edit<CellPlace> = ({ settings, matrixCells: cells }, place) => {
-  if (!allows(settings, "matrix")) return needsPro("matrix");
+export const setMark: Edit<CellPlace & { mark: Mark }> = (journal, { mark, ...place }) => {
+  if (!allows(journal.settings, "matrix")) return needsPro("matrix");
+  const cells = journal.matrixCells;
   const old = cells.find((cell) => cell.valueId === place.valueId && cell.areaId === place.areaId);
   const others = cells.filter((cell) => cell !== old);
-  const mark = markAfter(old?.mark);
   const matrixCells = mark === undefined ? others : [...others, { ...old, ...place, mark }];
   return { changes: { matrixCells } };
+};
+
+export const cycleMark: Edit<CellPlace> = (journal, place, context) => {
+  const mark = CYCLE[CYCLE.indexOf(markAt(journal.matrixCells, place)) + 1];
+  return setMark(journal, { ...place, mark }, context);
 };
 
 /** The active areas. After losing Pro, an extra area stays for as long as it has marks to read. */

@@ -1,19 +1,22 @@
-import { type HeldValue, heldValues } from "./lookups";
+import { choiceOf, chosenInOrder, type RankedValue } from "./lookups";
 import { type Edit, NO_CHANGE, patchRecord, refuse } from "../edits/edit";
 import type { ChosenValue, Journal } from "../schema";
 import { hasText } from "../schema/fields";
 
 export type MeaningField = "meaning" | "inDailyLife";
 
-/** What was written about a value, as it stood at the end of one day. */
-export type Wording = Pick<ChosenValue, MeaningField | "writtenOn">;
+/** What was written about a value, as it stood at the end of one sitting. */
+export type Wording = Pick<ChosenValue, MeaningField | "writtenOn" | "writtenAt">;
+
+/** A sitting ends after this long without a change, whatever the day or the time zone. */
+const SITTING_PAUSE_MS = 30 * 60_000;
 
 export function hasWriting({ meaning, inDailyLife }: Wording): boolean {
   return hasText(meaning) || hasText(inDailyLife);
 }
 
-export function heldValue(journal: Journal, valueId: string): HeldValue | undefined {
-  return heldValues(journal).find((held) => held.valueId === valueId);
+export function readsTheSame(a: Wording, b: Wording): boolean {
+  return a.meaning === b.meaning && a.inDailyLife === b.inDailyLife;
 }
 
 export function isDescribed(choice: ChosenValue | undefined): boolean {
@@ -21,12 +24,17 @@ export function isDescribed(choice: ChosenValue | undefined): boolean {
 }
 
 export function describedCount(journal: Journal): number {
-  return heldValues(journal).filter(isDescribed).length;
+  return chosenInOrder(journal).filter(isDescribed).length;
 }
 
 /** A choice's wording, with any fields that this release does not know. */
 export function wordingOf({ valueId: _id, rank: _rank, ...wording }: ChosenValue): Wording {
   return wording;
+}
+
+function isSameSitting({ writtenAt }: Wording, now: string): boolean {
+  if (writtenAt === undefined) return false;
+  return Math.abs(Date.parse(now) - Date.parse(writtenAt)) < SITTING_PAUSE_MS;
 }
 
 interface Writing {
@@ -36,24 +44,30 @@ interface Writing {
 }
 
 /**
- * The first change of a day moves the old wording into the value's past. Later ones rewrite only
- * the choice, and one that restores the old wording takes it back out of the past.
+ * The first change of a sitting moves the old wording into the value's past. Later ones rewrite
+ * only the choice, and one that restores the old wording takes it back out of the past.
  */
 export const writeMeaning: Edit<Writing> = (journal, { valueId, field, text }, { now }) => {
-  const held = heldValue(journal, valueId);
-  if (!held) return refuse("valueLetGo");
-  const { value, ...choice } = held;
+  const chosen = choiceOf(journal, valueId);
+  if (!chosen) return refuse("valueLetGo");
+  const { value, ...choice } = chosen;
   if (choice[field] === text) return NO_CHANGE;
 
-  const written: ChosenValue = { ...choice, [field]: text, writtenOn: now.localDate };
+  const written: ChosenValue = {
+    ...choice,
+    [field]: text,
+    writtenOn: now.localDate,
+    writtenAt: now.at,
+  };
   const past = value.pastMeanings ?? [];
   const last = past.at(-1);
   let pastMeanings: Wording[] | undefined;
-  if (choice.writtenOn !== now.localDate && hasWriting(choice)) {
+  if (!isSameSitting(choice, now.at) && hasWriting(choice)) {
     pastMeanings = [...past, wordingOf(choice)];
-  } else if (last?.meaning === written.meaning && last.inDailyLife === written.inDailyLife) {
+  } else if (last && readsTheSame(last, written)) {
     pastMeanings = past.slice(0, -1);
     written.writtenOn = last.writtenOn;
+    written.writtenAt = last.writtenAt;
   }
   const chosenValues = journal.chosenValues.map((each) =>
     each.valueId === valueId ? written : each,
@@ -68,12 +82,12 @@ export const writeMeaning: Edit<Writing> = (journal, { valueId, field, text }, {
  */
 export const finishDescribing: Edit<string> = (journal, valueId) => ({
   changes: {},
-  celebrate: isDescribed(heldValue(journal, valueId)) && heldValues(journal).every(isDescribed),
+  celebrate: isDescribed(choiceOf(journal, valueId)) && chosenInOrder(journal).every(isDescribed),
 });
 
 /** The next in rank, or from the last one the first that still has no meaning. */
-export function valueAfter(journal: Journal, valueId: string): HeldValue | undefined {
-  const held = heldValues(journal);
-  const at = held.findIndex((each) => each.valueId === valueId);
-  return held[at + 1] ?? held.slice(0, at).find((each) => !isDescribed(each));
+export function valueAfter(journal: Journal, valueId: string): RankedValue | undefined {
+  const chosen = chosenInOrder(journal);
+  const at = chosen.findIndex((each) => each.valueId === valueId);
+  return chosen[at + 1] ?? chosen.slice(0, at).find((each) => !isDescribed(each));
 }

@@ -5,7 +5,7 @@ import { hasWriting, type Wording, wordingOf } from "./meanings";
 export type Spell = NonNullable<Value["spells"]>[number];
 
 /** A value as it is chosen, and the wording that it brings back. */
-export function takenUp(value: Value, today: string): { value: Value; wording: Wording } {
+export function asChosen(value: Value, today: string): { value: Value; wording: Wording } {
   const { spells = [], pastMeanings = [] } = value;
   const last = spells.at(-1);
   // Let go and chosen again within a day is one unbroken spell.
@@ -24,7 +24,7 @@ export function takenUp(value: Value, today: string): { value: Value; wording: W
 }
 
 /** A value as it is let go. A choice undone on its own day, with nothing written, leaves no trace. */
-export function putDown(value: Value, choice: ChosenValue, today: string): Value {
+export function asLetGo(value: Value, choice: ChosenValue, today: string): Value {
   const { spells = [], pastMeanings = [] } = value;
   const last = spells.at(-1);
   const open = last?.letGoOn ? undefined : last;
@@ -48,7 +48,7 @@ export function hasPast(value: Value): boolean {
   return Boolean(value.spells?.length || value.pastMeanings?.some(hasWriting));
 }
 
-/** The values once held, the last let go first. Removed words are among them. */
+/** The values once chosen, the last let go first. Removed words are among them. */
 export function pastValues({
   values,
   chosenValues,

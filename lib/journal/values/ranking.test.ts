@@ -1,11 +1,11 @@
 import fc from "fast-check";
 
-import { mostChoices, type Pair, type Preference, standing } from "./ranking";
+import { mostChoices, type Pair, type Preference, rankingSoFar } from "./ranking";
 
 function play(words: string[], places: number, prefersFirst: (pair: Pair) => boolean) {
   const answers: Preference[] = [];
   for (;;) {
-    const { ranked, pair } = standing(words, places, answers);
+    const { ranked, pair } = rankingSoFar(words, places, answers);
     if (!pair) return { ranked, answers };
     const [winner, loser] = prefersFirst(pair) ? pair : [pair[1], pair[0]];
     answers.push({ winner, loser });

@@ -5,7 +5,7 @@ export interface Preference {
   loser: string;
 }
 
-interface Standing {
+interface Ranking {
   /** The places settled so far, best first. */
   ranked: string[];
   /** The next choice to put to the user. Missing once every place is settled. */
@@ -16,11 +16,11 @@ interface Standing {
  * A knockout, replayed without each winner to find the next. Earlier answers are reused, so this
  * is a merge sort that stops at `places`, and any answers at all lead to an end.
  */
-export function standing(
+export function rankingSoFar(
   candidates: readonly string[],
   places: number,
   answers: readonly Preference[],
-): Standing {
+): Ranking {
   const ranked: string[] = [];
   const beat = (first: string, second: string): boolean =>
     answers.some(({ winner, loser }) => winner === first && loser === second);

@@ -1,44 +1,36 @@
-import { VALUE_WORD_SETS } from "@/lib/content/value-words";
+import { BUILT_IN_GROUPS, type BuiltInWord } from "@/lib/content/value-words";
 
-import { heldValues } from "./lookups";
+import { chosenIds, type ValueLists } from "./lookups";
 import { groupedBy, memoized } from "../collections";
 import type { Journal, Value } from "../schema";
+import { oneLine } from "../text/one-line";
 
-/** A word on offer. A built-in word has no record until it is first chosen or shortlisted. */
-export interface Word {
-  word: string;
-  gloss?: string;
-}
-
+/** Words on offer, as stored. A built-in one has no record until it is chosen or shortlisted. */
 export interface WordGroup {
-  title: string;
-  words: readonly Word[];
+  id: "own" | (typeof BUILT_IN_GROUPS)[number]["id"];
+  words: readonly string[];
 }
 
-export function tidyWord(word: string): string {
-  return word.trim().replace(/\s+/g, " ");
-}
-
-/** Two words with the same key are one word. */
+/**
+ * Two stored words with the same key are one word. It is stricter than `nameKey`, which binds only
+ * what is typed, because a journal may already hold both "Santé" and "Sante".
+ */
 export function wordKey(word: string): string {
-  return tidyWord(word).normalize("NFC").toLowerCase();
+  const key = oneLine(word).toLowerCase();
+  // Android crosses into Java for each `normalize`.
+  return /^[a-z]*$/.test(key) ? key : key.normalize("NFC");
 }
 
-const BUILT_IN: readonly WordGroup[] = VALUE_WORD_SETS.map(({ title, glosses }) => ({
-  title,
-  words: Object.entries(glosses).map(([word, gloss]) => ({ word, gloss })),
-}));
+export function wordsIn(groups: readonly WordGroup[]): string[] {
+  return groups.flatMap(({ words }) => words);
+}
 
 const BUILT_IN_BY_KEY = new Map(
-  BUILT_IN.flatMap(({ words }) => words).map((entry) => [wordKey(entry.word), entry]),
+  BUILT_IN_GROUPS.flatMap(({ words }) => words).map((word) => [wordKey(word), word]),
 );
 
-export function builtInWord(word: string): Word | undefined {
+export function builtInWord(word: string): BuiltInWord | undefined {
   return BUILT_IN_BY_KEY.get(wordKey(word));
-}
-
-export function glossOf(word: string): string {
-  return builtInWord(word)?.gloss ?? "Your own word";
 }
 
 const valuesByKey = memoized((values: Journal["values"]) =>
@@ -46,10 +38,7 @@ const valuesByKey = memoized((values: Journal["values"]) =>
 );
 
 /** The record of a word. An imported journal may hold it twice, and then the chosen one counts. */
-export function valueFor(
-  { values, chosenValues }: Pick<Journal, "values" | "chosenValues">,
-  word: string,
-): Value | undefined {
+export function valueFor({ values, chosenValues }: ValueLists, word: string): Value | undefined {
   const matches = valuesByKey(values).get(wordKey(word));
   return (
     matches?.find(({ id }) => chosenValues.some((each) => each.valueId === id)) ?? matches?.[0]
@@ -57,47 +46,30 @@ export function valueFor(
 }
 
 /** A word's place among the chosen values, from 1, or 0 when it is not chosen. */
-export function rankOf(journal: Journal, word: string): number {
-  const id = valueFor(journal, word)?.id;
-  return heldValues(journal).findIndex(({ valueId }) => valueId === id) + 1;
+export function rankOf(journal: ValueLists, word: string): number {
+  const value = valueFor(journal, word);
+  return value ? chosenIds(journal).indexOf(value.id) + 1 : 0;
 }
 
 /** Every word on offer, the user's own first. */
 export const wordGroups = memoized((values: Journal["values"]): readonly WordGroup[] => {
-  const words = [...valuesByKey(values).values()].flatMap((matches) => {
-    const shown = matches.find(({ word, hidden }) => !hidden && !builtInWord(word));
-    return shown ? { word: shown.word } : [];
-  });
-  return words.length > 0 ? [{ title: "Your own words", words }, ...BUILT_IN] : BUILT_IN;
+  const words = [...valuesByKey(values).values()].flatMap(
+    (matches) => matches.find(({ word, hidden }) => !hidden && !builtInWord(word))?.word ?? [],
+  );
+  return words.length > 0 ? [{ id: "own", words }, ...BUILT_IN_GROUPS] : BUILT_IN_GROUPS;
 });
 
 /** The groups with only the words that pass, and without those left empty. */
-export function narrowed(groups: readonly WordGroup[], keep: (word: Word) => boolean): WordGroup[] {
+export function filterWords(
+  groups: readonly WordGroup[],
+  keep: (word: string) => boolean,
+): WordGroup[] {
   return groups
-    .map(({ title, words }) => ({ title, words: words.filter(keep) }))
+    .map(({ id, words }) => ({ id, words: words.filter(keep) }))
     .filter(({ words }) => words.length > 0);
 }
 
-export const shortlistGroups = memoized((values: Journal["values"]): readonly WordGroup[] => {
+export function shortlistOf(groups: readonly WordGroup[], values: Journal["values"]): WordGroup[] {
   const keys = new Set(values.flatMap((value) => (value.shortlisted ? wordKey(value.word) : [])));
-  return narrowed(wordGroups(values), ({ word }) => keys.has(wordKey(word)));
-});
-
-export function wordsIn(groups: readonly WordGroup[]): Word[] {
-  return groups.flatMap(({ words }) => words);
-}
-
-function plain(text: string): string {
-  return wordKey(text)
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replaceAll("’", "'");
-}
-
-const searchText = memoized(({ word, gloss = "" }: Word) => plain(`${word} ${gloss}`));
-
-/** Finds each part of the query in a word or its gloss, ignoring case and accents. */
-export function searchWords(groups: readonly WordGroup[], query: string): WordGroup[] {
-  const parts = plain(query).split(" ");
-  return narrowed(groups, (word) => parts.every((part) => searchText(word).includes(part)));
+  return filterWords(groups, (word) => keys.has(wordKey(word)));
 }

@@ -4,6 +4,6 @@ import type { ReactElement } from "react";
 import { ValuePage } from "@/components/values/value-page";
 
 export default function ValueRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <ValuePage id={id} />;
+  const { id, edit } = useLocalSearchParams<{ id: string; edit?: string }>();
+  return <ValuePage key={id} id={id} edit={edit !== undefined} />;
 }

@@ -1,0 +1,101 @@
+import { t } from "@lingui/core/macro";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { IconAction } from "@/components/kit/buttons";
+import { Row } from "@/components/kit/flow";
+import { themedStyles, useWindowShape } from "@/components/kit/look";
+import { Section } from "@/components/kit/panel";
+import { monthOf, yearOf } from "@/lib/journal/dates";
+import { CLOSEST, type LivedMonth, livedYear } from "@/lib/journal/values/lived";
+import { monthInitial } from "@/lib/language/dates";
+import { describeLived } from "@/lib/language/values";
+import { tinted } from "@/lib/look/colour";
+import { CORNERS, GAPS } from "@/lib/look/scales";
+import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
+
+const LARGEST_RING = 30;
+
+/** A ring for each of twelve months, filled as closely as the value was lived. */
+export function LivedMonths({ id, chosen }: { id: string; chosen: boolean }): ReactElement | null {
+  const assessments = useJournal((journal) => journal.assessments);
+  const [yearsBack, setYearsBack] = useState(0);
+  const year = livedYear(assessments, id, useToday(), yearsBack);
+  const size = Math.min(LARGEST_RING, 2 * Math.floor((useWindowShape().pageWidth / 12 - 5) / 2));
+  const title = t`How closely I lived it`;
+  if (!year) {
+    return chosen ? (
+      <Section title={title}>
+        <AppText>{t`A check-in asks you this. Your answers will show here, month by month.`}</AppText>
+      </Section>
+    ) : null;
+  }
+
+  const { months, hasEarlier } = year;
+  const paged = hasEarlier || yearsBack > 0;
+  const years = [...new Set(months.map(({ month }) => yearOf(month)))].join("–");
+  return (
+    <Section
+      title={title}
+      aside={
+        <Row gap="none">
+          {paged && (
+            <IconAction
+              label={t`Earlier months`}
+              icon="left"
+              disabled={!hasEarlier}
+              onPress={() => setYearsBack(yearsBack + 1)}
+            />
+          )}
+          <AppText kind="hint" aria-live="polite">
+            {years}
+          </AppText>
+          {paged && (
+            <IconAction
+              label={t`Later months`}
+              icon="right"
+              disabled={yearsBack === 0}
+              onPress={() => setYearsBack(yearsBack - 1)}
+            />
+          )}
+        </Row>
+      }
+    >
+      <Row gap="none" spread accessible role="img" aria-label={describeLived(months)}>
+        {months.map((month) => (
+          <Month key={month.month} {...month} size={size} />
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+function Month({ month, closeness, size }: LivedMonth & { size: number }): ReactElement {
+  const styles = useStyles();
+  const filled = (size * (closeness ?? 0)) / CLOSEST;
+  return (
+    <View style={styles.month}>
+      <View style={[styles.ring, !closeness && styles.unanswered, { width: size, height: size }]}>
+        {filled > 0 && <View style={[styles.fill, { width: filled, height: filled }]} />}
+      </View>
+      <AppText kind="hint" maxFontSizeMultiplier={1.2}>
+        {monthInitial(monthOf(month))}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((look) => ({
+  month: { flexShrink: 1, alignItems: "center", gap: GAPS.tight },
+  ring: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: CORNERS.pill,
+    borderWidth: 1,
+    borderColor: tinted(look.ground, look.accent, 0.55),
+  },
+  unanswered: { borderStyle: "dashed", borderColor: tinted(look.ground, look.quiet, 0.45) },
+  fill: { borderRadius: CORNERS.pill, backgroundColor: look.accent },
+}));

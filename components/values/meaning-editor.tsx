@@ -1,0 +1,64 @@
+import { t } from "@lingui/core/macro";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactElement, useCallback } from "react";
+
+import { AppText } from "@/components/kit/app-text";
+import { ActionButton } from "@/components/kit/buttons";
+import { Row } from "@/components/kit/flow";
+import { choiceOf } from "@/lib/journal/values/lookups";
+import {
+  finishDescribing,
+  isDescribed,
+  type MeaningField,
+  valueAfter,
+} from "@/lib/journal/values/meanings";
+import { apply } from "@/lib/state/apply";
+import { currentJournal, useJournal } from "@/lib/state/journal-store";
+
+import { MeaningInput } from "./meaning-input";
+
+interface MeaningEditorProps {
+  id: string;
+  rank: number;
+  /** The field whose text was touched. */
+  focus?: MeaningField;
+}
+
+export function MeaningEditor({ id, rank, focus }: MeaningEditorProps): ReactElement {
+  // A new function here would count as leaving, so it cannot be left to the compiler.
+  useFocusEffect(useCallback(() => celebrateOnLeaving(id), [id]));
+  const input = (field: MeaningField): ReactElement => (
+    <MeaningInput valueId={id} field={field} firstPrompt={rank - 1} autoFocus={field === focus} />
+  );
+  return (
+    <>
+      {input("meaning")}
+      {input("inDailyLife")}
+      <NextValue id={id} />
+    </>
+  );
+}
+
+/** Returns what to do on leaving, by Back, Done, Next value or another tab. */
+function celebrateOnLeaving(id: string): () => void {
+  const hadMeaning = isDescribed(choiceOf(currentJournal(), id));
+  return () => {
+    if (!hadMeaning) void apply(finishDescribing, id);
+  };
+}
+
+function NextValue({ id }: { id: string }): ReactElement {
+  const next = useJournal((journal) => valueAfter(journal, id)?.valueId);
+  return (
+    <Row spread wrap>
+      <AppText kind="hint">{t`Saves as you type`}</AppText>
+      {next && (
+        <ActionButton
+          label={t`Next value`}
+          doubleTap="once"
+          onPress={() => router.replace(`/values/value/${next}?edit=1`)}
+        />
+      )}
+    </Row>
+  );
+}
