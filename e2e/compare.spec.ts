@@ -8,7 +8,8 @@ import { expect, test } from "./app";
 const EXPECTED = JSON.parse(readFileSync("testing/fixtures/three-years.expected.json", "utf8"));
 const journal = withPro(threeYears());
 
-const dateOf = ({ localDate }) => new Date(localDate).toUTCString().slice(5, 16).replace(/^0/, "");
+const dateOf = ({ localDate }) =>
+  new Date(localDate).toLocaleDateString("en-GB", { dateStyle: "medium", timeZone: "UTC" });
 
 /** A row as a screen reader says it, and as it shows. */
 function expectedRow(name, { before, after, difference }, show = String) {
@@ -68,8 +69,8 @@ test("presets and pickers change the pair, and a row opens to words and steps", 
   await expect(app.button("Earlier: 20 Dec 2025")).toBeVisible();
   await radio("First").click();
   await expect(page).toHaveURL(new RegExp(`from=${journal.assessments[0].id}`));
-  await expect(app.text(/earlier one with questions and the later one with sliders/)).toBeVisible();
-  await expect(app.text(/Spirit was rated only in the later one/)).toBeVisible();
+  await expect(app.text(/scores from sliders beside scores from questions/)).toBeVisible();
+  await expect(app.text(/Rated only in the later one: Spirit/)).toBeVisible();
 
   await app.press(/^Career: /);
   await expect(app.text(journal.reflections[0].goingWell)).toBeVisible();
@@ -85,7 +86,20 @@ test("presets and pickers change the pair, and a row opens to words and steps", 
   await expect(app.button("Later: 19 Dec 2024")).toBeVisible();
   await expect(radio("First")).toBeChecked();
   await radio("3 months before").click();
-  await expect(app.button("Earlier: 19 Sep 2024")).toBeVisible();
+  await expect(app.button(/^Earlier: 19 Sept? 2024$/)).toBeVisible();
+
+  // An earlier one that passes the later one stays on the side that it was chosen for.
+  await app.press(/^Earlier: /);
+  await app.press("Go to 2026");
+  await expect(radio(/^20 Dec 2026/)).toBeDisabled();
+  await radio(/^20 Oct 2026/).click();
+  await expect(app.button("Earlier: 20 Oct 2026")).toBeVisible();
+  await expect(app.text("The later one has moved too")).toBeVisible();
+  await app.press("Later: 20 Nov 2026");
+  await radio(/^20 Dec 2026/).click();
+  await expect(app.button("Later: 20 Dec 2026")).toBeVisible();
+  await expect(app.button("Earlier: 20 Oct 2026")).toBeVisible();
+  await expect(app.text("has moved too")).toHaveCount(0);
 });
 
 test("a picker of 500 opens at the chosen one, draws few rows, and bars the other side", async ({
@@ -106,7 +120,8 @@ test("odd links and short journals still make sense", async ({ app, page }) => {
   const [a, b] = [assessmentOn("2026-11-01", [5]), assessmentOn("2026-12-01", [7])];
   await app.open({ journal: withPro({ ...NEW_JOURNAL, assessments: [a, b] }) });
   for (const [from, to, notice] of [
-    [b.id, a.id, "No assessment from around 3 months or a year ago."],
+    [b.id, a.id, "shown in the order of their dates"],
+    [a.id, b.id, "No assessment from around 3 months or a year before."],
     [a.id, a.id, "can't be compared with itself"],
     [testId(404), b.id, "isn't here, so another is shown"],
   ]) {

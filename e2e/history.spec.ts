@@ -125,7 +125,7 @@ test("without Pro, a link to the past shows the paywall over a lock, and no scor
     await app.open({ journal, path });
     await expect(page).toHaveURL(/\/paywall/);
     await app.press(/^(Close|Back|Not now)$/);
-    await expect(app.text("36 check-ins are waiting")).toBeVisible();
+    await expect(app.text("36 assessments are waiting")).toBeVisible();
     await expect(page.getByRole("img")).toHaveCount(0);
   }
   await app.expectAccessible();

@@ -181,7 +181,7 @@ async function secondOfJanuary(app: App): Promise<void> {
   await app.press("Year in review");
   await app.press(/^Buy Pro/);
   await expect(app.page.getByRole("radio", { name: "2026" })).toBeChecked();
-  await expect(app.text("2 check-ins in 2 months.")).toBeVisible();
+  await expect(app.text("2 assessments in 2 months.")).toBeVisible();
   for (const label of [
     /^Health: average 8\.0, up 2\.0/,
     /^Spirit: average 4\.0/,

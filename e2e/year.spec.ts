@@ -31,7 +31,7 @@ for (const timezoneId of ["America/Los_Angeles", "Asia/Tokyo"]) {
         await page.getByRole("radio", { name: year }).click();
         await expect(page).toHaveURL(`/summary/year?year=${year}`);
         await expect(
-          app.text(`${expected.assessments} check-ins in ${expected.months} months.`),
+          app.text(`${expected.assessments} assessments in ${expected.months} months.`),
         ).toBeVisible();
         for (const [label, shown] of Object.entries({
           Average: expected.average.toFixed(1),
@@ -44,7 +44,7 @@ for (const timezoneId of ["America/Los_Angeles", "Asia/Tokyo"]) {
         const areas = Object.entries(expected.areas);
         for (const [name, { average, ratings }] of areas) {
           const label = new RegExp(
-            `^${name}: average ${average.toFixed(1)}.*, from ${ratings} ratings$`,
+            `^${name}: average ${average.toFixed(1)}.*, from ${ratings} scores$`,
           );
           await expect(page.getByLabel(label)).toContainText(average.toFixed(1));
         }
@@ -83,26 +83,26 @@ test("a long journal: any year, a month's wheel, every step, and the closing pro
   ]);
   await app.expectAccessible();
 
-  await app.press("Compare first and last check-in");
+  await app.press("Compare first and last assessment");
   await expect(app.button(/^Earlier: \d+ Jan 2019/)).toBeVisible();
   await expect(app.button(/^Later: \d+ Dec 2019/)).toBeVisible();
   await app.press("Back");
   await expect(page).toHaveURL("/summary/year?year=2019");
 });
 
-test("a year with no check-in still shows its steps", async ({ app, page }) => {
+test("a year with no assessment still shows its steps", async ({ app, page }) => {
   await app.open({ journal: withPro({ ...threeYears(), assessments: [] }), path: "/summary/year" });
-  await expect(app.text("No check-ins in 2026.")).toBeVisible();
+  await expect(app.text("No assessments in 2026.")).toBeVisible();
   await expect(page.getByLabel("Steps done: 17")).toBeVisible();
   await expect(app.text("Learn five songs by heart")).toBeVisible();
   await expect(page.getByLabel(/^(Best area|Average):/)).toHaveCount(0);
   await app.expectAccessible();
 });
 
-test("one check-in in a year under way claims no movement", async ({ app, page }) => {
+test("one assessment in a year under way claims no movement", async ({ app, page }) => {
   const assessments = [assessmentOn("2027-01-02", [5, 5, 5, 5, 5, 5, 5, 5])];
   await app.open({ journal: withPro({ ...NEW_JOURNAL, assessments }), path: "/summary/year" });
-  await expect(app.text("1 check-in so far, on 2 Jan.")).toBeVisible();
+  await expect(app.text("1 assessment so far, on 2 Jan.")).toBeVisible();
   await expect(app.text("All areas are equal, at 5.0")).toBeVisible();
   await expect(app.text("2027 in your own words")).toBeVisible();
   await expect(app.text("What moved most")).toHaveCount(0);
@@ -116,7 +116,7 @@ test("without Pro a link meets the paywall, then a lock that shows no figure", a
   await app.open({ journal: threeYears(), path: "/summary/year?year=2025" });
   await expect(page).toHaveURL("/paywall?feature=year");
   await app.press("Back");
-  await expect(app.text("36 check-ins are waiting.")).toBeVisible();
+  await expect(app.text("36 assessments are waiting.")).toBeVisible();
   await expect(page.getByLabel(/average|^Wheel:/i)).toHaveCount(0);
   await app.expectAccessible();
 });

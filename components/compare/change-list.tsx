@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
@@ -11,19 +12,14 @@ import { PillChoice } from "@/components/kit/pills";
 import { Tap } from "@/components/kit/tap";
 import { type AreaChange, byLargestChange } from "@/lib/journal/compare/comparison";
 import type { Pair } from "@/lib/journal/compare/pairs";
-import { type AreaStory, reflectionCount, storiesBetween } from "@/lib/journal/compare/stories";
-import { countOf } from "@/lib/journal/wording";
-import { methodNote, rowLabel } from "@/lib/language/compare";
+import { type ChangeStory, reflectionCount, storiesBetween } from "@/lib/journal/compare/stories";
+import { methodNote, rowLabel, storyCounts } from "@/lib/language/compare";
 import { scoreText } from "@/lib/language/figures";
+import { areaName } from "@/lib/language/names";
 import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
 
-import { StoryExcerpt, WholeStory } from "./area-story";
-
-const ORDERS = [
-  { value: "change", label: "By change" },
-  { value: "wheel", label: "Wheel order" },
-] as const;
+import { StoryExcerpt, WholeStory } from "./change-story";
 
 export function ChangeList({ pair, rows }: { pair: Pair; rows: AreaChange[] }): ReactElement {
   const [order, setOrder] = useState<"change" | "wheel">("change");
@@ -38,9 +34,13 @@ export function ChangeList({ pair, rows }: { pair: Pair; rows: AreaChange[] }): 
   );
   const ranked = byLargestChange(rows);
   const featured = ranked.find(({ area }) => reflectionCount(storyOf(area.id)) > 0);
+  const orders = [
+    { value: "change", label: t`By change` },
+    { value: "wheel", label: t`Wheel order` },
+  ] as const;
   return (
     <Column>
-      <PillChoice label="Order of areas" options={ORDERS} value={order} onChange={setOrder} />
+      <PillChoice label={t`Order of areas`} options={orders} value={order} onChange={setOrder} />
       {(order === "change" ? ranked : rows).map((row) => (
         <ChangeRow
           key={row.area.id}
@@ -58,7 +58,7 @@ export function ChangeList({ pair, rows }: { pair: Pair; rows: AreaChange[] }): 
 interface ChangeRowProps {
   row: AreaChange;
   pair: Pair;
-  story: AreaStory;
+  story: ChangeStory;
   /** Shows a few of the user's words before it is opened. */
   featured: boolean;
 }
@@ -68,10 +68,7 @@ function ChangeRow({ row, pair, story, featured }: ChangeRowProps): ReactElement
   const { largeText, columnWidth } = useWindowShape();
   const stacked = largeText || columnWidth < 320;
   const [open, setOpen] = useState(false);
-  const contents = Object.entries({
-    reflection: reflectionCount(story),
-    step: story.steps.length,
-  }).flatMap(([noun, count]) => (count > 0 ? countOf(count, noun) : []));
+  const contents = storyCounts(story);
   const figures = (
     <Row wrap>
       <AppText kind="figureSmall" ink="soft">
@@ -91,7 +88,7 @@ function ChangeRow({ row, pair, story, featured }: ChangeRowProps): ReactElement
         <Row>
           <Dot colour={area.color} />
           <AppText kind="strong" fill>
-            {area.name}
+            {areaName(area)}
           </AppText>
           {!stacked && figures}
           <Icon name={open ? "up" : "down"} ink="quiet" size={14} />

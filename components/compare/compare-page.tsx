@@ -1,5 +1,7 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
+import type { HomeTab } from "@/components/history/assessment-actions";
 import { TooFewPage } from "@/components/history/too-few-page";
 import { useAreas } from "@/components/history/use-areas";
 import { AppText } from "@/components/kit/app-text";
@@ -9,46 +11,51 @@ import { ChangePill } from "@/components/kit/marks";
 import { Page } from "@/components/kit/page";
 import { useSpokenChanges } from "@/components/kit/use-spoken-changes";
 import { LifeWheel } from "@/components/wheel/life-wheel";
-import { type Comparison, comparisonOf } from "@/lib/journal/compare/comparison";
-import { type Pair, pairFor, type PairRequest, requestNotice } from "@/lib/journal/compare/pairs";
-import { checkInsOf } from "@/lib/journal/history/check-ins";
+import { type Comparison, comparisonOf, methodsDiffer } from "@/lib/journal/compare/comparison";
+import { type Pair, pairFor, type PairRequest, requestFault } from "@/lib/journal/compare/pairs";
+import { upToLatest } from "@/lib/journal/history/assessments";
 import { slicesOf } from "@/lib/journal/wheel/slices";
-import { caveats, overallLabel, summarySentence } from "@/lib/language/compare";
+import { caveats, overallLabel, requestNotice, summarySentence } from "@/lib/language/compare";
 import { averageText } from "@/lib/language/figures";
 import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
 
 import { ChangeList } from "./change-list";
 import { PairChoice } from "./pair-choice";
 
 interface ComparePageProps {
+  tab: HomeTab;
   request: PairRequest;
   onRequest: (request: PairRequest) => void;
 }
 
-export function ComparePage({ request, onRequest }: ComparePageProps): ReactElement {
-  const checkIns = useJournal(checkInsOf);
+export function ComparePage({ tab, request, onRequest }: ComparePageProps): ReactElement {
+  const stored = useJournal((journal) => journal.assessments);
+  const assessments = upToLatest({ assessments: stored }, useToday());
   const areas = useAreas();
   const { columnWidth, hasRail } = useWindowShape();
-  const pair = pairFor(checkIns, request);
+  const pair = pairFor(assessments, request);
   if (!pair) {
     return (
       <TooFewPage
-        title="Compare"
-        message="Once you have two assessments, from different days, you will see what changed beside what you wrote at the time."
+        tab={tab}
+        only={assessments[0]}
+        title={t`Compare`}
+        message={t`Once you have two assessments, from different days, you will see what changed beside what you wrote at the time.`}
       />
     );
   }
 
   const comparison = comparisonOf(areas, pair.earlier, pair.later);
   const rated = comparison.rows.map(({ area }) => area);
-  const notice = requestNotice(pair, request);
+  const fault = requestFault(pair, request);
   return (
-    <Page title="Compare" wide>
+    <Page title={t`Compare`} wide>
       <SideBySide
         first={
           <Column>
-            <PairChoice checkIns={checkIns} pair={pair} onRequest={onRequest} />
-            {notice && <AppText role="alert">{notice}</AppText>}
+            <PairChoice assessments={assessments} pair={pair} onRequest={onRequest} />
+            {fault && <AppText role="alert">{requestNotice(fault)}</AppText>}
             <LifeWheel
               slices={slicesOf(rated, pair.later.scores, pair.earlier.scores)}
               size={Math.min(columnWidth, hasRail ? 460 : 320)}
@@ -63,14 +70,15 @@ export function ComparePage({ request, onRequest }: ComparePageProps): ReactElem
 }
 
 function Outcome({ pair, rows, overall }: Comparison & { pair: Pair }): ReactElement {
-  const notes = caveats(pair, rows).join(" ");
+  const answers = useJournal((journal) => journal.questionAnswers);
+  const notes = caveats(pair, rows, methodsDiffer(answers, pair, rows)).join(" ");
   const summary = summarySentence(pair, rows);
   useSpokenChanges(summary);
   return (
     <Column gap="tight">
       {overall && (
         <Row wrap accessible role="group" aria-label={overallLabel(overall)}>
-          <AppText kind="caps">Overall</AppText>
+          <AppText kind="caps">{t`Overall`}</AppText>
           <AppText kind="figure">
             {`${averageText(overall.before)} → ${averageText(overall.after)}`}
           </AppText>

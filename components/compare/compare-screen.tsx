@@ -1,16 +1,22 @@
+import { t } from "@lingui/core/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { CheckInsGate } from "@/components/history/check-ins-lock";
+import type { HomeTab } from "@/components/history/assessment-actions";
+import { HistoryGate } from "@/components/history/history-gate";
 
 import { ComparePage } from "./compare-page";
 
 /** The pair lives in the link, so that it survives a reload. */
-export function CompareScreen(): ReactElement {
+export function CompareScreen({ tab }: { tab: HomeTab }): ReactElement {
   const { from, to } = useLocalSearchParams<{ from?: string; to?: string }>();
   return (
-    <CheckInsGate feature="compare" title="Compare">
-      <ComparePage request={{ from, to }} onRequest={(next) => router.setParams({ ...next })} />
-    </CheckInsGate>
+    <HistoryGate feature="compare" title={t`Compare`}>
+      <ComparePage
+        tab={tab}
+        request={{ from, to }}
+        onRequest={(next) => router.setParams({ ...next })}
+      />
+    </HistoryGate>
   );
 }

@@ -1,52 +1,58 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { CheckInWheel } from "@/components/history/check-in-line";
+import { AssessmentWheel } from "@/components/history/assessment-line";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
-import { PillChoice } from "@/components/kit/pills";
 import {
+  otherSide,
   type Pair,
   type PairRequest,
-  type PresetName,
-  presetsFor,
+  pairWith,
   SIDES,
 } from "@/lib/journal/compare/pairs";
-import type { CheckIn } from "@/lib/journal/history/check-ins";
+import type { DatedAssessment } from "@/lib/journal/history/assessments";
+import { sideName } from "@/lib/language/compare";
 import { assessmentDate } from "@/lib/language/history";
 import { GAPS } from "@/lib/look/scales";
 
-import { CheckInPicker } from "./check-in-picker";
-import { SideName, SIDE_NAMES } from "./side-name";
+import { AssessmentPicker } from "./assessment-picker";
+import { Presets } from "./presets";
+import { SideName } from "./side-name";
 
 interface PairChoiceProps {
-  checkIns: readonly CheckIn[];
+  assessments: readonly DatedAssessment[];
   pair: Pair;
   onRequest: (request: PairRequest) => void;
 }
 
 /** The presets and the two pickers. */
-export function PairChoice(props: PairChoiceProps): ReactElement {
-  const { checkIns, pair, onRequest } = props;
+export function PairChoice({ assessments, pair, onRequest }: PairChoiceProps): ReactElement {
   const { largeText, columnWidth } = useWindowShape();
   const [picking, setPicking] = useState<keyof Pair>();
+  // The side that the last pick pushed along.
+  const [pushed, setPushed] = useState<keyof Pair>();
   const narrow = columnWidth < 320 && !largeText;
   const Sides = largeText ? Column : Row;
-  const pick = ({ earlier, later }: Pair): void => {
+  const pick = (side: keyof Pair, picked: DatedAssessment): void => {
+    const next = pairWith(assessments, pair, side, picked) ?? pair;
+    const other = otherSide(side);
     setPicking(undefined);
-    onRequest({ from: earlier.id, to: later.id });
+    setPushed(next[other] === pair[other] ? undefined : other);
+    onRequest({ from: next.earlier.id, to: next.later.id });
   };
   return (
     <>
-      <Presets {...props} />
+      <Presets assessments={assessments} pair={pair} onPick={(picked) => pick("earlier", picked)} />
       <Sides style={styles.sides}>
         {SIDES.map((side) => (
           <Panel
             key={side}
-            aria-label={`${SIDE_NAMES[side]}: ${assessmentDate(pair[side])}`}
-            accessibilityHint="Chooses another assessment"
+            aria-label={`${sideName(side)}: ${assessmentDate(pair[side])}`}
+            accessibilityHint={t`Chooses another assessment`}
             onPress={() => setPicking(side)}
             style={[styles.side, !largeText && styles.half]}
           >
@@ -54,57 +60,25 @@ export function PairChoice(props: PairChoiceProps): ReactElement {
               <SideName side={side} />
               <AppText kind={narrow ? "small" : "strong"}>{assessmentDate(pair[side])}</AppText>
             </Column>
-            <CheckInWheel checkIn={pair[side]} size={narrow ? 26 : 38} />
+            <AssessmentWheel assessment={pair[side]} size={narrow ? 26 : 38} />
           </Panel>
         ))}
       </Sides>
+      {pushed && (
+        <AppText role="alert">
+          {pushed === "later"
+            ? t`The later one has moved too, to stay after the one you chose.`
+            : t`The earlier one has moved too, to stay before the one you chose.`}
+        </AppText>
+      )}
       {picking && (
-        <CheckInPicker
-          title={`${SIDE_NAMES[picking]} assessment`}
-          checkIns={checkIns}
-          chosen={pair[picking]}
-          taken={picking === "earlier" ? pair.later : pair.earlier}
-          onPick={(picked) => pick({ ...pair, [picking]: picked })}
+        <AssessmentPicker
+          assessments={assessments}
+          pair={pair}
+          side={picking}
+          onPick={(picked) => pick(picking, picked)}
           onClose={() => setPicking(undefined)}
         />
-      )}
-    </>
-  );
-}
-
-function Presets({ checkIns, pair, onRequest }: PairChoiceProps): ReactElement {
-  // Two presets can find the same assessment, and then the one that was pressed is marked.
-  const [pressed, setPressed] = useState<PresetName>("previous");
-  const found = presetsFor(checkIns, pair.later);
-  const ago = pair.later === checkIns.at(-1) ? "ago" : "before";
-  const presets: { value: PresetName; label: string; "aria-label"?: string }[] = [
-    { value: "previous", label: "Previous" },
-    { value: "quarter", label: "3 months", "aria-label": `3 months ${ago}` },
-    {
-      value: "year",
-      label: ago === "ago" ? "A year ago" : "A year",
-      "aria-label": `A year ${ago}`,
-    },
-    { value: "first", label: "First" },
-  ];
-  const chosen = [pressed, ...presets.map(({ value }) => value)].find(
-    (name) => found[name] === pair.earlier,
-  );
-  const missing = [!found.quarter && "3 months", !found.year && "a year"].filter(Boolean);
-  return (
-    <>
-      <PillChoice
-        label="Compare with"
-        options={presets.map((preset) => ({ ...preset, disabled: !found[preset.value] }))}
-        value={chosen}
-        onChange={(name) => {
-          setPressed(name);
-          onRequest({ from: found[name]?.id, to: pair.later.id });
-        }}
-        fill
-      />
-      {missing.length > 0 && (
-        <AppText kind="hint">{`No assessment from around ${missing.join(" or ")} ${ago}.`}</AppText>
       )}
     </>
   );

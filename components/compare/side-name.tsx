@@ -5,8 +5,7 @@ import { AppText } from "@/components/kit/app-text";
 import { Row } from "@/components/kit/flow";
 import { themedStyles } from "@/components/kit/look";
 import type { Pair } from "@/lib/journal/compare/pairs";
-
-export const SIDE_NAMES = { earlier: "Earlier", later: "Later" } as const;
+import { sideName } from "@/lib/language/compare";
 
 /** A side's name with the wheel's key before it: dashes for the earlier, a solid for the later. */
 export function SideName({ side, date }: { side: keyof Pair; date?: string }): ReactElement {
@@ -22,7 +21,7 @@ export function SideName({ side, date }: { side: keyof Pair; date?: string }): R
         <View style={styles.solid} />
       )}
       <AppText kind="small" ink="soft">
-        {date ? `${SIDE_NAMES[side]} · ${date}` : SIDE_NAMES[side]}
+        {date ? `${sideName(side)} · ${date}` : sideName(side)}
       </AppText>
     </Row>
   );

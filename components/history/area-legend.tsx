@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import Svg, { Path } from "react-native-svg";
 
@@ -8,6 +9,7 @@ import { themedStyles, useLook } from "@/components/kit/look";
 import { Tap } from "@/components/kit/tap";
 import { type AreaLine, isHollow, markerShape } from "@/lib/journal/history/lines";
 import { scoreText } from "@/lib/language/figures";
+import { areaName } from "@/lib/language/names";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 
 import { ScoreFigure, useTwoAbreast } from "./score-list";
@@ -23,7 +25,7 @@ export function AreaLegend(props: PickProps & { lines: AreaLine[]; at: number })
   const styles = useStyles();
   return (
     <>
-      <Row role="group" aria-label="Pick areas out" wrap align="stretch" style={styles.grid}>
+      <Row role="group" aria-label={t`Pick areas out`} wrap align="stretch" style={styles.grid}>
         {lines.map((line) => (
           <Entry
             key={line.area.id}
@@ -35,7 +37,7 @@ export function AreaLegend(props: PickProps & { lines: AreaLine[]; at: number })
         ))}
       </Row>
       {lines.some(({ area }) => picked.includes(area.id)) && (
-        <ActionButton label="Show all areas" tone="plain" onPress={() => onPick([])} />
+        <ActionButton label={t`Show all areas`} tone="plain" onPress={() => onPick([])} />
       )}
     </>
   );
@@ -51,13 +53,13 @@ function Entry(props: PickProps & { line: AreaLine; score?: number }): ReactElem
     <Tap
       role="checkbox"
       aria-checked={chosen}
-      aria-label={`${area.name}: ${scoreText(score)}`}
+      aria-label={`${areaName(area)}: ${scoreText(score)}`}
       onPress={() => onPick(chosen ? picked.filter((id) => id !== area.id) : [...picked, area.id])}
       style={[styles.entry, cell, chosen && styles.chosen]}
     >
       <Marker marker={marker} colour={area.color} />
       <AppText kind="small" ink={chosen ? "strong" : "soft"} fill>
-        {area.name}
+        {areaName(area)}
       </AppText>
       <ScoreFigure score={score} />
     </Tap>

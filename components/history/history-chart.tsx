@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -8,7 +9,7 @@ import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { announce } from "@/lib/device/announce";
 import { haptic } from "@/lib/device/haptics";
-import type { CheckIn } from "@/lib/journal/history/check-ins";
+import type { DatedAssessment } from "@/lib/journal/history/assessments";
 import { type AreaLine, areaLines } from "@/lib/journal/history/lines";
 import { nearestIndex, type TimeAxis, timeAxis } from "@/lib/journal/history/time-axis";
 import { slicesOf } from "@/lib/journal/wheel/slices";
@@ -27,7 +28,7 @@ import { useAreas } from "./use-areas";
 const STRIPS_IN_VIEW = 8;
 
 interface HistoryChartProps extends PickProps {
-  checkIns: readonly CheckIn[];
+  assessments: readonly DatedAssessment[];
   /** Gives each area a strip of its own, which stays clear however many years it holds. */
   apart: boolean;
 }
@@ -38,18 +39,18 @@ interface PlotPlace {
 }
 
 export function HistoryChart(props: HistoryChartProps): ReactElement {
-  const { checkIns } = props;
+  const { assessments } = props;
   const width = useWindowShape().pageWidth - 2 * (GAPS.loose + 1);
-  const lines = areaLines(useAreas(), checkIns);
-  const days = checkIns.map(({ day }) => day);
+  const lines = areaLines(useAreas(), assessments);
+  const days = assessments.map(({ day }) => day);
   const axis = timeAxis(days, PLOT_MARGIN.left, width - PLOT_MARGIN.right);
   return (
     <>
       <ReadableChart {...props} lines={lines} axis={axis} width={width} />
       <AppText kind="hint">
-        {checkIns.length > 1
-          ? "Touch or drag to read a date. Lines run from 0 to 10, and break where an area wasn't rated."
-          : "One assessment in this range gives each area one point. A second draws the lines."}
+        {assessments.length > 1
+          ? t`Touch or drag to read a date. Lines run from 0 to 10, and break where an area wasn't rated.`
+          : t`One assessment in this range gives each area one point. A second draws the lines.`}
       </AppText>
     </>
   );
@@ -59,21 +60,21 @@ export function HistoryChart(props: HistoryChartProps): ReactElement {
 function ReadableChart(
   props: HistoryChartProps & PlotPlace & { lines: AreaLine[] },
 ): ReactElement | null {
-  const { checkIns, apart, picked, onPick, lines, axis, width } = props;
+  const { assessments, apart, picked, onPick, lines, axis, width } = props;
   const styles = useStyles();
   const [readId, setReadId] = useState<string>();
-  const found = checkIns.findIndex(({ id }) => id === readId);
-  const at = found < 0 ? checkIns.length - 1 : found;
-  const reading = checkIns[at];
+  const found = assessments.findIndex(({ id }) => id === readId);
+  const at = found < 0 ? assessments.length - 1 : found;
+  const reading = assessments[at];
   if (!reading) return null;
 
   const scrub = (x: number): void => {
-    const id = checkIns[nearestIndex(axis.xs, x)]?.id;
+    const id = assessments[nearestIndex(axis.xs, x)]?.id;
     if (id !== reading.id) haptic("tick");
     setReadId(id);
   };
   const step = (by: number): void => {
-    const next = checkIns[at + by];
+    const next = assessments[at + by];
     if (!next) return;
     setReadId(next.id);
     const areas = lines.map(({ area }) => area);
@@ -83,14 +84,19 @@ function ReadableChart(
   return (
     <Panel style={styles.panel}>
       <Row>
-        <IconAction label="Earlier date" icon="left" disabled={at === 0} onPress={() => step(-1)} />
+        <IconAction
+          label={t`Earlier date`}
+          icon="left"
+          disabled={at === 0}
+          onPress={() => step(-1)}
+        />
         <AppText kind="subheading" level={2} align="center" fill>
           {assessmentDate(reading)}
         </AppText>
         <IconAction
-          label="Later date"
+          label={t`Later date`}
           icon="right"
-          disabled={at === checkIns.length - 1}
+          disabled={at === assessments.length - 1}
           onPress={() => step(1)}
         />
       </Row>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,36 +7,39 @@ import { useWindowShape } from "@/components/kit/look";
 import { ListPage } from "@/components/kit/page";
 import { Section } from "@/components/kit/panel";
 import { PillChoice } from "@/components/kit/pills";
-import { checkInsOf } from "@/lib/journal/history/check-ins";
+import { canCompare } from "@/lib/journal/compare/pairs";
+import { datedAssessments, upToLatest } from "@/lib/journal/history/assessments";
+import { earlierWheelDay } from "@/lib/journal/history/earlier-wheel";
 import { MOST_ON_ONE_CHART, openingRange, RANGES, withinRange } from "@/lib/journal/history/ranges";
+import { rangeName } from "@/lib/language/history";
 import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
 
-import { CheckInRow } from "./check-in-row";
+import { AssessmentRow } from "./assessment-row";
+import { EarlierWheelButton } from "./earlier-wheel-button";
 import { HistoryChart } from "./history-chart";
 import { TooFewPage } from "./too-few-page";
 
-const VIEWS = [
-  { value: "together", label: "One chart" },
-  { value: "apart", label: "Area by area" },
-  { value: "list", label: "List" },
-] as const;
-
 export function HistoryPage(): ReactElement {
-  const checkIns = useJournal(checkInsOf);
-  const [months, setMonths] = useState(() => openingRange(checkIns));
-  const [chosenView, setView] = useState<(typeof VIEWS)[number]["value"]>();
+  const today = useToday();
+  const stored = { assessments: useJournal((journal) => journal.assessments) };
+  const assessments = datedAssessments(stored);
+  const charted = upToLatest(stored, today);
+  const [months, setMonths] = useState(() => openingRange(charted));
+  const [chosenView, setView] = useState<"together" | "apart" | "list">();
   const [picked, setPicked] = useState<readonly string[]>([]);
   const fill = !useWindowShape().hasRail;
-  if (checkIns.length === 0) {
+  if (assessments.length === 0) {
     return (
       <TooFewPage
-        title="History"
-        message="Each assessment adds a point to every area's line, so you can follow them month by month."
+        tab="wheel"
+        title={t`History`}
+        message={t`Each assessment adds a point to every area's line, so you can follow them month by month.`}
       />
     );
   }
 
-  const inRange = withinRange(checkIns, months);
+  const inRange = withinRange(charted, months);
   const crowded = inRange.length > MOST_ON_ONE_CHART && picked.length === 0;
   const view = chosenView ?? (crowded ? "apart" : "together");
   const pick = (areaIds: readonly string[]): void => {
@@ -43,23 +47,38 @@ export function HistoryPage(): ReactElement {
     if (inRange.length > MOST_ON_ONE_CHART) setView("together");
     setPicked(areaIds);
   };
+  const views = [
+    { value: "together", label: t`One chart` },
+    { value: "apart", label: t`Area by area` },
+    { value: "list", label: t`List` },
+  ] as const;
   return (
     <ListPage
-      title="History"
-      data={checkIns.toReversed()}
+      title={t`History`}
+      data={assessments.toReversed()}
       keyExtractor={({ id }) => id}
       initialNumToRender={4}
       renderItem={({ item }) => (
-        <CheckInRow checkIn={item} withScores={view === "list"} canCompare={checkIns.length > 1} />
+        <AssessmentRow
+          assessment={item}
+          withScores={view === "list"}
+          canCompare={canCompare(charted, item)}
+        />
       )}
     >
       <Column>
         <Column style={!fill && styles.abreast}>
-          <PillChoice label="View" options={VIEWS} value={view} onChange={setView} fill={fill} />
+          <PillChoice
+            label={t({ message: "View", context: "how History is shown" })}
+            options={views}
+            value={view}
+            onChange={setView}
+            fill={fill}
+          />
           {view !== "list" && (
             <PillChoice
-              label="Range"
-              options={RANGES}
+              label={t({ message: "Range", context: "range of time" })}
+              options={RANGES.map((value) => ({ value, label: rangeName(value) }))}
               value={months}
               onChange={setMonths}
               fill={fill}
@@ -67,10 +86,17 @@ export function HistoryPage(): ReactElement {
           )}
         </Column>
         {view !== "list" && (
-          <HistoryChart checkIns={inRange} apart={view === "apart"} picked={picked} onPick={pick} />
+          <HistoryChart
+            assessments={inRange}
+            apart={view === "apart"}
+            picked={picked}
+            onPick={pick}
+          />
         )}
       </Column>
-      <Section title="Assessments" aside={String(checkIns.length)} />
+      <Section title={t`Assessments`} aside={String(assessments.length)}>
+        <EarlierWheelButton tab="wheel" day={earlierWheelDay(assessments, today)} />
+      </Section>
     </ListPage>
   );
 }

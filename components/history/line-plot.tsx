@@ -3,9 +3,15 @@ import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
 import { useLook } from "@/components/kit/look";
-import { type AreaLine, isHollow, linePaths, markerShape } from "@/lib/journal/history/lines";
+import {
+  type AreaLine,
+  gridPaths,
+  isHollow,
+  linePaths,
+  markerShape,
+} from "@/lib/journal/history/lines";
 import type { TimeAxis } from "@/lib/journal/history/time-axis";
-import { countOf } from "@/lib/journal/wording";
+import { describeChart } from "@/lib/language/history";
 
 import { ScoreLabel } from "./chart-marks";
 
@@ -32,11 +38,7 @@ export const LinePlot = memo(function LinePlot(props: LinePlotProps): ReactEleme
   const look = useLook();
   const { height, inset, rules } = strip ? STRIP : FULL;
   const yOf = (score: number): number => inset + (1 - score / 10) * (height - 2 * inset);
-  const grid = [
-    ...rules.map((score) => `M${PLOT_MARGIN.left - 4} ${yOf(score)}H${width}`),
-    ...axis.ticks.map(({ x }) => `M${x} ${yOf(10)}V${yOf(0)}`),
-  ];
-  const ghost = `M${PLOT_MARGIN.left - 4} ${yOf(10)}H${width}V${yOf(0)}H${PLOT_MARGIN.left - 4}z`;
+  const { grid, frame } = gridPaths(PLOT_MARGIN.left - 4, width, rules.map(yOf), axis.ticks);
   const chosen = lines.filter(({ area }) => picked?.includes(area.id));
   const shown = chosen.length > 0 ? chosen : lines;
   const roomy = width / axis.xs.length > 12;
@@ -52,10 +54,10 @@ export const LinePlot = memo(function LinePlot(props: LinePlotProps): ReactEleme
   };
   const faded = lines.filter((line) => !shown.includes(line)).map((line) => pathsOf(line).line);
   return (
-    <View accessible role="img" aria-label={`Chart: ${shown.map(describeLine).join(", ")}`}>
+    <View accessible role="img" aria-label={describeChart(shown)}>
       <Svg width={width} height={height} aria-hidden>
-        {strip && <Path d={ghost} fill={lines[0]?.area.color} fillOpacity={0.08} />}
-        <Path d={grid.join("")} stroke={look.hairline} />
+        {strip && <Path d={frame} fill={lines[0]?.area.color} fillOpacity={0.08} />}
+        <Path d={grid} stroke={look.hairline} />
         {faded.length > 0 && (
           <Path d={faded.join("")} fill="none" stroke={look.quiet} strokeOpacity={0.2} />
         )}
@@ -77,7 +79,3 @@ export const LinePlot = memo(function LinePlot(props: LinePlotProps): ReactEleme
     </View>
   );
 });
-
-function describeLine({ area, scores }: AreaLine): string {
-  return `${area.name} ${countOf(scores.filter((score) => score !== undefined).length, "point")}`;
-}

@@ -1,39 +1,67 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { ActionButton } from "@/components/kit/buttons";
 import { MissingPage } from "@/components/kit/missing-page";
+import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
-import { type CheckIn, checkInsOf } from "@/lib/journal/history/check-ins";
-import { capitalised } from "@/lib/journal/wording";
+import { EmptyState } from "@/components/kit/panel";
+import { isAhead, mayOpenAssessment } from "@/lib/journal/assessment/lookups";
+import { type DatedAssessment, datedAssessments } from "@/lib/journal/history/assessments";
+import { assessmentDate } from "@/lib/language/history";
 import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
 
-import type { HomeTab } from "./check-in-actions";
-import { CheckInPage } from "./check-in-page";
-import { CheckInsGate } from "./check-ins-lock";
+import { type HomeTab, offerToDelete } from "./assessment-actions";
+import { HistoryGate } from "./history-gate";
+import { SavedAssessmentPage } from "./saved-assessment-page";
 
 /** The assessment that the link names. Only the latest is free. */
 export function LinkedAssessment({ tab }: { tab: HomeTab }): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const checkIns = useJournal(checkInsOf);
-  // Stays on show while the page slides away.
-  const [deleted, setDeleted] = useState<CheckIn>();
-  const checkIn = checkIns.find((each) => each.id === id) ?? deleted;
-  if (!checkIn) {
-    return (
-      <MissingPage what="assessment" home={`/${tab}`} homeLabel={`Go to ${capitalised(tab)}`} />
-    );
-  }
-
-  const leave = (): void => {
-    setDeleted(checkIn);
-    goBack();
+  const today = useToday();
+  const stored = {
+    assessment: useJournal(datedAssessments).find((each) => each.id === id),
+    mayOpen: useJournal((journal) => mayOpenAssessment(journal, id, today)),
   };
-  const page = <CheckInPage checkIn={checkIn} tab={tab} onDeleting={leave} />;
-  return checkIn === checkIns.at(-1) || deleted ? (
-    page
-  ) : (
-    <CheckInsGate feature="history" title="History">
+  // Stays on show while the page slides away.
+  const [deleted, setDeleted] = useState<typeof stored>();
+  const { assessment, mayOpen } = deleted ?? stored;
+  if (!assessment) return <MissingPage title={t`This assessment isn't here`} home={`/${tab}`} />;
+
+  const remove = (): Promise<void> =>
+    offerToDelete(id, () => {
+      setDeleted(stored);
+      goBack();
+    });
+  const page = <SavedAssessmentPage assessment={assessment} tab={tab} onDelete={remove} />;
+  if (mayOpen) return page;
+  if (isAhead(assessment, today)) return <DateOnlyPage assessment={assessment} onDelete={remove} />;
+  return (
+    <HistoryGate feature="history" title={t`History`}>
       {page}
-    </CheckInsGate>
+    </HistoryGate>
+  );
+}
+
+function DateOnlyPage(props: {
+  assessment: DatedAssessment;
+  onDelete: () => unknown;
+}): ReactElement {
+  return (
+    <Page title={assessmentDate(props.assessment)}>
+      <EmptyState
+        title={t`Dated ahead`}
+        message={t`This assessment is dated after today. Check the date on this device.`}
+      >
+        <ActionButton
+          label={t`Delete assessment`}
+          icon="bin"
+          tone="destructive"
+          onPress={props.onDelete}
+        />
+      </EmptyState>
+    </Page>
   );
 }

@@ -5,8 +5,9 @@ import { AppText } from "@/components/kit/app-text";
 import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
-import type { Assessment, LifeArea } from "@/lib/journal/schema";
+import type { Slice } from "@/lib/journal/wheel/slices";
 import { figureOrDash, scoreText } from "@/lib/language/figures";
+import { areaName } from "@/lib/language/names";
 import { GAPS } from "@/lib/look/scales";
 
 /** Whether a grid of areas has room for two to a line. */
@@ -25,30 +26,33 @@ export function ScoreFigure({ score }: { score?: number }): ReactElement {
 }
 
 interface NamedScoreProps extends Pick<ViewProps, "style"> {
-  area: LifeArea;
+  area: Pick<Slice, "id" | "name" | "color">;
   score?: number;
 }
 
 export function NamedScore({ area, score, style }: NamedScoreProps): ReactElement {
   return (
-    <Row accessible role="group" aria-label={`${area.name}: ${scoreText(score)}`} style={style}>
+    <Row
+      accessible
+      role="group"
+      aria-label={`${areaName(area)}: ${scoreText(score)}`}
+      style={style}
+    >
       <Dot colour={area.color} />
       <AppText kind="small" ink="soft" fill>
-        {area.name}
+        {areaName(area)}
       </AppText>
       <ScoreFigure score={score} />
     </Row>
   );
 }
 
-export function ScoreList(
-  props: { areas: readonly LifeArea[] } & Pick<Assessment, "scores">,
-): ReactElement {
+export function ScoreList({ slices }: { slices: readonly Slice[] }): ReactElement {
   const cell = useTwoAbreast() ? styles.half : styles.whole;
   return (
     <Row wrap spread align="top" style={styles.list}>
-      {props.areas.map((area) => (
-        <NamedScore key={area.id} area={area} score={props.scores[area.id]} style={cell} />
+      {slices.map((slice) => (
+        <NamedScore key={slice.id} area={slice} score={slice.score} style={cell} />
       ))}
     </Row>
   );

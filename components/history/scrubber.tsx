@@ -1,62 +1,33 @@
-import { type ReactElement, type ReactNode, useRef } from "react";
-import { type GestureResponderEvent, Platform, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { scheduleOnRN } from "react-native-worklets";
 
-/** How far a finger moves before its direction is known. */
-const SLOP = 6;
+import { scrollSafe } from "@/components/assessment/scroll-safe-gesture";
+import type { Point } from "@/lib/journal/wheel/geometry";
 
 interface ScrubberProps {
   onScrub: (x: number) => void;
   children: ReactNode;
 }
 
-/**
- * Reports a touch or a sideways drag, and leaves an upright drag to scroll the page. The inner view
- * holds a touch loosely. The outer takes it over once it goes sideways, and its `true` stops
- * Android's scroll view from ending the drag as soon as the finger drifts.
- */
+/** Reports how far across a tap or a sideways drag is. An upright drag scrolls the page. */
 export function Scrubber({ onScrub, children }: ScrubberProps): ReactElement {
-  const touch = useRef({ left: 0, x: 0, y: 0, settled: true });
-  const begin = ({ nativeEvent: { pageX, pageY, locationX } }: GestureResponderEvent): void => {
-    touch.current = { left: pageX - locationX, x: pageX, y: pageY, settled: false };
+  const report = ({ x }: Point): void => {
+    "worklet";
+    scheduleOnRN(onScrub, x);
   };
-  const setsOffSideways = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean => {
-    const { x, y, settled } = touch.current;
-    const [across, upright] = [Math.abs(pageX - x), Math.abs(pageY - y)];
-    if (settled || Math.max(across, upright) <= SLOP) return false;
-    touch.current.settled = true;
-    return across > upright;
-  };
-  const read = ({ nativeEvent }: GestureResponderEvent): void =>
-    onScrub(nativeEvent.pageX - touch.current.left);
-  const end = (event: GestureResponderEvent): void => {
-    if (!touch.current.settled) read(event);
-    touch.current.settled = true;
-  };
+  const drag = Gesture.Pan().onStart(report).onUpdate(report);
   return (
-    <View
-      onMoveShouldSetResponder={setsOffSideways}
-      onResponderGrant={() => true}
-      onResponderMove={read}
-      onResponderTerminationRequest={() => false}
-    >
-      <View
-        testID="scrubber"
-        style={styles.surface}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={begin}
-        onResponderRelease={end}
-      >
-        {children}
-      </View>
-    </View>
+    <GestureHandlerRootView style={styles.root}>
+      <GestureDetector gesture={scrollSafe(drag, report)} touchAction="pan-y">
+        <View testID="scrubber" collapsable={false}>
+          {children}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 
-const styles = StyleSheet.create({
-  // With no child as its target, a touch's place is measured from this view.
-  surface: {
-    pointerEvents: "box-only",
-    userSelect: "none",
-    ...(Platform.OS === "web" && { touchAction: "pan-y pinch-zoom" }),
-  },
-});
+// With no style of its own, the root would take `flex: 1`.
+const styles = StyleSheet.create({ root: { flexGrow: 0 } });

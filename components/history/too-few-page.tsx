@@ -1,30 +1,39 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
 import { Page } from "@/components/kit/page";
-import { goBack } from "@/components/kit/page-frame";
 import { EmptyState } from "@/components/kit/panel";
-import { checkInsOf } from "@/lib/journal/history/check-ins";
-import { useJournal } from "@/lib/state/journal-store";
+import type { DatedAssessment } from "@/lib/journal/history/assessments";
+import { earlierWheelDay } from "@/lib/journal/history/earlier-wheel";
 import { useToday } from "@/lib/state/surroundings";
 
+import type { HomeTab } from "./assessment-actions";
+import { EarlierWheelButton } from "./earlier-wheel-button";
+
+interface TooFewPageProps {
+  tab: HomeTab;
+  title: string;
+  message: string;
+  only?: DatedAssessment;
+}
+
 /** For a journal with no assessment, or with only one. */
-export function TooFewPage({ title, message }: Record<"title" | "message", string>): ReactElement {
-  const only = useJournal(checkInsOf)[0];
+export function TooFewPage({ tab, title, message, only }: TooFewPageProps): ReactElement {
+  const today = useToday();
   // A second one today would only replace the first.
-  const ratedToday = useToday() === only?.day;
+  const ratedToday = only !== undefined && only.day >= today;
   return (
     <Page title={title}>
-      <EmptyState title={only ? "One assessment so far" : "No assessments yet"} message={message}>
-        {ratedToday ? (
-          <ActionButton label="Go back" onPress={() => goBack()} />
-        ) : (
+      <EmptyState title={only ? t`One assessment so far` : t`No assessments yet`} message={message}>
+        {!ratedToday && (
           <ActionButton
-            label={only ? "New assessment" : "Rate my areas"}
+            label={only ? t`New assessment` : t`Rate my areas`}
             onPress={() => router.push("/wheel/assess", { withAnchor: true })}
           />
         )}
+        <EarlierWheelButton tab={tab} day={earlierWheelDay(only ? [only] : [], today)} />
       </EmptyState>
     </Page>
   );

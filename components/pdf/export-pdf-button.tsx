@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
@@ -15,7 +16,7 @@ export function ExportPdfButton({
   return (
     <ActionButton
       tone="tinted"
-      label={busy ? "Exporting…" : "Export PDF"}
+      label={busy ? t`Exporting…` : t`Export PDF`}
       icon={useAllows("pdf") ? undefined : "lock"}
       fill={fill}
       disabled={busy}

@@ -1,95 +1,109 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
+import { ScoreList } from "@/components/history/score-list";
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { ListRow } from "@/components/kit/list-row";
 import { useWindowShape } from "@/components/kit/look";
-import { Dot, NamedFigure } from "@/components/kit/marks";
+import { NamedFigure } from "@/components/kit/marks";
 import { ListPage } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
 import { Panel, Section } from "@/components/kit/panel";
+import { UserText } from "@/components/kit/user-text";
 import { ProLock } from "@/components/pro/pro-page";
 import { LifeWheel } from "@/components/wheel/life-wheel";
-import { YEAR_PROMPTS } from "@/lib/content/year-prompts";
-import {
-  deleteReview,
-  type ReviewContents,
-  reviewContents,
-  reviewTitle,
-} from "@/lib/journal/reviews/reviews";
+import { reviewContents, type ReviewWheel } from "@/lib/journal/reviews/contents";
+import { deleteReview } from "@/lib/journal/reviews/reviews";
 import type { Review } from "@/lib/journal/schema";
 import { hasText } from "@/lib/journal/schema/fields";
 import { dateText } from "@/lib/language/dates";
-import { scoreText } from "@/lib/language/figures";
-import { progressText } from "@/lib/language/goals";
+import {
+  closingCaveat,
+  labelledAnswers,
+  reviewCounts,
+  reviewGoalText,
+  reviewTitle,
+} from "@/lib/language/reviews";
+import { valueWord } from "@/lib/language/value-words";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
 import { askToDelete } from "@/lib/state/prompts";
+import { useToday } from "@/lib/state/surroundings";
+
+async function offerToDeleteReview(id: string): Promise<void> {
+  const message = t`Your assessments, goals and values stay as they are.`;
+  if (!(await askToDelete(t`Delete this review?`, message))) return;
+  goBack("/summary");
+  await apply(deleteReview, id);
+}
 
 export function ReviewPage({ review }: { review: Review }): ReactElement {
   const journal = useJournal((whole) => whole);
-  const contents = reviewContents(journal, review);
-  const { goals, values } = contents;
-
-  const remove = async (): Promise<void> => {
-    const message = "Your assessments, goals and values stay as they are.";
-    if (await askToDelete("this review", message)) {
-      goBack("/summary");
-      await apply(deleteReview, review.id);
-    }
-  };
-
+  const { wheel, goals, values } = reviewContents(journal, review, useToday());
+  const caveat = closingCaveat(review);
+  const ofYear = review.frozen?.covers === "year";
   return (
     <ListPage
-      title={reviewTitle(review)}
-      action={<IconAction label="Delete review" icon="bin" onPress={remove} />}
+      title={reviewTitle(review, journal.reviews)}
+      action={
+        <IconAction
+          label={t`Delete review`}
+          icon="bin"
+          onPress={() => offerToDeleteReview(review.id)}
+        />
+      }
       data={goals}
       keyExtractor={(goal) => goal.id}
-      renderItem={({ item: { title, doneSteps = 0, steps } }) => (
+      renderItem={({ item }) => (
         <Panel rows>
-          <ListRow title={title} hint={steps ? progressText(doneSteps, steps) : undefined} />
+          <ListRow title={item.title} hint={reviewGoalText(review, item)} />
         </Panel>
       )}
     >
       <ReviewWords review={review} />
-      <Row wrap gap="section">
-        <NamedFigure label="Active goals" value={review.snapshot.activeGoalIds.length} />
-        <NamedFigure label="Steps done" value={review.snapshot.doneStepCount} />
-      </Row>
-      {!review.frozen && (
-        <AppText kind="hint">Names and meanings in this review show as they are today.</AppText>
-      )}
-      <ReviewWheel {...contents} />
+      <Column>
+        <Row wrap gap="section">
+          {reviewCounts(review).map((count) => (
+            <NamedFigure key={count.label} {...count} />
+          ))}
+        </Row>
+        {caveat ? <AppText kind="hint">{caveat}</AppText> : null}
+        {!review.frozen && (
+          <AppText kind="hint">{t`Names and meanings in this review show as they are today.`}</AppText>
+        )}
+      </Column>
+      <KeptWheel wheel={wheel} />
       {values.length > 0 && (
-        <Section title="Values">
+        <Section title={t`Values`}>
           <Panel>
-            {values.map(({ id, word, meaning }) => (
-              <Column key={id} gap="none">
-                <AppText kind="subheading">{word}</AppText>
-                {hasText(meaning) && <AppText>{meaning}</AppText>}
+            {values.map((value) => (
+              <Column key={value.id} gap="none">
+                <AppText kind="subheading">{valueWord(value)}</AppText>
+                {hasText(value.meaning) && <UserText kind="body">{value.meaning}</UserText>}
               </Column>
             ))}
           </Panel>
         </Section>
       )}
-      {goals.length > 0 && <Section title="Active goals" />}
+      {goals.length > 0 && <Section title={ofYear ? t`That year's goals` : t`Active goals`} />}
     </ListPage>
   );
 }
 
-function ReviewWords({ review: { comment, yearEnd } }: { review: Review }): ReactElement | null {
-  const written = [
-    ...YEAR_PROMPTS.map(({ field, label }) => ({ label, text: yearEnd?.[field] })),
-    { label: "Comment", text: comment },
-  ].filter(({ text }) => hasText(text));
+function ReviewWords({ review }: { review: Review }): ReactElement | null {
+  const comment = hasText(review.comment)
+    ? [{ label: t`In your words`, text: review.comment }]
+    : [];
+  const written = [...labelledAnswers(review), ...comment];
   if (written.length === 0) return null;
   return (
     <Panel featured>
       {written.map(({ label, text }) => (
         <Column key={label} gap="tight">
           <AppText kind="caps">{label}</AppText>
-          <AppText kind="words">{text}</AppText>
+          <UserText>{text}</UserText>
         </Column>
       ))}
     </Panel>
@@ -98,26 +112,32 @@ function ReviewWords({ review: { comment, yearEnd } }: { review: Review }): Reac
 
 const LARGEST_WHEEL = 380;
 
-function ReviewWheel({ areas, assessedOn, scoresLocked }: ReviewContents): ReactElement | null {
+function KeptWheel({ wheel }: { wheel: ReviewWheel }): ReactElement | null {
   const { pageWidth } = useWindowShape();
-  if (scoresLocked) {
-    const message = "This review's scores are from an earlier assessment. They are kept safe.";
-    return <ProLock feature="history" title="An earlier wheel" message={message} />;
+  if (wheel.state === "none") return null;
+  if (wheel.state === "locked") {
+    const message = t`This review's scores are from an earlier assessment. They are kept safe.`;
+    return (
+      <ProLock feature="history" title={t`An earlier wheel is part of Pro`} message={message} />
+    );
   }
-  if (areas.length === 0) return null;
+  if (wheel.state === "gone") {
+    return (
+      <Section title={t`Wheel`}>
+        <AppText>{t`The assessment behind this review has been deleted, so it has no wheel.`}</AppText>
+      </Section>
+    );
+  }
+  const date = wheel.assessedOn && (
+    <AppText kind="small" ink="soft">
+      {dateText(wheel.assessedOn)}
+    </AppText>
+  );
   return (
-    <Section title="Wheel" aside={assessedOn && dateText(assessedOn)}>
-      <LifeWheel slices={areas} size={Math.min(pageWidth, LARGEST_WHEEL)} />
-      <Panel>
-        {areas.map(({ id, name, color, score }) => (
-          <Row key={id} accessible role="group" aria-label={`${name}: ${scoreText(score)}`}>
-            <Dot colour={color} />
-            <AppText kind="strong" fill>
-              {name}
-            </AppText>
-            <AppText kind="figure">{scoreText(score)}</AppText>
-          </Row>
-        ))}
+    <Section title={t`Wheel`} aside={date}>
+      <LifeWheel slices={wheel.slices} size={Math.min(pageWidth, LARGEST_WHEEL)} figures />
+      <Panel rows>
+        <ScoreList slices={wheel.slices} />
       </Panel>
     </Section>
   );

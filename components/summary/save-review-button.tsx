@@ -1,18 +1,27 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
+import { Section } from "@/components/kit/panel";
 import { TextSheet } from "@/components/kit/text-sheet";
+import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { saveReview } from "@/lib/journal/reviews/reviews";
+import { todaysSnapshot } from "@/lib/journal/reviews/snapshot";
+import { dateText } from "@/lib/language/dates";
 import { apply, type Outcome } from "@/lib/state/apply";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { useAllows, useJournal } from "@/lib/state/journal-store";
 import { showMessage } from "@/lib/state/prompts";
+import { useToday } from "@/lib/state/surroundings";
 
 async function save(comment: string): Promise<Outcome> {
   const outcome = await apply(saveReview, comment);
   const onPress = (): void =>
     router.navigate(`/summary/review/${outcome.id}`, { withAnchor: true });
-  if (outcome.saved) showMessage("Review saved.", { label: "Open", onPress });
+  if (outcome.saved) showMessage(t`Review saved.`, { label: t`Open`, onPress });
   return outcome;
 }
 
@@ -20,21 +29,55 @@ export function SaveReviewButton(): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <ActionButton label="Save review" onPress={() => setOpen(true)} />
+      <ActionButton label={t`Save review`} onPress={() => setOpen(true)} />
       {open && (
         <TextSheet
-          title="Today's review"
-          label="Comment"
-          draft="review"
+          title={t`Today's review`}
+          label={t`What do you want to remember about this time?`}
+          draft={DRAFTS.review()}
           onSave={save}
           onClose={() => setOpen(false)}
         >
-          <AppText kind="hint">
-            Your latest wheel, active goals and values are kept as they are now. The comment is
-            optional.
-          </AppText>
+          <WhatIsKept />
         </TextSheet>
       )}
     </>
+  );
+}
+
+function WhatIsKept(): ReactElement {
+  const journal = useJournal((whole) => whole);
+  const { areas, assessedOn, goals, values } = todaysSnapshot(journal, useToday()).frozen;
+  const willLock = !useAllows("history") && areas.length > 0;
+  const date = assessedOn && dateText(assessedOn);
+  const [goalCount, valueCount] = [goals.length, values.length];
+  return (
+    <Section title={t`Kept with it`}>
+      <Row gap="loose">
+        {areas.length > 0 && <MiniWheel slices={areas} size={60} />}
+        <Column gap="none" fill>
+          <AppText>{date ? t`Your wheel of ${date}` : t`No wheel yet`}</AppText>
+          <AppText>
+            {plural(goalCount, {
+              0: "No active goals",
+              one: "# active goal and its progress",
+              other: "# active goals and their progress",
+            })}
+          </AppText>
+          <AppText>
+            {plural(valueCount, {
+              0: "No chosen values",
+              one: "# value, as you word it today",
+              other: "# values, as you word them today",
+            })}
+          </AppText>
+        </Column>
+      </Row>
+      {willLock && (
+        <AppText kind="hint">
+          {t`Once you rate again, seeing this review's wheel will need Pro. Your words, goals and values stay free to read.`}
+        </AppText>
+      )}
+    </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
@@ -10,7 +11,8 @@ import { Section } from "@/components/kit/panel";
 import type { AreaYear, YearFigures } from "@/lib/journal/year/figures";
 import { TREND_SIZE, trendPaths } from "@/lib/journal/year/trend-geometry";
 import { averageText } from "@/lib/language/figures";
-import { areaSentence, baselineText, shareText } from "@/lib/language/year";
+import { areaName } from "@/lib/language/names";
+import { areaSentence, baselineText, timesRatedText } from "@/lib/language/year";
 import { GAPS } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
 
@@ -18,7 +20,16 @@ import { useToday } from "@/lib/state/surroundings";
 export function AreaAverages({ figures }: { figures: YearFigures }): ReactElement {
   const baseline = baselineText(figures, useToday());
   return (
-    <Section title="Area by area" aside={baseline}>
+    <Section
+      title={t`Area by area`}
+      aside={
+        baseline && (
+          <AppText kind="small" ink="soft">
+            {baseline}
+          </AppText>
+        )
+      }
+    >
       <View>
         {figures.areas.map((row) => (
           <AreaRow
@@ -37,7 +48,7 @@ function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean
   const { row, figures, compared } = props;
   const styles = useStyles();
   const { largeText } = useWindowShape();
-  const share = shareText(row, figures);
+  const timesRated = timesRatedText(row, figures);
   return (
     <Row
       wrap
@@ -49,11 +60,11 @@ function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean
       <Row style={largeText ? styles.ownLine : styles.name}>
         <Dot colour={row.area.color} />
         <Column gap="none" fill>
-          <AppText kind="strong">{row.area.name}</AppText>
-          {share ? <AppText kind="hint">{share}</AppText> : null}
+          <AppText kind="strong">{areaName(row.area)}</AppText>
+          {timesRated ? <AppText kind="hint">{timesRated}</AppText> : null}
         </Column>
       </Row>
-      {figures.months > 1 && <TrendLine row={row} gappy={figures.months < 12} />}
+      {figures.months > 1 && <TrendLine row={row} hasGaps={figures.months < 12} />}
       <AppText kind="figure" align="right" style={styles.average}>
         {averageText(row.average)}
       </AppText>
@@ -69,10 +80,10 @@ function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean
 /** In a year with gaps, a ghost of the twelve months shows where a short line stands. */
 function TrendLine({
   row: { area, monthly },
-  gappy,
+  hasGaps,
 }: {
   row: AreaYear;
-  gappy: boolean;
+  hasGaps: boolean;
 }): ReactElement {
   const { width, height } = TREND_SIZE;
   const scale = useWindowShape().columnWidth < 320 ? 0.65 : 1;
@@ -90,7 +101,9 @@ function TrendLine({
       viewBox={`0 0 ${width} ${height}`}
       aria-hidden
     >
-      {gappy && <Rect width={width} height={height} rx={6} fill={area.color} fillOpacity={0.08} />}
+      {hasGaps && (
+        <Rect width={width} height={height} rx={6} fill={area.color} fillOpacity={0.08} />
+      )}
       {faint ? <Path {...pen} d={faint} strokeOpacity={0.45} /> : null}
       <Path {...pen} d={solid} strokeWidth={2.2} />
     </Svg>

@@ -1,39 +1,43 @@
+import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import * as v from "valibot";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
+import { DraftNotice } from "@/components/kit/draft-notice";
 import { Column } from "@/components/kit/flow";
 import { OwnWords } from "@/components/kit/own-words";
 import { Panel, Section } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
-import { YEAR_PROMPTS } from "@/lib/content/year-prompts";
-import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/schema/fields";
+import { yearOf } from "@/lib/journal/dates";
+import type { Review } from "@/lib/journal/schema";
 import {
-  answeredPrompts,
+  type AnswersState,
+  answersState,
+  CLOSING_PROMPTS,
   closeYear,
+  closingAnswers,
   closingReview,
-  type YearAnswers,
 } from "@/lib/journal/year/close-year";
+import { answersHeading, labelledAnswers, promptHint, promptLabel } from "@/lib/language/reviews";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
-import { draftSlot, readSlot, useDraft } from "@/lib/state/drafts";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { useDraft } from "@/lib/state/drafts/use-draft";
 import { useJournal } from "@/lib/state/journal-store";
 import { showMessage } from "@/lib/state/prompts";
+import { useToday } from "@/lib/state/surroundings";
 
-const ANSWERS = v.object({ keep: v.string(), letGo: v.string(), focus: v.string() });
-const UNANSWERED: YearAnswers = { keep: "", letGo: "", focus: "" };
-
-function useSavedAnswers(year: number): YearAnswers | undefined {
-  return useJournal((journal) => closingReview(journal.reviews, year)?.yearEnd);
+function useClosingReview(year: number): Review | undefined {
+  return useJournal((journal) => closingReview(journal.reviews, year));
 }
 
 export function LastYearsAnswers({ year }: { year: number }): ReactElement | null {
-  const answers = answeredPrompts(useSavedAnswers(year - 1));
+  const answers = labelledAnswers(useClosingReview(year - 1));
   if (answers.length === 0) return null;
   return (
-    <Section title={`Closing ${year - 1}, you wrote`}>
+    <Section title={answersHeading(year - 1)}>
       <Panel featured style={styles.card}>
         {answers.map((answer) => (
           <OwnWords key={answer.label} {...answer} />
@@ -44,48 +48,67 @@ export function LastYearsAnswers({ year }: { year: number }): ReactElement | nul
 }
 
 export function ClosingPrompts({ year }: { year: number }): ReactElement {
-  const saved = useSavedAnswers(year);
-  const slot = draftSlot(`year-end:${year}`, ANSWERS);
-  const [answers, change, clear] = useDraft(slot, saved ?? UNANSWERED);
-  const changed = YEAR_PROMPTS.some(({ field }) => answers[field].trim() !== saved?.[field].trim());
-  const fits = YEAR_PROMPTS.every(({ field }) => fitsLimit(answers[field], TEXT_LIMITS.prose));
-  const answered = answeredPrompts(answers).length > 0;
-  const save = async (): Promise<void> => {
-    const outcome = await apply(closeYear, { ...answers, year });
-    if (!outcome.saved) return;
-    // Words typed while the save was under way stay as the draft.
-    if (readSlot(slot) === answers) clear();
-    showMessage(`Your ${year} review is saved.`);
+  const review = useClosingReview(year);
+  const underWay = yearOf(useToday()) === year;
+  const draft = DRAFTS.yearEnd(year);
+  const { value: answers, change, save } = useDraft(draft, closingAnswers(review));
+  const state = answersState(answers, closingAnswers(review));
+  const hint = review ? closedHint(state) : openHint(state, underWay);
+  const nextYear = year + 1;
+  const saveAnswers = async (): Promise<void> => {
+    const { saved } = await save((typed) => apply(closeYear, { ...typed, year }));
+    if (saved) showMessage(t`Your ${year} review is saved.`);
   };
   return (
     <Panel style={styles.card}>
       <Column gap="tight">
-        <AppText kind="heading" level={2}>{`${year} in your own words`}</AppText>
-        <AppText>{`Answer any or all. They are kept with your reviews, and shown again when you look back on ${year + 1}.`}</AppText>
+        <AppText kind="heading" level={2}>{t`${year} in your own words`}</AppText>
+        <AppText>{t`Answer any or all. They are kept with your reviews, and shown again when you look back on ${nextYear}.`}</AppText>
       </Column>
-      {YEAR_PROMPTS.map(({ field, label, hint }) => (
+      <DraftNotice draft={draft} />
+      {CLOSING_PROMPTS.map((prompt) => (
         <TextField
-          key={field}
-          label={label}
-          placeholder={hint}
+          key={prompt}
+          label={promptLabel(prompt)}
+          placeholder={promptHint(prompt)}
           multiline
           lines={2}
-          value={answers[field]}
-          onChangeText={(text) => change({ ...answers, [field]: text })}
+          value={answers[prompt]}
+          onChangeText={(text) => change({ ...answers, [prompt]: text })}
         />
       ))}
-      <ActionButton label="Save review" disabled={!changed || !fits || !answered} onPress={save} />
-      {(saved || answered) && (
-        <AppText kind="hint" align="center">
-          {!answered
-            ? "A review needs one answer. To remove this one, delete it in Summary."
-            : changed
-              ? "Kept as a draft until you save it."
-              : "Saved with your reviews in Summary."}
-        </AppText>
-      )}
+      <Column>
+        <ActionButton label={t`Save review`} disabled={state !== "changed"} onPress={saveAnswers} />
+        {hint ? (
+          <AppText kind="hint" align="center">
+            {hint}
+          </AppText>
+        ) : null}
+        {review && (
+          <ActionButton
+            label={t`Open this review`}
+            tone="plain"
+            onPress={() => router.navigate(`/summary/review/${review.id}`)}
+          />
+        )}
+      </Column>
     </Panel>
   );
+}
+
+function openHint(state: AnswersState, underWay: boolean): string | undefined {
+  if (underWay) {
+    return t`The year isn't over. Saving keeps its figures as they are today. Until you save, your words are kept as a draft.`;
+  }
+  return state === "empty" ? undefined : t`Kept as a draft until you save it.`;
+}
+
+function closedHint(state: AnswersState): string {
+  if (state === "empty")
+    return t`A review needs one answer. To remove this one, open it and delete it.`;
+  return state === "saved"
+    ? t`Saved with your reviews in Summary.`
+    : t`Kept as a draft until you save it. Only the review's words will change.`;
 }
 
 const styles = StyleSheet.create({ card: { gap: GAPS.inset } });

@@ -1,7 +1,8 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { openCompare } from "@/components/history/check-in-actions";
+import { openCompare } from "@/components/history/assessment-actions";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
@@ -13,19 +14,31 @@ import type { Reflection } from "@/lib/journal/schema";
 import type { YearFigures } from "@/lib/journal/year/figures";
 import { largestMoves, type Move, wordsAbout } from "@/lib/journal/year/moves";
 import { changeWords } from "@/lib/language/figures";
-import { missingMoveSentence, moveSentence, moveTitle, reflectionParts } from "@/lib/language/year";
+import { areaName } from "@/lib/language/names";
+import {
+  missingMoveSentence,
+  moveSentence,
+  moveTitle,
+  reflectionParts,
+} from "@/lib/language/year-story";
 import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
 
 import { CardGrid } from "./card-grid";
 
-/** The areas that moved most from their first check-in to their last, in the user's own words. */
+/** The areas that moved most from their first assessment to their last, in the user's own words. */
 export function LargestMoves({ figures }: { figures: YearFigures }): ReactElement {
-  const moves = largestMoves(figures);
+  const moves = largestMoves(
+    figures,
+    useJournal((journal) => journal.questionAnswers),
+  );
   const missing = missingMoveSentence(moves);
-  const request = { from: figures.checkIns[0]?.item.id, to: figures.checkIns.at(-1)?.item.id };
+  const request = {
+    from: figures.assessments[0]?.item.id,
+    to: figures.assessments.at(-1)?.item.id,
+  };
   return (
-    <Section title="What moved most">
+    <Section title={t`What moved most`}>
       {moves.length > 0 && (
         <CardGrid>
           {[...groupedBy(moves, (move) => moveTitle(move, moves))].map(([title, tied]) => (
@@ -36,7 +49,7 @@ export function LargestMoves({ figures }: { figures: YearFigures }): ReactElemen
       {missing ? <AppText>{missing}</AppText> : null}
       <ActionButton
         tone="outline"
-        label="Compare first and last check-in"
+        label={t`Compare first and last assessment`}
         onPress={() => openCompare("summary", request)}
       />
     </Section>
@@ -59,7 +72,11 @@ function MovesCard(props: { title: string; moves: Move[]; year: number }): React
         ))}
       </Column>
       {told.every(({ words }) => words.length === 0) && (
-        <AppText kind="hint">{`Nothing written about ${moves.length > 1 ? "them" : "it"} in ${year}.`}</AppText>
+        <AppText kind="hint">
+          {moves.length > 1
+            ? t`Nothing written about these areas in ${year}.`
+            : t`Nothing written about this area in ${year}.`}
+        </AppText>
       )}
     </Panel>
   );
@@ -68,14 +85,14 @@ function MovesCard(props: { title: string; moves: Move[]; year: number }): React
 function AreaMove(props: { title: string; move: Move; words: Reflection[] }): ReactElement {
   const { title, move, words } = props;
   const { area, change } = move;
-  const label = `${title}: ${area.name}, ${changeWords(change)}. ${moveSentence(move)}`;
+  const label = `${title}: ${areaName(area)}, ${changeWords(change)}. ${moveSentence(move)}`;
   return (
     <>
       <Column gap="none" accessible role="group" aria-label={label}>
         <Row>
           <Dot colour={area.color} />
           <AppText kind="heading" fill>
-            {area.name}
+            {areaName(area)}
           </AppText>
           <ChangePill change={change} />
         </Row>

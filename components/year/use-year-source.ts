@@ -1,11 +1,12 @@
 import { useShallow } from "zustand/react/shallow";
 
-import type { YearSource } from "@/lib/journal/year/by-year";
+import { type YearSource, yearSourceOn } from "@/lib/journal/year/by-year";
 import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
 
 /** Only what a year's figures are made of, so that writing elsewhere does not redraw them. */
 export function useYearSource(): YearSource {
-  return useJournal(
+  const collections = useJournal(
     useShallow(({ assessments, lifeAreas, goals, steps }) => ({
       assessments,
       lifeAreas,
@@ -13,4 +14,5 @@ export function useYearSource(): YearSource {
       steps,
     })),
   );
+  return yearSourceOn(collections, useToday());
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -40,20 +41,25 @@ export function YearChoice({ year, onChoose }: YearChoiceProps): ReactElement {
         <Row gap="none" wrap style={styles.pills}>
           <View style={styles.pills}>
             <PillChoice
-              label="Year"
+              label={t`Year`}
               options={options.slice(start, start + count)}
               value={year}
               onChange={onChoose}
             />
           </View>
           {years.length > count && (
-            <IconAction label="All years" icon="down" onPress={() => setListing(true)} />
+            <IconAction label={t`All years`} icon="down" onPress={() => setListing(true)} />
           )}
         </Row>
       )}
       {listing && (
-        <Sheet title="All years" onClose={() => setListing(false)}>
-          <PillChoice label="All years" options={options} value={year} onChange={chooseFromList} />
+        <Sheet title={t`All years`} onClose={() => setListing(false)}>
+          <PillChoice
+            label={t`All years`}
+            options={options}
+            value={year}
+            onChange={chooseFromList}
+          />
         </Sheet>
       )}
     </Row>

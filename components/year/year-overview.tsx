@@ -1,7 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { EarlierWheelButton } from "@/components/history/earlier-wheel-button";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
@@ -10,9 +12,11 @@ import { NamedFigure } from "@/components/kit/marks";
 import { EmptyState, Panel } from "@/components/kit/panel";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { yearOf } from "@/lib/journal/dates";
+import { dayToAddIn } from "@/lib/journal/history/earlier-wheel";
+import { monthNumber } from "@/lib/journal/history/months";
 import { averageWheel, type YearFigures } from "@/lib/journal/year/figures";
 import { averageText } from "@/lib/language/figures";
-import { coverageSentence, headlineFigures, standings } from "@/lib/language/year";
+import { coverageSentence, headlineFigures, bestAndWeakest } from "@/lib/language/year";
 import { GAPS } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
 
@@ -34,17 +38,23 @@ export function YearOverview({ figures }: { figures: YearFigures }): ReactElemen
           <LifeWheel slices={averageWheel(figures)} size={size} figures show={averageText} />
         </Column>
       ) : (
-        <EmptyState title={coverage} message="A year's wheel is the average of its check-ins.">
+        <EmptyState title={coverage} message={t`A year's wheel is the average of its assessments.`}>
           {figures.year === yearOf(today) && (
             <ActionButton
-              label="Rate my areas"
+              label={t`Rate my areas`}
               onPress={() => router.push("/wheel/assess", { withAnchor: true })}
+            />
+          )}
+          {figures.year < yearOf(today) && (
+            <EarlierWheelButton
+              tab="summary"
+              day={dayToAddIn(monthNumber(`${figures.year}-12-01`), today)}
             />
           )}
         </EmptyState>
       )}
       <Totals figures={figures} />
-      {rated && <Standings figures={figures} />}
+      {rated && <BestAndWeakest figures={figures} />}
     </Column>
   );
 }
@@ -63,21 +73,18 @@ function Totals({ figures }: { figures: YearFigures }): ReactElement {
   );
 }
 
-function Standings({ figures }: { figures: YearFigures }): ReactElement {
-  const ends = standings(figures);
+function BestAndWeakest({ figures }: { figures: YearFigures }): ReactElement {
+  const ends = bestAndWeakest(figures);
   const stacked = useWindowShape().largeText || ends.some(({ text }) => text.length > SHORT_NAME);
   return (
     <Row wrap align="stretch">
-      {ends.map(({ label, text }) => (
-        <Panel
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${text}`}
-          style={[styles.standing, stacked ? styles.whole : styles.half]}
-        >
-          <AppText kind="hint">{label}</AppText>
-          <AppText kind="strong">{text}</AppText>
+      {ends.map(({ label, text, spoken, caveats }) => (
+        <Panel key={label} style={[styles.finding, stacked ? styles.whole : styles.half]}>
+          <View accessible role="group" aria-label={`${label}: ${spoken}`}>
+            <AppText kind="hint">{label}</AppText>
+            <AppText kind="strong">{text}</AppText>
+          </View>
+          {caveats.length > 0 && <AppText kind="hint">{caveats.join("\n")}</AppText>}
         </Panel>
       ))}
     </Row>
@@ -85,7 +92,7 @@ function Standings({ figures }: { figures: YearFigures }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  standing: { gap: 0, paddingVertical: GAPS.loose },
+  finding: { gap: 0, paddingVertical: GAPS.loose },
   half: { flexGrow: 1, flexBasis: "40%" },
   whole: { width: "100%" },
 });

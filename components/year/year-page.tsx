@@ -1,5 +1,7 @@
-import { type ReactElement, useDeferredValue } from "react";
+import { t } from "@lingui/core/macro";
+import type { ReactElement } from "react";
 
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { Column, SideBySide } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
@@ -25,14 +27,12 @@ export function YearPage({ asked, onChoose }: YearPageProps): ReactElement {
   const source = useYearSource();
   const year = openingYear(source, useToday(), asked);
   const figures = yearFigures(source, year);
-  // The story is long and starts out of view, so the first paint does not wait for it.
-  const story = useDeferredValue<typeof figures | null>(figures, null);
   // With large text the bar has room for its title only.
   const { largeText } = useWindowShape();
   const exportButton = <ExportPdfButton onExport={() => exportYearPdf(year)} />;
   const overview = <YearOverview figures={figures} />;
   return (
-    <Page title="Year in review" wide action={!largeText && exportButton}>
+    <Page title={t`Year in review`} wide action={!largeText && exportButton}>
       {largeText && exportButton}
       <Column>
         <YearChoice year={year} onChoose={onChoose} />
@@ -42,7 +42,9 @@ export function YearPage({ asked, onChoose }: YearPageProps): ReactElement {
           overview
         )}
       </Column>
-      {story && <YearStory key={story.year} figures={story} />}
+      <AfterFirstFrame key={year}>
+        <YearStory figures={figures} />
+      </AfterFirstFrame>
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,7 +7,8 @@ import { Column } from "@/components/kit/flow";
 import { OwnWords } from "@/components/kit/own-words";
 import { Panel, Section } from "@/components/kit/panel";
 import { valueChangesIn } from "@/lib/journal/year/value-changes";
-import { turnsSentence } from "@/lib/language/year";
+import { valueWord } from "@/lib/language/value-words";
+import { valueChangeText } from "@/lib/language/year-story";
 import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
 
@@ -17,14 +19,14 @@ export function YearValues({ year }: { year: number }): ReactElement | null {
   const changes = valueChangesIn({ values, chosenValues }, year);
   if (changes.length === 0) return null;
   return (
-    <Section title="Values taken up and let go">
+    <Section title={t`Values taken up and let go`}>
       <Panel style={styles.list}>
         {changes.map((change) => (
           <Column key={change.value.id} gap="none">
             <AppText kind="subheading" level={3}>
-              {change.value.word}
+              {valueWord(change.value)}
             </AppText>
-            <OwnWords label={turnsSentence(change)} text={change.meaning} />
+            <OwnWords label={valueChangeText(change)} text={change.meaning} />
           </Column>
         ))}
       </Panel>

@@ -1,132 +1,136 @@
-import { dayOf, yearOf } from "@/lib/journal/dates";
-import type { Reflection } from "@/lib/journal/schema";
-import { hasText } from "@/lib/journal/schema/fields";
-import { capitalised, countOf } from "@/lib/journal/wording";
-import type { Deed } from "@/lib/journal/year/deeds";
+import { plural, t } from "@lingui/core/macro";
+
+import { yearOf } from "@/lib/journal/dates";
+import type { LifeArea } from "@/lib/journal/schema";
 import type { AreaYear, MonthFigures, YearFigures } from "@/lib/journal/year/figures";
-import type { Move } from "@/lib/journal/year/moves";
-import type { ValueChange } from "@/lib/journal/year/value-changes";
 
 import { dateText, monthName } from "./dates";
-import { averageText, changeWords, scoreText } from "./figures";
+import { averageText } from "./figures";
+import { areaName, asHeading, isolated } from "./names";
 
-// What the screen and the PDF say about a year. Each sentence claims only what the figures show.
+// What the screen and the PDF say of a year's figures. Each sentence claims only what they show.
 
-export const HOW_FIGURES_ARE_MADE =
-  "An area's average is the plain mean of its ratings in the year, and the overall average is the mean of every score. An area that was not rated is left out, never counted as 0. Steps count in the year you ticked them.";
+export function howFiguresAreMade(): string {
+  return t`An area's average is the plain mean of its scores in the year, and the overall average is the mean of every score. An area that was not rated is left out, never counted as 0. Steps count in the year you ticked them.`;
+}
 
 /** "6 Jan": the year is the page's own. */
 export function dayText(day: string): string {
   return dateText(day, day);
 }
 
-/** How much stands behind the figures. */
-export function coverageSentence({ year, checkIns, months }: YearFigures, today: string): string {
-  const soFar = year === yearOf(today) ? " so far" : "";
-  const [first, second] = checkIns;
-  if (!first)
-    return year > yearOf(today) ? `${year} has not begun.` : `No check-ins in ${year}${soFar}.`;
-  if (!second) return `1 check-in${soFar}, on ${dayText(first.day)}. These are that day's scores.`;
-  return `${checkIns.length} check-ins in ${countOf(months, "month")}${soFar}.`;
+/** How many assessments the figures rest on. */
+export function coverageSentence(
+  { year, assessments, months }: YearFigures,
+  today: string,
+): string {
+  const underWay = year === yearOf(today);
+  const [first] = assessments;
+  if (!first) {
+    if (year > yearOf(today)) return t`${year} has not begun.`;
+    return underWay ? t`No assessments in ${year} so far.` : t`No assessments in ${year}.`;
+  }
+  const count = assessments.length;
+  if (count === 1) {
+    const date = dayText(first.day);
+    return underWay
+      ? t`1 assessment so far, on ${date}. These are that day's scores.`
+      : t`1 assessment, on ${date}. These are that day's scores.`;
+  }
+  return underWay
+    ? t`${plural(count, { one: "# assessment", other: "# assessments" })} in ${plural(months, { one: "# month", other: "# months" })} so far.`
+    : t`${plural(count, { one: "# assessment", other: "# assessments" })} in ${plural(months, { one: "# month", other: "# months" })}.`;
 }
 
 export function headlineFigures(figures: YearFigures): { label: string; value: string | number }[] {
-  const { checkIns, average, stepsDone, goalsMet } = figures;
+  const { assessments, average, stepsDone, goalsMet } = figures;
   return [
-    { label: "Check-ins", value: checkIns.length },
-    ...(average === undefined ? [] : [{ label: "Average", value: averageText(average) }]),
-    { label: "Steps done", value: stepsDone },
-    { label: "Goals met", value: goalsMet },
+    { label: t`Assessments`, value: assessments.length },
+    ...(average === undefined ? [] : [{ label: t`Average`, value: averageText(average) }]),
+    { label: t`Steps done`, value: stepsDone },
+    { label: t`Goals met`, value: goalsMet },
   ];
 }
 
+interface Finding {
+  label: string;
+  text: string;
+  /** `text` with no direction marks, for a screen reader. */
+  spoken: string;
+  /** One for each area named whose average rests on only some of the year's assessments. */
+  caveats: string[];
+}
+
+function findingOf(label: string, named: readonly LifeArea[], figures: YearFigures): Finding {
+  const names = named.map(areaName);
+  const total = figures.assessments.length;
+  const caveats = figures.areas
+    .filter((row) => named.includes(row.area) && row.scores.length < total)
+    .map((row) => {
+      const [area, rated] = [isolated(areaName(row.area)), row.scores.length];
+      return plural(total, {
+        one: `${area}: rated in ${rated} of # assessment`,
+        other: `${area}: rated in ${rated} of # assessments`,
+      });
+    });
+  return { label, text: names.map(isolated).join(", "), spoken: names.join(", "), caveats };
+}
+
 /** The best and the weakest areas, or the one statement that takes their place. */
-export function standings({
-  areas,
-  best,
-  weakest,
-}: YearFigures): { label: string; text: string }[] {
-  const [first, second] = areas;
+export function bestAndWeakest(figures: YearFigures): Finding[] {
+  const [first, second] = figures.areas;
   if (!first) return [];
-  if (best.length > 0) {
+  if (figures.best.length > 0) {
     return [
-      { label: "Best area", text: best.map(({ name }) => name).join(", ") },
-      { label: "Weakest area", text: weakest.map(({ name }) => name).join(", ") },
+      findingOf(t`Best area`, figures.best, figures),
+      findingOf(t`Weakest area`, figures.weakest, figures),
     ];
   }
-  const text = second
-    ? `All areas are equal, at ${averageText(first.average)}`
-    : `${first.area.name} is the only area rated`;
-  return [{ label: "No best or weakest", text }];
+  const average = averageText(first.average);
+  const text = second ? t`All areas are equal, at ${average}` : t`Only one area was rated`;
+  return [{ label: t`No best or weakest`, text, spoken: text, caveats: [] }];
 }
 
 /** Names what the areas' changes are measured against, if any has one. */
 export function baselineText({ year, areas }: YearFigures, today: string): string | undefined {
   if (areas.every(({ change }) => change === undefined)) return undefined;
-  return `${year === yearOf(today) ? "so far, " : ""}against ${year - 1}`;
+  const lastYear = year - 1;
+  return year === yearOf(today) ? t`so far, against ${lastYear}` : t`against ${lastYear}`;
 }
 
-/** Said only of an area that missed some of the year's check-ins. */
-export function shareText({ ratings }: AreaYear, { checkIns }: YearFigures): string | undefined {
-  return ratings.length < checkIns.length
-    ? `Rated in ${ratings.length} of ${checkIns.length}`
-    : undefined;
+/** Said only of an area that missed some of the year's assessments. */
+export function timesRatedText(
+  { scores }: AreaYear,
+  { assessments }: YearFigures,
+): string | undefined {
+  const [rated, total] = [scores.length, assessments.length];
+  if (rated === total) return undefined;
+  return t({ message: `Rated in ${rated} of ${total}`, comment: "Of the year's assessments" });
 }
 
-/** "Health: average 6.2, up 0.9 on 2025, from 12 ratings". */
-export function areaSentence({ area, average, change, ratings }: AreaYear, year: number): string {
-  const against =
-    change === undefined ? "" : `, ${changeWords(change, averageText)} on ${year - 1}`;
-  return `${area.name}: average ${averageText(average)}${against}, from ${countOf(ratings.length, "rating")}`;
+/** "Health: average 6.2, up 0.9 on 2025, from 12 scores". */
+export function areaSentence(row: AreaYear, year: number): string {
+  const { change } = row;
+  const [area, average, count] = [areaName(row.area), averageText(row.average), row.scores.length];
+  if (change === undefined) {
+    return t`${area}: average ${average}, from ${plural(count, { one: "# score", other: "# scores" })}`;
+  }
+  const [amount, lastYear] = [averageText(Math.abs(change)), year - 1];
+  if (change === 0) {
+    return t`${area}: average ${average}, unchanged on ${lastYear}, from ${plural(count, { one: "# score", other: "# scores" })}`;
+  }
+  return change > 0
+    ? t`${area}: average ${average}, up ${amount} on ${lastYear}, from ${plural(count, { one: "# score", other: "# scores" })}`
+    : t`${area}: average ${average}, down ${amount} on ${lastYear}, from ${plural(count, { one: "# score", other: "# scores" })}`;
 }
 
-/** "March: 2 check-ins, average 6.1". A month that is `ahead` has not been missed. */
-export function monthSentence({ month, checkIns, average }: MonthFigures, ahead = false): string {
-  return checkIns.length === 0
-    ? `${monthName(month)}: ${ahead ? "still to come" : "no check-in"}`
-    : `${monthName(month)}: ${countOf(checkIns.length, "check-in")}, average ${averageText(average)}`;
-}
-
-export function moveTitle({ change }: Move, moves: readonly Move[]): string {
-  const shared = moves.filter((move) => move.change === change).length > 1;
-  return `${shared ? "Joint largest" : "Largest"} ${change > 0 ? "rise" : "dip"}`;
-}
-
-export function moveSentence({ first, last }: Move): string {
-  const [from, to] = [first, last].map(({ score, day }) => `${scoreText(score)} (${dayText(day)})`);
-  const modes = " One was rated with sliders and the other by questions.";
-  return `From ${from} to ${to}.${first.mode === last.mode ? "" : modes}`;
-}
-
-/** Says so when there is no rise, or no dip, to name. */
-export function missingMoveSentence(moves: readonly Move[]): string | undefined {
-  const rose = moves.some(({ change }) => change > 0);
-  const dipped = moves.some(({ change }) => change < 0);
-  if (rose && dipped) return undefined;
-  const missing = rose ? "lower than" : dipped ? "higher than" : "different from";
-  return `No area's last rating is ${missing} its first.`;
-}
-
-/** The parts of a reflection that have words in them, each labelled with its day. */
-export function reflectionParts(reflection: Reflection): { label: string; text: string }[] {
-  const day = dayText(dayOf(reflection));
-  return [
-    { label: `${day} · Going well`, text: reflection.goingWell },
-    { label: `${day} · Want to change`, text: reflection.toChange },
-  ].filter(({ text }) => hasText(text));
-}
-
-/** "Taken up on 3 Mar, let go on 9 Oct". */
-export function turnsSentence({ turns }: ValueChange): string {
-  return capitalised(turns.map(({ turn, day }) => `${turn} on ${dayText(day)}`).join(", "));
-}
-
-export function deedTitle({ goal }: Deed): string {
-  return goal?.title ?? "Other steps";
-}
-
-/** "Met on 3 Mar · 4 steps done". */
-export function deedSentence({ metOn, steps }: Deed): string {
-  const done = steps.length > 0 && `${countOf(steps.length, "step")} done`;
-  return [metOn && `Met on ${dayText(metOn)}`, done].filter(Boolean).join(" · ");
+/** "March: 2 assessments, average 6.1". A month that is `ahead` has not been missed. */
+export function monthSentence(figures: MonthFigures, ahead = false): string {
+  const [month, count] = [asHeading(monthName(figures.month)), figures.assessments.length];
+  if (count === 0) return ahead ? t`${month}: still to come` : t`${month}: no assessment`;
+  const average = averageText(figures.average);
+  return plural(count, {
+    one: `${month}: # assessment, average ${average}`,
+    other: `${month}: # assessments, average ${average}`,
+  });
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { create } from "zustand";
 
 import { printDocument } from "@/lib/device/print";
@@ -20,7 +21,7 @@ async function exportPdf(write: (journal: Journal, today: string) => PdfDocument
   try {
     await printDocument(write(currentJournal(), localDateAt(new Date())));
   } catch {
-    showMessage("Couldn't export the PDF. Check that this device has free space, then try again.");
+    showMessage(t`Couldn't export the PDF. Check that this device has free space, then try again.`);
   } finally {
     usePdfExport.setState({ busy: false });
   }

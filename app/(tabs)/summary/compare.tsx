@@ -1,2 +1,7 @@
-// Also under Wheel. Each tab has its own route, so that Back returns to it.
-export { CompareScreen as default } from "@/components/compare/compare-screen";
+import type { ReactElement } from "react";
+
+import { CompareScreen } from "@/components/compare/compare-screen";
+
+export default function CompareRoute(): ReactElement {
+  return <CompareScreen tab="summary" />;
+}

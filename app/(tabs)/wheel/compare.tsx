@@ -1,1 +1,7 @@
-export { CompareScreen as default } from "@/components/compare/compare-screen";
+import type { ReactElement } from "react";
+
+import { CompareScreen } from "@/components/compare/compare-screen";
+
+export default function CompareRoute(): ReactElement {
+  return <CompareScreen tab="wheel" />;
+}

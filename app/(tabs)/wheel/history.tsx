@@ -1,12 +1,13 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
-import { CheckInsGate } from "@/components/history/check-ins-lock";
+import { HistoryGate } from "@/components/history/history-gate";
 import { HistoryPage } from "@/components/history/history-page";
 
 export default function HistoryRoute(): ReactElement {
   return (
-    <CheckInsGate feature="history" title="History">
+    <HistoryGate feature="history" title={t`History`}>
       <HistoryPage />
-    </CheckInsGate>
+    </HistoryGate>
   );
 }

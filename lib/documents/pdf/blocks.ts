@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 
 import { hasText } from "@/lib/journal/schema/fields";
+import { dateText } from "@/lib/language/dates";
 
 import { type Content, type Markup, markup } from "./markup";
 
@@ -25,6 +26,11 @@ export function section(title: string, entries: readonly Markup[]): Markup {
 
 export function hint(text: Content): Markup {
   return markup`<p class="hint">${text}</p>`;
+}
+
+/** Which app made the document, and when. */
+export function imprint(today: string): string {
+  return ["Wheel Life", dateText(today)].join(", ");
 }
 
 /** A run of empty lines prints as one, since enough of them would make an empty page. */

@@ -2,6 +2,7 @@ import fc from "fast-check";
 
 import type { Journal } from "@/lib/journal/schema";
 import { closeYear } from "@/lib/journal/year/close-year";
+import { currentRegion, setRegion } from "@/lib/language/region";
 import { edited, NEW_JOURNAL, threeYears, withPro } from "@/testing/journals";
 
 import { section } from "./blocks";
@@ -58,7 +59,7 @@ test("the year has its figures and its story", () => {
     "Closing 2026, you wrote",
   ]);
   const text = textOf(body.html);
-  expect(text).toContain("14 check-ins in 12 months.");
+  expect(text).toContain("14 assessments in 12 months.");
   expect(text).toContain("against 2025 Health 4.4 −0.5 Career 8.5 −0.8");
   expect(text).toContain(
     "Average 5.6 Steps done 17 Goals met 2 Best area Personal Growth Weakest area Environment",
@@ -68,14 +69,33 @@ test("the year has its figures and its story", () => {
   ]);
 });
 
-test("a printed wheel has its figures, so an unrated area does not read as 0", () => {
+test("a printed wheel has the areas that were rated, active or not, each with its figure", () => {
   const figures = (html: string) => [...html.matchAll(/>([^<]*)<\/text>/g)].map(([, text]) => text);
-  const [health, career] = JOURNAL.lifeAreas;
-  const scores = { [health.id]: 0, [career.id]: 7.5 };
-  const assessments = [{ ...JOURNAL.assessments[0], scores }];
-  const summary = summaryDocument({ ...JOURNAL, assessments }, TODAY);
-  expect(figures(summary.body.html).slice(0, 3)).toEqual(["0", "7.5", "–"]);
+  const [health] = JOURNAL.lifeAreas;
+  const inactive = JOURNAL.lifeAreas.find(({ active }) => !active);
+  const assessments = [
+    { ...JOURNAL.assessments[0], scores: { [health.id]: 0, [inactive.id]: 7.5 } },
+  ];
+  const { html } = summaryDocument({ ...JOURNAL, assessments }, TODAY).body;
+  expect(figures(html)).toEqual(["0", "7.5"]);
+  expect(textOf(html)).toContain("out of 10 Health 0 Making things 7.5 My values");
   expect(figures(yearDocument(JOURNAL, 2026, TODAY).body.html).slice(0, 2)).toEqual(["4.4", "8.5"]);
+});
+
+test("closing an old year does not make it the summary's latest review", () => {
+  const journal = edited(JOURNAL, closeYear, { year: 2024, keep: "Swims", letGo: "", focus: "" });
+  const reviews = journal.reviews.filter(({ yearEnd }) => yearEnd);
+  expect(textOf(summaryDocument({ ...journal, reviews }, TODAY).body.html)).toContain(
+    "Latest review Closing 2026 Steps done: 17 · Goals met: 2",
+  );
+});
+
+test("a page names the language that it is written in", () => {
+  const region = currentRegion();
+  setRegion({ ...region, locale: "ja-JP" });
+  const html = pageHtml(summaryDocument(NEW_JOURNAL, TODAY));
+  setRegion(region);
+  expect(html).toContain('<html lang="ja-JP">');
 });
 
 test("an empty journal gets no empty headings", () => {
@@ -84,8 +104,8 @@ test("an empty journal gets no empty headings", () => {
     yearDocument(NEW_JOURNAL, 2026, TODAY),
   ];
   expect(headings(summary.body.html + year.body.html)).toEqual([]);
-  expect(summary.body.html).toContain("No ratings, values, goals or reviews yet.");
-  expect(year.body.html).toContain("No check-ins in 2026.");
+  expect(summary.body.html).toContain("No assessments, values, goals or reviews yet.");
+  expect(year.body.html).toContain("No assessments in 2026.");
 });
 
 test("a short entry stays on one page with its heading, and a long one may run on", () => {

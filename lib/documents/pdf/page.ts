@@ -1,3 +1,4 @@
+import { currentRegion } from "@/lib/language/region";
 import { lookFor } from "@/lib/look/look";
 
 import { type Markup, markup } from "./markup";
@@ -22,9 +23,9 @@ const STYLES = markup`
 body { font: 10.5pt/1.45 system-ui, sans-serif; color: ${strong}; overflow-wrap: anywhere }
 h1 { font-size: 24pt; line-height: 1.2; color: ${accent} }
 h2 { margin: 20pt 0 8pt; padding-bottom: 3pt; border-bottom: 0.75pt solid ${hairline}; font-size: 14pt }
-h3 { font-size: 11.5pt; text-align: left }
+h3 { font-size: 11.5pt }
 h2, h3, .passage .hint { break-after: avoid }
-h3, .words { unicode-bidi: plaintext }
+h3, .words { unicode-bidi: plaintext; text-align: start }
 table { width: 100%; border-collapse: collapse }
 td, th { padding: 3pt 0 3pt 8pt; text-align: left; font-weight: normal }
 td:first-child, th:first-child { padding-left: 0 }
@@ -59,7 +60,7 @@ const PAGE_NUMBER = markup`@bottom-center { content: counter(page); font: 8.5pt 
 /** The whole page. Its policy lets it load and run nothing. */
 export function pageHtml({ name, body }: PdfDocument, margin = PAGE_MARGIN): string {
   return markup`<!doctype html>
-<html lang="en">
+<html lang="${currentRegion().locale}">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">

@@ -1,16 +1,10 @@
-import {
-  NAME_HEIGHT,
-  namePlace,
-  radiusWithNames,
-  reachOf,
-  spokesPath,
-  wedgePath,
-} from "@/lib/journal/wheel/geometry";
+import { NAME_HEIGHT, namePlace, radiusWithNames, spokesPath } from "@/lib/journal/wheel/geometry";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { FIGURE_SIZE, figureOn } from "@/lib/journal/wheel/wedge-figure";
+import { wedgeShapes } from "@/lib/journal/wheel/wedge-shapes";
 import { TREND_SIZE, trendPaths } from "@/lib/journal/year/trend-geometry";
-import type { FigureText } from "@/lib/language/figures";
-import { figureOrDash } from "@/lib/language/figures";
+import { type FigureText, scoreText } from "@/lib/language/figures";
+import { areaName } from "@/lib/language/names";
 import { inkOn, tinted } from "@/lib/look/colour";
 
 import { type Markup, markup } from "./markup";
@@ -21,21 +15,27 @@ import { PAPER_LOOK } from "./page";
 const WHITE = "#FFFFFF";
 const WHEEL_SIZE = 320;
 
-/** A wheel with no names. With no slices it is an empty disc. */
+/** A wheel with no names, of the areas that were rated. With none it is a hollow ring. */
 export function wheelShapes(slices: readonly Slice[], size: number, radius = size / 2): Markup {
   const count = slices.length;
-  const wedges = slices.map(({ color, score }, index) => [
-    markup`<path d="${wedgePath(index, count, radius)}" fill="${tinted(WHITE, color, 0.15)}"/>`,
-    score
-      ? markup`<path d="${wedgePath(index, count, reachOf(score, radius))}" fill="${color}"/>`
-      : "",
-  ]);
-  return markup`<svg width="${size}" height="${size}" viewBox="${-size / 2} ${-size / 2} ${size} ${size}"><circle r="${radius}" fill="${PAPER_LOOK.well}"/>${wedges}<path d="${spokesPath(count, radius)}" stroke="${WHITE}" stroke-width="${Math.max(1, radius / 50)}"/></svg>`;
+  const wedges = slices.map(({ color, score }, index) => {
+    const { ghost, fill } = wedgeShapes(index, count, radius, score);
+    return markup`<path d="${ghost}" fill="${tinted(WHITE, color, 0.15)}"/><path d="${fill}" fill="${color}"/>`;
+  });
+  const shapes =
+    count === 0
+      ? markup`<circle r="${radius - 1}" fill="none" stroke="${PAPER_LOOK.quiet}" stroke-dasharray="1 4"/>`
+      : markup`${wedges}<path d="${spokesPath(count, radius)}" stroke="${WHITE}" stroke-width="${Math.max(1, radius / 50)}"/>`;
+  return markup`<svg width="${size}" height="${size}" viewBox="${-size / 2} ${-size / 2} ${size} ${size}">${shapes}</svg>`;
 }
 
-function wedgeFigures(slices: readonly Slice[], radius: number, show?: FigureText): Markup {
+function wedgeFigures(
+  slices: readonly Slice[],
+  radius: number,
+  show: FigureText = scoreText,
+): Markup {
   const figures = slices.map(({ color, score }, index) => {
-    const text = figureOrDash(score, show);
+    const text = show(score);
     const { x, y, inside } = figureOn({ index, count: slices.length, radius, score }, text);
     return markup`<text x="${Math.round(WHEEL_SIZE / 2 + x)}" y="${Math.round(WHEEL_SIZE / 2 + y)}" dy="0.35em" fill="${inside ? inkOn(color) : PAPER_LOOK.strong}">${text}</text>`;
   });
@@ -44,11 +44,11 @@ function wedgeFigures(slices: readonly Slice[], radius: number, show?: FigureTex
 
 function namedWheel(slices: readonly Slice[], show?: FigureText): Markup {
   const radius = radiusWithNames(WHEEL_SIZE, slices.length);
-  const names = slices.map(({ name }, index) => {
+  const names = slices.map((slice, index) => {
     const { x, y, width, degrees } = namePlace(index, slices.length, radius);
     const left = Math.round((WHEEL_SIZE - width) / 2 + x);
     const top = Math.round((WHEEL_SIZE - NAME_HEIGHT) / 2 + y);
-    return markup`<span dir="auto" style="left:${left}px;top:${top}px;width:${Math.floor(width)}px;transform:rotate(${degrees}deg)">${name}</span>`;
+    return markup`<span dir="auto" style="left:${left}px;top:${top}px;width:${Math.floor(width)}px;transform:rotate(${degrees}deg)">${areaName(slice)}</span>`;
   });
   return markup`<div class="wheel">${wheelShapes(slices, WHEEL_SIZE, radius)}${wedgeFigures(slices, radius, show)}${names}</div>`;
 }
@@ -63,8 +63,8 @@ export function wheelWithRows(
   return markup`<div class="beside whole">${namedWheel(slices, show)}<div>${caption}<table class="areas">${rows}</table></div></div>`;
 }
 
-export function areaName({ name, color }: Pick<Slice, "name" | "color">): Markup {
-  return markup`<svg width="14" height="9"><circle cx="4.5" cy="4.5" r="4.5" fill="${color}"/></svg><bdi>${name}</bdi>`;
+export function nameWithDot(area: Pick<Slice, "id" | "name" | "color">): Markup {
+  return markup`<svg width="14" height="9"><circle cx="4.5" cy="4.5" r="4.5" fill="${area.color}"/></svg><bdi>${areaName(area)}</bdi>`;
 }
 
 export function trendLine(monthly: readonly (number | undefined)[], color: string): Markup {

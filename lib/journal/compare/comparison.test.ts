@@ -4,8 +4,8 @@ import { caveats, rowLabel, summarySentence } from "@/lib/language/compare";
 import { someAssessments } from "@/testing/arbitrary-assessments";
 import { assessmentOn, TWELVE_AREAS } from "@/testing/journals";
 
-import { byLargestChange, comparisonOf } from "./comparison";
-import { checkInsOf } from "../history/check-ins";
+import { byLargestChange, comparisonOf, methodsDiffer } from "./comparison";
+import { datedAssessments } from "../history/assessments";
 import { DEFAULT_AREAS } from "../schema/blank";
 
 // The reference works on decimal text and finds a mean by trying every candidate.
@@ -41,7 +41,7 @@ test("a comparison agrees with a naive reference, and skips areas that are gone"
 
 function compared(before, after, [from, to] = ["2026-01-04", "2026-04-06"], mode = "slider") {
   const assessments = [assessmentOn(from, before), { ...assessmentOn(to, after), mode }];
-  const [earlier, later] = checkInsOf({ assessments });
+  const [earlier, later] = datedAssessments({ assessments });
   return [{ earlier, later }, comparisonOf(DEFAULT_AREAS, earlier, later).rows];
 }
 
@@ -58,28 +58,36 @@ test("rows sort by the size of their change, with ties in wheel order and unmatc
 });
 
 test.each([
-  [
-    [1, 1, 5, 5],
-    [2, 2, 4, 5],
-    "2026-04-06",
-    "In three months, two areas rose, one dipped and one held.",
-  ],
-  [[5, 5], [4], "2026-01-05", "In one day, one area dipped."],
-  [[5, 5], [5, 5], "2026-01-04", "Within one day, two areas held."],
-  [[5], [6], "2027-01-02", "In one year, one area rose."],
-  [[5], [6], "2028-03-04", "In two years and two months, one area rose."],
+  [[1, 1, 5, 5], [2, 2, 4, 5], "2026-04-06", "3 months apart. 2 areas rose, 1 dipped and 1 held."],
+  [[5, 5], [4], "2026-01-05", "1 day apart. 1 area dipped."],
+  [[5, 5], [5, 5], "2026-01-04", "On the same day. 2 areas held."],
+  [[5], [6], "2027-01-02", "1 year apart. 1 area rose."],
+  [[5], [6], "2028-03-04", "2 years and 2 months apart. 1 area rose."],
+  [[5, 5], [6, 4], "2026-01-31", "27 days apart. 1 area rose and 1 dipped."],
+  [[5, 5], [6, 5], "2026-02-01", "1 month apart. 1 area rose and 1 held."],
+  [[5, 5], [4, 5], "2026-02-04", "1 month apart. 1 area dipped and 1 held."],
   [[5], [undefined, 6], "2026-02-04", "These two assessments have no area in common."],
 ])("%j to %j by %s reads: %s", (before, after, to, sentence) => {
   expect(summarySentence(...compared(before, after, ["2026-01-04", to]))).toBe(sentence);
 });
 
 test("different methods and areas rated once are pointed out, and nothing else is", () => {
-  expect(caveats(...compared([5, 5], [6, 6]))).toEqual([]);
+  const caveatsOf = ([pair, rows]) => caveats(pair, rows, methodsDiffer([], pair, rows));
+  expect(caveatsOf(compared([5, 5], [6, 6]))).toEqual([]);
   expect(
-    caveats(...compared([0, 5, 5], [undefined, undefined, 5, 1], undefined, "questions")),
+    caveatsOf(compared([0, 5, 5], [undefined, undefined, 5, 1], undefined, "questions")),
   ).toEqual([
-    expect.stringContaining("the earlier one with sliders and the later one with questions"),
-    "Health and Career were rated only in the earlier one.",
-    "Relationships was rated only in the later one.",
+    expect.stringContaining("scores from sliders beside scores from questions"),
+    "Rated only in the earlier one: Health and Career.",
+    "Rated only in the later one: Relationships.",
   ]);
+});
+
+test("a right-to-left name is isolated in a sentence, and bare in a label", () => {
+  const [pair, [row]] = compared([5], []);
+  const renamed = { ...row, area: { ...row.area, name: "בריאות" } };
+  expect(caveats(pair, [renamed], false)).toEqual([
+    "Rated only in the earlier one: \u2068בריאות\u2069.",
+  ]);
+  expect(rowLabel(renamed)).toBe("בריאות: 5 to not rated");
 });

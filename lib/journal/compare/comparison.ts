@@ -1,4 +1,6 @@
-import type { Assessment, LifeArea } from "../schema";
+import { methodForArea } from "../history/methods";
+import type { Assessment, Journal, LifeArea } from "../schema";
+import type { Pair } from "./pairs";
 import { meanScore, scoreChange } from "../wheel/scores";
 
 /** A score that is missing means "not rated", and then there is no change either. */
@@ -56,4 +58,17 @@ export function comparisonOf(
 export function byLargestChange(rows: readonly AreaChange[]): AreaChange[] {
   const size = ({ change }: AreaChange): number => (change === undefined ? -1 : Math.abs(change));
   return [...rows].sort((a, b) => size(b) - size(a));
+}
+
+/** Whether any area that both rated has a slider's score on one side and an answered one on the other. */
+export function methodsDiffer(
+  answers: Journal["questionAnswers"],
+  { earlier, later }: Pair,
+  rows: readonly AreaChange[],
+): boolean {
+  return rows.some(
+    ({ area, change }) =>
+      change !== undefined &&
+      methodForArea(answers, earlier, area.id) !== methodForArea(answers, later, area.id),
+  );
 }

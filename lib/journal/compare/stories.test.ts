@@ -1,18 +1,18 @@
 import { assessmentOn, NEW_JOURNAL, testId } from "@/testing/journals";
 
 import { excerptOf, storiesBetween } from "./stories";
-import { checkInsOf } from "../history/check-ins";
+import { datedAssessments } from "../history/assessments";
 import { DEFAULT_AREAS } from "../schema/blank";
 
 const [health, career] = DEFAULT_AREAS;
 const assessments = ["2026-01-10", "2026-02-10", "2026-03-10"].map((day) =>
   assessmentOn(day, [5, 5]),
 );
-const [earlier, middle, later] = checkInsOf({ assessments });
+const [earlier, middle, later] = datedAssessments({ assessments });
 const storyIn = (records) =>
   storiesBetween({ ...NEW_JOURNAL, assessments, ...records }, { earlier, later })(health.id);
 
-test("the words at a date are those linked to it, or written that day with no live link", () => {
+test("the words at a date are those written that day, or linked to it from a day with no assessment", () => {
   const reflection = (goingWell, localDate, assessmentId, areaId = health.id) => ({
     ...{ goingWell, localDate, assessmentId, areaId },
     ...{ toChange: " ", feeling: "", createdAt: `${localDate}T13:00:00.000Z` },
@@ -23,13 +23,14 @@ test("the words at a date are those linked to it, or written that day with no li
       reflection("unlinked", "2026-01-10"),
       reflection("", "2026-01-10", earlier.id),
       reflection("unlinked, another day", "2026-01-11"),
-      reflection("the middle one's", "2026-03-10", middle.id),
+      reflection("written before rating", "2026-03-10", middle.id),
+      reflection("the middle one's", "2026-02-10", earlier.id),
       reflection("lost link", "2026-03-10", testId(404)),
       reflection("another area", "2026-03-10", later.id, career.id),
     ],
   });
   expect(before.map((each) => each.goingWell)).toEqual(["unlinked", "a week on"]);
-  expect(after.map((each) => each.goingWell)).toEqual(["lost link"]);
+  expect(after.map((each) => each.goingWell)).toEqual(["written before rating", "lost link"]);
 });
 
 test("steps count from just after the earlier assessment up to the later one", () => {
@@ -54,6 +55,17 @@ test("steps count from just after the earlier assessment up to the later one", (
     ],
   });
   expect(steps.map(({ text }) => text)).toEqual(["first evening", "between", "last morning"]);
+});
+
+test("a step ticked between rating and replacing falls before that assessment, and only there", () => {
+  const replaced = { ...middle, ratedAt: "2026-02-10T20:00:00.000Z" };
+  const goals = [{ id: "run", title: "Run", areaId: health.id }];
+  const steps = [
+    { goalId: "run", done: true, doneAt: "2026-02-10T15:00:00.000Z", doneLocalDate: "2026-02-10" },
+  ];
+  const between = (pair) => storiesBetween({ ...NEW_JOURNAL, goals, steps }, pair)(health.id).steps;
+  expect(between({ earlier, later: replaced })).toHaveLength(1);
+  expect(between({ earlier: replaced, later })).toEqual([]);
 });
 
 test("an excerpt leads with what was going well on the higher side, or with what there is", () => {

@@ -1,6 +1,7 @@
 import { groupedBy } from "../collections";
 import { compareInstants, compareText, doneDayOf } from "../dates";
-import { type CheckIn, reflectionsWith } from "../history/check-ins";
+import type { DatedAssessment } from "../history/assessments";
+import { reflectionsWith } from "../history/reflections";
 import type { Journal, Reflection, Step } from "../schema";
 import { type Pair, SIDES } from "./pairs";
 
@@ -12,17 +13,18 @@ export interface DoneStep {
 }
 
 /** What lies behind one area's two scores. Each list is oldest first. */
-export interface AreaStory extends Record<keyof Pair, Reflection[]> {
+export interface ChangeStory extends Record<keyof Pair, Reflection[]> {
   steps: DoneStep[];
 }
 
 type Sources = Pick<Journal, "assessments" | "reflections" | "goals" | "steps">;
 
-/** On a check-in's own day the time decides, so a step falls between only one pair of neighbours. */
-function doneAfter(checkIn: CheckIn, step: Step): boolean {
+/** On an assessment's own day the time decides, so a step falls between only one pair of neighbours. */
+function doneAfter(assessment: DatedAssessment, step: Step): boolean {
   const day = doneDayOf(step) ?? "";
-  if (day !== checkIn.day) return day > checkIn.day;
-  return step.doneAt !== undefined && compareInstants(step.doneAt, checkIn.createdAt) > 0;
+  if (day !== assessment.day) return day > assessment.day;
+  const ratedAt = assessment.ratedAt ?? assessment.createdAt;
+  return step.doneAt !== undefined && compareInstants(step.doneAt, ratedAt) > 0;
 }
 
 function stepsBetween({ goals, steps }: Sources, pair: Pair): (DoneStep & { areaId: string })[] {
@@ -59,7 +61,7 @@ export function passagesOf(reflection: Reflection): Passage[] {
  * One passage from each side that has any. A dip sets what was going well beside what the user now
  * wants to change, and anything else sets the earlier wish beside what is going well now.
  */
-export function excerptOf(story: AreaStory, change = 0): (Passage & { side: keyof Pair })[] {
+export function excerptOf(story: ChangeStory, change = 0): (Passage & { side: keyof Pair })[] {
   return SIDES.flatMap((side) => {
     const higher = side === (change < 0 ? "earlier" : "later");
     const passages = story[side].flatMap(passagesOf);
@@ -69,15 +71,15 @@ export function excerptOf(story: AreaStory, change = 0): (Passage & { side: keyo
   });
 }
 
-export function reflectionCount({ earlier, later }: AreaStory): number {
+export function reflectionCount({ earlier, later }: ChangeStory): number {
   return earlier.length + later.length;
 }
 
 /** Reads the journal once, and then gives any area's story. */
-export function storiesBetween(journal: Sources, pair: Pair): (areaId: string) => AreaStory {
-  const wordsAt = (checkIn: CheckIn): Map<string, Reflection[]> =>
+export function storiesBetween(journal: Sources, pair: Pair): (areaId: string) => ChangeStory {
+  const wordsAt = (assessment: DatedAssessment): Map<string, Reflection[]> =>
     groupedBy(
-      reflectionsWith(journal, checkIn).filter((each) => passagesOf(each).length > 0),
+      reflectionsWith(journal, assessment.id).filter((each) => passagesOf(each).length > 0),
       ({ areaId }) => areaId,
     );
   const earlier = wordsAt(pair.earlier);

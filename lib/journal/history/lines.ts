@@ -24,12 +24,12 @@ export function areaLines(
 
 /** Each is drawn from its centre. */
 const SHAPES: ((r: number) => string)[] = [
-  (r) => `m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`,
-  (r) => `m${-r} ${-r}h${2 * r}v${2 * r}h${-2 * r}z`,
-  (r) => `m0 ${-r}l${r} ${2 * r}h${-2 * r}z`,
-  (r) => `m0 ${-r}l${r} ${r}l${-r} ${r}l${-r} ${-r}z`,
-  (r) => `m0 ${r}l${r} ${-2 * r}h${-2 * r}z`,
-  (r) => `m${-r} ${-r}l${2 * r} ${2 * r}m0 ${-2 * r}l${-2 * r} ${2 * r}`,
+  (r) => `m${-r},0a${r},${r},0,1,0,${2 * r},0a${r},${r},0,1,0,${-2 * r},0z`,
+  (r) => `m${-r},${-r}h${2 * r}v${2 * r}h${-2 * r}z`,
+  (r) => `m0,${-r}l${r},${2 * r}h${-2 * r}z`,
+  (r) => `m0,${-r}l${r},${r}l${-r},${r}l${-r},${-r}z`,
+  (r) => `m0,${r}l${r},${-2 * r}h${-2 * r}z`,
+  (r) => `m${-r},${-r}l${2 * r},${2 * r}m0,${-2 * r}l${-2 * r},${2 * r}`,
 ];
 
 export function markerShape(marker: number, radius: number): string {
@@ -57,4 +57,20 @@ export function linePaths(
     points += `M${place}${shape}`;
   });
   return { line, points };
+}
+
+/** SVG paths for a rule at each of `ys` and an upright at each tick, and for the frame round them. */
+export function gridPaths(
+  left: number,
+  right: number,
+  ys: readonly number[],
+  ticks: readonly { x: number }[],
+): { grid: string; frame: string } {
+  const [top, bottom] = [Math.min(...ys), Math.max(...ys)];
+  const rules = ys.map((y) => `M${left},${y}H${right}`);
+  const uprights = ticks.map(({ x }) => `M${x},${top}V${bottom}`);
+  return {
+    grid: [...rules, ...uprights].join(""),
+    frame: `M${left},${top}H${right}V${bottom}H${left}z`,
+  };
 }

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { colour, plainDate, prose, score, timestamp, uuid, wholeNumber } from "./fields";
+import { colour, oneOf, plainDate, prose, score, timestamp, uuid, wholeNumber } from "./fields";
 
 export const review = v.object({
   id: uuid,
@@ -16,10 +16,18 @@ export const review = v.object({
   /** What the review showed when it was saved, so that later edits do not rewrite it. */
   frozen: v.optional(
     v.object({
+      /** Whose steps and goals it holds: all time's, or the closed year's. 1.0.0 stored neither. */
+      covers: v.optional(oneOf(["allTime", "year"])),
       assessedOn: v.optional(plainDate),
       areas: v.array(v.object({ id: uuid, name: prose, color: colour, score: v.optional(score) })),
       goals: v.array(
-        v.object({ id: uuid, title: prose, doneSteps: wholeNumber(0), steps: wholeNumber(0) }),
+        v.object({
+          id: uuid,
+          title: prose,
+          doneSteps: wholeNumber(0),
+          steps: wholeNumber(0),
+          metOn: v.optional(plainDate),
+        }),
       ),
       values: v.array(v.object({ id: uuid, word: prose, meaning: prose })),
     }),

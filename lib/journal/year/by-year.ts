@@ -1,4 +1,4 @@
-import { assessmentsInOrder } from "../assessment/lookups";
+import { assessmentsInOrder, assessmentsSoFar } from "../assessment/lookups";
 import { groupedBy, memoized } from "../collections";
 import { goalMetOn } from "../compass/lookups";
 import { dayOf, doneDayOf, monthOf, yearOf } from "../dates";
@@ -26,7 +26,7 @@ function datedIn<Item>(year: number, dayOfItem: DayOf<Item>, items?: Item[]): On
 
 const tickedOn: DayOf<Step> = (step) => (step.done ? doneDayOf(step) : undefined);
 
-const checkInsByYear = memoized((list: Journal["assessments"]) =>
+const assessmentsByYear = memoized((list: Journal["assessments"]) =>
   byYear(assessmentsInOrder(list), dayOf),
 );
 
@@ -39,9 +39,14 @@ const goalsByYear = memoized((goals: Journal["goals"]) =>
 
 export type YearSource = Pick<Journal, "assessments" | "lifeAreas" | "goals" | "steps">;
 
+/** What a year's figures are made of. An assessment that is dated ahead counts in none. */
+export function yearSourceOn(journal: YearSource, today: string): YearSource {
+  return { ...journal, assessments: assessmentsSoFar(journal.assessments, today) };
+}
+
 /** Oldest first. */
-export function checkInsIn(source: YearSource, year: number): OnDay<Assessment>[] {
-  return datedIn<Assessment>(year, dayOf, checkInsByYear(source.assessments).get(year));
+export function assessmentsIn(source: YearSource, year: number): OnDay<Assessment>[] {
+  return datedIn<Assessment>(year, dayOf, assessmentsByYear(source.assessments).get(year));
 }
 
 export function stepsDoneIn(source: YearSource, year: number): OnDay<Step>[] {
@@ -60,7 +65,7 @@ export function goalsMetIn({ goals, steps }: YearSource, year: number): OnDay<Go
 
 function yearsWithFigures({ assessments, goals, steps }: YearSource): number[] {
   return [
-    ...checkInsByYear(assessments).keys(),
+    ...assessmentsByYear(assessments).keys(),
     ...stepsByYear(steps).keys(),
     ...goalsByYear(goals).keys(),
   ].filter((year) => year > 0);
@@ -69,8 +74,8 @@ function yearsWithFigures({ assessments, goals, steps }: YearSource): number[] {
 /** The year that a link asks for. Otherwise last year in January, or the latest year with data. */
 export function openingYear(source: YearSource, today: string, asked?: string): number {
   if (asked && /^[1-9]\d{3}$/.test(asked)) return Number(asked);
-  const years = yearsWithFigures(source);
   const thisYear = yearOf(today);
+  const years = yearsWithFigures(source).filter((year) => year <= thisYear);
   if (monthOf(today) === 1 && years.includes(thisYear - 1)) return thisYear - 1;
   return years.length > 0 ? Math.max(...years) : thisYear;
 }

@@ -3,8 +3,8 @@ import fc from "fast-check";
 import { assessmentOn, NEW_JOURNAL, testId, TWELVE_AREAS } from "@/testing/journals";
 
 import type { Journal } from "../schema";
-import { deedsIn } from "./deeds";
 import { monthFigures, yearFigures } from "./figures";
+import { goalsThatMovedIn } from "./goals";
 import { largestMoves } from "./moves";
 import { trendPaths } from "./trend-geometry";
 
@@ -99,7 +99,9 @@ test("averages, changes, best and weakest agree with a naive reference", () => {
         weakest: standingOut(-1),
         months: MONTHS.filter((month) => days.some((date) => date.startsWith(month))).length,
       });
-      expect(figures.checkIns).toHaveLength(days.filter((date) => date.startsWith("2026")).length);
+      expect(figures.assessments).toHaveLength(
+        days.filter((date) => date.startsWith("2026")).length,
+      );
       expect(monthFigures(figures).map(({ average }) => average)).toEqual(
         MONTHS.map((month) => naiveMean(tenthsIn(journal, month))),
       );
@@ -118,7 +120,7 @@ test("the largest rise and dip agree with a naive reference", () => {
         moved.filter(
           (a) => sign * a.change > 0 && moved.every((b) => sign * (a.change - b.change) >= 0),
         );
-      expect(largestMoves(yearFigures(journal, 2026))).toMatchObject([
+      expect(largestMoves(yearFigures(journal, 2026), [])).toMatchObject([
         ...largest(1),
         ...largest(-1),
       ]);
@@ -142,11 +144,11 @@ test("steps done and goals met agree with a naive reference, and each is named o
         goalsMet: met.length,
       });
 
-      const deeds = deedsIn(journal, 2026);
-      const named = deeds.flatMap((deed) => deed.steps.map(({ item }) => item));
+      const goalYears = goalsThatMovedIn(journal, 2026);
+      const named = goalYears.flatMap((goalYear) => goalYear.steps.map(({ item }) => item));
       expect(named.sort((a, b) => a.order - b.order)).toEqual(steps);
-      expect(new Set(deeds.slice(0, met.length).map(({ goal }) => goal))).toEqual(new Set(met));
-      for (const { goal, steps: own } of deeds) {
+      expect(new Set(goalYears.slice(0, met.length).map(({ goal }) => goal))).toEqual(new Set(met));
+      for (const { goal, steps: own } of goalYears) {
         for (const { item } of own)
           expect(goal).toBe(journal.goals.find(({ id }) => id === item.goalId));
       }

@@ -1,23 +1,24 @@
 import { areasInOrder } from "../areas/lookups";
 import { groupedBy } from "../collections";
 import { monthOf } from "../dates";
+import { firstDayOfMonth } from "../history/months";
 import type { Assessment, LifeArea } from "../schema";
-import { checkInsIn, goalsMetIn, type OnDay, stepsDoneIn, type YearSource } from "./by-year";
+import { assessmentsIn, goalsMetIn, type OnDay, stepsDoneIn, type YearSource } from "./by-year";
 import { meanScore, scoreChange } from "../wheel/scores";
 import type { Slice } from "../wheel/slices";
 
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
 
-export interface Rating {
+export interface DatedScore {
   day: string;
   score: number;
-  mode: Assessment["mode"];
+  assessment: Assessment;
 }
 
 export interface AreaYear {
   area: LifeArea;
   /** Oldest first, and never empty. */
-  ratings: readonly Rating[];
+  scores: readonly DatedScore[];
   average: number;
   /** Against the year before, if the area was rated then. */
   change?: number;
@@ -27,8 +28,8 @@ export interface AreaYear {
 
 export interface YearFigures {
   year: number;
-  checkIns: readonly OnDay<Assessment>[];
-  /** How many months had a check-in. */
+  assessments: readonly OnDay<Assessment>[];
+  /** How many months had an assessment. */
   months: number;
   average?: number;
   /** Every area rated in the year, active or not, in wheel order. */
@@ -40,29 +41,29 @@ export interface YearFigures {
   goalsMet: number;
 }
 
-function ratingsOf(area: LifeArea, checkIns: readonly OnDay<Assessment>[]): Rating[] {
-  return checkIns.flatMap(({ item: { scores, mode }, day }) => {
-    const score = scores[area.id];
-    return score === undefined ? [] : { day, score, mode };
+function scoresOf(area: LifeArea, assessments: readonly OnDay<Assessment>[]): DatedScore[] {
+  return assessments.flatMap(({ item: assessment, day }) => {
+    const score = assessment.scores[area.id];
+    return score === undefined ? [] : { day, score, assessment };
   });
 }
 
-function meanOf(ratings: readonly Rating[] = []): number | undefined {
-  return meanScore(ratings.map(({ score }) => score));
+function meanOf(scores: readonly DatedScore[] = []): number | undefined {
+  return meanScore(scores.map(({ score }) => score));
 }
 
 export function yearFigures(source: YearSource, year: number): YearFigures {
-  const checkIns = checkInsIn(source, year);
-  const yearBefore = checkInsIn(source, year - 1);
+  const assessments = assessmentsIn(source, year);
+  const yearBefore = assessmentsIn(source, year - 1);
   const areas = areasInOrder(source.lifeAreas).flatMap((area): AreaYear | [] => {
-    const ratings = ratingsOf(area, checkIns);
-    const average = meanOf(ratings);
+    const scores = scoresOf(area, assessments);
+    const average = meanOf(scores);
     if (average === undefined) return [];
-    const before = meanOf(ratingsOf(area, yearBefore));
-    const byMonth = groupedBy(ratings, ({ day }) => monthOf(day));
+    const before = meanOf(scoresOf(area, yearBefore));
+    const byMonth = groupedBy(scores, ({ day }) => monthOf(day));
     return {
       area,
-      ratings,
+      scores,
       average,
       change: before === undefined ? undefined : scoreChange(before, average),
       monthly: MONTHS.map((month) => meanOf(byMonth.get(month))),
@@ -70,50 +71,50 @@ export function yearFigures(source: YearSource, year: number): YearFigures {
   });
   const averages = areas.map(({ average }) => average);
   const [highest, lowest] = [Math.max(...averages), Math.min(...averages)];
-  const standingAt = (figure: number): LifeArea[] =>
+  const areasAt = (figure: number): LifeArea[] =>
     highest > lowest
       ? areas.filter(({ average }) => average === figure).map(({ area }) => area)
       : [];
   return {
     year,
-    checkIns,
-    months: new Set(checkIns.map(({ day }) => monthOf(day))).size,
-    average: meanOf(areas.flatMap(({ ratings }) => ratings)),
+    assessments,
+    months: new Set(assessments.map(({ day }) => monthOf(day))).size,
+    average: meanOf(areas.flatMap(({ scores }) => scores)),
     areas,
-    best: standingAt(highest),
-    weakest: standingAt(lowest),
+    best: areasAt(highest),
+    weakest: areasAt(lowest),
     stepsDone: stepsDoneIn(source, year).length,
     goalsMet: goalsMetIn(source, year).length,
   };
 }
 
-/** The year's average wheel, or one month's. */
+/** The year's average wheel, or one month's. Each has only the areas that were rated in it. */
 export function averageWheel({ areas }: YearFigures, month?: number): Slice[] {
-  return areas.map(({ area: { id, name, color }, average, monthly }) => ({
-    id,
-    name,
-    color,
-    score: month ? monthly[month - 1] : average,
-  }));
+  return areas.flatMap(({ area: { id, name, color }, average, monthly }) => {
+    const score = month ? monthly[month - 1] : average;
+    return score === undefined ? [] : { id, name, color, score };
+  });
 }
 
 export interface MonthFigures {
   month: number;
-  checkIns: readonly OnDay<Assessment>[];
+  firstDay: string;
+  assessments: readonly OnDay<Assessment>[];
   average?: number;
   slices: readonly Slice[];
 }
 
 export function monthFigures(figures: YearFigures): MonthFigures[] {
-  const checkIns = groupedBy(figures.checkIns, ({ day }) => monthOf(day));
-  const ratings = groupedBy(
-    figures.areas.flatMap((area) => area.ratings),
+  const assessments = groupedBy(figures.assessments, ({ day }) => monthOf(day));
+  const scores = groupedBy(
+    figures.areas.flatMap((area) => area.scores),
     ({ day }) => monthOf(day),
   );
   return MONTHS.map((month) => ({
     month,
-    checkIns: checkIns.get(month) ?? [],
-    average: meanOf(ratings.get(month)),
+    firstDay: firstDayOfMonth(figures.year * 12 + month - 1),
+    assessments: assessments.get(month) ?? [],
+    average: meanOf(scores.get(month)),
     slices: averageWheel(figures, month),
   }));
 }

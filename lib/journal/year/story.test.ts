@@ -1,25 +1,11 @@
-import {
-  baselineText,
-  coverageSentence,
-  missingMoveSentence,
-  moveSentence,
-  standings,
-  turnsSentence,
-} from "@/lib/language/year";
-import {
-  assessmentOn,
-  contextOn,
-  edited,
-  NEW_JOURNAL,
-  testId,
-  threeYears,
-  withPro,
-} from "@/testing/journals";
+import { baselineText, bestAndWeakest, coverageSentence } from "@/lib/language/year";
+import { missingMoveSentence, moveSentence, valueChangeText } from "@/lib/language/year-story";
+import { assessmentOn, edited, NEW_JOURNAL, testId, threeYears, withPro } from "@/testing/journals";
 
 import type { Assessment, Journal } from "../schema";
-import { openingYear, yearsToOffer } from "./by-year";
-import { closeYear, closingReview } from "./close-year";
-import { yearFigures } from "./figures";
+import { openingYear, yearSourceOn, yearsToOffer } from "./by-year";
+import { closeYear } from "./close-year";
+import { monthFigures, yearFigures } from "./figures";
 import { largestMoves, wordsAbout } from "./moves";
 import { valueChangesIn } from "./value-changes";
 
@@ -37,6 +23,7 @@ describe("the year that opens", () => {
     ["the latest from February", both, "2027-02-01", undefined, 2027],
     ["the latest in January when last year is empty", skipped, TODAY, undefined, 2027],
     ["the latest after a long pause", both, "2030-06-01", undefined, 2027],
+    ["never one that has not begun", both, "2026-06-01", undefined, 2026],
     ["this year in a new journal", NEW_JOURNAL, TODAY, undefined, 2027],
     ["the one in the link", both, TODAY, "2019", 2019],
     ["the usual one for a broken link", both, TODAY, "20x6", 2026],
@@ -58,22 +45,34 @@ describe("sentences claim no more than the data shows", () => {
   const april = assessmentOn("2026-04-09", [7, 5, 5]);
 
   test("about how much was rated", () => {
-    expect(coverageSentence(figuresOf(), TODAY)).toBe("No check-ins in 2026.");
+    expect(coverageSentence(figuresOf(), TODAY)).toBe("No assessments in 2026.");
     expect(coverageSentence(figuresOf(), "2025-06-01")).toBe("2026 has not begun.");
     expect(coverageSentence(figuresOf(march), TODAY)).toBe(
-      "1 check-in, on 2 Mar. These are that day's scores.",
+      "1 assessment, on 2 Mar. These are that day's scores.",
     );
     expect(coverageSentence(figuresOf(march, april), "2026-05-01")).toBe(
-      "2 check-ins in 2 months so far.",
+      "2 assessments in 2 months so far.",
     );
   });
 
   test("about ties", () => {
-    const texts = (...list: Assessment[]) => standings(figuresOf(...list)).map(({ text }) => text);
+    const texts = (...list: Assessment[]) =>
+      bestAndWeakest(figuresOf(...list)).map(({ text }) => text);
     expect(texts(march, april)).toEqual(["Health", "Career, Finances"]);
     expect(texts(march)).toEqual(["All areas are equal, at 5.0"]);
-    expect(texts(assessmentOn("2026-03-02", [5]))).toEqual(["Health is the only area rated"]);
+    expect(texts(assessmentOn("2026-03-02", [5]))).toEqual(["Only one area was rated"]);
     expect(texts()).toEqual([]);
+  });
+
+  test("about a best area that was rated only once", () => {
+    const [best, weakest] = bestAndWeakest(
+      figuresOf(march, assessmentOn("2026-04-09", [7, 5, 4, 10])),
+    );
+    expect(best).toMatchObject({
+      text: "Relationships",
+      caveats: ["Relationships: rated in 1 of 2 assessments"],
+    });
+    expect(weakest).toMatchObject({ text: "Finances", caveats: [] });
   });
 
   test("about the year before", () => {
@@ -84,13 +83,24 @@ describe("sentences claim no more than the data shows", () => {
   });
 
   test("about what moved", () => {
-    const moves = largestMoves(figuresOf(march, { ...april, mode: "questions" }));
+    const moves = largestMoves(figuresOf(march, { ...april, mode: "questions" }), []);
     expect(moves.map(moveSentence)).toEqual([
       "From 5 (2 Mar) to 7 (9 Apr). One was rated with sliders and the other by questions.",
     ]);
-    expect(missingMoveSentence(moves)).toBe("No area's last rating is lower than its first.");
-    expect(missingMoveSentence([])).toBe("No area's last rating is different from its first.");
+    expect(missingMoveSentence(moves)).toBe("No area's last score is lower than its first.");
+    expect(missingMoveSentence([])).toBe("No area's last score is different from its first.");
   });
+});
+
+test("an assessment dated ahead counts in no year, and a month's wheel has only what it rated", () => {
+  const journal = holding(
+    assessmentOn("2026-03-02", [0]),
+    assessmentOn("2026-04-02", [4, 5]),
+    assessmentOn("2026-11-02", [10, 10]),
+  );
+  const figures = yearFigures(yearSourceOn(journal, "2026-05-01"), 2026);
+  expect(figures.average).toBe(3);
+  expect(monthFigures(figures)[2].slices).toMatchObject([{ name: "Health", score: 0 }]);
 });
 
 test("an area's words are the first and last that the year has", () => {
@@ -126,48 +136,13 @@ test("a value that came or went shows what it meant by the end of that year", ()
   const told = (year: number) =>
     valueChangesIn(journal, year).map((change) => [
       change.value.word,
-      turnsSentence(change),
+      valueChangeText(change),
       change.meaning,
     ]);
   expect(told(2025)).toEqual([
     ["Courage", "Let go on 5 Jan", undefined],
-    ["Rest", "Taken up on 3 Mar, let go on 9 Oct", "Naps"],
+    ["Rest", "Taken up on 3 Mar · Let go on 9 Oct", "Naps"],
   ]);
   expect(told(2026)).toEqual([]);
   expect(told(2027)).toEqual([["Rest", "Taken up on 2 Jan", "Stopping"]]);
-});
-
-describe("closing a year", () => {
-  const december = assessmentOn("2026-12-01", [6]);
-  const journal = holding(december, assessmentOn("2027-01-02", [9]));
-  const closed = edited(journal, closeYear, ANSWERS, TODAY);
-
-  test("saves a review with that year's last wheel", () => {
-    expect(closingReview(closed.reviews, 2026)).toMatchObject({
-      localDate: TODAY,
-      yearEnd: { year: 2026, keep: "Walks", letGo: "", focus: "Sleep" },
-      snapshot: { assessmentId: december.id },
-    });
-  });
-
-  test("again updates the one review, and after January changes only its words", () => {
-    const [first] = closed.reviews;
-    const again = (day: string) =>
-      edited({ ...closed, assessments: [] }, closeYear, { ...ANSWERS, focus: "Rest" }, day).reviews;
-    const yearEnd = { ...first.yearEnd, focus: "Rest" };
-    expect(again("2027-01-31")).toMatchObject([
-      { id: first.id, localDate: "2027-01-31", yearEnd, frozen: { areas: [] } },
-    ]);
-    expect(again("2027-02-01")).toEqual([{ ...first, yearEnd }]);
-  });
-
-  test("needs Pro and at least one answer", () => {
-    expect(closeYear(NEW_JOURNAL, ANSWERS, contextOn())).toEqual({
-      refused: "pro",
-      feature: "year",
-    });
-    expect(closeYear(journal, { ...ANSWERS, keep: " ", focus: "" }, contextOn())).toMatchObject({
-      refused: "rule",
-    });
-  });
 });

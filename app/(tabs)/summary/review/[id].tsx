@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -8,6 +9,6 @@ import { useJournal } from "@/lib/state/journal-store";
 export default function ReviewRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const review = useJournal(({ reviews }) => reviews.find((other) => other.id === id));
-  if (!review) return <MissingPage what="review" home="/summary" homeLabel="Go to Summary" />;
+  if (!review) return <MissingPage title={t`This review isn't here`} home="/summary" />;
   return <ReviewPage review={review} />;
 }

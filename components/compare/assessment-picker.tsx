@@ -1,14 +1,16 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useRef } from "react";
 import { FlatList, ScrollView } from "react-native";
 
-import { CheckInLine } from "@/components/history/check-in-line";
+import { AssessmentLine } from "@/components/history/assessment-line";
 import { Icon } from "@/components/kit/icon";
 import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Pill } from "@/components/kit/pills";
 import { Sheet } from "@/components/kit/sheet";
 import { Tap } from "@/components/kit/tap";
+import { otherSide, type Pair } from "@/lib/journal/compare/pairs";
 import { yearOf } from "@/lib/journal/dates";
-import type { CheckIn } from "@/lib/journal/history/check-ins";
+import type { DatedAssessment } from "@/lib/journal/history/assessments";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
 const MOST_IN_VIEW = 7;
@@ -16,24 +18,24 @@ const MOST_IN_VIEW = 7;
 const FRAME_HEIGHT = 200;
 
 interface PickerProps {
-  title: string;
-  checkIns: readonly CheckIn[];
-  chosen: CheckIn;
-  /** The other side of the comparison, which cannot be picked. */
-  taken: CheckIn;
-  onPick: (checkIn: CheckIn) => void;
+  assessments: readonly DatedAssessment[];
+  pair: Pair;
+  side: keyof Pair;
+  onPick: (assessment: DatedAssessment) => void;
   onClose: () => void;
 }
 
 /** Rows have one height, so the list opens at the chosen one or jumps to a year without measuring. */
-export function CheckInPicker(props: PickerProps): ReactElement {
-  const { title, checkIns, chosen, taken, onPick, onClose } = props;
+export function AssessmentPicker(props: PickerProps): ReactElement {
+  const { assessments, pair, side, onPick, onClose } = props;
+  const title = side === "earlier" ? t`Earlier assessment` : t`Later assessment`;
+  const chosen = pair[side];
   const styles = useStyles();
-  const list = useRef<FlatList<CheckIn>>(null);
+  const list = useRef<FlatList<DatedAssessment>>(null);
   const { textScale, height: room } = useWindowShape();
   const height = Math.round(20 + 40 * Math.max(1, Math.min(textScale, 2)));
   const inView = Math.max(1, Math.min(MOST_IN_VIEW, Math.floor((room - FRAME_HEIGHT) / height)));
-  const newestFirst = checkIns.toReversed();
+  const newestFirst = assessments.toReversed();
   const chosenAt = newestFirst.indexOf(chosen);
   const years = [...new Set(newestFirst.map(({ day }) => yearOf(day)))];
   const jumpTo = (year: number): void => {
@@ -42,14 +44,14 @@ export function CheckInPicker(props: PickerProps): ReactElement {
   };
   return (
     <Sheet title={title} onClose={onClose} holdsList>
-      {years.length > 1 && checkIns.length > inView && (
+      {years.length > 1 && assessments.length > inView && (
         <ScrollView horizontal style={styles.yearBar} contentContainerStyle={styles.years}>
           {years.map((year) => (
             <Pill
               key={year}
               role="button"
               label={String(year)}
-              aria-label={`Go to ${year}`}
+              aria-label={t`Go to ${year}`}
               onPress={() => jumpTo(year)}
             />
           ))}
@@ -69,21 +71,27 @@ export function CheckInPicker(props: PickerProps): ReactElement {
           <Tap
             role="radio"
             aria-checked={item === chosen}
-            disabled={item === taken}
+            disabled={whyBarred(item, props) !== undefined}
             onPress={() => onPick(item)}
             style={[styles.row, item === chosen && styles.chosen, { height }]}
           >
-            <CheckInLine
-              checkIn={item}
-              hint={item === taken ? "Already being compared" : undefined}
-              oneLine
-            />
+            <AssessmentLine assessment={item} hint={whyBarred(item, props)} oneLine />
             {item === chosen && <Icon name="check" ink="accent" size={18} />}
           </Tap>
         )}
       />
     </Sheet>
   );
+}
+
+function whyBarred(
+  item: DatedAssessment,
+  { assessments, pair, side }: PickerProps,
+): string | undefined {
+  if (item === pair[otherSide(side)]) return t`Already being compared`;
+  if (side === "earlier")
+    return item === assessments.at(-1) ? t`Nothing comes after it` : undefined;
+  return item === assessments[0] ? t`Nothing comes before it` : undefined;
 }
 
 const useStyles = themedStyles((look) => ({

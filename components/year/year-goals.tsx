@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,8 +7,9 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
 import { Panel, Section } from "@/components/kit/panel";
-import { type Deed, deedsIn } from "@/lib/journal/year/deeds";
-import { dayText, deedSentence, deedTitle } from "@/lib/language/year";
+import { type GoalYear, goalsThatMovedIn } from "@/lib/journal/year/goals";
+import { dayText } from "@/lib/language/year";
+import { goalYearTitle, yearProgressText } from "@/lib/language/year-story";
 
 import { CardGrid } from "./card-grid";
 import { useYearSource } from "./use-year-source";
@@ -16,22 +18,23 @@ import { useYearSource } from "./use-year-source";
 const FIRST = { goals: 6, steps: 6 };
 
 /** Goals met and steps done, by name. */
-export function YearDeeds({ year }: { year: number }): ReactElement | null {
+export function YearGoals({ year }: { year: number }): ReactElement | null {
   const [whole, setWhole] = useState(false);
-  const deeds = deedsIn(useYearSource(), year);
-  if (deeds.length === 0) return null;
-  const long = deeds.length > FIRST.goals || deeds.some(({ steps }) => steps.length > FIRST.steps);
+  const goalYears = goalsThatMovedIn(useYearSource(), year);
+  if (goalYears.length === 0) return null;
+  const long =
+    goalYears.length > FIRST.goals || goalYears.some(({ steps }) => steps.length > FIRST.steps);
   return (
-    <Section title="Goals and steps">
+    <Section title={t`Goals and steps`}>
       <CardGrid>
-        {(whole ? deeds : deeds.slice(0, FIRST.goals)).map((deed) => (
-          <DeedCard key={deed.goal?.id ?? "none"} deed={deed} whole={whole} />
+        {(whole ? goalYears : goalYears.slice(0, FIRST.goals)).map((goalYear) => (
+          <GoalCard key={goalYear.goal?.id ?? "none"} goalYear={goalYear} whole={whole} />
         ))}
       </CardGrid>
       {long && !whole && (
         <ActionButton
           tone="outline"
-          label="Show all goals and steps"
+          label={t`Show all goals and steps`}
           onPress={() => setWhole(true)}
         />
       )}
@@ -39,27 +42,25 @@ export function YearDeeds({ year }: { year: number }): ReactElement | null {
   );
 }
 
-function DeedCard({ deed, whole }: { deed: Deed; whole: boolean }): ReactElement {
-  const met = deed.metOn !== undefined;
+function GoalCard({ goalYear, whole }: { goalYear: GoalYear; whole: boolean }): ReactElement {
+  const met = goalYear.metOn !== undefined;
   return (
     <Panel featured={met} style={styles.card}>
       <Column gap="none">
         <AppText kind="subheading" level={3}>
-          {deedTitle(deed)}
+          {goalYearTitle(goalYear)}
         </AppText>
         <Row gap="tight">
           {met && <Icon name="check" ink="accent" size={14} />}
           <AppText kind="small" ink={met ? "accent" : "quiet"}>
-            {deedSentence(deed)}
+            {yearProgressText(goalYear.steps.length, goalYear.metOn)}
           </AppText>
         </Row>
       </Column>
-      {(whole ? deed.steps : deed.steps.slice(0, FIRST.steps)).map(({ item, day }) => (
+      {(whole ? goalYear.steps : goalYear.steps.slice(0, FIRST.steps)).map(({ item, day }) => (
         <Row key={item.id} align="baseline" accessible>
           <AppText fill>{item.text}</AppText>
-          <AppText kind="figureSmall" ink="quiet">
-            {dayText(day)}
-          </AppText>
+          <AppText kind="hint">{dayText(day)}</AppText>
         </Row>
       ))}
     </Panel>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,49 +7,57 @@ import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
-import { areasRatedIn, type CheckIn } from "@/lib/journal/history/check-ins";
+import { isAhead } from "@/lib/journal/assessment/lookups";
+import { type DatedAssessment, wheelAsRated } from "@/lib/journal/history/assessments";
 import { assessmentDate } from "@/lib/language/history";
 import { GAPS } from "@/lib/look/scales";
+import { useToday } from "@/lib/state/surroundings";
 
-import { offerToDelete, openCheckIn, openCompare } from "./check-in-actions";
-import { CheckInLine } from "./check-in-line";
+import { offerToDelete, openAssessment, openCompare } from "./assessment-actions";
+import { AssessmentLine } from "./assessment-line";
 import { ScoreList } from "./score-list";
 import { useAreas } from "./use-areas";
 
-interface CheckInRowProps {
-  checkIn: CheckIn;
+interface AssessmentRowProps {
+  assessment: DatedAssessment;
   withScores: boolean;
   canCompare: boolean;
 }
 
-export function CheckInRow({ checkIn, withScores, canCompare }: CheckInRowProps): ReactElement {
+export function AssessmentRow({
+  assessment,
+  withScores,
+  canCompare,
+}: AssessmentRowProps): ReactElement {
   const areas = useAreas();
   const { largeText } = useWindowShape();
+  const ahead = isAhead(assessment, useToday());
+  const date = assessmentDate(assessment);
   return (
     <Panel rows style={styles.card}>
       <Row gap="none" wrap style={styles.head}>
         <Tap
-          onPress={() => openCheckIn("wheel", checkIn.id)}
+          onPress={() => openAssessment("wheel", assessment.id)}
           style={[styles.open, largeText && styles.alone]}
         >
-          <CheckInLine checkIn={checkIn} />
+          <AssessmentLine assessment={assessment} hint={ahead ? t`Dated ahead` : undefined} />
         </Tap>
         {canCompare && (
           <ActionButton
-            label="Compare"
-            aria-label={`Compare ${assessmentDate(checkIn)}`}
+            label={t`Compare`}
+            aria-label={t`Compare ${date}`}
             tone="plain"
-            onPress={() => openCompare("wheel", { from: checkIn.id })}
+            onPress={() => openCompare("wheel", { from: assessment.id })}
           />
         )}
         <IconAction
-          label={`Delete ${assessmentDate(checkIn)}`}
+          label={t`Delete ${date}`}
           icon="bin"
           ink="quiet"
-          onPress={() => offerToDelete(checkIn)}
+          onPress={() => offerToDelete(assessment.id)}
         />
       </Row>
-      {withScores && <ScoreList areas={areasRatedIn(areas, checkIn)} scores={checkIn.scores} />}
+      {withScores && <ScoreList slices={wheelAsRated(areas, assessment)} />}
     </Panel>
   );
 }

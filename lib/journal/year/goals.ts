@@ -4,7 +4,7 @@ import type { Goal, Step } from "../schema";
 import { goalsMetIn, type OnDay, stepsDoneIn, type YearSource } from "./by-year";
 
 /** What was done towards one goal in a year. */
-export interface Deed {
+export interface GoalYear {
   /** Missing for steps whose goal is gone. They were still done. */
   goal?: Goal;
   metOn?: string;
@@ -17,7 +17,7 @@ function inDayOrder<Item>(items: readonly OnDay<Item>[]): OnDay<Item>[] {
 }
 
 /** The goals met, in the order they were met, and then every other goal that moved a step. */
-export function deedsIn(source: YearSource, year: number): Deed[] {
+export function goalsThatMovedIn(source: YearSource, year: number): GoalYear[] {
   const goals = new Map(source.goals.map((goal) => [goal.id, goal]));
   const steps = groupedBy(inDayOrder(stepsDoneIn(source, year)), ({ item }) =>
     goals.get(item.goalId),

@@ -1,0 +1,25 @@
+import { t } from "@lingui/core/macro";
+import type { ReactElement } from "react";
+
+import { ActionButton } from "@/components/kit/buttons";
+
+import { type HomeTab, openEarlierWheel } from "./assessment-actions";
+
+/** Nothing, if there is no day that could take one. */
+export function EarlierWheelButton({
+  tab,
+  day,
+}: {
+  tab: HomeTab;
+  day?: string;
+}): ReactElement | null {
+  if (!day) return null;
+  return (
+    <ActionButton
+      label={t`Add an earlier wheel`}
+      tone="outline"
+      icon="plus"
+      onPress={() => openEarlierWheel(tab, day)}
+    />
+  );
+}

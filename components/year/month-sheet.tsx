@@ -1,0 +1,39 @@
+import { t } from "@lingui/core/macro";
+import type { ReactElement } from "react";
+
+import { openAssessment } from "@/components/history/assessment-actions";
+import { AppText } from "@/components/kit/app-text";
+import { ListRow } from "@/components/kit/list-row";
+import { useWindowShape } from "@/components/kit/look";
+import { Panel } from "@/components/kit/panel";
+import { Sheet } from "@/components/kit/sheet";
+import { LifeWheel } from "@/components/wheel/life-wheel";
+import type { MonthFigures } from "@/lib/journal/year/figures";
+import { dateText, monthAndYear } from "@/lib/language/dates";
+import { averageText } from "@/lib/language/figures";
+import { asHeading } from "@/lib/language/names";
+import { monthSentence } from "@/lib/language/year";
+
+/** A month's wheel at full size, and the assessments that it is the average of. */
+export function MonthSheet(props: { month: MonthFigures; onClose: () => void }): ReactElement {
+  const { month, onClose } = props;
+  const size = Math.min(useWindowShape().pageWidth, 360);
+  const open = (id: string): void => {
+    onClose();
+    openAssessment("summary", id);
+  };
+  return (
+    <Sheet title={asHeading(monthAndYear(month.firstDay))} onClose={onClose}>
+      <LifeWheel slices={month.slices} size={size} figures show={averageText} />
+      <AppText align="center">{monthSentence(month)}</AppText>
+      <Panel rows>
+        {month.assessments.map(({ item, day }) => {
+          const date = dateText(day);
+          return (
+            <ListRow key={item.id} title={t`Assessment of ${date}`} onPress={() => open(item.id)} />
+          );
+        })}
+      </Panel>
+    </Sheet>
+  );
+}
