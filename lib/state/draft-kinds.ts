@@ -9,6 +9,7 @@ import { type Journal, RECORD_SCHEMAS } from "@/lib/journal/schema";
 import { colour, uuid } from "@/lib/journal/schema/fields";
 import { movesSchema } from "@/lib/journal/values/moves";
 import { closingReview } from "@/lib/journal/year/close-year";
+import { areaName } from "@/lib/language/names";
 
 import { hasUnreadRecords } from "./drafts/side-store";
 import { type Draft, openVersion, versionsOf } from "./drafts/versions";
@@ -62,11 +63,11 @@ export const DRAFTS = {
   area: (id = "new") =>
     form({
       key: `draft:area:${id}`,
-      schema: v.object({ name: v.string(), color: colour }),
+      schema: v.object({ name: v.string(), color: colour, general: v.optional(v.boolean()) }),
       words: ({ name }) => name,
       saved: ({ lifeAreas }) => {
         const area = byId(lifeAreas, id);
-        return area && { name: area.name, color: area.color };
+        return area && { name: areaName(area), color: area.color };
       },
       exists: ({ lifeAreas }) => id === "new" || !!byId(lifeAreas, id),
       place: () => at(t`Area`, "/more/areas"),
