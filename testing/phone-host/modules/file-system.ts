@@ -1,0 +1,123 @@
+import { posix } from "node:path";
+
+import { type Device, keptOnDevice } from "../device";
+import type { StandIn } from "../stand-in";
+
+const CACHE = "file:///cache";
+const EXPO_GO_CACHE = "file:///expo-go/cache";
+
+/** Files whose provider does not say how large they are, by URI. */
+export const unsizedFilesOf = keptOnDevice(() => new Set<string>());
+
+/** Where the picker and the printer write. Android's Expo Go keeps an app out of that folder. */
+export function librariesCache({ os, settings }: Device): string {
+  return settings.expoGo && os === "android" ? EXPO_GO_CACHE : CACHE;
+}
+
+const keyOf = (uri: string): string => decodeURIComponent(uri).replace(/\/$/, "");
+
+/** The file's key in `device.files`. Throws if the app may not touch it. */
+export function permitted(uri: string): string {
+  if (uri.startsWith(EXPO_GO_CACHE)) throw new Error("Missing permission for accessing the file.");
+  return keyOf(uri);
+}
+
+export const fileSystem: StandIn = ({ device }) => {
+  const disk = device.files;
+
+  class Entry {
+    constructor(public uri: string) {}
+
+    validatePath(): void {}
+
+    delete(): void {
+      disk.remove(permitted(this.uri));
+    }
+  }
+
+  function read(file: Entry): Uint8Array {
+    disk.reads++;
+    return disk.read(permitted(file.uri));
+  }
+
+  function move(file: Entry, uri: string): void {
+    disk.move(permitted(file.uri), permitted(uri));
+    file.uri = uri;
+  }
+
+  function makeFolder(folder: string, withParents: boolean): void {
+    const parent = posix.dirname(folder);
+    if (!disk.folders.has(parent)) {
+      if (!withParents || !parent.includes("/")) throw new Error(`No folder for ${folder}`);
+      makeFolder(parent, true);
+    }
+    disk.folders.add(folder);
+  }
+
+  class FileSystemFile extends Entry {
+    get exists(): boolean {
+      return !this.uri.startsWith(EXPO_GO_CACHE) && disk.files.has(keyOf(this.uri));
+    }
+
+    get size(): number {
+      const known = this.exists && !unsizedFilesOf(device).has(this.uri);
+      return known ? disk.read(keyOf(this.uri)).length : 0;
+    }
+
+    write(content: string | Uint8Array, options?: { encoding?: BufferEncoding }): void {
+      const bytes = typeof content === "string" ? Buffer.from(content, options?.encoding) : content;
+      disk.write(permitted(this.uri), bytes);
+    }
+
+    bytesSync(): Uint8Array {
+      return read(this);
+    }
+
+    async bytes(): Promise<Uint8Array> {
+      return read(this);
+    }
+
+    async copy(target: Entry): Promise<void> {
+      disk.write(permitted(target.uri), disk.read(permitted(this.uri)));
+    }
+
+    async move(target: Entry): Promise<void> {
+      move(this, target.uri);
+    }
+
+    rename(name: string): void {
+      move(this, `${posix.dirname(this.uri)}/${name}`);
+    }
+  }
+
+  class FileSystemDirectory extends Entry {
+    get exists(): boolean {
+      return disk.folders.has(keyOf(this.uri));
+    }
+
+    create({ idempotent = false, intermediates = false } = {}): void {
+      if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
+      makeFolder(permitted(this.uri), intermediates);
+    }
+
+    listAsRecords(): object[] {
+      if (!this.exists) throw new Error(`No folder at ${this.uri}`);
+      return [...disk.folders, ...disk.files.keys()]
+        .filter((uri) => posix.dirname(uri) === permitted(this.uri))
+        .map((uri) => ({ uri, isDirectory: disk.folders.has(uri) }));
+    }
+  }
+
+  return {
+    expo: {
+      FileSystem: {
+        FileSystemFile,
+        FileSystemDirectory,
+        FileSystemUploadTask: class {},
+        FileSystemDownloadTask: class {},
+        cacheDirectory: `${CACHE}/`,
+        documentDirectory: "file:///documents/",
+      },
+    },
+  };
+};

@@ -1,0 +1,28 @@
+import type { StandIn } from "../stand-in";
+import { animation } from "./animation";
+import { asyncStorage } from "./async-storage";
+import { billing } from "./billing";
+import { datePicker } from "./date-picker";
+import { expoCore } from "./expo-core";
+import { feedback } from "./feedback";
+import { fileSystem } from "./file-system";
+import { fileTransfers } from "./file-transfers";
+import { network } from "./network";
+import { notifications } from "./notifications";
+import { reactNative } from "./react-native";
+import { settings } from "./settings";
+
+export const STAND_INS: StandIn[] = [
+  animation,
+  asyncStorage,
+  billing,
+  datePicker,
+  expoCore,
+  feedback,
+  fileSystem,
+  fileTransfers,
+  network,
+  notifications,
+  reactNative,
+  settings,
+];

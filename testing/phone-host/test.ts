@@ -1,0 +1,27 @@
+import { test as base, expect as baseExpect } from "@playwright/test";
+
+import type { Os } from "./device";
+import type { Locator } from "./locator";
+import { Phone } from "./phone";
+import { type LayOut, loadLayout } from "./views/layout";
+
+/** Playwright is only the runner here: no browser starts. */
+export const test = base.extend<{ phone: Phone; os: Os }, { layOut: LayOut }>({
+  os: ["ios", { option: true }],
+  layOut: [async ({}, provide) => provide(await loadLayout()), { scope: "worker" }],
+  phone: async ({ os, layOut }, provide) => {
+    const phone = new Phone(os, layOut);
+    await provide(phone);
+    phone.kill();
+    phone.expectNoProblems();
+  },
+});
+
+export const expect = baseExpect.extend({
+  /** At least one match is on the screen or dialog in front. It does not wait. */
+  toBeShown(locator: Locator) {
+    const pass = locator.count() > 0;
+    const found = `Found ${pass ? "" : "no "}${locator.description}`;
+    return { pass, message: () => `${found} in:\n${locator.screen.outline()}` };
+  },
+});
