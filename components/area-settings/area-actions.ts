@@ -1,52 +1,49 @@
-import * as v from "valibot";
+import { t } from "@lingui/core/macro";
 
 import {
   addToWheel,
-  type AreaLook,
+  type AreaForm,
+  changeArea,
   type Removal,
   removeArea,
-  restyleArea,
 } from "@/lib/journal/areas/edits";
+import { isRenamed } from "@/lib/journal/areas/rules";
 import type { LifeArea } from "@/lib/journal/schema";
-import { colour } from "@/lib/journal/schema/fields";
 import { oneLine } from "@/lib/journal/text/one-line";
-import { apply } from "@/lib/state/apply";
-import { commitSlot, draftSlot, type Slot } from "@/lib/state/drafts";
+import { areaName, isolated } from "@/lib/language/names";
+import { apply, type Outcome } from "@/lib/state/apply";
 import { ask, askToDelete } from "@/lib/state/prompts";
 
-const LOOK = v.object({ name: v.string(), color: colour });
+// Each of these first asks whatever it must.
 
-export function areaDraft(id = "new"): Slot<AreaLook> {
-  return draftSlot(`area:${id}`, LOOK);
-}
-
-// Each of these asks whatever it must first, and tells whether the change was saved.
-
-export async function saveArea(area: LifeArea | undefined, look: AreaLook): Promise<boolean> {
-  if (!area) return (await apply(addToWheel, look)).saved;
-  const change = { ...look, id: area.id };
-  const { saved, needsAnswer } = await apply(restyleArea, change);
-  if (!needsAnswer) return saved;
+export async function saveArea(
+  area: LifeArea | undefined,
+  form: AreaForm,
+  reactivate: boolean,
+): Promise<Outcome> {
+  if (!area) return apply(addToWheel, form);
+  // A name that only shows translated is not a new one.
+  const name = isRenamed({ name: areaName(area) }, form.name) ? form.name : area.name;
+  const change = { ...form, name, id: area.id, reactivate };
+  const outcome = await apply(changeArea, change);
+  if (!outcome.needsAnswer) return outcome;
+  const oldName = isolated(areaName(area));
+  const newName = isolated(oneLine(name));
   const confirmed = await ask({
-    title: `Rename ${area.name}?`,
-    message: `Its history is renamed too: past scores and reflections will show as ${oneLine(look.name)}. For a different part of life, add a new area instead.`,
-    action: "Rename",
+    title: t`Rename ${oldName}?`,
+    message: t`Its history is renamed too: past scores and reflections will show as ${newName}. For a different part of life, add a new area instead.`,
+    action: t`Rename`,
   });
-  return confirmed && (await apply(restyleArea, { ...change, confirmed })).saved;
+  return confirmed ? apply(changeArea, { ...change, confirmed }) : outcome;
 }
 
-export async function reactivate({ id }: LifeArea): Promise<boolean> {
-  return (await apply(addToWheel, { id })).saved;
-}
-
-export async function takeOffWheel(area: LifeArea, how: Omit<Removal, "id">): Promise<boolean> {
+export async function takeOffWheel(area: LifeArea, how: Omit<Removal, "id">): Promise<Outcome> {
+  const name = isolated(areaName(area));
   const confirmed =
     !how.forGood ||
     (await askToDelete(
-      area.name,
-      "It has no scores or reflections. Its matrix marks and your words on what a 10 looks like go with it. Its goals stay.",
+      t`Delete ${name}?`,
+      t`It has no scores or reflections. Its matrix marks and your words on what a 10 looks like go with it. Its goals stay.`,
     ));
-  const saved = confirmed && (await apply(removeArea, { ...how, id: area.id })).saved;
-  if (saved && how.forGood) void commitSlot(areaDraft(area.id), undefined);
-  return saved;
+  return confirmed ? apply(removeArea, { ...how, id: area.id }) : { saved: false };
 }

@@ -1,32 +1,34 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
+import { DraftNotice } from "@/components/kit/draft-notice";
 import { Column, Row } from "@/components/kit/flow";
 import { Section } from "@/components/kit/panel";
 import { Sheet } from "@/components/kit/sheet";
-import { SwatchChoice } from "@/components/kit/swatch-choice";
 import { TextField } from "@/components/kit/text-field";
-import { UnsavedNotice } from "@/components/kit/unsaved-notice";
-import { useOnce } from "@/components/kit/use-once";
 import {
   freshColour,
   inactiveAreas,
   isDeletable,
-  nameProblem,
   needsReplacement,
 } from "@/lib/journal/areas/rules";
 import { PLANS } from "@/lib/journal/pro/plans";
 import type { LifeArea } from "@/lib/journal/schema";
-import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/schema/fields";
-import { AREA_COLOURS } from "@/lib/look/palettes";
-import { useDraft } from "@/lib/state/drafts";
+import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/schema/fields";
+import { nameProblemText } from "@/lib/language/areas";
+import { areaName, isolated } from "@/lib/language/names";
+import type { Outcome } from "@/lib/state/apply";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { useDraft } from "@/lib/state/drafts/use-draft";
 import { currentJournal } from "@/lib/state/journal-store";
 
-import { areaDraft, reactivate, saveArea, takeOffWheel } from "./area-actions";
+import { saveArea, takeOffWheel } from "./area-actions";
+import { ColourChoice, StatementsChoice } from "./area-fields";
 import { AreaList } from "./area-list";
 
-const SWATCHES = AREA_COLOURS.map(({ name, color }) => ({ name, value: color, colour: color }));
+const { minAreas } = PLANS.pro;
 
 interface AreaSheetProps {
   /** Leave it out to add one. */
@@ -41,53 +43,59 @@ export function AreaSheet({ area, onClose }: AreaSheetProps): ReactElement {
   const [leaving, setLeaving] = useState<{ area: LifeArea; forGood: boolean }>();
   const [problem, setProblem] = useState<string>();
   const edited = leaving ? undefined : area;
-  const start = {
-    name: edited?.name ?? "",
+  const draft = DRAFTS.area(edited?.id);
+  const {
+    value: form,
+    change,
+    save,
+  } = useDraft(draft, {
+    name: edited ? areaName(edited) : "",
     color: edited?.color ?? freshColour(journal.lifeAreas),
-  };
-  const [look, setLook, clear] = useDraft(areaDraft(edited?.id), start);
-  const spare = inactiveAreas(journal);
-  const changed = look.name !== start.name || look.color !== start.color;
-  const ready = hasText(look.name) && fitsLimit(look.name, TEXT_LIMITS.areaName);
-
-  const closeAfter = async (change: Promise<boolean>): Promise<void> => {
-    if (await change) onClose();
-  };
-  const save = useOnce(async () => {
-    const fault = nameProblem(journal.lifeAreas, look.name, edited?.id);
-    setProblem(fault);
-    if (fault) return false;
-    const saved = leaving
-      ? takeOffWheel(leaving.area, { forGood: leaving.forGood, replacement: look })
-      : saveArea(area, look);
-    if (!(await saved)) return false;
-    clear();
-    onClose();
-    return true;
   });
+  const inactive = inactiveAreas(journal);
+  const ready = form.name !== "" && fitsLimit(form.name, TEXT_LIMITS.areaName);
+
+  const closeAfter = async (outcome: Promise<Outcome>): Promise<void> => {
+    if ((await outcome).saved) onClose();
+  };
+  const submit = async (reactivate: boolean): Promise<void> => {
+    const fault = nameProblemText(journal.lifeAreas, form.name, edited?.id);
+    setProblem(fault);
+    if (fault) return;
+    await closeAfter(
+      save((entered) =>
+        leaving
+          ? takeOffWheel(leaving.area, { forGood: leaving.forGood, replacement: entered })
+          : saveArea(area, entered, reactivate),
+      ),
+    );
+  };
   const remove = async (gone: LifeArea, forGood: boolean): Promise<void> => {
     setProblem(undefined);
     if (needsReplacement(journal, gone)) setLeaving({ area: gone, forGood });
     else await closeAfter(takeOffWheel(gone, { forGood }));
   };
 
+  const name = leaving && isolated(areaName(leaving.area));
   return (
     <Sheet
-      title={leaving ? `Replace ${leaving.area.name}` : area ? "Edit area" : "New area"}
+      title={name ? t`Replace ${name}` : area ? t`Edit area` : t`New area`}
       action={
-        <ActionButton label={leaving ? "Replace" : "Save"} disabled={!ready} onPress={save} />
+        <ActionButton
+          label={leaving ? t`Replace` : t`Save`}
+          disabled={!ready}
+          onPress={() => submit(false)}
+        />
       }
       onClose={onClose}
     >
       {leaving && (
-        <AppText>
-          {`Your wheel needs at least ${PLANS.pro.minAreas} areas, so another takes this one's place.`}
-        </AppText>
+        <AppText>{t`Your wheel needs at least ${minAreas} areas, so another takes this one's place.`}</AppText>
       )}
-      {leaving && spare.length > 0 && (
-        <Section title="Bring one back">
+      {leaving && inactive.length > 0 && (
+        <Section title={t`Bring one back`}>
           <AreaList
-            areas={spare}
+            areas={inactive}
             onChoose={({ id }) =>
               closeAfter(
                 takeOffWheel(leaving.area, { forGood: leaving.forGood, replacement: { id } }),
@@ -96,33 +104,26 @@ export function AreaSheet({ area, onClose }: AreaSheetProps): ReactElement {
           />
         </Section>
       )}
+      <DraftNotice draft={draft} />
       <TextField
-        label={leaving ? "Name of a new area" : "Name"}
-        value={look.name}
-        onChangeText={(name) => {
+        label={leaving ? t`Name of a new area` : t`Name`}
+        value={form.name}
+        onChangeText={(typed) => {
           setProblem(undefined);
-          setLook({ ...look, name });
+          change({ ...form, name: typed });
         }}
         limit={TEXT_LIMITS.areaName}
         error={problem}
         autoFocus={!area}
         returnKeyType="done"
       />
-      <Section title="Colour">
-        <SwatchChoice
-          label="Colour"
-          options={SWATCHES}
-          across={4}
-          value={look.color.toUpperCase()}
-          onChange={(color) => setLook({ ...look, color })}
-        />
-      </Section>
-      {edited && <UnsavedNotice differs={changed} onDiscard={clear} />}
+      {edited && <StatementsChoice area={edited} form={form} onChange={change} />}
+      <ColourChoice form={form} onChange={change} />
       {edited && (
-        <Standing
+        <WheelButtons
           active={edited.active}
           deletable={isDeletable(journal, edited)}
-          onReactivate={() => closeAfter(reactivate(edited))}
+          onReactivate={() => submit(true)}
           onRemove={(forGood) => remove(edited, forGood)}
         />
       )}
@@ -130,29 +131,46 @@ export function AreaSheet({ area, onClose }: AreaSheetProps): ReactElement {
   );
 }
 
-interface StandingProps {
+interface WheelButtonsProps {
   active: boolean;
   deletable: boolean;
   onReactivate: () => unknown;
   onRemove: (forGood: boolean) => unknown;
 }
 
-function Standing({ active, deletable, onReactivate, onRemove }: StandingProps): ReactElement {
+/** Takes the area off the wheel, or puts it back. */
+function WheelButtons({
+  active,
+  deletable,
+  onReactivate,
+  onRemove,
+}: WheelButtonsProps): ReactElement {
   return (
     <Column>
       <Row wrap>
         {active ? (
-          <ActionButton label="Deactivate" tone="outline" fill onPress={() => onRemove(false)} />
+          <ActionButton
+            label={t`Deactivate`}
+            tone="outline"
+            fill
+            doubleTap="once"
+            onPress={() => onRemove(false)}
+          />
         ) : (
-          <ActionButton label="Reactivate" tone="tinted" fill onPress={onReactivate} />
+          <ActionButton label={t`Reactivate`} tone="tinted" fill onPress={onReactivate} />
         )}
         {deletable && (
-          <ActionButton label="Delete" tone="destructive" fill onPress={() => onRemove(true)} />
+          <ActionButton
+            label={t`Delete`}
+            tone="destructive"
+            fill
+            doubleTap="once"
+            onPress={() => onRemove(true)}
+          />
         )}
       </Row>
       <AppText kind="hint">
-        An inactive area is left out of new assessments and keeps its past. You can delete only an
-        area that you added, and that has no scores or reflections.
+        {t`An inactive area is left out of new assessments and keeps its past. You can delete only an area that you added, and that has no scores or reflections.`}
       </AppText>
     </Column>
   );

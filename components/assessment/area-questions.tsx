@@ -1,8 +1,8 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement, RefObject } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
@@ -10,51 +10,53 @@ import { ScaleChoice } from "@/components/kit/pills";
 import { useSpokenChanges } from "@/components/kit/use-spoken-changes";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
-import { ANSWER_WORDS, statementsFor } from "@/lib/content/statements";
-import { moveFocusTo } from "@/lib/device/focus";
-import { answersIn, questionScore, questionTurn, withAnswer } from "@/lib/journal/assessment/draft";
-import type { LifeArea } from "@/lib/journal/schema";
-import { ownTen } from "@/lib/language/assessment";
+import { answersIn, draftScore, questionTurn, withAnswer } from "@/lib/journal/assessment/draft";
+import { scoreFromAnswers } from "@/lib/journal/wheel/scores";
 import { scoreText } from "@/lib/language/figures";
+import { areaName } from "@/lib/language/names";
+import { answerWords, statementsIn } from "@/lib/language/statements";
 import { GAPS } from "@/lib/look/scales";
-import { changeDraft, useAssessmentDraft } from "@/lib/state/assessment";
+import { changeForm, type OpenForm, useFormPart } from "@/lib/state/assessment";
+
+import { AreaWords } from "./area-words";
 
 interface QuestionProps {
-  areas: readonly LifeArea[];
-  /** The area's heading, where Back and Next send the focus. */
+  form: OpenForm;
   heading: RefObject<View | null>;
+  withWheel: boolean;
 }
 
 /** One area's three statements. */
-export function AreaQuestions(props: QuestionProps & { withWheel: boolean }): ReactElement | null {
-  const { areas, heading, withWheel } = props;
+export function AreaQuestions({ form, heading, withWheel }: QuestionProps): ReactElement | null {
   const { largeText } = useWindowShape();
-  const draft = useAssessmentDraft((whole) => whole);
-  const { area } = questionTurn(draft, areas);
+  const draft = useFormPart(form, (whole) => whole);
+  const { area } = questionTurn(draft, form.areas);
   if (!area) return null;
 
-  const { covers, statements } = statementsFor(area.name);
+  const place = form.areas.indexOf(area) + 1;
+  const count = form.areas.length;
+  const answers = answersIn(draft, area);
   return (
     <Column>
       <Row gap="loose" align={largeText ? "top" : undefined}>
         <View ref={heading} accessible tabIndex={-1} style={styles.heading}>
-          <AppText kind="caps">{`Area ${areas.indexOf(area) + 1} of ${areas.length}`}</AppText>
+          <AppText kind="caps">{t`Area ${place} of ${count}`}</AppText>
           <AppText kind="headline" level={2} maxFontSizeMultiplier={1.4}>
-            {area.name}
+            {areaName(area)}
           </AppText>
-          <AppText numberOfLines={6}>{ownTen(area) ?? covers}</AppText>
         </View>
-        {withWheel && <AnswersWheel areas={areas} size={largeText ? 48 : 88} />}
+        {withWheel && <AnswersWheel form={form} size={largeText ? 48 : 64} />}
       </Row>
-      <AnswersScore score={questionScore(draft, area)} />
-      {statements.map((statement, at) => (
+      <AreaWords key={area.id} area={area} day={form.date} />
+      <AnswersScore score={draftScore(draft, area)} answers={answers} />
+      {statementsIn(area.statements).map((statement, at) => (
         <Panel key={statement} style={styles.statement}>
-          <AppText kind="words">{statement}</AppText>
+          <AppText kind="strong">{statement}</AppText>
           <ScaleChoice
             label={statement}
-            words={ANSWER_WORDS}
-            value={answersIn(draft, area)[at]}
-            onChange={(answer) => changeDraft((now) => withAnswer(now, area, at, answer))}
+            words={answerWords()}
+            value={answers[at]}
+            onChange={(answer) => changeForm(form, (now) => withAnswer(now, area, at, answer))}
           />
         </Panel>
       ))}
@@ -62,14 +64,21 @@ export function AreaQuestions(props: QuestionProps & { withWheel: boolean }): Re
   );
 }
 
-function AnswersScore({ score }: { score: number | undefined }): ReactElement {
+function AnswersScore(props: {
+  score: number | undefined;
+  answers: readonly number[];
+}): ReactElement {
+  const score = scoreText(props.score);
+  const fromAnswers = !props.answers.includes(0) && scoreFromAnswers(props.answers) === props.score;
   const words =
-    score === undefined
-      ? "Thinking of the past month, how true is each?"
-      : `Your answers make ${scoreText(score)} out of 10.`;
+    props.score === undefined
+      ? t`Over the month, how true is each?`
+      : fromAnswers
+        ? t`Your answers make ${score} out of 10.`
+        : t`It stays at ${score} unless you answer these.`;
   useSpokenChanges(words);
   return (
-    <AppText kind="hint" aria-live="polite">
+    <AppText kind="small" aria-live="polite" style={styles.ask}>
       {words}
     </AppText>
   );
@@ -77,49 +86,19 @@ function AnswersScore({ score }: { score: number | undefined }): ReactElement {
 
 /** Fills in as areas are answered. `named` is for a column of its own. */
 export function AnswersWheel(props: {
-  areas: readonly LifeArea[];
+  form: OpenForm;
   size: number;
   named?: boolean;
 }): ReactElement {
-  const { areas, size, named } = props;
-  const draft = useAssessmentDraft((whole) => whole);
-  const slices = areas.map((area) => ({ ...area, score: questionScore(draft, area) }));
-  const wheel = { slices, size, focusId: questionTurn(draft, areas).area?.id };
+  const { form, size, named } = props;
+  const draft = useFormPart(form, (whole) => whole);
+  const slices = form.areas.map((area) => ({ ...area, score: draftScore(draft, area) }));
+  const wheel = { slices, size, focusId: questionTurn(draft, form.areas).area?.id };
   return named ? <LifeWheel {...wheel} figures /> : <MiniWheel {...wheel} ghosts />;
-}
-
-export function QuestionTurns({ areas, heading }: QuestionProps): ReactElement {
-  const draft = useAssessmentDraft((whole) => whole);
-  const { area, before, next } = questionTurn(draft, areas);
-  const answered = area && questionScore(draft, area) !== undefined;
-  const turnTo = (other: LifeArea | undefined): void => {
-    changeDraft((now) => ({ ...now, askedId: other?.id }));
-    // Once the new heading is there. Without this, its statements would lie behind the focus.
-    requestAnimationFrame(() => heading.current && moveFocusTo(heading.current));
-  };
-  return (
-    <Row style={styles.turns}>
-      <ActionButton
-        label="Back"
-        aria-label={`Back to ${before?.name ?? "the area before"}`}
-        tone="outline"
-        fill
-        disabled={!before}
-        onPress={() => turnTo(before)}
-      />
-      <ActionButton
-        label="Next"
-        tone={answered && next ? "solid" : "tinted"}
-        fill
-        disabled={!next}
-        onPress={() => turnTo(next)}
-      />
-    </Row>
-  );
 }
 
 const styles = StyleSheet.create({
   heading: { flex: 1, minWidth: 0, gap: GAPS.tight, outlineWidth: 0, outlineStyle: "solid" },
+  ask: { marginTop: GAPS.tight },
   statement: { paddingVertical: GAPS.loose, gap: 6 },
-  turns: { paddingVertical: GAPS.row },
 });

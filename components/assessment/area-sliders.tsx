@@ -1,85 +1,133 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { t } from "@lingui/core/macro";
+import { type ReactElement, type RefObject, useState } from "react";
+import { View } from "react-native";
 
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
+import { Icon } from "@/components/kit/icon";
+import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
-import { scoreBand, statementsFor } from "@/lib/content/statements";
-import type { LifeArea } from "@/lib/journal/schema";
+import { Tap } from "@/components/kit/tap";
+import { draftScore, givenTo } from "@/lib/journal/assessment/draft";
+import type { FormArea } from "@/lib/journal/assessment/form";
 import { hasText } from "@/lib/journal/schema/fields";
-import { ownTen, sliderStatus } from "@/lib/language/assessment";
-import { GAPS } from "@/lib/look/scales";
-import {
-  rateArea,
-  useAssessmentDraft,
-  useDraftScore,
-  usePreviousScores,
-} from "@/lib/state/assessment";
+import { sliderStatus } from "@/lib/language/assessment";
+import { figureOrDash, scoreText } from "@/lib/language/figures";
+import { areaName } from "@/lib/language/names";
+import { scoreBand } from "@/lib/language/statements";
+import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
+import { type OpenForm, rateArea, useFormPart } from "@/lib/state/assessment";
 
+import { AreaWords } from "./area-words";
 import { ScoreTrack } from "./score-track";
 
-export function AreaSliders(props: { areas: readonly LifeArea[]; width: number }): ReactElement {
-  const { areas, width } = props;
+interface SlidersProps {
+  form: OpenForm;
+  width: number;
+  /** Set to the row of the area in hand. */
+  inHandRef: RefObject<View | null>;
+}
+
+/** As many rows as show under the wheel on a phone. */
+const FIRST_IN_VIEW = 3;
+
+export function AreaSliders(props: SlidersProps): ReactElement {
+  const rows = props.form.areas.map((area) => <AreaSlider key={area.id} area={area} {...props} />);
+  const inView = useWindowShape().hasColumns ? rows.length : FIRST_IN_VIEW;
   return (
-    <Column style={styles.sliders}>
-      <Row spread align="top" style={styles.ends}>
-        <AppText kind="hint">{`0 · ${scoreBand(0)}`}</AppText>
-        <AppText kind="hint" align="right">{`10 · ${scoreBand(10)}`}</AppText>
-      </Row>
-      {areas.map((area) => (
-        <AreaSlider key={area.id} area={area} width={width} />
-      ))}
+    <Column gap="none">
+      <AppText kind="subheading" level={2}>
+        {props.form.kind === "today"
+          ? t`How satisfied are you with each area?`
+          : t`How satisfied were you with each area?`}
+      </AppText>
+      <AppText kind="hint">{t`Touch the wheel or use the sliders: 0 is not at all, 10 is fully.`}</AppText>
+      {rows.slice(0, inView)}
+      <AfterFirstFrame>{rows.slice(inView)}</AfterFirstFrame>
     </Column>
   );
 }
 
-function AreaSlider({ area, width }: { area: LifeArea; width: number }): ReactElement {
-  const previous = usePreviousScores()?.[area.id];
-  const score = useDraftScore(area.id);
-  const touched = useAssessmentDraft((draft) => area.id in draft.sliders);
-  const status = sliderStatus(score, touched, previous);
-  // What an area covers is said the first time only, which leaves room for more sliders.
-  const guide = ownTen(area) ?? (previous === undefined && statementsFor(area.name).covers);
+function AreaSlider({
+  form,
+  area,
+  width,
+  inHandRef,
+}: SlidersProps & { area: FormArea }): ReactElement {
+  const styles = useStyles();
+  const score = useFormPart(form, (draft) => draftScore(draft, area));
+  const given = useFormPart(form, (draft) => givenTo(draft, area)?.by);
+  const inHand = useFormPart(form, (draft) => draft.touchedId === area.id);
+  // Its words open as it is taken in hand, and stay: closing would move a track under the finger.
+  const [seen, setSeen] = useState({ inHand, open: inHand });
+  if (seen.inHand !== inHand) setSeen({ inHand, open: seen.open || inHand });
 
+  const name = areaName(area);
+  const status = sliderStatus(given, area.previous);
+  const band = score === undefined ? "" : scoreBand(score);
   return (
-    <View>
-      <Row aria-hidden>
+    <View
+      ref={inHand ? inHandRef : undefined}
+      collapsable={false}
+      style={[styles.row, inHand && styles.inHand]}
+    >
+      <Tap
+        aria-label={t`About this area: ${name}`}
+        aria-expanded={seen.open}
+        onPress={() => setSeen({ inHand, open: !seen.open })}
+        style={styles.head}
+      >
         <Dot colour={area.color} />
-        <Row fill wrap align="baseline" style={styles.name}>
-          <AppText kind="strong">{area.name}</AppText>
-          <AppText kind="hint">{status}</AppText>
-        </Row>
+        <Column gap="none" fill>
+          <Row gap="tight">
+            <AppText kind="strong">{name}</AppText>
+            <Icon name={seen.open ? "up" : "down"} ink="quiet" size={13} />
+          </Row>
+          <AppText kind="hint" numberOfLines={1}>
+            {[given && band, status].filter(hasText).join(" · ")}
+          </AppText>
+        </Column>
         <AppText
-          kind="figure"
-          ink={touched ? "strong" : "quiet"}
+          kind="figureLarge"
+          ink={given ? "strong" : "quiet"}
           align="right"
           style={styles.score}
         >
-          {score}
+          {figureOrDash(score)}
         </AppText>
-      </Row>
-      {guide ? (
-        <AppText kind="hint" numberOfLines={3}>
-          {guide}
-        </AppText>
-      ) : null}
+      </Tap>
       <ScoreTrack
-        label={area.name}
+        label={name}
         score={score}
-        words={[scoreBand(score), status].filter(hasText).join(". ")}
-        previous={previous}
+        spoken={`${scoreText(score)}, ${[band, status].filter(hasText).join(". ")}`}
+        previous={area.previous}
         colour={area.color}
         width={width}
-        onChange={(next) => rateArea(area.id, next)}
+        onChange={(next) => rateArea(form, area.id, next)}
       />
+      {seen.open && (
+        <View style={styles.words}>
+          <AreaWords area={area} day={form.date} />
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  sliders: { paddingBottom: GAPS.inset },
-  ends: { marginBottom: GAPS.tight },
-  name: { rowGap: 0 },
-  // Room for 10, so that reaching it does not wrap the name and move the track.
-  score: { minWidth: 20, flexShrink: 0 },
-});
+const useStyles = themedStyles((look) => ({
+  // The card reaches into the gutter, so that the tracks keep the page's width.
+  row: {
+    marginHorizontal: -GAPS.loose,
+    paddingHorizontal: GAPS.loose - 1,
+    paddingTop: GAPS.tight,
+    borderRadius: CORNERS.card,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+  inHand: { borderColor: look.hairline, backgroundColor: look.card },
+  head: { minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: GAPS.row },
+  // Room for 8.3, so that a change of score does not wrap the name and move the track.
+  score: { minWidth: 38, flexShrink: 0 },
+  words: { paddingBottom: GAPS.loose },
+}));

@@ -5,33 +5,29 @@ import { themedStyles } from "@/components/kit/look";
 import { WheelSquare } from "@/components/wheel/life-wheel";
 import { Wedge, type WedgePlace, WheelArt } from "@/components/wheel/wheel-art";
 import { RimName, WedgeFigure } from "@/components/wheel/wheel-labels";
-import { sliderScore } from "@/lib/journal/assessment/draft";
-import type { LifeArea } from "@/lib/journal/schema";
+import { draftScore, givenTo } from "@/lib/journal/assessment/draft";
+import type { FormArea } from "@/lib/journal/assessment/form";
 import { radiusWithNames, reachOf, wedgePoint } from "@/lib/journal/wheel/geometry";
-import { slicesOf } from "@/lib/journal/wheel/slices";
-import { describeWheel } from "@/lib/language/figures";
+import { describeWheel, scoreText } from "@/lib/language/figures";
+import { areaName } from "@/lib/language/names";
 import { CORNERS } from "@/lib/look/scales";
 import { FACES } from "@/lib/look/type";
-import {
-  useAssessmentDraft,
-  useDraftScore,
-  usePreviousScores,
-  useRecentScores,
-} from "@/lib/state/assessment";
+import { type OpenForm, useFormPart } from "@/lib/state/assessment";
 
 interface DraftWheelProps {
-  areas: readonly LifeArea[];
+  form: OpenForm;
   size: number;
 }
 
-type AreaProps = WedgePlace & { area: LifeArea };
+type AreaProps = WedgePlace & { form: OpenForm; area: FormArea };
 
 /** Draws the sliders' scores. Each area's parts read the draft, so a drag re-renders no other. */
-export function DraftWheel({ areas, size }: DraftWheelProps): ReactElement {
-  const wheel = { count: areas.length, size };
+export function DraftWheel({ form, size }: DraftWheelProps): ReactElement {
+  const { areas } = form;
+  const wheel = { form, count: areas.length, size };
   return (
-    <DraftSquare areas={areas} size={size}>
-      <WheelArt slices={slicesOf(areas, {}, usePreviousScores())} size={size}>
+    <DraftSquare form={form} size={size}>
+      <WheelArt slices={areas.map(({ previous }) => ({ earlier: previous }))} size={size}>
         {areas.map((area, index) => (
           <DraftWedge key={area.id} {...wheel} {...{ area, index }} />
         ))}
@@ -43,30 +39,27 @@ export function DraftWheel({ areas, size }: DraftWheelProps): ReactElement {
   );
 }
 
-function DraftSquare({
-  areas,
-  ...square
-}: DraftWheelProps & { children: ReactNode }): ReactElement {
-  const recent = useRecentScores();
-  const label = useAssessmentDraft((draft) =>
-    describeWheel(areas.map((area) => ({ ...area, score: sliderScore(draft, area.id, recent) }))),
+function DraftSquare({ form, ...square }: DraftWheelProps & { children: ReactNode }): ReactElement {
+  const label = useFormPart(form, (draft) =>
+    describeWheel(form.areas.map((area) => ({ ...area, score: draftScore(draft, area) }))),
   );
   return <WheelSquare label={label} {...square} />;
 }
 
-function DraftWedge({ area, ...place }: AreaProps): ReactElement {
-  const focused = useAssessmentDraft((draft) => draft.touchedId === area.id);
-  return <Wedge {...place} color={area.color} score={useDraftScore(area.id)} focused={focused} />;
+function DraftWedge({ form, area, ...place }: AreaProps): ReactElement {
+  const focused = useFormPart(form, (draft) => draft.touchedId === area.id);
+  const score = useFormPart(form, (draft) => draftScore(draft, area));
+  return <Wedge {...place} color={area.color} score={score} focused={focused} waiting />;
 }
 
-/** Only a touched wedge has a figure, which shows at a glance the areas still to rate. */
-function DraftLabels({ area, ...place }: AreaProps): ReactElement {
-  const focused = useAssessmentDraft((draft) => draft.touchedId === area.id);
-  const score = useAssessmentDraft((draft) => draft.sliders[area.id]);
+/** Only a wedge that the user rated has a figure, which shows at a glance the areas still to do. */
+function DraftLabels({ form, area, ...place }: AreaProps): ReactElement {
+  const focused = useFormPart(form, (draft) => draft.touchedId === area.id);
+  const score = useFormPart(form, (draft) => givenTo(draft, area)?.score);
   const Figure = focused ? Knob : WedgeFigure;
   return (
     <>
-      <RimName {...place} name={area.name} focused={focused} />
+      <RimName {...place} name={areaName(area)} focused={focused} />
       {score !== undefined && <Figure {...place} color={area.color} score={score} />}
     </>
   );
@@ -82,7 +75,7 @@ function Knob({ index, count, size, score }: WedgePlace & { score: number }): Re
   return (
     <View style={[styles.knob, { left: corner + x, top: corner + y }]}>
       <Text allowFontScaling={false} style={styles.knobText}>
-        {score}
+        {scoreText(score)}
       </Text>
     </View>
   );

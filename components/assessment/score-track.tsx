@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   type SharedValue,
@@ -25,9 +25,10 @@ interface TrackProps {
 
 interface ScoreTrackProps extends TrackProps {
   label: string;
-  score: number;
-  /** Read out with the score. */
-  words: string;
+  /** Without one there is no thumb, and a first step sets off from the middle. */
+  score: number | undefined;
+  /** The score as it is read out. */
+  spoken: string;
 }
 
 const THUMB = 26;
@@ -35,7 +36,8 @@ const SETTLE = { duration: 110 };
 
 /** A slider from 0 to 10, for fingers, keys and screen readers. */
 export function ScoreTrack(props: ScoreTrackProps): ReactElement {
-  const { label, score, words, previous, colour, width, onChange } = props;
+  const { label, score = 5, spoken, previous, colour, width, onChange } = props;
+  const unrated = props.score === undefined;
   const shown = useSharedValue(score);
   const dragged = useSharedValue(-1);
   useEffect(() => {
@@ -44,8 +46,8 @@ export function ScoreTrack(props: ScoreTrackProps): ReactElement {
     if (dragged.get() < 0 && away > 0) shown.set(away > 1 ? withTiming(score, SETTLE) : score);
   }, [dragged, score, shown]);
 
-  const up = (): void => onChange(score + 1);
-  const down = (): void => onChange(score - 1);
+  const up = (): void => onChange(Math.floor(score) + 1);
+  const down = (): void => onChange(Math.ceil(score) - 1);
   return (
     <View
       accessible
@@ -55,8 +57,9 @@ export function ScoreTrack(props: ScoreTrackProps): ReactElement {
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={10}
-      aria-valuenow={score}
-      aria-valuetext={`${score}, ${words}`}
+      // A phone takes only whole numbers here, and reads the text instead.
+      aria-valuenow={Platform.OS === "web" ? score : Math.round(score)}
+      aria-valuetext={spoken}
       accessibilityActions={STEPS}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === "increment" ? up() : down()
@@ -71,7 +74,7 @@ export function ScoreTrack(props: ScoreTrackProps): ReactElement {
       })}
       style={useStyles().slider}
     >
-      <Track {...{ shown, dragged, previous, colour, width, onChange }} />
+      <Track {...{ shown, dragged, unrated, previous, colour, width, onChange }} />
     </View>
   );
 }
@@ -81,11 +84,12 @@ interface Thumb {
   shown: SharedValue<number>;
   /** The whole number under a dragging finger, or −1. */
   dragged: SharedValue<number>;
+  unrated: boolean;
 }
 
-/** Follows the finger on the UI thread and reports whole numbers. No prop of it changes in a drag. */
+/** Follows the finger on the UI thread and reports whole numbers. */
 function Track(props: TrackProps & Thumb): ReactElement {
-  const { shown, dragged, previous, colour, width, onChange } = props;
+  const { shown, dragged, unrated, previous, colour, width, onChange } = props;
   const styles = useStyles();
   const length = width - THUMB;
 
@@ -119,12 +123,16 @@ function Track(props: TrackProps & Thumb): ReactElement {
     <GestureDetector gesture={scrollSafe(drag, jump)} touchAction="pan-y">
       <View collapsable={false} style={[styles.target, { width }]}>
         <View style={styles.track}>
-          <Animated.View style={[styles.fill, { backgroundColor: colour }, slid]} />
+          <Animated.View
+            style={[styles.fill, { backgroundColor: colour }, slid, unrated && styles.unseen]}
+          />
         </View>
         {previous !== undefined && (
           <View style={[styles.mark, { left: THUMB / 2 + (previous / 10) * length - 1 }]} />
         )}
-        <Animated.View style={[styles.thumb, { borderColor: colour }, slid]} />
+        <Animated.View
+          style={[styles.thumb, { borderColor: colour }, slid, unrated && styles.unseen]}
+        />
       </View>
     </GestureDetector>
   );
@@ -144,6 +152,7 @@ const useStyles = themedStyles((look) => ({
   },
   // Slides in from the left, so that a drag needs no layout.
   fill: { flex: 1, left: "-100%" },
+  unseen: { opacity: 0 },
   mark: {
     position: "absolute",
     width: 2,

@@ -7,9 +7,10 @@ import { AppText } from "@/components/kit/app-text";
 import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
-import { changeIn } from "@/lib/journal/assessment/standing";
+import { changeIn } from "@/lib/journal/wheel/figures";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { changeWords, scoreText } from "@/lib/language/figures";
+import { areaName } from "@/lib/language/names";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
 export function openArea(id: string): void {
@@ -45,7 +46,8 @@ interface AreaRowProps {
 }
 
 function AreaRow({ slice, compared, stacked }: AreaRowProps): ReactElement {
-  const { id, name, color, score } = slice;
+  const { id, color, score } = slice;
+  const name = areaName(slice);
   const change = changeIn(slice);
   const moved = change === undefined ? "" : `, ${changeWords(change)}`;
   return (

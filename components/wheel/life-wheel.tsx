@@ -3,8 +3,8 @@ import { type GestureResponderEvent, Pressable, StyleSheet, View } from "react-n
 
 import { wedgeAt } from "@/lib/journal/wheel/geometry";
 import type { Slice } from "@/lib/journal/wheel/slices";
-import type { FigureText } from "@/lib/language/figures";
-import { describeWheel } from "@/lib/language/figures";
+import { describeWheel, type FigureText } from "@/lib/language/figures";
+import { areaName } from "@/lib/language/names";
 
 import { Wedge, WheelArt } from "./wheel-art";
 import { RimName, WedgeFigure } from "./wheel-labels";
@@ -13,7 +13,7 @@ interface LifeWheelProps {
   slices: readonly Slice[];
   /** The side of the square that holds the wheel and its names. */
   size: number;
-  /** Sets each score on its wedge. */
+  /** Sets each score on its wedge. One that was not rated gets its dash either way. */
   figures?: boolean;
   /** How a score is written and read out: `averageText` for a year's wheel. */
   show?: FigureText;
@@ -27,20 +27,34 @@ interface LifeWheelProps {
 export function LifeWheel(props: LifeWheelProps): ReactElement {
   const { slices, size, figures, show, focusId, onPressArea } = props;
   const wheel = { count: slices.length, size };
+  const waiting = slices.every(({ score, earlier }) => (score ?? earlier) === undefined);
   return (
     <WheelSquare label={describeWheel(slices, show)} size={size}>
       <WheelArt slices={slices} size={size}>
         {slices.map(({ id, color, score }, index) => (
-          <Wedge key={id} {...wheel} {...{ index, color, score }} focused={id === focusId} />
+          <Wedge
+            key={id}
+            {...wheel}
+            {...{ index, color, score, waiting }}
+            focused={id === focusId}
+          />
         ))}
       </WheelArt>
       {slices.map(({ id, name }, index) => (
-        <RimName key={id} {...wheel} {...{ index, name }} focused={id === focusId} />
+        <RimName
+          key={id}
+          {...wheel}
+          index={index}
+          name={areaName({ id, name })}
+          focused={id === focusId}
+        />
       ))}
-      {figures &&
-        slices.map(({ id, color, score }, index) => (
-          <WedgeFigure key={id} {...wheel} {...{ index, color, score, show }} />
-        ))}
+      {slices.map(
+        ({ id, color, score }, index) =>
+          (score === undefined ? !waiting : figures) && (
+            <WedgeFigure key={id} {...wheel} {...{ index, color, score, show }} />
+          ),
+      )}
       {onPressArea && <WedgeTargets slices={slices} size={size} onPressArea={onPressArea} />}
     </WheelSquare>
   );

@@ -1,40 +1,42 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useSyncExternalStore } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
-import { isUnderWay } from "@/lib/journal/assessment/draft";
-import { useAssessmentDraft, useDraftBegun } from "@/lib/state/assessment";
+import { BLANK_DRAFT, isUnderWay } from "@/lib/journal/assessment/draft";
+import { dateText } from "@/lib/language/dates";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { readDraft } from "@/lib/state/drafts/draft";
+import { watchJournalAndDrafts } from "@/lib/state/drafts/side-store";
+import { useDraftPart } from "@/lib/state/drafts/use-draft";
+import { draftKeyOf, openVersion, storedDraftKeys } from "@/lib/state/drafts/versions";
 import { useAllows } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
 
 export function WheelActions({ rated }: { rated: boolean }): ReactElement {
-  const underWay = useAssessmentDraft(isUnderWay);
-  const begun = useDraftBegun();
   const historyLock = useAllows("history") ? undefined : "lock";
   const compareLock = useAllows("compare") ? undefined : "lock";
   return (
     <Column>
       <ActionButton
-        label={rated ? "New assessment" : "Rate my areas"}
+        label={rated ? t`New assessment` : t`Rate my areas`}
         onPress={() => router.navigate("/wheel/assess")}
       />
-      {underWay && (
-        <AppText kind="hint" align="center">
-          {`You ${begun ? `began one on ${begun}` : "have one under way"}. It opens where you left it.`}
-        </AppText>
-      )}
+      <UnderWay />
+      <UnfinishedEarlier />
       {rated && (
         <Row wrap>
           <ActionButton
-            label="History"
+            label={t`History`}
             tone="tinted"
             icon={historyLock}
             fill
             onPress={() => router.navigate("/wheel/history")}
           />
           <ActionButton
-            label="Compare"
+            label={t`Compare`}
             tone="tinted"
             icon={compareLock}
             fill
@@ -44,4 +46,42 @@ export function WheelActions({ rated }: { rated: boolean }): ReactElement {
       )}
     </Column>
   );
+}
+
+function UnderWay(): ReactElement | null {
+  const today = useToday();
+  const draft = DRAFTS.assessment();
+  const begunOn = useDraftPart(draft, (value) =>
+    value && isUnderWay(value) ? (openVersion(draft)?.begunOn ?? today) : undefined,
+  );
+  if (!begunOn) return null;
+  const date = dateText(begunOn, today);
+  return (
+    <AppText kind="hint" align="center">
+      {begunOn < today
+        ? t`You began one on ${date}. It opens where you left it.`
+        : t`You have one under way. It opens where you left it.`}
+    </AppText>
+  );
+}
+
+/** An earlier wheel's draft could otherwise be found only by picking its date again. */
+function UnfinishedEarlier(): ReactElement | null {
+  const day = useSyncExternalStore(watchJournalAndDrafts, unfinishedDay);
+  if (!day) return null;
+  const date = dateText(day);
+  return (
+    <ActionButton
+      label={t`Finish the wheel dated ${date}`}
+      tone="plain"
+      onPress={() => router.navigate(`/wheel/assess?date=${day}`)}
+    />
+  );
+}
+
+function unfinishedDay(): string | undefined {
+  const { key: prefix } = DRAFTS.assessmentOn("");
+  return storedDraftKeys(prefix)
+    .map((key) => draftKeyOf(key).slice(prefix.length))
+    .find((day) => isUnderWay(readDraft(DRAFTS.assessmentOn(day)) ?? BLANK_DRAFT));
 }

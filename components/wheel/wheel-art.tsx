@@ -11,6 +11,7 @@ import {
   wedgePath,
 } from "@/lib/journal/wheel/geometry";
 import type { Slice } from "@/lib/journal/wheel/slices";
+import { wedgeShapes } from "@/lib/journal/wheel/wedge-shapes";
 import { tinted } from "@/lib/look/colour";
 
 /** Which wedge of how many, on a wheel whose square has this side. */
@@ -67,17 +68,25 @@ export function WheelArt({ slices, size, children }: WheelArtProps): ReactElemen
   );
 }
 
-/** A score over the ghost of a 10, which is brighter when `focused`. */
-export function Wedge(
-  props: WedgePlace & Pick<Slice, "color" | "score"> & { focused: boolean },
-): ReactElement {
-  const { index, count, size, color, score, focused } = props;
+interface WedgeProps extends WedgePlace, Pick<Slice, "color" | "score"> {
+  focused: boolean;
+  /** The wheel is still to be filled in, so a wedge with no score shows its ghost. */
+  waiting?: boolean;
+}
+
+/** A score over the ghost of a 10, which is brighter when `focused`. Not rated, it is hollow. */
+export function Wedge(props: WedgeProps): ReactElement {
+  const { index, count, size, color, score, focused, waiting } = props;
   const radius = radiusWithNames(size, count);
-  const ghost = tinted(useLook().ground, color, focused ? 0.32 : 0.15);
+  const tint = tinted(useLook().ground, color, focused ? 0.32 : 0.15);
+  const { ghost, fill, outline } = wedgeShapes(index, count, radius, score);
+  if (outline && !waiting) {
+    return <Path d={outline} fill="none" stroke={color} strokeOpacity={focused ? 1 : 0.6} />;
+  }
   return (
     <>
-      <Path d={wedgePath(index, count, radius)} fill={ghost} />
-      {score ? <Path d={wedgePath(index, count, reachOf(score, radius))} fill={color} /> : null}
+      <Path d={ghost ?? wedgePath(index, count, radius)} fill={tint} />
+      {fill ? <Path d={fill} fill={color} /> : null}
     </>
   );
 }

@@ -1,10 +1,11 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, NamedFigure } from "@/components/kit/marks";
-import { figuresOf } from "@/lib/journal/assessment/standing";
+import { figuresOf } from "@/lib/journal/wheel/figures";
 import { cornerDepth } from "@/lib/journal/wheel/geometry";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { averageText, changeWords, scoreText } from "@/lib/language/figures";
@@ -28,18 +29,10 @@ export function WheelHero({ slices }: { slices: readonly Slice[] }): ReactElemen
       {figures && (
         <Row spread align="top" style={[styles.corners, { marginBottom: -overlap }]}>
           <View style={styles.average}>
-            <NamedFigure label="Average" value={averageText(figures.average)} />
-            {change !== undefined && (
-              <View
-                accessible
-                role="group"
-                aria-label={`Average ${changeWords(change, averageText)}`}
-              >
-                <ChangePill change={change} show={averageText} />
-              </View>
-            )}
+            <NamedFigure label={t`Average`} value={averageText(figures.average)} />
+            {change !== undefined && <AverageChange change={change} />}
           </View>
-          <NamedFigure label="Highest" value={scoreText(figures.highest)} align="right" />
+          <NamedFigure label={t`Highest`} value={scoreText(figures.highest)} align="right" />
         </Row>
       )}
       <LifeWheel
@@ -50,10 +43,23 @@ export function WheelHero({ slices }: { slices: readonly Slice[] }): ReactElemen
       />
       {figures && (
         <Row spread style={[styles.corners, { marginTop: -overlap }]}>
-          <NamedFigure label="Lowest" value={scoreText(figures.lowest)} />
-          <NamedFigure label="Spread" value={scoreText(figures.spread)} align="right" />
+          <NamedFigure label={t`Lowest`} value={scoreText(figures.lowest)} />
+          <NamedFigure
+            label={t({ message: "Spread", comment: "The highest score minus the lowest" })}
+            value={scoreText(figures.spread)}
+            align="right"
+          />
         </Row>
       )}
+    </View>
+  );
+}
+
+function AverageChange({ change }: { change: number }): ReactElement {
+  const moved = changeWords(change, averageText);
+  return (
+    <View accessible role="group" aria-label={t`Average: ${moved}`}>
+      <ChangePill change={change} show={averageText} />
     </View>
   );
 }

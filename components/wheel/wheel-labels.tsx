@@ -5,8 +5,7 @@ import { themedStyles, useLook } from "@/components/kit/look";
 import { NAME_HEIGHT, namePlace, radiusWithNames } from "@/lib/journal/wheel/geometry";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { FIGURE_SIZE, figureOn } from "@/lib/journal/wheel/wedge-figure";
-import type { FigureText } from "@/lib/language/figures";
-import { figureOrDash } from "@/lib/language/figures";
+import { figureOrDash, type FigureText } from "@/lib/language/figures";
 import { inkOn } from "@/lib/look/colour";
 import { FACES } from "@/lib/look/type";
 

@@ -1,95 +1,122 @@
+import { t } from "@lingui/core/macro";
+import { useEffect } from "react";
+import * as v from "valibot";
+
 import { haptic } from "@/lib/device/haptics";
 import {
   type AssessmentDraft,
-  assessmentDraftSchema,
   BLANK_DRAFT,
   isUnderWay,
-  mostRecentScores,
-  sliderScore,
   withSlider,
 } from "@/lib/journal/assessment/draft";
-import { latestAssessment } from "@/lib/journal/assessment/lookups";
+import { type AssessmentForm, assessmentForm, type Occasion } from "@/lib/journal/assessment/form";
 import { saveAssessment } from "@/lib/journal/assessment/save";
-import { type Standing, standingOf } from "@/lib/journal/assessment/standing";
-import { localDateAt } from "@/lib/journal/dates";
-import { allows } from "@/lib/journal/pro/plans";
-import { begunText } from "@/lib/language/assessment";
+import type { Journal } from "@/lib/journal/schema";
+import { dateText } from "@/lib/language/dates";
 
-import { apply } from "./apply";
-import { commitSlot, draftSlot, readSlot, useSlotPart, writeSlot } from "./drafts";
-import { useJournal } from "./journal-store";
-import { ask, showMessage } from "./prompts";
+import { apply, type Outcome } from "./apply";
+import { deviceFact, useFact } from "./device-facts";
+import { DRAFTS } from "./draft-kinds";
+import { discardDraft, readDraft, saveDraft, writeDraft } from "./drafts/draft";
+import { useDraftPart } from "./drafts/use-draft";
+import type { Draft } from "./drafts/versions";
+import { currentJournal, useJournal } from "./journal-store";
+import { ask, offerUndo } from "./prompts";
 import { useToday } from "./surroundings";
 
-const DRAFT = draftSlot("assessment", assessmentDraftSchema);
-
-export function useStanding(): Standing {
-  return standingOf({
-    assessments: useJournal((journal) => journal.assessments),
-    lifeAreas: useJournal((journal) => journal.lifeAreas),
-    settings: useJournal((journal) => journal.settings),
-  });
+/** An assessment's form, and the draft that holds what the user does on it. */
+export interface OpenForm extends AssessmentForm {
+  draft: Draft<AssessmentDraft>;
 }
 
-export function useRecentScores(): ReturnType<typeof mostRecentScores> {
-  return useJournal((journal) => mostRecentScores(journal.assessments));
+export const HIDES_LAST_SCORES = deviceFact("hides-last-scores", v.boolean());
+
+/** From Save until its screen goes, a form shows this. It would otherwise redraw over its own save. */
+let held: { key: string; journal: Journal; value: AssessmentDraft } | undefined;
+
+function heldFor({ key }: Draft): typeof held {
+  return held?.key === key ? held : undefined;
 }
 
-/** The previous scores to mark while rating. Without Pro, none from before the latest assessment. */
-export function usePreviousScores(): ReturnType<typeof mostRecentScores> | undefined {
-  return useJournal((journal) =>
-    allows(journal.settings, "history")
-      ? mostRecentScores(journal.assessments)
-      : latestAssessment(journal)?.scores,
-  );
+function release(): void {
+  held = undefined;
 }
 
-export function useAssessmentDraft<Part>(select: (draft: AssessmentDraft) => Part): Part {
-  return useSlotPart(DRAFT, (draft) => select(draft ?? BLANK_DRAFT));
+function draftFor({ date, edit }: Occasion, today: string): OpenForm["draft"] {
+  return !edit && date && date !== today ? DRAFTS.assessmentOn(date) : DRAFTS.assessment(edit);
 }
 
-/** The date on which the draft was begun, unless that is today. */
-export function useDraftBegun(): string | undefined {
+export function useAssessmentForm(occasion: Occasion): OpenForm | undefined {
   const today = useToday();
-  return useAssessmentDraft((draft) => begunText(draft, today));
+  const draft = draftFor(occasion, today);
+  const journal = useJournal((live) => heldFor(draft)?.journal ?? live);
+  const form = assessmentForm(journal, occasion, today, useFact(HIDES_LAST_SCORES));
+  useEffect(() => release, []);
+  return form && { ...form, draft };
 }
 
-/** Where one area's slider and wedge stand. Rating another area re-renders neither. */
-export function useDraftScore(areaId: string): number {
-  const recent = useRecentScores();
-  return useAssessmentDraft((draft) => sliderScore(draft, areaId, recent));
+/** Re-renders only when what `select` returns changes. */
+export function useFormPart<Part>(
+  { draft }: OpenForm,
+  select: (value: AssessmentDraft) => Part,
+): Part {
+  return useDraftPart(draft, (value) => select(heldFor(draft)?.value ?? value ?? BLANK_DRAFT));
 }
 
-export function changeDraft(change: (draft: AssessmentDraft) => AssessmentDraft): void {
-  const draft = change(readSlot(DRAFT) ?? BLANK_DRAFT);
-  const begins = !draft.begunOn && isUnderWay(draft);
-  writeSlot(DRAFT, begins ? { ...draft, begunOn: localDateAt(new Date()) } : draft);
+export function changeForm(
+  { draft }: OpenForm,
+  change: (value: AssessmentDraft) => AssessmentDraft,
+): void {
+  release();
+  writeDraft(draft, change(readDraft(draft) ?? BLANK_DRAFT));
 }
 
 /** What the wheel and the sliders both do, which is what makes them one draft. */
-export function rateArea(areaId: string, score: number): void {
+export function rateArea(form: OpenForm, areaId: string, score: number): void {
   haptic("tick");
-  changeDraft((draft) => withSlider(draft, areaId, score));
+  changeForm(form, (value) => withSlider(value, areaId, score));
 }
 
-export function startAgain(): void {
-  const before = readSlot(DRAFT) ?? BLANK_DRAFT;
-  void commitSlot(DRAFT, { ...BLANK_DRAFT, mode: before.mode });
-  showMessage("Started again.", { label: "Undo", onPress: () => writeSlot(DRAFT, before) });
+/** Takes a new assessment's scores to another day. If one is under way there, each keeps its own. */
+export function carryScoresTo({ draft }: OpenForm, date: string, today: string): void {
+  const value = readDraft(draft);
+  const other = draftFor({ date }, today);
+  if (!value || other.key === draft.key || isUnderWay(readDraft(other) ?? BLANK_DRAFT)) return;
+  writeDraft(other, value);
+  discardDraft(draft);
 }
 
-/** Saves the draft, asking first if that replaces today's assessment. A failure keeps the draft. */
-export async function saveDraft(): Promise<boolean> {
-  const draft = readSlot(DRAFT) ?? BLANK_DRAFT;
-  let outcome = await apply(saveAssessment, { draft });
-  if (outcome.needsAnswer) {
-    const replace = await ask({
-      title: "Replace today's assessment?",
-      message: "One assessment is kept for each day. Today's reflections stay as they are.",
-      action: "Replace",
-    });
-    if (replace) outcome = await apply(saveAssessment, { draft, replace });
-  }
-  if (outcome.saved) void commitSlot(DRAFT, undefined);
-  return outcome.saved;
+export function startAgain({ draft }: OpenForm): void {
+  const { mode } = readDraft(draft) ?? BLANK_DRAFT;
+  const putBack = discardDraft(draft);
+  writeDraft(draft, { ...BLANK_DRAFT, mode });
+  offerUndo(t`Started again.`, putBack);
 }
+
+/** Saves the form, asking first if that replaces an assessment. A failure keeps the draft. */
+export async function saveForm(form: OpenForm): Promise<boolean> {
+  const { saved } = await saveDraft(form.draft, (value = BLANK_DRAFT) => {
+    held = { key: form.draft.key, journal: currentJournal(), value };
+    return saveAsking(form, value);
+  });
+  if (!saved) release();
+  return saved;
+}
+
+async function saveAsking(
+  { kind, date: day, existing }: OpenForm,
+  draft: AssessmentDraft,
+): Promise<Outcome> {
+  const occasion = { today: {}, earlier: { date: day }, correction: { edit: existing?.id } }[kind];
+  const outcome = await apply(saveAssessment, { ...occasion, draft });
+  if (!outcome.needsAnswer) return outcome;
+  const date = dateText(day);
+  const replace = await ask({
+    title:
+      kind === "today" ? t`Replace today's assessment?` : t`Replace the assessment dated ${date}?`,
+    message: t`One assessment is kept for each day. Only the areas that you rated again change, and what you wrote stays.`,
+    action: t`Replace`,
+  });
+  return replace ? apply(saveAssessment, { ...occasion, draft, replace }) : outcome;
+}
+export { useLatestWheel as useStanding } from "./assessment-lookups";

@@ -4,7 +4,7 @@ import { activeAreas, areasInOrder } from "./lookups";
 import { PLANS } from "../pro/plans";
 import { reflectionsByArea } from "../reflection/lookups";
 import type { Journal, LifeArea } from "../schema";
-import { hasText } from "../schema/fields";
+import { hasVisibleText, nameKey } from "../text/matching";
 import { oneLine } from "../text/one-line";
 
 /** Every area that is not on the wheel. Without Pro, that is all but the default eight. */
@@ -13,10 +13,12 @@ export function inactiveAreas(journal: Pick<Journal, "lifeAreas" | "settings">):
   return areasInOrder(journal.lifeAreas).filter((area) => !wheel.includes(area));
 }
 
-/** The first swatch that no active area has. */
+/** The first swatch that no area has. Once all are taken, the first that no active area has. */
 export function freshColour(areas: readonly LifeArea[]): string {
-  const taken = areas.filter(({ active }) => active).map(({ color }) => color.toUpperCase());
-  return (AREA_COLOURS.find(({ color }) => !taken.includes(color)) ?? AREA_COLOURS[0]).color;
+  const unusedBy = (some: readonly LifeArea[]): string | undefined =>
+    AREA_COLOURS.find(({ color }) => some.every((area) => area.color.toUpperCase() !== color))
+      ?.color;
+  return unusedBy(areas) ?? unusedBy(areas.filter(({ active }) => active)) ?? AREA_COLOURS[0].color;
 }
 
 export function isRated({ assessments }: Journal, id: string): boolean {
@@ -34,17 +36,22 @@ export function needsReplacement(journal: Journal, area: LifeArea): boolean {
   return wheel.length <= PLANS.pro.minAreas && wheel.some(({ id }) => id === area.id);
 }
 
+export type NameProblem = { kind: "blank" } | { kind: "taken"; by: LifeArea };
+
 /** Why a name cannot be used. Sliders and rows go by name, so two areas may not share one. */
 export function nameProblem(
   areas: readonly LifeArea[],
   name: string,
   ownId?: string,
-): string | undefined {
-  if (!hasText(name)) return "Give the area a name.";
-  const folded = oneLine(name).toLowerCase();
-  const namesakes = areas.filter((area) => oneLine(area.name).toLowerCase() === folded);
-  const [first] = namesakes;
-  // A backup may hold two of a name, and either may keep it.
-  if (!first || namesakes.some(({ id }) => id === ownId)) return undefined;
-  return `You already have ${first.active ? "an" : "an inactive"} area called ${first.name}.`;
+): NameProblem | undefined {
+  // A stored name may break these rules, and its area may keep it.
+  if (areas.some((area) => area.id === ownId && !isRenamed(area, name))) return undefined;
+  if (!hasVisibleText(name)) return { kind: "blank" };
+  const key = nameKey(name);
+  const by = areas.find((area) => area.id !== ownId && nameKey(area.name) === key);
+  return by && { kind: "taken", by };
+}
+
+export function isRenamed(area: Pick<LifeArea, "name">, name: string): boolean {
+  return oneLine(area.name) !== oneLine(name);
 }

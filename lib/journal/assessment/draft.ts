@@ -1,44 +1,32 @@
 import * as v from "valibot";
 
-import { statementsFor } from "@/lib/content/statements";
-
-import { assessmentsInOrder } from "./lookups";
-import { memoized } from "../collections";
-import type { Journal, LifeArea } from "../schema";
+import type { FormArea } from "./form";
 import { scoreFromAnswers } from "../wheel/scores";
 
-/** An assessment under way. It holds both modes, so switching loses neither. */
+/** What the user has touched on an assessment's form. It holds both modes, so switching loses neither. */
 export const assessmentDraftSchema = v.object({
   mode: v.picklist(["slider", "questions"]),
-  /** Only the areas that were touched. */
   sliders: v.record(v.string(), v.number()),
-  /** 0 is unanswered. Kept by area and statement set, since an area may be renamed half way. */
+  /** 0 is unanswered. Kept by area and statement set, since an area may change its set half way. */
   answers: v.record(v.string(), v.array(v.number())),
-  /** The area touched last in Sliders, and the one showing in Questions. */
+  /** The area in hand in Sliders, and the one showing in Questions. */
   touchedId: v.optional(v.string()),
   askedId: v.optional(v.string()),
-  /** The day of its first rating, since a draft may wait for months. */
-  begunOn: v.optional(v.string()),
+  /** The day to which a correction moves its assessment. */
+  movedTo: v.optional(v.string()),
 });
 
 export type AssessmentDraft = v.InferOutput<typeof assessmentDraftSchema>;
-type Scores = Partial<Record<string, number>>;
 
 export const BLANK_DRAFT: AssessmentDraft = { mode: "slider", sliders: {}, answers: {} };
 const UNANSWERED = [0, 0, 0];
 
-export function isUnderWay(draft: AssessmentDraft): boolean {
+export function hasScores(draft: AssessmentDraft): boolean {
   return Object.keys({ ...draft.sliders, ...draft.answers }).length > 0;
 }
 
-/** Each area's most recent score, from whichever assessment rated it last. */
-export const mostRecentScores = memoized((assessments: Journal["assessments"]): Scores =>
-  assessmentsInOrder(assessments).reduce((all, { scores }) => Object.assign(all, scores), {}),
-);
-
-/** Where an area's slider stands. An untouched slider counts as a score. */
-export function sliderScore(draft: AssessmentDraft, areaId: string, recent: Scores): number {
-  return draft.sliders[areaId] ?? Math.round(recent[areaId] ?? 5);
+export function isUnderWay(draft: AssessmentDraft): boolean {
+  return hasScores(draft) || draft.movedTo !== undefined;
 }
 
 export function withSlider(draft: AssessmentDraft, areaId: string, score: number): AssessmentDraft {
@@ -46,17 +34,17 @@ export function withSlider(draft: AssessmentDraft, areaId: string, score: number
   return { ...draft, touchedId: areaId, sliders: { ...draft.sliders, [areaId]: within } };
 }
 
-function answersKey(area: LifeArea): string {
-  return `${area.id} ${statementsFor(area.name).id}`;
+function answersKey({ id, statements }: FormArea): string {
+  return `${id} ${statements}`;
 }
 
-export function answersIn(draft: AssessmentDraft, area: LifeArea): number[] {
-  return draft.answers[answersKey(area)] ?? UNANSWERED;
+export function answersIn(draft: AssessmentDraft, area: FormArea): readonly number[] {
+  return draft.answers[answersKey(area)] ?? area.keptAnswers ?? UNANSWERED;
 }
 
 export function withAnswer(
   draft: AssessmentDraft,
-  area: LifeArea,
+  area: FormArea,
   statement: number,
   answer: number,
 ): AssessmentDraft {
@@ -64,17 +52,42 @@ export function withAnswer(
   return { ...draft, answers: { ...draft.answers, [answersKey(area)]: answers } };
 }
 
-/** Nothing until all three statements are answered. */
-export function questionScore(draft: AssessmentDraft, area: LifeArea): number | undefined {
-  const answers = answersIn(draft, area);
-  return answers.includes(0) ? undefined : scoreFromAnswers(answers);
+interface Given {
+  by: "slider" | "answers";
+  score: number;
+  answers?: number[];
+}
+
+/** What the user gave an area on this form. If they rated it both ways, the mode showing decides. */
+export function givenTo(draft: AssessmentDraft, area: FormArea): Given | undefined {
+  const slid = draft.sliders[area.id];
+  const answers = draft.answers[answersKey(area)];
+  const bySlider: Given | undefined =
+    slid === undefined ? undefined : { by: "slider", score: slid };
+  const byAnswers: Given | undefined =
+    answers && !answers.includes(0)
+      ? { by: "answers", score: scoreFromAnswers(answers), answers }
+      : undefined;
+  return draft.mode === "slider" ? (bySlider ?? byAnswers) : (byAnswers ?? bySlider);
+}
+
+/** The score that an area shows, and that Save stores. Half-answered statements give none. */
+export function draftScore(draft: AssessmentDraft, area: FormArea): number | undefined {
+  const given = givenTo(draft, area)?.score;
+  if (draft.mode === "slider") return given ?? area.start;
+  return draft.answers[answersKey(area)]?.includes(0) ? undefined : (given ?? area.kept);
+}
+
+/** The areas that still hold Save back. */
+export function areasLeft(draft: AssessmentDraft, areas: readonly FormArea[]): FormArea[] {
+  return areas.filter((area) => draftScore(draft, area) === undefined);
 }
 
 /** The area showing in Questions, and where Back and Next lead. */
 export function questionTurn(
   draft: AssessmentDraft,
-  areas: readonly LifeArea[],
-): Partial<Record<"area" | "before" | "next", LifeArea>> {
+  areas: readonly FormArea[],
+): Partial<Record<"area" | "before" | "next", FormArea>> {
   const index = Math.max(
     0,
     areas.findIndex(({ id }) => id === draft.askedId),
@@ -83,10 +96,4 @@ export function questionTurn(
   // From the last area, Next goes round to the first that was passed over.
   const next = areas[index + 1] ?? areasLeft(draft, areas).find((left) => left !== area);
   return { area, before: areas[index - 1], next };
-}
-
-/** The areas that still hold Save back, in the mode that is showing. */
-export function areasLeft(draft: AssessmentDraft, areas: readonly LifeArea[]): LifeArea[] {
-  if (draft.mode === "slider") return [];
-  return areas.filter((area) => questionScore(draft, area) === undefined);
 }

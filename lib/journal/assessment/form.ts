@@ -1,5 +1,5 @@
 import { answersBehind, type StatementSet, statementSetOf } from "./answers";
-import { assessmentsSoFar, latestAssessment } from "./lookups";
+import { assessmentOfDay, assessmentsSoFar, latestAssessment } from "./lookups";
 import { activeAreas, areasInOrder } from "../areas/lookups";
 import { dayOf } from "../dates";
 import { allows } from "../pro/plans";
@@ -37,17 +37,6 @@ export interface AssessmentForm {
 type Source = Pick<Journal, "assessments" | "lifeAreas" | "questionAnswers" | "settings">;
 
 const MIDDLE_SCORE = 5;
-
-/** Today's includes one dated tomorrow. A backup may hold two on a day: the later one counts. */
-export function assessmentOfDay(
-  assessments: Journal["assessments"],
-  date: string,
-  today: string,
-): Assessment | undefined {
-  return assessmentsSoFar(assessments, today).findLast((assessment) =>
-    date === today ? dayOf(assessment) >= today : dayOf(assessment) === date,
-  );
-}
 
 /** Nothing when the assessment to correct is gone. */
 export function assessmentForm(

@@ -30,6 +30,17 @@ export function latestAssessment(
   return ordered.findLast((assessment) => !isAhead(assessment, today)) ?? ordered.at(-1);
 }
 
+/** Today's includes one dated tomorrow. A backup may hold two on a day: the later one counts. */
+export function assessmentOfDay(
+  assessments: Assessments,
+  date: string,
+  today: string,
+): Assessment | undefined {
+  return assessmentsSoFar(assessments, today).findLast((assessment) =>
+    date === today ? dayOf(assessment) >= today : dayOf(assessment) === date,
+  );
+}
+
 /** Whether its scores may be shown and corrected. Without Pro, only the latest's may. */
 export function mayOpenAssessment(
   journal: Pick<Journal, "assessments" | "settings">,

@@ -1,53 +1,102 @@
-import { statementsFor } from "@/lib/content/statements";
+import { areasLeft, type AssessmentDraft, draftScore, givenTo, hasScores } from "./draft";
+import { type AssessmentForm, assessmentForm, type Occasion } from "./form";
+import { isRatableDay, occasionNeedsPro } from "./limits";
+import { assessmentOfDay, isAhead } from "./lookups";
+import { compareInstants, type Moment } from "../dates";
+import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edits/edit";
+import type { Assessment, Journal, QuestionAnswer } from "../schema";
 
-import { activeAreas } from "../areas/lookups";
-import { dayOf } from "../dates";
-import { answersIn, areasLeft, type AssessmentDraft, mostRecentScores, sliderScore } from "./draft";
-import { assessmentsInOrder } from "./lookups";
-import { type Edit, patchRecord, refuse } from "../edits/edit";
-import type { QuestionAnswer } from "../schema";
-import { scoreFromAnswers } from "../wheel/scores";
+interface SaveInput extends Occasion {
+  draft: AssessmentDraft;
+  /** The user agreed to replace the assessment of that day. */
+  replace?: boolean;
+}
 
-/** Saves the mode that is showing. Today's assessment is replaced only when asked, and keeps its id. */
-export const saveAssessment: Edit<{ draft: AssessmentDraft; replace?: boolean }> = (
-  journal,
-  { draft, replace },
-  { now, newId },
-) => {
-  const areas = activeAreas(journal);
-  if (areasLeft(draft, areas).length > 0) return refuse("statementsLeft");
-  const todays = assessmentsInOrder(journal.assessments).findLast(
-    (assessment) => dayOf(assessment) === now.localDate,
-  );
-  if (todays && !replace) return { refused: "needsAnswer" };
+/** Adds an assessment. Replacing or correcting one changes only what the user touched. */
+export const saveAssessment: Edit<SaveInput> = (journal, input, { now, newId }) => {
+  const { draft, edit, replace } = input;
+  const today = now.localDate;
+  const date = edit === undefined ? (input.date ?? today) : draft.movedTo;
+  if (date !== undefined && !isRatableDay(date, today)) return refuse("dayOutOfRange");
+  const form = assessmentForm(journal, input, today);
+  if (!form) return refuse("assessmentGone");
+  if (occasionNeedsPro(journal, { date, edit }, today)) return needsPro("history");
+  if (areasLeft(draft, form.areas).length > 0) return refuse("statementsLeft");
+  if (edit && date && isDayTaken(journal, edit, date, today)) return refuse("dayTaken");
+  const { existing } = form;
+  if (existing && !edit && !replace) return { refused: "needsAnswer" };
 
-  const id = todays?.id ?? newId();
+  const id = existing?.id ?? newId();
+  const localDate = date ?? form.date;
+  const scores = { ...existing?.scores, ...scoresOn(form, draft) };
   const { mode } = draft;
-  const recent = mostRecentScores(journal.assessments);
-  const scores = Object.fromEntries(
-    areas.map((area) => [
-      area.id,
-      mode === "slider"
-        ? sliderScore(draft, area.id, recent)
-        : scoreFromAnswers(answersIn(draft, area)),
-    ]),
-  );
-  const rating = { localDate: now.localDate, mode, scores };
-  const assessments = todays
-    ? patchRecord(journal.assessments, id, rating)
-    : [...journal.assessments, { id, createdAt: now.at, ...rating }];
-
-  const answers = (mode === "questions" ? areas : []).map((area): QuestionAnswer => ({
-    assessmentId: id,
-    areaId: area.id,
-    answers: answersIn(draft, area),
-    statementSet: statementsFor(area.name).id,
-  }));
-  const others = journal.questionAnswers.filter(({ assessmentId }) => assessmentId !== id);
-  const answersChanged = answers.length > 0 || others.length < journal.questionAnswers.length;
+  const assessments = existing
+    ? patchRecord(journal.assessments, id, {
+        scores,
+        ...(hasScores(draft) && { mode }),
+        ...(edit && date && movedTo(date, existing, now)),
+        ...(localDate >= today && { ratedAt: now.at }),
+      })
+    : [...journal.assessments, { id, createdAt: now.at, localDate, mode, scores }];
   return {
-    changes: { assessments, ...(answersChanged && { questionAnswers: [...others, ...answers] }) },
+    changes: { assessments, ...answerChanges(journal, id, form, draft) },
     id,
-    celebrate: true,
+    celebrate: !edit,
   };
 };
+
+/** Whether another assessment has the day to which this one would move. */
+export function isDayTaken(
+  { assessments }: Pick<Journal, "assessments">,
+  id: string,
+  date: string,
+  today: string,
+): boolean {
+  return assessmentOfDay(withoutRecord(assessments, id), date, today) !== undefined;
+}
+
+/** Brings back an assessment that a wrong clock dated ahead. It needs no Pro. */
+export const moveToToday: Edit<string> = (journal, id, { now }) => {
+  const today = now.localDate;
+  const assessment = journal.assessments.find((candidate) => candidate.id === id);
+  if (!assessment || !isAhead(assessment, today)) return NO_CHANGE;
+  if (isDayTaken(journal, id, today, today)) return refuse("dayTaken");
+  const moved = movedTo(today, assessment, now);
+  return { changes: { assessments: patchRecord(journal.assessments, id, moved) } };
+};
+
+/** A wrong clock stamped the times too, and they must not stay in the future. */
+function movedTo(localDate: string, { createdAt }: Assessment, now: Moment): Partial<Assessment> {
+  const isStampedAhead = compareInstants(createdAt, now.at) > 0;
+  return { localDate, createdAt: isStampedAhead ? now.at : createdAt, ratedAt: undefined };
+}
+
+function scoresOn({ areas }: AssessmentForm, draft: AssessmentDraft): Assessment["scores"] {
+  return Object.fromEntries(
+    areas.flatMap((area) => {
+      const score = draftScore(draft, area);
+      return score === undefined ? [] : [[area.id, score]];
+    }),
+  );
+}
+
+/** An area that was rated afresh loses its old answers. Every other keeps them. */
+function answerChanges(
+  { questionAnswers }: Journal,
+  assessmentId: string,
+  { areas }: AssessmentForm,
+  draft: AssessmentDraft,
+): Partial<Journal> {
+  const rated = areas.filter((area) => givenTo(draft, area));
+  const kept = questionAnswers.filter(
+    (old) => old.assessmentId !== assessmentId || !rated.some(({ id }) => id === old.areaId),
+  );
+  const added = rated.flatMap((area): QuestionAnswer[] => {
+    const answers = givenTo(draft, area)?.answers;
+    return answers
+      ? [{ assessmentId, areaId: area.id, answers, statementSet: area.statements }]
+      : [];
+  });
+  const changed = added.length > 0 || kept.length < questionAnswers.length;
+  return changed ? { questionAnswers: [...kept, ...added] } : {};
+}
