@@ -1,13 +1,14 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/kit/app-text";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { ListPage } from "@/components/kit/page";
 import { EmptyState, Panel } from "@/components/kit/panel";
-import { discardText, TextSheet } from "@/components/kit/text-sheet";
+import { TextSheet } from "@/components/kit/text-sheet";
 import { ToggleRow } from "@/components/kit/toggle-row";
+import { UserText } from "@/components/kit/user-text";
 import {
   deleteAffirmation,
   setUseInBreathing,
@@ -17,28 +18,27 @@ import type { Affirmation } from "@/lib/journal/schema";
 import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
+import { DRAFTS } from "@/lib/state/draft-kinds";
 import { useJournal } from "@/lib/state/journal-store";
 import { askToDelete } from "@/lib/state/prompts";
-
-const draftName = (id = "new"): string => `affirmation:${id}`;
 
 export function AffirmationsScreen(): ReactElement {
   const newestFirst = [...useJournal((journal) => journal.affirmations)].reverse();
   const [open, setOpen] = useState<Partial<Affirmation>>();
   const addButton = (
-    <ActionButton label="Add an affirmation" icon="plus" onPress={() => setOpen({})} />
+    <ActionButton label={t`Add an affirmation`} icon="plus" onPress={() => setOpen({})} />
   );
   return (
     <>
       <ListPage
-        title="Affirmations"
+        title={t`Affirmations`}
         data={newestFirst}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <AffirmationCard affirmation={item} onEdit={setOpen} />}
         empty={
           <EmptyState
-            title="No affirmations yet"
-            message="An affirmation is a short sentence, in your own words, that you want to come back to. It can keep you company while you breathe."
+            title={t`No affirmations yet`}
+            message={t`An affirmation is a short sentence, in your own words, that you want to come back to. It can keep you company while you breathe.`}
           >
             {addButton}
           </EmptyState>
@@ -48,9 +48,9 @@ export function AffirmationsScreen(): ReactElement {
       </ListPage>
       {open && (
         <TextSheet
-          title={open.id ? "Edit affirmation" : "New affirmation"}
-          label="Affirmation"
-          draft={draftName(open.id)}
+          title={open.id ? t`Edit affirmation` : t`New affirmation`}
+          label={t`Affirmation`}
+          draft={DRAFTS.affirmation(open.id)}
           initial={open.text}
           limit={TEXT_LIMITS.affirmation}
           onSave={(text) => apply(writeAffirmation, { id: open.id, text })}
@@ -62,8 +62,7 @@ export function AffirmationsScreen(): ReactElement {
 }
 
 async function confirmDelete({ id, text }: Affirmation): Promise<void> {
-  if (!(await askToDelete("this affirmation", text))) return;
-  if ((await apply(deleteAffirmation, id)).saved) await discardText(draftName(id));
+  if (await askToDelete(t`Delete this affirmation?`, text)) await apply(deleteAffirmation, id);
 }
 
 interface CardProps {
@@ -76,19 +75,19 @@ function AffirmationCard({ affirmation, onEdit }: CardProps): ReactElement {
   return (
     <Panel featured={useInBreathing} style={styles.card}>
       <Row align="top" gap="none" style={styles.top}>
-        <AppText kind="subheading" fill style={styles.words}>
+        <UserText kind="subheading" fill style={styles.words}>
           {text}
-        </AppText>
-        <IconAction label={`Edit: ${text}`} icon="pencil" onPress={() => onEdit(affirmation)} />
+        </UserText>
+        <IconAction label={t`Edit: ${text}`} icon="pencil" onPress={() => onEdit(affirmation)} />
         <IconAction
-          label={`Delete: ${text}`}
+          label={t`Delete: ${text}`}
           icon="bin"
           onPress={() => confirmDelete(affirmation)}
         />
       </Row>
       <ToggleRow
-        title="Use in breathing"
-        label={`Use in breathing: ${text}`}
+        title={t`Use in breathing`}
+        label={t`Use in breathing: ${text}`}
         value={useInBreathing}
         onChange={(on) => apply(setUseInBreathing, { id, useInBreathing: on })}
       />

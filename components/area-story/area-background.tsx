@@ -1,31 +1,35 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
+import { DraftNotice } from "@/components/kit/draft-notice";
+import { Column } from "@/components/kit/flow";
 import { ListRow } from "@/components/kit/list-row";
 import { Panel, Section } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
-import { ANSWER_WORDS } from "@/lib/content/statements";
-import { latestAssessment } from "@/lib/journal/assessment/lookups";
-import { answersBehind } from "@/lib/journal/assessment/standing";
+import { answersBehind } from "@/lib/journal/assessment/answers";
 import { describeTen } from "@/lib/journal/reflection/edits";
-import type { LifeArea } from "@/lib/journal/schema";
+import { answerWords, statementsIn } from "@/lib/language/statements";
 import { apply } from "@/lib/state/apply";
+import { useLatestAssessment } from "@/lib/state/assessment-lookups";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { useAutosave } from "@/lib/state/drafts/use-draft";
 import { useJournal } from "@/lib/state/journal-store";
-import { useAutosave } from "@/lib/state/use-autosave";
 
 /** The answers behind the latest score, when it came from questions. */
 export function AreaAnswers({ areaId }: { areaId: string }): ReactElement | null {
   const questionAnswers = useJournal((journal) => journal.questionAnswers);
-  const answers = answersBehind(questionAnswers, useJournal(latestAssessment), areaId);
-  if (answers.length === 0) return null;
+  const given = answersBehind(questionAnswers, useLatestAssessment(), areaId);
+  if (!given) return null;
+  const statements = statementsIn(given.set);
   return (
-    <Section title="Your answers">
+    <Section title={t`Your answers`}>
       <Panel rows>
-        {answers.map(({ statement, answer }) => (
+        {given.answers.map((answer, at) => (
           <ListRow
-            key={statement}
-            title={statement}
-            hint={ANSWER_WORDS[answer - 1]}
+            key={at}
+            title={statements[at] ?? ""}
+            hint={answerWords()[answer - 1]}
             after={<AppText kind="figure">{`${answer}/5`}</AppText>}
           />
         ))}
@@ -34,17 +38,19 @@ export function AreaAnswers({ areaId }: { areaId: string }): ReactElement | null
   );
 }
 
-export function AreaVision({ area }: { area: LifeArea }): ReactElement {
-  const vision = useAutosave(`vision:${area.id}`, area.vision ?? "", (text) =>
-    apply(describeTen, { areaId: area.id, vision: text }),
-  );
+export function AreaVision({ areaId }: { areaId: string }): ReactElement {
+  const draft = DRAFTS.vision(areaId);
+  const vision = useAutosave(draft, (text) => apply(describeTen, { areaId, vision: text }));
   return (
-    <TextField
-      label="What a 10 looks like for me"
-      placeholder="Optional. Saved as you type, and shown when you rate."
-      multiline
-      lines={2}
-      {...vision}
-    />
+    <Column>
+      <TextField
+        label={t`What a 10 looks like for me`}
+        placeholder={t`Optional. Saved as you type, and shown when you rate.`}
+        multiline
+        lines={2}
+        {...vision}
+      />
+      <DraftNotice draft={draft} />
+    </Column>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
@@ -5,27 +6,28 @@ import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
-import { scoreBand } from "@/lib/content/statements";
-import { changeIn } from "@/lib/journal/assessment/standing";
 import { dayOf } from "@/lib/journal/dates";
 import type { LifeArea } from "@/lib/journal/schema";
+import { changeIn } from "@/lib/journal/wheel/figures";
 import { dateText } from "@/lib/language/dates";
 import { changeWords, scoreText } from "@/lib/language/figures";
-import { useStanding } from "@/lib/state/assessment";
+import { scoreBand } from "@/lib/language/statements";
+import { useLatestWheel } from "@/lib/state/assessment-lookups";
 import { useToday } from "@/lib/state/surroundings";
 
 /** An area's latest score, beside its place on the wheel. */
 export function AreaScore({ area }: { area: Pick<LifeArea, "id" | "color"> }): ReactElement {
   const today = useToday();
   const { largeText } = useWindowShape();
-  const { latest, previous, slices } = useStanding();
+  const { latest, previous, slices } = useLatestWheel();
   const score = latest?.scores[area.id];
   const change = changeIn({ score, earlier: previous?.scores[area.id] });
   const caption =
     latest && score !== undefined
       ? `${scoreBand(score)} · ${dateText(dayOf(latest), today)}`
-      : "You can reflect without a score.";
-  const figure = score === undefined ? "Not rated" : `${scoreText(score)} out of 10`;
+      : t`You can reflect without a score.`;
+  const shown = scoreText(score);
+  const figure = score === undefined ? t`Not rated` : t`${{ score: shown }} out of 10`;
   return (
     <Row gap="inset">
       <Column

@@ -1,11 +1,13 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import type { InAreaTab } from "@/components/compass/area-goals";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { ReflectionCard } from "@/components/reflection/reflection-card";
-import { goalFrom } from "@/lib/journal/compass/goal-lists";
+import { goalMadeFrom } from "@/lib/journal/compass/goal-links";
 import { dayOf } from "@/lib/journal/dates";
 import { deleteReflection } from "@/lib/journal/reflection/edits";
 import type { Reflection } from "@/lib/journal/schema";
@@ -15,21 +17,21 @@ import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
 import { askToDelete, showMessage } from "@/lib/state/prompts";
-import { discardReflectionDraft } from "@/lib/state/reflection";
 
-export function PastReflection({ reflection }: { reflection: Reflection }): ReactElement {
+export function PastReflection({
+  reflection,
+  tab,
+}: InAreaTab & { reflection: Reflection }): ReactElement {
   const { id, toChange } = reflection;
   const date = dateText(dayOf(reflection));
-  const goalId = useJournal(({ goals }) => goalFrom(goals, reflection)?.id);
+  const goalId = useJournal(({ goals }) => goalMadeFrom(goals, id)?.id);
 
   const remove = async (): Promise<void> => {
-    const sure = await askToDelete(
-      "this reflection",
-      `What you wrote on ${date} will be gone for good.`,
-    );
-    if (!sure || !(await apply(deleteReflection, id)).saved) return;
-    showMessage("Reflection deleted.");
-    await discardReflectionDraft(id);
+    const warning = goalId
+      ? t`What you wrote on ${date} will be gone for good. The goal that you made from it stays.`
+      : t`What you wrote on ${date} will be gone for good.`;
+    if (!(await askToDelete(t`Delete this reflection?`, warning))) return;
+    if ((await apply(deleteReflection, id)).saved) showMessage(t`Reflection deleted.`);
   };
 
   return (
@@ -37,20 +39,22 @@ export function PastReflection({ reflection }: { reflection: Reflection }): Reac
       <Row gap="none" wrap style={styles.actions}>
         {hasText(toChange) && (
           <ActionButton
-            label={goalId ? "Open its goal" : "Make this a goal"}
+            label={goalId ? t`Open its goal` : t`Make this a goal`}
             tone="plain"
             style={styles.goal}
             onPress={() =>
-              router.navigate(goalId ? `/wheel/goal/${goalId}` : `/wheel/new-goal?reflection=${id}`)
+              router.navigate(
+                goalId ? `/${tab}/goal/${goalId}` : `/${tab}/new-goal?reflection=${id}`,
+              )
             }
           />
         )}
         <IconAction
-          label={`Edit the reflection of ${date}`}
+          label={t`Edit the reflection of ${date}`}
           icon="pencil"
-          onPress={() => router.navigate({ pathname: "/wheel/reflection/[id]", params: { id } })}
+          onPress={() => router.navigate(`/${tab}/reflection/${id}`)}
         />
-        <IconAction label={`Delete the reflection of ${date}`} icon="bin" onPress={remove} />
+        <IconAction label={t`Delete the reflection of ${date}`} icon="bin" onPress={remove} />
       </Row>
     </ReflectionCard>
   );

@@ -1,38 +1,39 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, useEffect, useId } from "react";
 import { View } from "react-native";
 import Animated, {
   cancelAnimation,
   Easing,
   interpolate,
   ReduceMotion,
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
+import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 
-import { themedStyles, useWindowShape } from "@/components/kit/look";
+import { AppText } from "@/components/kit/app-text";
+import { themedStyles, useLook } from "@/components/kit/look";
 import { CYCLE_MS, PHASE_ENDS_MS } from "@/lib/journal/breathing/pacing";
 import { tinted } from "@/lib/look/colour";
-import { CORNERS } from "@/lib/look/scales";
+import { CORNERS, GAPS } from "@/lib/look/scales";
 import { useCalmMotion } from "@/lib/state/surroundings";
 
 interface BreathCircleProps {
-  /** The session clock's origin. Without one the circle stands still. */
+  size: number;
+  word: string;
+  /** The session clock's origin. Without one the rings stand still. */
   origin?: number;
   totalMs?: number;
-  children: ReactNode;
 }
 
-/** The share of the circle that stays still behind the words. */
-const CORE = 0.6;
+/** The share of the circle that stays still behind the word. */
+const CORE = 0.5;
 const TURNS_MS = [0, ...Object.values(PHASE_ENDS_MS)];
 
-/** Fills a ghost of the full breath, and empties again. With reduced motion it only fades. */
-export function BreathCircle({ origin, totalMs = 0, children }: BreathCircleProps): ReactElement {
+/** Two soft rings that swell and settle with the breath. With reduced motion they only fade. */
+export function BreathCircle({ size, word, origin, totalMs = 0 }: BreathCircleProps): ReactElement {
   const styles = useStyles();
-  const calm = useCalmMotion();
-  const { pageWidth, height, largeText } = useWindowShape();
-  const size = Math.min(pageWidth, largeText ? 320 : Math.max(180, height * 0.33));
   const elapsed = useSharedValue(0);
 
   useEffect(() => {
@@ -44,32 +45,67 @@ export function BreathCircle({ origin, totalMs = 0, children }: BreathCircleProp
     return () => cancelAnimation(elapsed);
   }, [elapsed, origin, totalMs]);
 
-  const breath = useAnimatedStyle(() => {
+  return (
+    <View style={[styles.round, styles.whole, { width: size, height: size }]}>
+      <Ring elapsed={elapsed} empty={0.72} full={1} testID="breath" />
+      <Ring elapsed={elapsed} empty={0.61} full={0.75} />
+      <View style={[styles.round, styles.core]}>
+        <AppText
+          kind={size < 240 ? "subheading" : "heading"}
+          align="center"
+          maxFontSizeMultiplier={1.2}
+        >
+          {word}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+interface RingProps {
+  elapsed: SharedValue<number>;
+  /** Its share of the circle at each end of a breath. */
+  empty: number;
+  full: number;
+  testID?: string;
+}
+
+function Ring({ elapsed, empty, full, testID }: RingProps): ReactElement {
+  const styles = useStyles();
+  const { accent } = useLook();
+  const still = useCalmMotion();
+  const glow = `glow${useId().replace(/\W/g, "")}`;
+  const swell = useAnimatedStyle(() => {
     const along = interpolate(elapsed.get() % CYCLE_MS, TURNS_MS, [0, 1, 1, 0]);
-    const full = (1 - Math.cos(along * Math.PI)) / 2;
+    const breath = (1 - Math.cos(along * Math.PI)) / 2;
     return {
-      opacity: calm ? full : 1,
-      transform: [{ scale: calm ? 1 : CORE + (1 - CORE) * full }],
+      opacity: still ? 0.25 + 0.75 * breath : 1,
+      transform: [{ scale: still ? full : empty + (full - empty) * breath }],
     };
   });
-
   return (
-    <View style={[styles.round, styles.ghost, { width: size, height: size }]}>
-      <Animated.View testID="breath" style={[styles.round, styles.breath, breath]} />
-      <View style={[styles.round, styles.core]}>{children}</View>
-    </View>
+    <Animated.View testID={testID} style={[styles.ring, swell]}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" aria-hidden>
+        <Defs>
+          <RadialGradient id={glow}>
+            <Stop offset={0.55} stopColor={accent} stopOpacity={0.02} />
+            <Stop offset={1} stopColor={accent} stopOpacity={0.22} />
+          </RadialGradient>
+        </Defs>
+        <Circle cx={50} cy={50} r={50} fill={`url(#${glow})`} />
+      </Svg>
+    </Animated.View>
   );
 }
 
 const useStyles = themedStyles((look) => ({
   round: { alignItems: "center", justifyContent: "center", borderRadius: CORNERS.pill },
-  ghost: { alignSelf: "center", backgroundColor: look.tint },
-  breath: {
-    position: "absolute",
-    inset: 0,
-    borderWidth: 2,
-    borderColor: look.accent,
-    backgroundColor: tinted(look.ground, look.accent, 0.42),
+  whole: { alignSelf: "center", backgroundColor: tinted(look.ground, look.accent, 0.04) },
+  ring: { position: "absolute", inset: 0 },
+  core: {
+    width: `${CORE * 100}%`,
+    height: `${CORE * 100}%`,
+    padding: GAPS.tight,
+    backgroundColor: tinted(look.ground, look.accent, look.mode === "dark" ? 0.36 : 0.28),
   },
-  core: { width: `${CORE * 96}%`, height: `${CORE * 96}%`, backgroundColor: look.card },
 }));

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -8,13 +9,13 @@ export function BreathingLinks({ tab }: { tab: "values" | "more" }): ReactElemen
   return (
     <>
       <ListRow
-        title="Breathing"
-        hint="A slow minute with your own words"
+        title={t`Breathing`}
+        hint={t`A slow minute with your own words`}
         onPress={() => router.navigate(`/${tab}/breathe`)}
       />
       <ListRow
-        title="Affirmations"
-        hint="Sentences you want to hear again"
+        title={t`Affirmations`}
+        hint={t`Sentences you want to hear again`}
         onPress={() => router.navigate(`/${tab}/affirmations`)}
       />
     </>

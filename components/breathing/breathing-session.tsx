@@ -1,103 +1,114 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
+import * as v from "valibot";
 
+import { SegmentBar } from "@/components/compass/segment-bar";
 import { AppText } from "@/components/kit/app-text";
-import { ActionButton } from "@/components/kit/buttons";
+import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
 import { PageFrame, usePageColumn } from "@/components/kit/page-frame";
 import { Scroller } from "@/components/kit/scroller";
+import { UserText } from "@/components/kit/user-text";
 import { announce } from "@/lib/device/announce";
-import { type Cue, cueAt } from "@/lib/journal/breathing/cues";
+import { haptic } from "@/lib/device/haptics";
+import { cuesInTurn, shownAfter } from "@/lib/journal/breathing/cues";
 import { breathAt, CYCLE_MS } from "@/lib/journal/breathing/pacing";
-import { wholeNumber } from "@/lib/journal/schema/fields";
-import { capitalised } from "@/lib/journal/wording";
+import { uuid } from "@/lib/journal/schema/fields";
+import { cueWords, phaseWord, spokenPhase } from "@/lib/language/breathing";
 import { GAPS } from "@/lib/look/scales";
-import { deviceSlot, readSlot, writeSlot } from "@/lib/state/drafts";
+import { deviceFact, readFact, storeFact } from "@/lib/state/device-facts";
+import { currentJournal } from "@/lib/state/journal-store";
 
 import { BreathCircle } from "./breath-circle";
 import { useSessionClock } from "./use-session-clock";
 
 /** A session carries on where the last one ended, so that the end of a long list gets its turn. */
-const NEXT_TURN = deviceSlot("breathing-turn", wholeNumber(0));
-
-interface SessionProps {
-  cycles: number;
-  cues: readonly Cue[];
-  onEnd: () => void;
-}
-
-export function BreathingSession({ cycles, cues, onEnd }: SessionProps): ReactElement {
-  const column = usePageColumn(false);
-  const totalMs = cycles * CYCLE_MS;
-  const { elapsed, origin, toggle } = useSessionClock(totalMs);
-  const [firstTurn] = useState(() => readSlot(NEXT_TURN) ?? 0);
-  const { cycle, phase, secondsLeft } = breathAt(elapsed);
-  const finished = cycle >= cycles;
-  const paused = origin === undefined;
-  const turn = firstTurn + Math.min(cycle, cycles);
-  const cue = cueAt(cues, turn);
-  const state = finished ? "Finished" : paused ? "Paused" : capitalised(phase);
-  const spoken = state === "Inhale" && cues.length > 0 ? `Inhale. ${cue.text}` : state;
-
-  useEffect(() => announce(spoken), [spoken]);
-  useEffect(() => {
-    if (turn > firstTurn && cues.length > 0) writeSlot(NEXT_TURN, turn % cues.length);
-  }, [cues.length, firstTurn, turn]);
-
-  return (
-    <PageFrame title="Breathing">
-      <Scroller contentContainerStyle={[column, styles.content]}>
-        <AppText kind="caps" align="center">
-          {finished ? `${cycles} cycles` : `Cycle ${cycle + 1} of ${cycles}`}
-        </AppText>
-        <BreathCircle origin={origin} totalMs={totalMs}>
-          <AppText kind="heading" maxFontSizeMultiplier={1.5}>
-            {state}
-          </AppText>
-          {!paused && (
-            <AppText kind="figureLarge" ink="soft" maxFontSizeMultiplier={1.5}>
-              {secondsLeft}
-            </AppText>
-          )}
-        </BreathCircle>
-        <Column>
-          <AppText
-            kind={finished || cue.text.length <= SHORT_CUE ? "headline" : "strong"}
-            align="center"
-          >
-            {finished ? "Stay as long as you like." : cue.text}
-          </AppText>
-          {cue.meaning && !finished ? (
-            <AppText kind="words" align="center" numberOfLines={5}>
-              {cue.meaning}
-            </AppText>
-          ) : null}
-        </Column>
-      </Scroller>
-      <Row wrap style={[column, styles.buttons]}>
-        <ActionButton
-          label={finished ? "Done" : "Stop"}
-          tone={finished ? "solid" : "outline"}
-          fill
-          onPress={onEnd}
-        />
-        {!finished && (
-          <ActionButton
-            label={paused ? "Resume" : "Pause"}
-            tone={paused ? "solid" : "tinted"}
-            fill
-            onPress={toggle}
-          />
-        )}
-      </Row>
-    </PageFrame>
-  );
-}
+const SHOWN_IDS = deviceFact("breathing-turn", v.array(uuid));
 
 /** In characters. A longer cue is set smaller, so that a small phone shows all of it. */
 const SHORT_CUE = 70;
 
+interface SessionProps {
+  cycles: number;
+  withHaptics: boolean;
+  onEnd: () => void;
+}
+
+export function BreathingSession({ cycles, withHaptics, onEnd }: SessionProps): ReactElement {
+  const column = usePageColumn(false);
+  const { pageWidth, height } = useWindowShape();
+  const totalMs = cycles * CYCLE_MS;
+  const { elapsed, origin, toggle } = useSessionClock(totalMs);
+  const [shownBefore] = useState(() => readFact(SHOWN_IDS) ?? []);
+  const [cues] = useState(() => cuesInTurn(currentJournal(), shownBefore));
+  const { cycle, phase } = breathAt(Math.min(elapsed, totalMs));
+  const finished = cycle === cycles;
+  const paused = origin === undefined && !finished;
+  const cue = cues[cycle % cues.length];
+  const still = finished ? t`Finished` : paused ? t`Paused` : undefined;
+  const spoken = still ?? spokenPhase(phase, cue);
+  const { caption, text } = finished ? { text: t`Stay as long as you like.` } : cueWords(cue);
+  const current = Math.min(cycle + 1, cycles);
+
+  useEffect(() => announce(spoken), [spoken]);
+  useEffect(() => {
+    // The end feels different, so that closed eyes don't take it for another breath.
+    if (withHaptics && !paused) haptic(finished ? "success" : "tick");
+  }, [finished, paused, phase, withHaptics]);
+  useEffect(() => {
+    if (cycle > 0 && cues.length > 0)
+      void storeFact(SHOWN_IDS, shownAfter(shownBefore, cues, cycle));
+  }, [cues, cycle, shownBefore]);
+
+  const button = (
+    <ActionButton
+      label={finished ? t`Done` : paused ? t`Resume` : t`Pause`}
+      tone={paused ? "solid" : "tinted"}
+      doubleTap="once"
+      fill
+      onPress={finished ? onEnd : toggle}
+    />
+  );
+  return (
+    <PageFrame buttons={button}>
+      <Row style={[column, styles.top]}>
+        <SegmentBar
+          done={current}
+          total={cycles}
+          accessible
+          role="img"
+          aria-label={t`Cycle ${current} of ${cycles}`}
+        />
+        <IconAction label={t`Stop`} icon="close" ink="strong" onPress={onEnd} style={styles.stop} />
+      </Row>
+      <Scroller contentContainerStyle={[column, styles.content]}>
+        <BreathCircle
+          size={Math.min(pageWidth, Math.max(190, height * 0.42))}
+          word={still ?? phaseWord(phase)}
+          origin={origin}
+          totalMs={totalMs}
+        />
+        {/* Its least height keeps the circle in one place as the words change. */}
+        <Column style={[styles.cue, { minHeight: height * 0.26 }]}>
+          {caption ? <AppText align="center">{caption}</AppText> : null}
+          <UserText
+            kind={text.length <= SHORT_CUE ? "headline" : "subheading"}
+            level={1}
+            align="center"
+          >
+            {text}
+          </UserText>
+        </Column>
+      </Scroller>
+    </PageFrame>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { gap: GAPS.inset, paddingVertical: GAPS.tight },
-  buttons: { paddingVertical: GAPS.loose },
+  top: { paddingTop: GAPS.loose },
+  stop: { marginRight: -GAPS.loose },
+  content: { flexGrow: 1, justifyContent: "center", gap: GAPS.inset, paddingVertical: GAPS.row },
+  cue: { justifyContent: "center" },
 });

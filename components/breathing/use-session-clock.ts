@@ -3,6 +3,7 @@ import { type Dispatch, type SetStateAction, useEffect, useState } from "react";
 
 import { keepScreenOn } from "@/lib/device/keep-awake";
 import { watchPresence } from "@/lib/device/presence";
+import { breathAt } from "@/lib/journal/breathing/pacing";
 
 interface Reading {
   elapsed: number;
@@ -15,7 +16,7 @@ function pause(setReading: Dispatch<SetStateAction<Reading>>): void {
   setReading((last) => (last.origin === undefined ? last : { elapsed: now - last.origin }));
 }
 
-/** Runs from the first render and is read each second. Leaving the screen or the app pauses it. */
+/** Runs from the first render and is read at each phase. Leaving the screen or the app pauses it. */
 export function useSessionClock(totalMs: number): Reading & { toggle: () => void } {
   const navigation = useNavigation();
   const [reading, setReading] = useState<Reading>(() => ({
@@ -30,7 +31,7 @@ export function useSessionClock(totalMs: number): Reading & { toggle: () => void
     const tick = (): void => {
       const elapsed = performance.now() - origin;
       setReading((last) => (last.origin === origin ? { origin, elapsed } : last));
-      timer = setTimeout(tick, Math.ceil(1000 - (elapsed % 1000)));
+      timer = setTimeout(tick, Math.ceil(breathAt(elapsed).msLeft));
     };
     timer = setTimeout(tick);
     const stops = [

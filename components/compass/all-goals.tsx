@@ -1,44 +1,80 @@
+import { i18n } from "@lingui/core";
+import { msg, plural, t } from "@lingui/core/macro";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { AppText } from "@/components/kit/app-text";
+import { ListPage } from "@/components/kit/page";
+import { Panel } from "@/components/kit/panel";
 import { PillChoice } from "@/components/kit/pills";
-import { AllRecords } from "@/components/kit/record-list";
-import { STATUS_WORDS } from "@/lib/content/compass";
-import { GOAL_STATUSES, goalsInOrder } from "@/lib/journal/compass/goal-lists";
-import type { Goal } from "@/lib/journal/schema";
+import { horizonFrom } from "@/lib/journal/compass/goal-form";
+import { GOAL_STATUSES, listGoals } from "@/lib/journal/compass/goal-lists";
+import type { Goal, LifeArea } from "@/lib/journal/schema";
+import { statusWord } from "@/lib/language/goals";
+import { areaName, isolated } from "@/lib/language/names";
 import { useJournal } from "@/lib/state/journal-store";
 
+import { GoalCard } from "./goal-card";
 import { GoalRow, type InTab } from "./goal-row";
+import { useJournalOnScreen } from "./use-journal-on-screen";
 
-/** Every goal of one horizon or one area, by status. */
-export function AllGoals({
-  tab,
-  horizon,
-  areaId,
-}: InTab & Partial<Pick<Goal, "horizon" | "areaId">>): ReactElement {
-  const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === areaId));
-  const goals = useJournal((journal) => goalsInOrder(journal.goals)).filter(
-    (goal) => (!horizon || goal.horizon === horizon) && (!area || goal.areaId === area.id),
-  );
-  const [status, setStatus] = useState(goals[0]?.status ?? "active");
-  const withStatus = (wanted: Goal["status"]): Goal[] =>
-    goals.filter((goal) => goal.status === wanted);
+const EMPTY = {
+  active: msg`No active goals here.`,
+  done: msg`No completed goals here.`,
+  archived: msg`No archived goals here.`,
+};
+
+/** Every goal of the horizon or the area that the link names, by status. */
+export function AllGoals({ tab }: InTab): ReactElement {
+  const params = useLocalSearchParams<{ horizon?: string; area?: string; status?: string }>();
+  const horizon = horizonFrom(params.horizon);
+  const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === params.area));
+  const goals = useJournalOnScreen((journal) => journal.goals);
+  const steps = useJournalOnScreen((journal) => journal.steps);
+  const lists = GOAL_STATUSES.map((status) => ({
+    status,
+    ...listGoals({ goals, steps }, { status, horizon, areaId: area?.id }),
+  }));
+  const first =
+    lists.find(({ status }) => status === params.status) ?? lists.find(({ total }) => total > 0);
+  const [shown, setShown] = useState(first?.status ?? "active");
 
   return (
-    <AllRecords
-      title={area ? `Goals: ${area.name}` : horizon ? `${horizon}-year goals` : "Goals"}
-      items={withStatus(status)}
-      row={(goal) => <GoalRow goal={goal} tab={tab} />}
-      empty={`No ${STATUS_WORDS[status].toLowerCase()} goals here.`}
+    <ListPage
+      title={titleFor(area, horizon)}
+      data={lists.find(({ status }) => status === shown)?.items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) =>
+        tab === "compass" && item.status === "active" ? (
+          <GoalCard goal={item} />
+        ) : (
+          <Panel rows>
+            <GoalRow goal={item} tab={tab} />
+          </Panel>
+        )
+      }
+      empty={
+        <Panel>
+          <AppText>{i18n._(EMPTY[shown])}</AppText>
+        </Panel>
+      }
     >
       <PillChoice
-        label="Status"
-        value={status}
-        onChange={setStatus}
-        options={GOAL_STATUSES.map((value) => ({
-          value,
-          label: `${STATUS_WORDS[value]} · ${withStatus(value).length}`,
+        label={t`Status`}
+        value={shown}
+        onChange={setShown}
+        options={lists.map(({ status, total }) => ({
+          value: status,
+          label: `${statusWord(status)} · ${total}`,
         }))}
       />
-    </AllRecords>
+    </ListPage>
   );
+}
+
+function titleFor(area: LifeArea | undefined, horizon: Goal["horizon"] | undefined): string {
+  if (!area)
+    return horizon ? plural(horizon, { one: "#-year goals", other: "#-year goals" }) : t`Goals`;
+  const name = isolated(areaName(area));
+  return t`Goals: ${name}`;
 }

@@ -1,25 +1,34 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { RecordList } from "@/components/kit/record-list";
-import { goalsInOrder } from "@/lib/journal/compass/goal-lists";
-import { useJournal } from "@/lib/state/journal-store";
+import { GOAL_STATUSES, listGoals } from "@/lib/journal/compass/goal-lists";
 
 import { GoalRow } from "./goal-row";
+import { useJournalOnScreen } from "./use-journal-on-screen";
 
-export function AreaGoals({ areaId }: { areaId: string }): ReactElement {
-  const goals = useJournal((journal) => goalsInOrder(journal.goals));
+/** The tabs in which an area's page opens. */
+export interface InAreaTab {
+  tab: "wheel" | "more";
+}
+
+export function AreaGoals({ areaId, tab }: InAreaTab & { areaId: string }): ReactElement {
+  const goals = useJournalOnScreen((journal) => journal.goals);
+  const steps = useJournalOnScreen((journal) => journal.steps);
   return (
     <RecordList
-      title="Goals"
-      items={goals.filter((goal) => goal.areaId === areaId)}
-      row={(goal) => <GoalRow goal={goal} tab="wheel" />}
-      all={`/wheel/goals?area=${areaId}`}
+      title={t`Goals`}
+      items={GOAL_STATUSES.flatMap(
+        (status) => listGoals({ goals, steps }, { status, areaId }).items,
+      )}
+      row={(goal) => <GoalRow goal={goal} tab={tab} />}
+      all={`/${tab}/goals?area=${areaId}`}
       add={{
-        label: "Add a goal",
-        onPress: () => router.navigate(`/wheel/new-goal?area=${areaId}`),
+        label: t`Add a goal`,
+        onPress: () => router.navigate(`/${tab}/new-goal?area=${areaId}`),
       }}
-      empty="Goals that you link to this area show here."
+      empty={t`Goals that you link to this area show here.`}
     />
   );
 }

@@ -1,68 +1,78 @@
-import type { ReactElement } from "react";
-import * as v from "valibot";
+import { t } from "@lingui/core/macro";
+import type { ReactElement, ReactNode } from "react";
 
-import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
-import { Column, Row } from "@/components/kit/flow";
+import { DraftNotice } from "@/components/kit/draft-notice";
 import { Page } from "@/components/kit/page";
 import { Section } from "@/components/kit/panel";
-import { Pill, PillChoice } from "@/components/kit/pills";
 import { TextField } from "@/components/kit/text-field";
-import { UnsavedNotice } from "@/components/kit/unsaved-notice";
-import { useOnce } from "@/components/kit/use-once";
-import { WhenField } from "@/components/kit/when-field";
-import { activeAreas } from "@/lib/journal/areas/lookups";
-import { allowsHorizon, type GoalDetails } from "@/lib/journal/compass/goals";
-import { RECORD_SCHEMAS } from "@/lib/journal/schema";
-import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/schema/fields";
-import { heldValues } from "@/lib/journal/values/lookups";
+import { canSaveGoal, type GoalDetails } from "@/lib/journal/compass/goal-form";
+import { allowsHorizon } from "@/lib/journal/compass/goals";
+import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import type { Outcome } from "@/lib/state/apply";
-import { draftSlot, useDraft } from "@/lib/state/drafts";
-import { currentJournal, useJournal } from "@/lib/state/journal-store";
+import { discardDraft } from "@/lib/state/drafts/draft";
+import { useDraft } from "@/lib/state/drafts/use-draft";
+import type { Draft } from "@/lib/state/drafts/versions";
+import { currentJournal } from "@/lib/state/journal-store";
 import { requirePro } from "@/lib/state/pro-gate";
 import { askToDiscard } from "@/lib/state/prompts";
 
+import { AreaLink, TargetDateField, ValueLinks } from "./goal-fields";
 import { HorizonChoice } from "./horizon-choice";
-
-const { horizon, areaId, valueIds, targetDate } = RECORD_SCHEMAS.goals.entries;
-const DRAFT = v.object({ title: v.string(), horizon, areaId, valueIds, targetDate });
+import { showHorizon } from "./shown-horizon";
 
 interface GoalFormProps {
   title: string;
-  /** The name of the draft that keeps the form until it is saved. */
-  draft: string;
+  draft: Draft<GoalDetails>;
   initial: GoalDetails;
   onSave: (details: GoalDetails) => Promise<Outcome>;
   onSaved: (outcome: Outcome) => void;
+  /** Shown under the title's field. */
+  children?: ReactNode;
 }
 
-export function GoalForm({ title, draft, initial, onSave, onSaved }: GoalFormProps): ReactElement {
-  const [goal, setGoal, clear] = useDraft<GoalDetails>(draftSlot(draft, DRAFT), initial);
-  const change = (part: Partial<GoalDetails>): void => setGoal({ ...goal, ...part });
-  const ready = hasText(goal.title) && fitsLimit(goal.title, TEXT_LIMITS.goalTitle);
+export function GoalForm({
+  title,
+  draft,
+  initial,
+  onSave,
+  onSaved,
+  children,
+}: GoalFormProps): ReactElement {
+  const { value: goal, change: replace, save } = useDraft(draft, initial);
+  const change = (part: Partial<GoalDetails>): void => replace({ ...goal, ...part });
+  const fields = { goal, initial, change };
 
-  const save = useOnce(async () => {
-    const outcome = await onSave(goal);
-    if (!outcome.saved) return false;
-    clear();
+  const saveGoal = async (): Promise<void> => {
+    const outcome = await save(onSave);
+    if (!outcome.saved) return;
+    showHorizon(goal.horizon);
     onSaved(outcome);
-    return true;
-  });
-  const chooseHorizon = async (chosen: GoalDetails["horizon"]): Promise<void> => {
-    const open = chosen === initial.horizon || allowsHorizon(currentJournal(), chosen);
-    if (open || (await requirePro("goals"))) change({ horizon: chosen });
   };
-  const clearDate = (): void => change({ targetDate: undefined });
+  const chooseHorizon = async (horizon: GoalDetails["horizon"]): Promise<void> => {
+    const open = horizon === initial.horizon || allowsHorizon(currentJournal(), horizon);
+    if (open || (await requirePro("goals"))) change({ horizon });
+  };
   const discard = async (): Promise<void> => {
-    if (await askToDiscard()) clear();
+    if (await askToDiscard()) discardDraft(draft);
   };
 
   return (
-    <Page title={title} action={<ActionButton label="Save" disabled={!ready} onPress={save} />}>
-      <UnsavedNotice differs={goal !== initial} />
+    <Page
+      title={title}
+      action={
+        <ActionButton
+          label={t`Save`}
+          disabled={!canSaveGoal(goal)}
+          doubleTap="once"
+          onPress={saveGoal}
+        />
+      }
+    >
+      <DraftNotice draft={draft} />
       <TextField
-        label="Title"
-        placeholder="What would you like to be true?"
+        label={t({ message: "Title", context: "of a goal" })}
+        placeholder={t`What would you like to be true?`}
         value={goal.title}
         onChangeText={(text) => change({ title: text })}
         limit={TEXT_LIMITS.goalTitle}
@@ -71,80 +81,16 @@ export function GoalForm({ title, draft, initial, onSave, onSaved }: GoalFormPro
         blurOnSubmit
         returnKeyType="done"
       />
-      <Section title="Horizon">
+      {children}
+      <Section title={t`Horizon`}>
         <HorizonChoice value={goal.horizon} onChange={chooseHorizon} />
       </Section>
-      <AreaLink goal={goal} initial={initial} change={change} />
-      <ValueLinks goal={goal} initial={initial} change={change} />
-      <Column>
-        <WhenField
-          label="Target date"
-          mode="date"
-          value={goal.targetDate}
-          onChange={(date) => change({ targetDate: date })}
-          onClear={clearDate}
-        />
-        {goal.targetDate !== undefined && (
-          <ActionButton label="Clear the date" tone="plain" onPress={clearDate} />
-        )}
-      </Column>
+      <TargetDateField {...fields} onHorizon={chooseHorizon} />
+      <AreaLink {...fields} />
+      <ValueLinks {...fields} />
       {goal !== initial && (
-        <ActionButton label="Discard changes" tone="outline" onPress={discard} />
+        <ActionButton label={t`Discard changes`} tone="outline" onPress={discard} />
       )}
     </Page>
-  );
-}
-
-interface LinkProps {
-  goal: GoalDetails;
-  initial: GoalDetails;
-  change: (part: Partial<GoalDetails>) => void;
-}
-
-/** Offers the active areas, and one that the goal had before it left the wheel. */
-function AreaLink({ goal, initial, change }: LinkProps): ReactElement {
-  const active = useJournal(activeAreas);
-  const former = useJournal((journal) => journal.lifeAreas).filter(
-    (area) => !active.includes(area) && [initial.areaId, goal.areaId].includes(area.id),
-  );
-  const areas = [...active, ...former];
-  return (
-    <Section title="Area">
-      <PillChoice
-        label="Area"
-        value={areas.find(({ id }) => id === goal.areaId)?.id ?? ""}
-        onChange={(id) => change({ areaId: id || undefined })}
-        options={[
-          { value: "", label: "No area" },
-          ...areas.map(({ id, name, color }) => ({ value: id, label: name, dot: color })),
-        ]}
-      />
-    </Section>
-  );
-}
-
-/** Offers the chosen values, and any that the goal had before they were let go. */
-function ValueLinks({ goal, initial, change }: LinkProps): ReactElement {
-  const held = useJournal(heldValues).map(({ value }) => value);
-  const linked = [...initial.valueIds, ...goal.valueIds];
-  const former = useJournal((journal) => journal.values).filter(
-    (value) => !held.includes(value) && linked.includes(value.id),
-  );
-  const values = [...held, ...former];
-  return (
-    <Section title="Values">
-      {values.length === 0 ? (
-        <AppText>Once you have chosen your values, you can link a goal to those it serves.</AppText>
-      ) : (
-        <Row wrap role="group" aria-label="Values">
-          {values.map(({ id, word }) => {
-            const chosen = goal.valueIds.includes(id);
-            const others = goal.valueIds.filter((other) => other !== id);
-            const toggle = (): void => change({ valueIds: chosen ? others : [...others, id] });
-            return <Pill key={id} label={word} chosen={chosen} onPress={toggle} />;
-          })}
-        </Row>
-      )}
-    </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -8,47 +9,59 @@ import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Dot, Tag } from "@/components/kit/marks";
 import { ListPage } from "@/components/kit/page";
-import { goBack } from "@/components/kit/page-frame";
 import { Panel, Section } from "@/components/kit/panel";
-import { Settling } from "@/components/kit/settling";
-import { doneCount, GOAL_STATUSES, stepsOf } from "@/lib/journal/compass/goal-lists";
-import {
-  archiveGoal,
-  deleteGoal,
-  markGoalDone,
-  reopenGoal,
-  restoreGoal,
-} from "@/lib/journal/compass/goals";
+import { UserText } from "@/components/kit/user-text";
+import { doneCount } from "@/lib/journal/compass/lookups";
+import { targetDistance } from "@/lib/journal/compass/target-date";
 import type { Goal } from "@/lib/journal/schema";
-import { countOf, listOf } from "@/lib/journal/wording";
 import { dateText } from "@/lib/language/dates";
-import { progressText, statusText } from "@/lib/language/goals";
+import { horizonText, progressText, statusText, targetText } from "@/lib/language/goals";
+import { areaName, isolated, nameList } from "@/lib/language/names";
 import { GAPS } from "@/lib/look/scales";
-import { apply } from "@/lib/state/apply";
-import { currentJournal, useJournal } from "@/lib/state/journal-store";
-import { askToDelete } from "@/lib/state/prompts";
+import { useToday } from "@/lib/state/surroundings";
 
-import { discardGoalDrafts } from "./goal-drafts";
+import { GoalActions } from "./goal-actions";
+import { GoalProgress } from "./goal-progress";
 import type { InTab } from "./goal-row";
-import { NewStep, StepRow, StepSheet } from "./steps";
+import { NewStep, StepSheet } from "./step-forms";
+import { StepRow } from "./step-row";
+import { useGoalParts, useGoalValues } from "./use-goal-parts";
 
 export function GoalPage({ goal, tab }: InTab & { goal: Goal }): ReactElement {
-  const steps = useJournal((journal) => stepsOf(journal, goal.id));
+  const { steps } = useGoalParts(goal);
   const [editingId, setEditingId] = useState<string>();
+  const [reordering, setReordering] = useState(false);
   const editing = steps.find((step) => step.id === editingId);
   const archived = goal.status === "archived";
+  const total = steps.length;
+  const mayReorder = !archived && total > 1;
   const edit = (): void => router.navigate(`/${tab}/edit-goal/${goal.id}`);
+  const reorder = mayReorder && (
+    <ActionButton
+      label={reordering ? t`Done` : t`Reorder`}
+      tone="plain"
+      doubleTap="once"
+      onPress={() => setReordering(!reordering)}
+      style={styles.reorder}
+    />
+  );
 
   return (
     <>
       <ListPage
-        title="Goal"
-        action={<ActionButton label="Edit" aria-label="Edit goal" tone="tinted" onPress={edit} />}
+        title={t`Goal`}
+        action={
+          <ActionButton label={t`Edit`} aria-label={t`Edit goal`} tone="tinted" onPress={edit} />
+        }
         data={steps}
         initialNumToRender={12}
         keyExtractor={(step) => step.id}
-        renderItem={({ item }) => (
-          <StepRow step={item} onEdit={archived ? undefined : setEditingId} />
+        renderItem={({ item, index }) => (
+          <StepRow
+            step={item}
+            onEdit={archived ? undefined : setEditingId}
+            moving={mayReorder && reordering ? { place: index + 1, total } : undefined}
+          />
         )}
         footer={
           <Column gap="section" style={styles.footer}>
@@ -58,73 +71,56 @@ export function GoalPage({ goal, tab }: InTab & { goal: Goal }): ReactElement {
         }
       >
         <GoalFacts goal={goal} />
-        <Section title="Steps" aside={progressText(doneCount(steps), steps.length)} />
+        <Section title={progressText(doneCount(steps), total)} aside={reorder} />
       </ListPage>
-      {editing && <StepSheet step={editing} onClose={() => setEditingId(undefined)} />}
+      {editing && <StepSheet step={editing} goal={goal} onClose={() => setEditingId(undefined)} />}
     </>
   );
 }
 
 function GoalFacts({ goal }: { goal: Goal }): ReactElement {
-  const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === goal.areaId));
-  const values = useJournal((journal) => journal.values);
-  const words = goal.valueIds.flatMap((id) => values.find((value) => value.id === id)?.word ?? []);
-  const status = useJournal(({ steps }) => statusText(goal, steps));
+  const { steps, area } = useGoalParts(goal);
+  const values = nameList(useGoalValues(goal).map(isolated));
   const { largeText } = useWindowShape();
   return (
     <Panel featured>
-      <Tag text={`${goal.horizon}-year goal · ${status}`} />
-      <AppText kind={largeText ? "subheading" : "headline"} level={2}>
+      <Tag text={`${horizonText(goal.horizon)} · ${statusText(goal, steps)}`} />
+      <UserText kind={largeText ? "subheading" : "headline"} level={2}>
         {goal.title}
-      </AppText>
+      </UserText>
       {area && (
         <Row>
           <Dot colour={area.color} />
-          <AppText>{area.name}</AppText>
+          <AppText>{areaName(area)}</AppText>
         </Row>
       )}
-      {words.length > 0 && <AppText>{`Values: ${listOf(words)}`}</AppText>}
-      {goal.targetDate !== undefined && (
-        <AppText>{`Target date: ${dateText(goal.targetDate)}`}</AppText>
+      {values ? <AppText>{t`Values: ${values}`}</AppText> : null}
+      {goal.targetDate ? (
+        <TargetDate day={goal.targetDate} isActive={goal.status === "active"} />
+      ) : null}
+      {steps.length > 0 && (
+        <GoalProgress done={doneCount(steps)} total={steps.length} colour={area?.color} />
       )}
     </Panel>
   );
 }
 
-const ARCHIVE = { label: "Archive", edit: archiveGoal };
-const STATUS_ACTIONS = {
-  active: [{ label: "Mark done", edit: markGoalDone }, ARCHIVE],
-  done: [{ label: "Reopen", edit: reopenGoal }, ARCHIVE],
-  archived: [{ label: "Restore", edit: restoreGoal }],
-};
-
-function GoalActions({ goal, tab }: InTab & { goal: Goal }): ReactElement {
-  const remove = async (): Promise<void> => {
-    const steps = stepsOf(currentJournal(), goal.id);
-    const too =
-      steps.length > 0 ? `Its ${countOf(steps.length, "step")} will be deleted too. ` : "";
-    if (!(await askToDelete("this goal", `${too}This can't be undone.`))) return;
-    goBack(`/${tab}`);
-    if ((await apply(deleteGoal, goal.id)).saved) discardGoalDrafts(goal.id, steps);
-  };
+function TargetDate({ day, isActive }: { day: string; isActive: boolean }): ReactElement {
+  const today = useToday();
+  const date = dateText(day);
+  const distance = isActive && targetDistance(day, today).kind;
+  if (distance === "past") {
+    return (
+      <AppText>{t`You aimed for ${date}. Carry on at your own pace, or choose another date.`}</AppText>
+    );
+  }
+  const target = t`Target date: ${date}`;
   return (
-    // A second tap would undo the first, and could give a completed goal today's date.
-    <Settling turn={GOAL_STATUSES.indexOf(goal.status)}>
-      <Row wrap>
-        {STATUS_ACTIONS[goal.status].map(({ label, edit }, place) => (
-          // Keyed by place, so that focus stays on the button when its label changes.
-          <ActionButton
-            key={place}
-            label={label}
-            tone="outline"
-            fill
-            onPress={() => apply(edit, goal.id)}
-          />
-        ))}
-      </Row>
-      <ActionButton label="Delete goal" tone="destructive" onPress={remove} />
-    </Settling>
+    <AppText>{distance === "near" ? `${target} · ${targetText(day, today)}` : target}</AppText>
   );
 }
 
-const styles = StyleSheet.create({ footer: { marginTop: GAPS.tight } });
+const styles = StyleSheet.create({
+  footer: { marginTop: GAPS.tight },
+  reorder: { marginVertical: -GAPS.row, marginRight: -GAPS.row },
+});

@@ -1,53 +1,53 @@
+import { t } from "@lingui/core/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import { MissingPage } from "@/components/kit/missing-page";
+import { OwnWords } from "@/components/kit/own-words";
 import { goBack } from "@/components/kit/page-frame";
-import { addGoal, goalById, reviseGoal } from "@/lib/journal/compass/goals";
+import { type GoalSource, newGoalFrom } from "@/lib/journal/compass/goal-form";
+import { addGoal, reviseGoal } from "@/lib/journal/compass/goals";
+import { goalById } from "@/lib/journal/compass/lookups";
 import type { Goal } from "@/lib/journal/schema";
-import { heldValues } from "@/lib/journal/values/lookups";
-import { capitalised } from "@/lib/journal/wording";
 import { apply } from "@/lib/state/apply";
+import { DRAFTS } from "@/lib/state/draft-kinds";
 import { useJournal } from "@/lib/state/journal-store";
 
-import { goalDraft } from "./goal-drafts";
 import { GoalForm } from "./goal-form";
 import { GoalPage } from "./goal-page";
 import type { InTab } from "./goal-row";
-import { horizonFrom } from "./horizon-choice";
 
 export function GoalScreen({ tab }: InTab): ReactElement {
   const goal = useLinkedGoal();
-  return goal ? <GoalPage goal={goal} tab={tab} /> : <MissingGoal tab={tab} />;
+  return goal ? <GoalPage key={goal.id} goal={goal} tab={tab} /> : <MissingGoal tab={tab} />;
 }
 
-/** The link may name what the goal grows from: a horizon, a reflection, an area or a value. */
 export function NewGoalScreen({ tab }: InTab): ReactElement {
-  const params = useLocalSearchParams<{
-    horizon?: string;
-    reflection?: string;
-    area?: string;
-    value?: string;
-  }>();
-  const horizon = horizonFrom(params.horizon) ?? 1;
-  const reflection = useJournal(({ reflections }) =>
-    reflections.find(({ id }) => id === params.reflection),
+  const sources = useJournal(
+    useShallow(({ reflections, lifeAreas, values, chosenValues }) => ({
+      reflections,
+      lifeAreas,
+      values,
+      chosenValues,
+    })),
   );
-  const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === params.area));
-  const held = useJournal(heldValues).find(({ valueId }) => valueId === params.value);
+  const { details, sourceId, reflectionId, shortenedFrom } = newGoalFrom(
+    sources,
+    useLocalSearchParams<GoalSource>(),
+  );
   return (
     <GoalForm
-      title="New goal"
-      draft={`new-goal:${reflection?.id ?? area?.id ?? held?.valueId ?? horizon}`}
-      initial={{
-        title: reflection?.toChange.trim() ?? "",
-        horizon,
-        areaId: reflection?.areaId ?? area?.id,
-        valueIds: held ? [held.valueId] : [],
-      }}
-      onSave={(details) => apply(addGoal, details)}
+      title={t`New goal`}
+      draft={DRAFTS.newGoal(sourceId)}
+      initial={details}
+      onSave={(goal) => apply(addGoal, { ...goal, reflectionId })}
       onSaved={({ id }) => router.replace(`/${tab}/goal/${id}`)}
-    />
+    >
+      {shortenedFrom ? (
+        <OwnWords label={t`Shortened from what you wanted to change`} text={shortenedFrom} />
+      ) : null}
+    </GoalForm>
   );
 }
 
@@ -56,8 +56,8 @@ export function EditGoalScreen({ tab }: InTab): ReactElement {
   if (!goal) return <MissingGoal tab={tab} />;
   return (
     <GoalForm
-      title="Edit goal"
-      draft={goalDraft(goal.id)}
+      title={t`Edit goal`}
+      draft={DRAFTS.goal(goal.id)}
       initial={goal}
       onSave={(details) => apply(reviseGoal, { ...details, id: goal.id })}
       onSaved={() => goBack(`/${tab}`)}
@@ -71,5 +71,7 @@ function useLinkedGoal(): Goal | undefined {
 }
 
 function MissingGoal({ tab }: InTab): ReactElement {
-  return <MissingPage what="goal" home={`/${tab}`} homeLabel={`Go to ${capitalised(tab)}`} />;
+  return (
+    <MissingPage title={t`This goal isn't here`} home={tab === "more" ? "/compass" : `/${tab}`} />
+  );
 }

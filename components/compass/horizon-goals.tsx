@@ -1,68 +1,142 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { useAfterFirstFrame } from "@/components/kit/after-first-frame";
 import { ActionButton } from "@/components/kit/buttons";
-import { Section } from "@/components/kit/panel";
+import { Column, Row } from "@/components/kit/flow";
+import { EmptyState } from "@/components/kit/panel";
 import { FewRecords } from "@/components/kit/record-list";
 import { ProLock } from "@/components/pro/pro-page";
-import { goalsInOrder } from "@/lib/journal/compass/goal-lists";
+import { listGoals } from "@/lib/journal/compass/goal-lists";
 import { allowsHorizon } from "@/lib/journal/compass/goals";
 import type { Goal } from "@/lib/journal/schema";
-import { currentJournal, useJournal } from "@/lib/state/journal-store";
-import { requirePro } from "@/lib/state/pro-gate";
+import { hasText } from "@/lib/journal/schema/fields";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { discardDraft, readDraft } from "@/lib/state/drafts/draft";
+import { useJournal } from "@/lib/state/journal-store";
 
+import { GoalCard } from "./goal-card";
 import { GoalRow } from "./goal-row";
-import { HorizonChoice } from "./horizon-choice";
+import { useJournalOnScreen } from "./use-journal-on-screen";
 
-/** Goals under 1y, 3y and 5y. Those made with Pro stay readable beneath the lock. */
-export function HorizonGoals(): ReactElement {
-  const [horizon, setHorizon] = useState<Goal["horizon"]>(1);
+const CARDS = { firstFrame: 3, most: 6 };
+const MOST_COMPLETED = 5;
+
+type OfHorizon = Pick<Goal, "horizon">;
+
+/** Active goals as cards, with the rest folded away. Those made with Pro stay under the lock. */
+export function HorizonGoals({ horizon }: OfHorizon): ReactElement {
   const open = useJournal((journal) => allowsHorizon(journal, horizon));
-  const everyGoal = useJournal((journal) => goalsInOrder(journal.goals));
-  const goals = everyGoal.filter((goal) => goal.horizon === horizon);
-  const unarchived = goals.filter((goal) => goal.status !== "archived");
-  // A goal may be given another horizon in its form, and would then seem to have vanished.
-  const newest = useJournal((journal) => journal.goals.at(-1));
-  const [known, setKnown] = useState(everyGoal.length);
-  if (known !== everyGoal.length) {
-    setKnown(everyGoal.length);
-    if (newest && everyGoal.length === known + 1) setHorizon(newest.horizon);
-  }
-  const ahead = horizon === 1 ? "a year" : `${horizon} years`;
-
-  const choose = (chosen: Goal["horizon"]): void => {
-    setHorizon(chosen);
-    if (!allowsHorizon(currentJournal(), chosen)) void requirePro("goals");
-  };
+  const goals = useJournalOnScreen((journal) => journal.goals).filter(
+    (goal) => goal.horizon === horizon,
+  );
+  const { items, total } = listGoals({ goals, steps: [] }, { status: "active" }, CARDS.most);
+  const shown = useAfterFirstFrame() ? items : items.slice(0, CARDS.firstFrame);
+  const countWith = (wanted: Goal["status"]): number =>
+    goals.filter(({ status }) => status === wanted).length;
+  const add = (
+    <ActionButton
+      label={t`Add a goal`}
+      tone={total > 0 ? "tinted" : "solid"}
+      onPress={() => startGoal(horizon)}
+    />
+  );
 
   return (
-    <Section title="Goals">
-      <HorizonChoice value={horizon} onChange={choose} />
+    <Column gap="loose">
       {!open && (
         <ProLock
           feature="goals"
-          title={`Looking ${ahead} ahead`}
-          message="Set goals for three and five years, each with its own small steps."
+          title={plural(horizon, {
+            one: "Looking # year ahead is part of Pro",
+            other: "Looking # years ahead is part of Pro",
+          })}
+          message={t`Set goals for three and five years, each with its own small steps.`}
         />
       )}
-      {(open || goals.length > 0) && (
-        <FewRecords
-          title={`${horizon}-year goals`}
-          items={unarchived}
-          total={goals.length}
-          besides={unarchived.length < goals.length ? "archived" : undefined}
-          few={5}
-          row={(goal) => <GoalRow goal={goal} tab="compass" />}
-          all={`/compass/goals?horizon=${horizon}`}
-          empty={`No goals here yet. Choose something you'd like to be true ${ahead} from now.`}
-        />
+      {open && total === 0 && (
+        <EmptyState
+          title={goals.length > 0 ? t`No active goals here` : t`No goals here yet`}
+          message={plural(horizon, {
+            one: "Choose something you'd like to be true a year from now.",
+            other: "Choose something you'd like to be true # years from now.",
+          })}
+        >
+          {add}
+        </EmptyState>
       )}
-      {open && (
+      {shown.map((goal) => (
+        <GoalCard key={goal.id} goal={goal} />
+      ))}
+      {total > items.length && (
         <ActionButton
-          label="Add a goal"
-          onPress={() => router.navigate(`/compass/new-goal?horizon=${horizon}`)}
+          label={plural(total, { one: "See # active goal", other: "See all # active goals" })}
+          tone="outline"
+          onPress={() => router.navigate(`/compass/goals?horizon=${horizon}`)}
         />
       )}
-    </Section>
+      {open && total > 0 && add}
+      {goals.length > total && (
+        <PastGoals
+          horizon={horizon}
+          completed={countWith("done")}
+          archived={countWith("archived")}
+        />
+      )}
+    </Column>
+  );
+}
+
+function startGoal(horizon: Goal["horizon"]): void {
+  // A form that was left with no title would bring its horizon along.
+  const left = readDraft(DRAFTS.newGoal());
+  if (left && !hasText(left.title)) discardDraft(DRAFTS.newGoal());
+  router.navigate(`/compass/new-goal?horizon=${horizon}`);
+}
+
+function PastGoals({
+  horizon,
+  completed,
+  archived,
+}: OfHorizon & { completed: number; archived: number }): ReactElement {
+  const [unfolded, setUnfolded] = useState(false);
+  return (
+    <Column gap="tight">
+      <Row spread wrap gap="none">
+        {completed > 0 && (
+          <ActionButton
+            label={t`Completed · ${completed}`}
+            icon={unfolded ? "up" : "down"}
+            tone="plain"
+            aria-expanded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+        )}
+        {archived > 0 && (
+          <ActionButton
+            label={t`Archived · ${archived}`}
+            tone="plain"
+            onPress={() => router.navigate(`/compass/goals?horizon=${horizon}&status=archived`)}
+          />
+        )}
+      </Row>
+      {unfolded && completed > 0 && <CompletedGoals horizon={horizon} />}
+    </Column>
+  );
+}
+
+function CompletedGoals({ horizon }: OfHorizon): ReactElement {
+  const goals = useJournalOnScreen((journal) => journal.goals);
+  const steps = useJournalOnScreen((journal) => journal.steps);
+  return (
+    <FewRecords
+      title={t`Completed goals`}
+      {...listGoals({ goals, steps }, { status: "done", horizon }, MOST_COMPLETED)}
+      few={MOST_COMPLETED}
+      row={(goal) => <GoalRow goal={goal} tab="compass" />}
+      all={`/compass/goals?horizon=${horizon}&status=done`}
+      empty={t`No completed goals here.`}
+    />
   );
 }

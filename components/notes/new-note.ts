@@ -1,30 +1,28 @@
 import { router } from "expo-router";
-import * as v from "valibot";
 
 import { newId } from "@/lib/device/ids";
-import { hasText, uuid } from "@/lib/journal/schema/fields";
-import { commitSlot, draftSlot, readSlot, useSlot, useSlotPart } from "@/lib/state/drafts";
+import { noteById } from "@/lib/journal/notes/notes";
+import { hasText } from "@/lib/journal/schema/fields";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { readDraft, writeDraft } from "@/lib/state/drafts/draft";
+import { useDraftPart } from "@/lib/state/drafts/use-draft";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
 
-/**
- * The id of the note that has no record yet. It is used again until it has one, so words that
- * could not be saved can be opened again.
- */
-export const UNSAVED_NOTE = draftSlot("unsaved-note", uuid);
-
-export const noteDraft = (id: string): string => `note:${id}`;
+/** A new note's id is used again until it has a record, so unsaved words can be opened again. */
+export function useNewNoteId(): string | undefined {
+  return useDraftPart(DRAFTS.unsavedNote(), (id) => id);
+}
 
 /** Whether `startNote` would open words that are in no list. */
 export function useHasUnsavedNote(): boolean {
-  const id = useSlot(UNSAVED_NOTE) ?? "";
-  const typed = useSlotPart(draftSlot(noteDraft(id), v.string()), (text = "") => hasText(text));
-  return useJournal(({ notes }) => typed && !notes.some((note) => note.id === id));
+  const id = useNewNoteId() ?? "";
+  const typed = useDraftPart(DRAFTS.note(id), (text) => hasText(text));
+  return useJournal(({ notes }) => typed && !noteById(notes, id));
 }
 
 export function startNote(): void {
-  const waiting = readSlot(UNSAVED_NOTE);
-  const taken = currentJournal().notes.some((note) => note.id === waiting);
-  const id = waiting === undefined || taken ? newId() : waiting;
-  void commitSlot(UNSAVED_NOTE, id);
+  const waiting = readDraft(DRAFTS.unsavedNote());
+  const id = waiting && !noteById(currentJournal().notes, waiting) ? waiting : newId();
+  writeDraft(DRAFTS.unsavedNote(), id);
   router.navigate(`/summary/note/${id}`);
 }

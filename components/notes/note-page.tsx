@@ -1,61 +1,64 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
+import { DraftNotice } from "@/components/kit/draft-notice";
 import { Column } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
 import { TextField } from "@/components/kit/text-field";
-import { discardText } from "@/components/kit/text-sheet";
 import { dayOf } from "@/lib/journal/dates";
 import { deleteNote, writeNote } from "@/lib/journal/notes/notes";
 import type { Note } from "@/lib/journal/schema";
 import { fitsLimit, TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import { dateText } from "@/lib/language/dates";
 import { apply } from "@/lib/state/apply";
-import { commitSlot, readSlot } from "@/lib/state/drafts";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { discardDraft, readDraft } from "@/lib/state/drafts/draft";
+import { useAutosave } from "@/lib/state/drafts/use-draft";
 import { askToDelete } from "@/lib/state/prompts";
-import { useAutosave } from "@/lib/state/use-autosave";
 
-import { noteDraft, UNSAVED_NOTE } from "./new-note";
+import { useMomentWord } from "./use-moment-word";
 
 /** `note` is missing until the first words are saved. */
 export function NotePage({ id, note }: { id: string; note: Note | undefined }): ReactElement {
-  const draft = noteDraft(id);
-  const field = useAutosave(draft, note?.text ?? "", (text) => apply(writeNote, { id, text }));
-
-  const remove = async (): Promise<void> => {
-    // A save that ran after the deletion would bring the note back.
-    await field.onBlur();
-    if (!(await askToDelete("this note", "This can't be undone."))) return;
-    void discardText(draft);
-    if (readSlot(UNSAVED_NOTE) === id) void commitSlot(UNSAVED_NOTE, undefined);
-    goBack("/summary");
-    await apply(deleteNote, id);
-  };
-
-  const started = note ? `Started ${dateText(dayOf(note))}. ` : "";
+  const draft = DRAFTS.note(id);
+  const field = useAutosave(draft, (text) => apply(writeNote, { id, text }));
+  const word = useMomentWord(note);
+  const date = note && dateText(dayOf(note));
   const saving = fitsLimit(field.value, TEXT_LIMITS.prose)
-    ? "Saves as you type."
-    : "Not saved until it is shorter.";
+    ? t`Saves as you type.`
+    : t`Not saved until it is shorter.`;
+  const facts = [word, date && t`Started ${date}`, saving].filter(Boolean);
 
   return (
     <Page
-      title="Note"
-      action={note && <IconAction label="Delete note" icon="bin" onPress={remove} />}
+      title={t`Note`}
+      action={
+        note && <IconAction label={t`Delete note`} icon="bin" onPress={() => confirmDelete(id)} />
+      }
     >
       <Column>
+        <DraftNotice draft={draft} />
         <TextField
-          label="Note"
+          label={t`Note`}
           hideLabel
-          placeholder="What's on your mind?"
+          placeholder={t`What's on your mind?`}
           multiline
           lines={12}
           autoFocus={!note}
           {...field}
         />
-        {!field.error && <AppText kind="hint">{started + saving}</AppText>}
+        {!field.error && <AppText kind="hint">{facts.join(" · ")}</AppText>}
       </Column>
     </Page>
   );
+}
+
+async function confirmDelete(id: string): Promise<void> {
+  if (!(await askToDelete(t`Delete this note?`, t`This can't be undone.`))) return;
+  if (readDraft(DRAFTS.unsavedNote()) === id) discardDraft(DRAFTS.unsavedNote());
+  goBack("/summary");
+  await apply(deleteNote, id);
 }

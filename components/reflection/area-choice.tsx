@@ -1,11 +1,13 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 
 import { Row } from "@/components/kit/flow";
 import { Pill } from "@/components/kit/pills";
 import { Sheet } from "@/components/kit/sheet";
-import { suggestedAreas } from "@/lib/journal/assessment/standing";
+import { suggestedAreas, type Suggestion } from "@/lib/journal/assessment/suggestions";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { scoreText } from "@/lib/language/figures";
+import { areaName, isolated } from "@/lib/language/names";
 
 interface AreaChoiceProps {
   slices: readonly Slice[];
@@ -22,20 +24,20 @@ export function AreaChoice({ slices, areaId, onChange }: AreaChoiceProps): React
         <Pill
           key={id}
           role="button"
-          label={`${reason}: ${name}`}
+          label={suggestionText({ id, name, reason })}
           chosen={id === areaId}
           onPress={() => onChange({ id, name })}
         />
       ))}
-      <Pill role="button" label="Another area" icon="down" onPress={() => setPicking(true)} />
+      <Pill role="button" label={t`Another area`} icon="down" onPress={() => setPicking(true)} />
       {picking && (
-        <Sheet title="Reflect on" onClose={() => setPicking(false)}>
-          <Row role="radiogroup" aria-label="Area" wrap>
+        <Sheet title={t`Reflect on`} onClose={() => setPicking(false)}>
+          <Row role="radiogroup" aria-label={t`Area`} wrap>
             {slices.map((slice) => (
               <Pill
                 key={slice.id}
                 role="radio"
-                label={`${slice.name} · ${scoreText(slice.score)}`}
+                label={`${isolated(areaName(slice))} · ${scoreText(slice.score)}`}
                 dot={slice.color}
                 chosen={slice.id === areaId}
                 onPress={() => {
@@ -49,4 +51,9 @@ export function AreaChoice({ slices, areaId, onChange }: AreaChoiceProps): React
       )}
     </Row>
   );
+}
+
+function suggestionText(suggestion: Suggestion): string {
+  const name = isolated(areaName(suggestion));
+  return suggestion.reason === "lowest" ? t`Lowest: ${name}` : t`Moved most: ${name}`;
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
@@ -5,16 +6,17 @@ import { Tag } from "@/components/kit/marks";
 import { MissingPage } from "@/components/kit/missing-page";
 import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
-import { UnsavedNotice } from "@/components/kit/unsaved-notice";
 import { dayOf } from "@/lib/journal/dates";
 import { reviseReflection } from "@/lib/journal/reflection/edits";
 import { formOf } from "@/lib/journal/reflection/form";
 import { dateText } from "@/lib/language/dates";
+import { areaName, isolated } from "@/lib/language/names";
 import { apply } from "@/lib/state/apply";
-import { useSlotPart } from "@/lib/state/drafts";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { discardDraft } from "@/lib/state/drafts/draft";
+import { useDraftPart } from "@/lib/state/drafts/use-draft";
 import { useJournal } from "@/lib/state/journal-store";
 import { askToDiscard } from "@/lib/state/prompts";
-import { discardReflectionDraft, reflectionDraft } from "@/lib/state/reflection";
 
 import { ReflectionFields } from "./reflection-fields";
 import { SaveReflection } from "./save-reflection";
@@ -24,13 +26,12 @@ export function EditReflectionPage({ id }: { id: string }): ReactElement {
   const area = useJournal(({ lifeAreas }) =>
     lifeAreas.find((each) => each.id === reflection?.areaId),
   );
-  const changed = useSlotPart(reflectionDraft(id), (form) => form !== undefined);
-  if (!reflection)
-    return <MissingPage what="reflection" home="/wheel" homeLabel="Go to the wheel" />;
+  const changed = useDraftPart(DRAFTS.reflection(id), (form) => form !== undefined);
+  if (!reflection) return <MissingPage title={t`This reflection isn't here`} home="/wheel" />;
 
   return (
     <Page
-      title="Edit reflection"
+      title={t`Edit reflection`}
       action={
         <SaveReflection
           draftId={id}
@@ -39,14 +40,17 @@ export function EditReflectionPage({ id }: { id: string }): ReactElement {
         />
       }
     >
-      <Tag text={[area?.name ?? [], dateText(dayOf(reflection))].flat().join(" · ")} />
-      <UnsavedNotice differs={changed} />
+      <Tag
+        text={[area ? isolated(areaName(area)) : [], dateText(dayOf(reflection))]
+          .flat()
+          .join(" · ")}
+      />
       <ReflectionFields draftId={id} initial={formOf(reflection)} />
       {changed && (
         <ActionButton
-          label="Discard changes"
+          label={t`Discard changes`}
           tone="outline"
-          onPress={async () => (await askToDiscard()) && discardReflectionDraft(id)}
+          onPress={async () => (await askToDiscard()) && discardDraft(DRAFTS.reflection(id))}
         />
       )}
     </Page>

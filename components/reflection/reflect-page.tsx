@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
@@ -8,47 +9,63 @@ import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
 import { announce } from "@/lib/device/announce";
-import { suggestedAreas } from "@/lib/journal/assessment/standing";
+import { suggestedAreas } from "@/lib/journal/assessment/suggestions";
 import { addReflection } from "@/lib/journal/reflection/edits";
+import { isBlank } from "@/lib/journal/reflection/form";
 import type { Slice } from "@/lib/journal/wheel/slices";
+import { areaName, isolated } from "@/lib/language/names";
 import { apply } from "@/lib/state/apply";
-import { useStanding } from "@/lib/state/assessment";
+import { useLatestWheel } from "@/lib/state/assessment-lookups";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { readDraft } from "@/lib/state/drafts/draft";
 import { showMessage } from "@/lib/state/prompts";
-import { isReflectionBegun } from "@/lib/state/reflection";
 
 import { AreaChoice } from "./area-choice";
-import { LastWish } from "./last-wish";
+import { LastWantedChange } from "./last-wanted-change";
 import { ReflectionFields } from "./reflection-fields";
 import { SaveReflection } from "./save-reflection";
 
 const toWheel = (): void => router.dismissTo("/wheel");
 
+function isBegun(areaId: string): boolean {
+  const form = readDraft(DRAFTS.reflection(areaId));
+  return form !== undefined && !isBlank(form);
+}
+
 /** Follows a saved assessment: one area, never a run of forms. */
 export function ReflectPage(): ReactElement | null {
-  const { slices } = useStanding();
+  const { slices } = useLatestWheel();
   const { largeText } = useWindowShape();
-  /** The ids of the areas opened on this visit, the one showing last. */
-  const [opened, setOpened] = useState(() => [(suggestedAreas(slices)[0] ?? slices[0])?.id]);
-  const area = slices.find(({ id }) => id === opened.at(-1)) ?? slices[0];
+  const [shownId, setShownId] = useState(() => suggestedAreas(slices)[0]?.id);
+  /** The areas written about on this visit. One abandoned earlier is never put under Save. */
+  const [touchedIds, setTouchedIds] = useState<readonly string[]>([]);
+  const area = slices.find(({ id }) => id === shownId) ?? slices[0];
   if (!area) return null;
 
-  const open = ({ id, name }: Pick<Slice, "id" | "name">): void => {
-    setOpened([...opened, id]);
-    announce(name);
+  const open = (other: Pick<Slice, "id" | "name">): void => {
+    setShownId(other.id);
+    announce(areaName(other));
+  };
+  const noteTouched = (): void => {
+    if (!touchedIds.includes(area.id)) setTouchedIds([...touchedIds, area.id]);
   };
   const goOn = (): void => {
-    const unsaved = slices.find(({ id }) => opened.includes(id) && isReflectionBegun(id));
+    const savedArea = isolated(areaName(area));
+    const unsaved = slices.find(
+      ({ id }) => id !== area.id && touchedIds.includes(id) && isBegun(id),
+    );
     if (!unsaved) {
-      showMessage(`Your reflection is saved under ${area.name}.`);
-      return toWheel();
+      toWheel();
+      return showMessage(t`Reflection saved: ${savedArea}`);
     }
+    const begunArea = isolated(areaName(unsaved));
     open(unsaved);
-    showMessage(`${area.name} is saved. You also began ${unsaved.name}.`);
+    showMessage(t`Reflection saved: ${savedArea}. You also began this one: ${begunArea}`);
   };
 
   // Large text leaves the bar room for Save alone.
   const skip = (
-    <ActionButton label="Skip" tone={largeText ? "tinted" : "plain"} onPress={toWheel} />
+    <ActionButton label={t`Skip`} tone={largeText ? "tinted" : "plain"} onPress={toWheel} />
   );
   const actions = (
     <Row gap="tight">
@@ -61,18 +78,23 @@ export function ReflectPage(): ReactElement | null {
     </Row>
   );
   return (
-    <Page title="Reflect" action={actions}>
+    <Page title={t`Reflect`} action={actions} topKey={area.id}>
       <Column gap="inset">
         {largeText && skip}
         <AreaChoice slices={slices} areaId={area.id} onChange={open} />
         <Column gap="none">
           <AppText kind="headline" level={2} maxFontSizeMultiplier={1.4}>
-            {area.name}
+            {areaName(area)}
           </AppText>
           <AreaScore area={area} />
         </Column>
-        <LastWish areaId={area.id} />
-        <ReflectionFields key={area.id} draftId={area.id} score={area.score} />
+        <LastWantedChange areaId={area.id} />
+        <ReflectionFields
+          key={area.id}
+          draftId={area.id}
+          score={area.score}
+          onChange={noteTouched}
+        />
       </Column>
     </Page>
   );

@@ -1,13 +1,15 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
+import { UserText } from "@/components/kit/user-text";
 import { dayOf } from "@/lib/journal/dates";
-import { checkInText } from "@/lib/journal/reflection/form";
 import type { Reflection } from "@/lib/journal/schema";
 import { hasText } from "@/lib/journal/schema/fields";
 import { dateText } from "@/lib/language/dates";
+import { bodyText } from "@/lib/language/reflection";
 
 interface ReflectionCardProps {
   reflection: Reflection;
@@ -24,12 +26,12 @@ export function ReflectionCard({
 }: ReflectionCardProps): ReactElement {
   return (
     <Panel>
-      <AppText kind={heading ? "strong" : "figureSmall"} ink="soft" level={3}>
+      <AppText kind={heading ? "strong" : "small"} ink="soft" level={3}>
         {heading ?? dateText(dayOf(reflection))}
       </AppText>
-      <Written label="Going well" text={reflection.goingWell} />
-      <Written label="Want to change" text={reflection.toChange} />
-      <AppText kind="hint">{checkInText(reflection)}</AppText>
+      <Written label={t`Going well`} text={reflection.goingWell} />
+      <Written label={t`Want to change`} text={reflection.toChange} />
+      <AppText kind="hint">{bodyText(reflection)}</AppText>
       {children}
     </Panel>
   );
@@ -40,9 +42,7 @@ function Written({ label, text }: { label: string; text: string }): ReactElement
   return (
     <Column gap="none">
       <AppText kind="hint">{label}</AppText>
-      <AppText kind="words" selectable>
-        {text}
-      </AppText>
+      <UserText selectable>{text}</UserText>
     </Column>
   );
 }

@@ -1,50 +1,56 @@
-import type { ReactElement } from "react";
+import { t } from "@lingui/core/macro";
+import { type ReactElement, useState } from "react";
 
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
+import { DraftNotice } from "@/components/kit/draft-notice";
 import { Column, Row } from "@/components/kit/flow";
 import { Section } from "@/components/kit/panel";
 import { Pill, PillChoice, ScaleChoice } from "@/components/kit/pills";
 import { TextField } from "@/components/kit/text-field";
-import { changePrompt, FEELING_WORDS, INTENSITY_WORDS } from "@/lib/content/check-in";
 import {
   BLANK_REFLECTION,
-  hasCheckIn,
+  hasBody,
   type ReflectionForm,
   toggleSpot,
   USUAL_INTENSITY,
 } from "@/lib/journal/reflection/form";
 import { BODY_SPOTS } from "@/lib/journal/schema";
-import { capitalised } from "@/lib/journal/wording";
-import { readSlot, useSlot, writeSlot } from "@/lib/state/drafts";
-import { reflectionDraft } from "@/lib/state/reflection";
+import { BUILT_IN_FEELINGS, feelingWord } from "@/lib/language/feelings";
+import { bodySpotName, changePrompt, intensityWords } from "@/lib/language/reflection";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { readDraft, writeDraft } from "@/lib/state/drafts/draft";
+import { useDraft } from "@/lib/state/drafts/use-draft";
 
 interface ReflectionFieldsProps {
   draftId: string;
   initial?: ReflectionForm;
   /** The area's score, for the prompt. */
   score?: number;
+  onChange?: () => void;
 }
 
 export function ReflectionFields(props: ReflectionFieldsProps): ReactElement {
-  const { draftId, initial = BLANK_REFLECTION, score } = props;
-  const form = useSlot(reflectionDraft(draftId)) ?? initial;
+  const { draftId, initial = BLANK_REFLECTION, score, onChange } = props;
+  const draft = DRAFTS.reflection(draftId);
+  const form = useDraft(draft, initial).value;
   const change = (patch: Partial<ReflectionForm>): void => {
-    const slot = reflectionDraft(draftId);
-    writeSlot(slot, { ...(readSlot(slot) ?? initial), ...patch });
+    writeDraft(draft, { ...(readDraft(draft) ?? initial), ...patch });
+    onChange?.();
   };
   return (
     <Column gap="inset">
+      <DraftNotice draft={draft} />
       <TextField
-        label="Going well"
-        placeholder="What has been good here lately?"
+        label={t`Going well`}
+        placeholder={t`What has been good here lately?`}
         multiline
         lines={2}
         value={form.goingWell}
         onChangeText={(goingWell) => change({ goingWell })}
       />
       <TextField
-        label="Want to change"
+        label={t`Want to change`}
         placeholder={changePrompt(score)}
         multiline
         lines={2}
@@ -54,7 +60,7 @@ export function ReflectionFields(props: ReflectionFieldsProps): ReactElement {
       <BodySpots spots={form.bodySpots} change={change} />
       <AfterFirstFrame>
         <Feeling feeling={form.feeling} change={change} />
-        <Intensity picked={form.intensity} begun={hasCheckIn(form)} change={change} />
+        <Intensity picked={form.intensity} begun={hasBody(form)} change={change} />
       </AfterFirstFrame>
     </Column>
   );
@@ -66,13 +72,13 @@ interface PartProps {
 
 function BodySpots({ spots, change }: PartProps & { spots: string[] }): ReactElement {
   return (
-    <Section title="Where do you feel it?">
-      <AppText kind="hint">Take a breath, and notice your body as you think of this area.</AppText>
+    <Section title={t`In your body`}>
+      <AppText kind="hint">{t`Take a breath and think of this area. Where do you feel it?`}</AppText>
       <Row wrap>
         {BODY_SPOTS.map((spot) => (
           <Pill
             key={spot}
-            label={capitalised(spot)}
+            label={bodySpotName(spot)}
             chosen={spots.includes(spot)}
             onPress={() => change({ bodySpots: toggleSpot(spots, spot) })}
           />
@@ -82,21 +88,24 @@ function BodySpots({ spots, change }: PartProps & { spots: string[] }): ReactEle
   );
 }
 
-const FEELINGS = FEELING_WORDS.map((word) => ({ value: word, label: word }));
-
 function Feeling({ feeling, change }: PartProps & { feeling: string }): ReactElement {
+  // Typing may pass through a built-in word's English spelling, and must not be translated.
+  const [typed, setTyped] = useState<string>();
   return (
     <Column>
       <TextField
-        label="Feeling word"
-        placeholder="Your own word, or one of these"
+        label={t`Feeling word`}
+        placeholder={t`Your own word, or one of these`}
         returnKeyType="done"
-        value={feeling}
-        onChangeText={(text) => change({ feeling: text })}
+        value={feeling === typed ? feeling : feelingWord(feeling)}
+        onChangeText={(text) => {
+          setTyped(text);
+          change({ feeling: text });
+        }}
       />
       <PillChoice
-        label="Suggested words"
-        options={FEELINGS}
+        label={t`Suggested words`}
+        options={BUILT_IN_FEELINGS.map((word) => ({ value: word, label: feelingWord(word) }))}
         value={feeling}
         onChange={(word) => change({ feeling: word === feeling ? "" : word })}
       />
@@ -104,14 +113,14 @@ function Feeling({ feeling, change }: PartProps & { feeling: string }): ReactEle
   );
 }
 
-/** A second press takes the choice back, so that a check-in begun by a slip can still be skipped. */
+/** A second press takes the choice back, so that this part can still be skipped after a slip. */
 function Intensity(props: PartProps & { picked?: number; begun: boolean }): ReactElement {
   const { picked, begun, change } = props;
   return (
-    <Section title="Intensity">
+    <Section title={t`Intensity`}>
       <ScaleChoice
-        label="Intensity"
-        words={INTENSITY_WORDS}
+        label={t`Intensity`}
+        words={intensityWords()}
         // The middle is shown as soon as it would be stored, so nothing is saved unseen.
         value={begun ? (picked ?? USUAL_INTENSITY) : undefined}
         onChange={(intensity) =>

@@ -1,11 +1,17 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import { ActionButton } from "@/components/kit/buttons";
-import { canSaveReflection, type ReflectionForm } from "@/lib/journal/reflection/form";
+import {
+  BLANK_REFLECTION,
+  canSaveReflection,
+  type ReflectionForm,
+} from "@/lib/journal/reflection/form";
 import type { Outcome } from "@/lib/state/apply";
-import { useSlotPart } from "@/lib/state/drafts";
-import { reflectionDraft, saveReflectionDraft } from "@/lib/state/reflection";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { saveDraft } from "@/lib/state/drafts/draft";
+import { useDraftPart } from "@/lib/state/drafts/use-draft";
 
 interface SaveReflectionProps {
   draftId: string;
@@ -13,13 +19,13 @@ interface SaveReflectionProps {
   onSaved: () => void;
 }
 
-/** Waits for a draft, so the second tap of a double tap finds nothing to save. */
 export function SaveReflection({ draftId, save, onSaved }: SaveReflectionProps): ReactElement {
-  const ready = useSlotPart(reflectionDraft(draftId), (form) => form && canSaveReflection(form));
+  const draft = DRAFTS.reflection(draftId);
+  const ready = useDraftPart(draft, (form) => form && canSaveReflection(form));
   const press = async (): Promise<void> => {
-    if (!(await saveReflectionDraft(draftId, save))) return;
+    if (!(await saveDraft(draft, (form) => save(form ?? BLANK_REFLECTION))).saved) return;
     Keyboard.dismiss();
     onSaved();
   };
-  return <ActionButton label="Save" disabled={!ready} onPress={press} />;
+  return <ActionButton label={t`Save`} disabled={!ready} doubleTap="once" onPress={press} />;
 }

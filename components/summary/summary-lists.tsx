@@ -1,60 +1,89 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { GoalRow } from "@/components/compass/goal-row";
-import { type Adding, type ListExtent, RecordList } from "@/components/kit/record-list";
+import { useJournalOnScreen } from "@/components/compass/use-journal-on-screen";
+import { type ListExtent, RecordList } from "@/components/kit/record-list";
 import { startNote, useHasUnsavedNote } from "@/components/notes/new-note";
-import { SUMMARY_WORDS } from "@/lib/content/summary";
-import { activeGoals, completedGoals, recentSteps } from "@/lib/journal/compass/goal-lists";
-import { notesInOrder } from "@/lib/journal/notes/notes";
+import { listDoneSteps, listGoals } from "@/lib/journal/compass/goal-lists";
+import { listNotes } from "@/lib/journal/notes/notes";
 import { reviewsInOrder } from "@/lib/journal/reviews/reviews";
-import type { Goal, Journal } from "@/lib/journal/schema";
-import { useJournal } from "@/lib/state/journal-store";
 
-import { noteRow, reviewRow, stepRow } from "./summary-rows";
+import { DoneStepRow, NoteRow, ReviewRow } from "./summary-rows";
 
-export type SummaryListName = keyof typeof SUMMARY_WORDS;
+/** How many rows to find: a section shows three, and so need not sort the rest. */
+const rowsFor = (whole?: boolean): number => (whole ? Infinity : 3);
 
-interface ListProps<Item> extends ListExtent, Adding {
-  name: SummaryListName;
-  select: (journal: Journal) => readonly Item[];
-  row: (item: Item) => ReactElement;
-}
-
-export function SummaryList(list: ListExtent & { name: SummaryListName }): ReactElement {
-  switch (list.name) {
-    case "goals":
-      return <List {...list} select={({ goals }) => activeGoals(goals)} row={goalRow} />;
-    case "completed":
-      return <List {...list} select={completedGoals} row={goalRow} />;
-    case "steps":
-      return <List {...list} select={recentSteps} row={stepRow} />;
-    case "notes":
-      return <NoteList {...list} />;
-    case "reviews":
-      return <List {...list} select={({ reviews }) => reviewsInOrder(reviews)} row={reviewRow} />;
-  }
-}
-
-function NoteList(list: ListExtent & { name: SummaryListName }): ReactElement {
-  const add = { label: useHasUnsavedNote() ? "Open unsaved note" : "New note", onPress: startNote };
-  return <List {...list} select={({ notes }) => notesInOrder(notes)} row={noteRow} add={add} />;
-}
-
-function List<Item extends { id: string }>({
-  name,
-  select,
-  ...list
-}: ListProps<Item>): ReactElement {
+export function ActiveGoals({ whole }: ListExtent): ReactElement {
+  const goals = useJournalOnScreen((journal) => journal.goals);
   return (
     <RecordList
-      {...list}
-      {...SUMMARY_WORDS[name]}
-      items={useJournal(select)}
-      all={`/summary/all/${name}`}
+      whole={whole}
+      title={t`Active goals`}
+      empty={t`Goals that you set in Compass show here, with their steps.`}
+      {...listGoals({ goals, steps: [] }, { status: "active" }, rowsFor(whole))}
+      row={(goal) => <GoalRow goal={goal} tab="summary" />}
+      all="/summary/all/goals"
     />
   );
 }
 
-function goalRow(goal: Goal): ReactElement {
-  return <GoalRow goal={goal} tab="summary" />;
+export function CompletedGoals({ whole }: ListExtent): ReactElement {
+  const goals = useJournalOnScreen((journal) => journal.goals);
+  const steps = useJournalOnScreen((journal) => journal.steps);
+  return (
+    <RecordList
+      whole={whole}
+      title={t`Completed goals`}
+      empty={t`A goal moves here when you tick its last step.`}
+      {...listGoals({ goals, steps }, { status: "done" }, rowsFor(whole))}
+      row={(goal) => <GoalRow goal={goal} tab="summary" />}
+      all="/summary/all/completed"
+    />
+  );
+}
+
+export function RecentSteps({ whole }: ListExtent): ReactElement {
+  const goals = useJournalOnScreen((journal) => journal.goals);
+  const steps = useJournalOnScreen((journal) => journal.steps);
+  return (
+    <RecordList
+      whole={whole}
+      title={t`Recent steps`}
+      empty={t`Steps show here as you tick them.`}
+      {...listDoneSteps({ goals, steps }, rowsFor(whole))}
+      row={(step) => <DoneStepRow step={step} />}
+      all="/summary/all/steps"
+    />
+  );
+}
+
+export function Notes({ whole }: ListExtent): ReactElement {
+  const notes = useJournalOnScreen((journal) => journal.notes);
+  const hasUnsaved = useHasUnsavedNote();
+  return (
+    <RecordList
+      whole={whole}
+      title={t`Notes`}
+      empty={t`A place for any thought you'd like to keep.`}
+      {...listNotes({ notes }, rowsFor(whole))}
+      row={(note) => <NoteRow note={note} />}
+      all="/summary/all/notes"
+      add={{ label: hasUnsaved ? t`Open unsaved note` : t`New note`, onPress: startNote }}
+    />
+  );
+}
+
+export function Reviews({ whole }: ListExtent): ReactElement {
+  const reviews = useJournalOnScreen((journal) => journal.reviews);
+  return (
+    <RecordList
+      whole={whole}
+      title={t`Reviews`}
+      empty={t`A review keeps your wheel, goals and values as they are today.`}
+      items={reviewsInOrder(reviews)}
+      row={(review) => <ReviewRow review={review} />}
+      all="/summary/all/reviews"
+    />
+  );
 }

@@ -1,31 +1,54 @@
+import { t } from "@lingui/core/macro";
 import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/kit/list-row";
-import { RowFigure } from "@/components/kit/record-list";
-import { goalById } from "@/lib/journal/compass/goals";
-import { doneDayOf, localDateAt } from "@/lib/journal/dates";
-import { openingOf } from "@/lib/journal/notes/notes";
-import { reviewTitle, reviewWords } from "@/lib/journal/reviews/reviews";
+import { RowAside } from "@/components/kit/record-list";
+import { useMomentWord } from "@/components/notes/use-moment-word";
+import { goalById } from "@/lib/journal/compass/lookups";
+import { dayOf, doneDayOf } from "@/lib/journal/dates";
+import { wasEditedLater } from "@/lib/journal/notes/notes";
+import { shortLine } from "@/lib/journal/notes/short-line";
+import { reviewWords } from "@/lib/journal/reviews/reviews";
 import type { Note, Review, Step } from "@/lib/journal/schema";
 import { dateText } from "@/lib/language/dates";
+import { reviewTitle } from "@/lib/language/reviews";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-export function noteRow({ id, text, updatedAt }: Note): ReactElement {
-  return writingRow(text, dateText(localDateAt(updatedAt)), `/summary/note/${id}`, "Empty note");
+const PREVIEW_LENGTH = 71;
+
+export function NoteRow({ note }: { note: Note }): ReactElement {
+  const word = useMomentWord(note);
+  const date = dateText(dayOf(note));
+  const when = wasEditedLater(note) ? t`${date}, edited later` : date;
+  return (
+    <WritingRow
+      text={note.text.trim() || t`Empty note`}
+      caption={word ? `${word} · ${when}` : when}
+      href={`/summary/note/${note.id}`}
+    />
+  );
 }
 
-export function reviewRow(review: Review): ReactElement {
-  return writingRow(reviewWords(review), reviewTitle(review), `/summary/review/${review.id}`);
+export function ReviewRow({ review }: { review: Review }): ReactElement {
+  const reviews = useJournal((journal) => journal.reviews);
+  return (
+    <WritingRow
+      text={reviewWords(review)}
+      caption={reviewTitle(review, reviews)}
+      href={`/summary/review/${review.id}`}
+    />
+  );
 }
 
-/** The opening words over a caption. With no words, `blank` or else the caption takes their place. */
-function writingRow(text: string, caption: string, href: Href, blank?: string): ReactElement {
-  const words = openingOf(text) || blank;
+/** The opening words over a caption. With no words, the caption takes their place. */
+function WritingRow(props: { text: string; caption: string; href: Href }): ReactElement {
+  const { text, caption, href } = props;
+  const words = shortLine(text, PREVIEW_LENGTH);
   return (
     <ListRow
-      title={words ?? caption}
+      title={words || caption}
       hint={words && caption}
       after={false}
       onPress={() => router.navigate(href)}
@@ -33,19 +56,15 @@ function writingRow(text: string, caption: string, href: Href, blank?: string): 
   );
 }
 
-export function stepRow(step: Step): ReactElement {
-  return <DoneStepRow step={step} />;
-}
-
-function DoneStepRow({ step }: { step: Step }): ReactElement {
-  const goalTitle = useJournal((journal) => goalById(journal, step.goalId)?.title);
+export function DoneStepRow({ step }: { step: Step }): ReactElement {
+  const goals = useJournal((journal) => journal.goals);
   const today = useToday();
   const day = doneDayOf(step);
   return (
     <ListRow
       title={step.text}
-      hint={goalTitle}
-      after={day ? <RowFigure text={dateText(day, today)} /> : undefined}
+      hint={goalById({ goals }, step.goalId)?.title}
+      after={day ? <RowAside text={dateText(day, today)} /> : undefined}
       onPress={() => router.navigate(`/summary/goal/${step.goalId}`)}
     />
   );

@@ -4,8 +4,9 @@ import * as v from "valibot";
 
 import { assessmentDraftSchema, isUnderWay } from "@/lib/journal/assessment/draft";
 import { memoized } from "@/lib/journal/collections";
+import { goalFormSchema } from "@/lib/journal/compass/goal-form";
 import { formOf, isBlank, reflectionFormSchema } from "@/lib/journal/reflection/form";
-import { type Journal, RECORD_SCHEMAS } from "@/lib/journal/schema";
+import type { Journal } from "@/lib/journal/schema";
 import { colour, uuid } from "@/lib/journal/schema/fields";
 import { movesSchema } from "@/lib/journal/values/moves";
 import { closingReview } from "@/lib/journal/year/close-year";
@@ -38,9 +39,6 @@ const assessment = (draft: Pick<Draft, "key" | "exists">, href: Href) =>
     isBegun: isUnderWay,
     place: () => at(t`Assessment`, href),
   });
-
-const { horizon, areaId, valueIds, targetDate } = RECORD_SCHEMAS.goals.entries;
-const GOAL = v.object({ title: v.string(), horizon, areaId, valueIds, targetDate });
 
 /** What a new goal grows from, as its link names it. */
 function goalSource({ reflections, lifeAreas, values }: Journal, id: string): string | undefined {
@@ -128,7 +126,7 @@ export const DRAFTS = {
   newGoal: (id?: string) =>
     form({
       key: id ? `draft:new-goal:${id}` : "draft:new-goal",
-      schema: GOAL,
+      schema: goalFormSchema,
       words: ({ title }) => title,
       exists: (journal) => !id || !!goalSource(journal, id),
       place: (journal) =>
@@ -137,9 +135,9 @@ export const DRAFTS = {
   goal: (id: string) =>
     form({
       key: `draft:goal:${id}`,
-      schema: GOAL,
+      schema: goalFormSchema,
       words: ({ title }) => title,
-      saved: ({ goals }) => v.parse(v.optional(GOAL), byId(goals, id)),
+      saved: ({ goals }) => v.parse(v.optional(goalFormSchema), byId(goals, id)),
       exists: ({ goals }) => !!byId(goals, id),
       place: () => at(t`Goal`, `/compass/edit-goal/${id}`),
     }),
@@ -156,8 +154,14 @@ export const DRAFTS = {
       exists: ({ steps }) => !!byId(steps, id),
       place: ({ steps }) => at(t`Step`, `/compass/goal/${byId(steps, id)?.goalId}`),
     }),
-  anchor: (kind: string) =>
-    text({ key: `draft:anchor:${kind}`, place: () => at(t`Anchor`, `/compass/anchors/${kind}`) }),
+  /** A new one of this kind, or changes to the one with this id. */
+  anchor: (kind: string, id?: string) =>
+    text({
+      key: id ? `draft:anchor:${kind}:${id}` : `draft:anchor:${kind}`,
+      saved: ({ anchors }) => id && byId(anchors, id)?.text,
+      exists: ({ anchors }) => !id || !!byId(anchors, id),
+      place: () => at(t`Anchor`, `/compass/anchors/${kind}`),
+    }),
   affirmation: (id = "new") =>
     text({
       key: `draft:affirmation:${id}`,

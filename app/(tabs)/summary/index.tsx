@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -8,19 +9,25 @@ import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { ExportSummaryButton } from "@/components/pdf/export-summary-button";
 import { SaveReviewButton } from "@/components/summary/save-review-button";
-import { SummaryList } from "@/components/summary/summary-lists";
+import {
+  ActiveGoals,
+  CompletedGoals,
+  Notes,
+  RecentSteps,
+  Reviews,
+} from "@/components/summary/summary-lists";
 import { useAllows } from "@/lib/state/journal-store";
 
 export default function SummaryRoute(): ReactElement {
   const yearIsOpen = useAllows("year");
   return (
     <Page>
-      <PageHeading title="Summary" lead="Your progress, notes and saved reviews." />
+      <PageHeading title={t`Summary`} lead={t`Your progress, notes and saved reviews.`} />
       <Column>
         <SaveReviewButton />
         <Row wrap>
           <ActionButton
-            label="Year in review"
+            label={t`Year in review`}
             tone="tinted"
             icon={yearIsOpen ? undefined : "lock"}
             fill
@@ -29,12 +36,12 @@ export default function SummaryRoute(): ReactElement {
           <ExportSummaryButton />
         </Row>
       </Column>
-      <SummaryList name="goals" />
-      <SummaryList name="completed" />
+      <ActiveGoals />
+      <CompletedGoals />
       <AfterFirstFrame>
-        <SummaryList name="steps" />
-        <SummaryList name="notes" />
-        <SummaryList name="reviews" />
+        <RecentSteps />
+        <Notes />
+        <Reviews />
       </AfterFirstFrame>
     </Page>
   );

@@ -1,9 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { AllGoals } from "@/components/compass/all-goals";
 
-export default function AreaGoalsRoute(): ReactElement {
-  const { area } = useLocalSearchParams<{ area?: string }>();
-  return <AllGoals key={area} tab="wheel" areaId={area} />;
+export default function GoalsRoute(): ReactElement {
+  return <AllGoals tab="wheel" />;
 }

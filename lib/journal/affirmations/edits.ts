@@ -1,6 +1,6 @@
 import { type Edit, patchRecord, refuse, withoutRecord } from "../edits/edit";
 import type { Affirmation } from "../schema";
-import { hasText } from "../schema/fields";
+import { hasVisibleText } from "../text/matching";
 
 /** Rewords the affirmation with this id. Without one, adds it and uses it in breathing. */
 export const writeAffirmation: Edit<{ id?: string; text: string }> = (
@@ -9,7 +9,7 @@ export const writeAffirmation: Edit<{ id?: string; text: string }> = (
   { now, newId },
 ) => {
   const text = input.text.trim();
-  if (!hasText(text)) return refuse("nothingWritten");
+  if (!hasVisibleText(text)) return refuse("nothingWritten");
   const known = affirmations.find(({ id }) => id === input.id);
   if (known) return { changes: { affirmations: patchRecord(affirmations, known.id, { text }) } };
   const added: Affirmation = { id: newId(), text, useInBreathing: true, createdAt: now.at };

@@ -1,31 +1,55 @@
-import type { Journal } from "../schema";
+import type { Affirmation, Journal, Value } from "../schema";
 import { hasText } from "../schema/fields";
-import { heldValues } from "../values/lookups";
+import { chosenInOrder } from "../values/lookups";
 
 /** What one cycle shows. */
-export interface Cue {
-  text: string;
-  /** What a value means to the user. */
-  meaning?: string;
-}
+export type Cue =
+  | { kind: "value"; id: string; value: Value; meaning: string }
+  | ({ kind: "affirmation" } & Pick<Affirmation, "id" | "text">);
 
-const PLAIN_CUE: Cue = { text: "Breathe in / Breathe out" };
-
-/** Values by rank and enabled affirmations, one of each in turn for as long as both last. */
-export function cuesOf(journal: Pick<Journal, "chosenValues" | "values" | "affirmations">): Cue[] {
-  const values = heldValues(journal).map(({ value, meaning }) => ({
-    text: value.word,
-    meaning: meaning.trim(),
-  }));
-  const affirmations = journal.affirmations
-    .filter(({ text, useInBreathing }) => useInBreathing && hasText(text))
-    .map(({ text }) => ({ text }));
-  const length = Math.max(values.length, affirmations.length);
-  return Array.from({ length }, (_, at) => [values[at], affirmations[at]])
+/** One of each list in turn, for as long as both last. */
+function alternating(first: readonly Cue[], second: readonly Cue[]): Cue[] {
+  const length = Math.max(first.length, second.length);
+  return Array.from({ length }, (_, at) => [first[at], second[at]])
     .flat()
     .filter((cue) => cue !== undefined);
 }
 
-export function cueAt(cues: readonly Cue[], turn: number): Cue {
-  return cues[turn % cues.length] ?? PLAIN_CUE;
+/**
+ * The order for a session, given the ids that have had a turn, the longest ago first. What has had
+ * none leads, with values by rank and the newest affirmation first. The rest come round in order.
+ */
+export function cuesInTurn(
+  journal: Pick<Journal, "chosenValues" | "values" | "affirmations">,
+  shownIds: readonly string[],
+): Cue[] {
+  const values = chosenInOrder(journal).map(({ value, meaning }): Cue => ({
+    kind: "value",
+    id: value.id,
+    value,
+    meaning: meaning.trim(),
+  }));
+  const affirmations = journal.affirmations
+    .filter(({ text, useInBreathing }) => useInBreathing && hasText(text))
+    .map(({ id, text }): Cue => ({ kind: "affirmation", id, text }))
+    .reverse();
+  const shown = new Set(shownIds);
+  const isNew = ({ id }: Cue): boolean => !shown.has(id);
+  const byId = new Map([...values, ...affirmations].map((cue) => [cue.id, cue]));
+  return [
+    ...alternating(values.filter(isNew), affirmations.filter(isNew)),
+    ...shownIds.flatMap((id) => byId.get(id) ?? []),
+  ];
+}
+
+/** The ids that have had a turn once `cycles` of a session are over. Any that is gone drops out. */
+export function shownAfter(
+  shownIds: readonly string[],
+  cues: readonly Cue[],
+  cycles: number,
+): string[] {
+  const known = new Set(cues.map(({ id }) => id));
+  const turns = Array.from({ length: cycles }, (_, cycle) => cues[cycle % cues.length]?.id ?? []);
+  const latestFirst = [...shownIds.filter((id) => known.has(id)), ...turns.flat()].reverse();
+  return [...new Set(latestFirst)].reverse();
 }

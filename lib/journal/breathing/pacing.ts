@@ -8,8 +8,8 @@ export interface Breath {
   /** From 0. */
   cycle: number;
   phase: keyof typeof PHASE_ENDS_MS;
-  /** Counts down to 1. */
-  secondsLeft: number;
+  /** Until the next phase. */
+  msLeft: number;
 }
 
 /** Worked out from the time alone, so that a late timer never adds up to a drift. */
@@ -20,6 +20,6 @@ export function breathAt(elapsedMs: number): Breath {
   return {
     cycle: Math.floor(elapsedMs / CYCLE_MS),
     phase,
-    secondsLeft: Math.ceil((PHASE_ENDS_MS[phase] - into) / 1000),
+    msLeft: PHASE_ENDS_MS[phase] - into,
   };
 }

@@ -1,24 +1,17 @@
 import type { Moment } from "../dates";
-import { goalMetOn } from "./lookups";
+import type { GoalDetails } from "./goal-form";
+import { type DoneDates, goalById, goalMetOn } from "./lookups";
 import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edits/edit";
 import { planOf } from "../pro/plans";
 import type { Goal, Journal } from "../schema";
+import { hasVisibleText } from "../text/matching";
 import { oneLine } from "../text/one-line";
-
-export type GoalDetails = Pick<Goal, "title" | "horizon" | "areaId" | "valueIds" | "targetDate">;
 
 export const GOAL_GONE = refuse("goalGone");
 export const NOT_DONE = { doneAt: undefined, doneLocalDate: undefined };
 
-export function doneAt(now: Moment): Pick<Goal, "doneAt" | "doneLocalDate"> {
+export function doneNow(now: Moment): DoneDates {
   return { doneAt: now.at, doneLocalDate: now.localDate };
-}
-
-export function goalById(
-  journal: Pick<Journal, "goals">,
-  id: string | undefined,
-): Goal | undefined {
-  return journal.goals.find((goal) => goal.id === id);
 }
 
 export function allowsHorizon({ settings }: Journal, horizon: Goal["horizon"]): boolean {
@@ -30,9 +23,21 @@ function tidied({ title, horizon, areaId, valueIds, targetDate }: GoalDetails): 
   return { title: oneLine(title), horizon, areaId, valueIds, targetDate };
 }
 
-export const addGoal: Edit<GoalDetails> = (journal, details, { now, newId }) => {
+export const addGoal: Edit<GoalDetails & Pick<Goal, "reflectionId">> = (
+  journal,
+  details,
+  { now, newId },
+) => {
+  if (!hasVisibleText(details.title)) return refuse("nothingWritten");
   if (!allowsHorizon(journal, details.horizon)) return needsPro("goals");
-  const goal: Goal = { id: newId(), ...tidied(details), status: "active", createdAt: now.at };
+  const goal: Goal = {
+    id: newId(),
+    ...tidied(details),
+    reflectionId: details.reflectionId,
+    status: "active",
+    createdAt: now.at,
+    localDate: now.localDate,
+  };
   return { changes: { goals: [...journal.goals, goal] }, id: goal.id };
 };
 
@@ -40,18 +45,23 @@ export const addGoal: Edit<GoalDetails> = (journal, details, { now, newId }) => 
 export const reviseGoal: Edit<GoalDetails & { id: string }> = (journal, details) => {
   const goal = goalById(journal, details.id);
   if (!goal) return GOAL_GONE;
+  if (!hasVisibleText(details.title)) return refuse("nothingWritten");
   if (details.horizon !== goal.horizon && !allowsHorizon(journal, details.horizon)) {
     return needsPro("goals");
   }
   return { changes: { goals: patchRecord(journal.goals, goal.id, tidied(details)) } };
 };
 
-export function reopened(goals: Journal["goals"], id: string): Goal[] {
-  return patchRecord(goals, id, { status: "active", ...NOT_DONE });
+export function reopened(
+  goals: Journal["goals"],
+  id: string,
+  doneBefore?: Goal["doneBefore"],
+): Goal[] {
+  return patchRecord(goals, id, { status: "active", ...NOT_DONE, doneBefore });
 }
 
-export function completed(goals: Journal["goals"], id: string, now: Moment): Goal[] {
-  return patchRecord(goals, id, { status: "done", ...doneAt(now) });
+export function completed(goals: Journal["goals"], id: string, when: DoneDates): Goal[] {
+  return patchRecord(goals, id, { status: "done", ...when, doneBefore: undefined });
 }
 
 /** An edit that applies only to a goal in one of these states, so a second tap changes nothing. */
@@ -68,7 +78,7 @@ function statusChange(
 }
 
 export const markGoalDone = statusChange(["active"], ({ id }, { goals }, now) =>
-  completed(goals, id, now),
+  completed(goals, id, doneNow(now)),
 );
 
 export const reopenGoal = statusChange(["done"], ({ id }, { goals }) => reopened(goals, id));

@@ -1,13 +1,46 @@
 import { groupedBy, memoized } from "../collections";
-import { compareText, doneDayOf } from "../dates";
-import type { Goal, Journal } from "../schema";
+import { compareInstants, compareText, doneDayOf } from "../dates";
+import type { Goal, Journal, Step } from "../schema";
 
-/** Each goal's steps, in their order. */
+export type DoneDates = Pick<Step, "doneAt" | "doneLocalDate">;
+
+const byOrder = (a: Step, b: Step): number => a.order - b.order;
+
+export function goalById(
+  journal: Pick<Journal, "goals">,
+  id: string | undefined,
+): Goal | undefined {
+  return journal.goals.findLast((goal) => goal.id === id);
+}
+
+/** Every goal's steps, in their order. */
 export const stepsByGoal = memoized((steps: Journal["steps"]) => {
   const groups = groupedBy(steps, (step) => step.goalId);
-  for (const group of groups.values()) group.sort((a, b) => a.order - b.order);
+  for (const group of groups.values()) group.sort(byOrder);
   return groups;
 });
+
+const foundSteps = memoized((_: Journal["steps"]) => new Map<string, readonly Step[]>());
+
+/** One goal's steps, in their order. A tick makes a new list, so no other goal's are sorted. */
+export function stepsOf({ steps }: Pick<Journal, "steps">, goalId: string): readonly Step[] {
+  const found = foundSteps(steps);
+  const own = found.get(goalId) ?? steps.filter((step) => step.goalId === goalId).sort(byOrder);
+  found.set(goalId, own);
+  return own;
+}
+
+export function doneCount(steps: readonly Step[]): number {
+  return steps.filter((step) => step.done).length;
+}
+
+/** By day and then by instant. Anything without a day is the earliest. */
+export function compareDone(a: DoneDates, b: DoneDates): number {
+  return (
+    compareText(doneDayOf(a) ?? "", doneDayOf(b) ?? "") ||
+    (a.doneAt && b.doneAt ? compareInstants(a.doneAt, b.doneAt) : 0)
+  );
+}
 
 /** The day a goal was met. A done goal with no date of its own takes its last step's. */
 export function goalMetOn(goal: Goal, steps: Journal["steps"]): string | undefined {
@@ -18,4 +51,9 @@ export function goalMetOn(goal: Goal, steps: Journal["steps"]): string | undefin
     step.done ? (doneDayOf(step) ?? []) : [],
   );
   return days.sort(compareText).at(-1);
+}
+
+/** Whether a saved review froze this goal's title, which deleting the goal does not remove. */
+export function isGoalInReview({ reviews }: Pick<Journal, "reviews">, goalId: string): boolean {
+  return reviews.some(({ frozen }) => frozen?.goals.some(({ id }) => id === goalId));
 }

@@ -1,39 +1,43 @@
-import { memoized } from "../collections";
 import { compareInstants } from "../dates";
 import { type Edit, NO_CHANGE, patchRecord, withoutRecord } from "../edits/edit";
+import { type Listing, listing } from "../listing";
 import type { Journal, Note } from "../schema";
 import { hasText } from "../schema/fields";
-import { oneLine } from "../text/one-line";
 
-/** Makes the note with its first words, so one that was never written in leaves no record. */
-export const writeNote: Edit<Pick<Note, "id" | "text">> = ({ notes }, { id, text }, { now }) => {
-  const note = notes.find((other) => other.id === id);
+/**
+ * Makes the note with its first words, so one that was never written in leaves no record. A new
+ * note with a `valueId` is a moment. Later writes change only the text.
+ */
+export const writeNote: Edit<Pick<Note, "id" | "text" | "valueId">> = (
+  { notes },
+  { id, text, valueId },
+  { now },
+) => {
+  const note = noteById(notes, id);
   if (note ? note.text === text : !hasText(text)) return NO_CHANGE;
   const written = { text, updatedAt: now.at };
-  return {
-    changes: {
-      notes: note
-        ? patchRecord(notes, id, written)
-        : [...notes, { id, createdAt: now.at, ...written }],
-    },
-  };
+  if (note) return { changes: { notes: patchRecord(notes, id, written) } };
+  const begun = { id, createdAt: now.at, localDate: now.localDate, ...(valueId && { valueId }) };
+  return { changes: { notes: [...notes, { ...begun, ...written }] } };
 };
+
+/** Looks from the end, where the note being written usually is. */
+export function noteById(notes: Journal["notes"], id: string | undefined): Note | undefined {
+  return notes.findLast((note) => note.id === id);
+}
 
 export const deleteNote: Edit<string> = ({ notes }, id) => ({
   changes: { notes: withoutRecord(notes, id) },
 });
 
 /** The one last written in comes first. */
-export const notesInOrder = memoized((notes: Journal["notes"]): readonly Note[] =>
-  [...notes].sort((a, b) => compareInstants(a.updatedAt, b.updatedAt)).reverse(),
-);
+export function listNotes({ notes }: Pick<Journal, "notes">, most?: number): Listing<Note> {
+  return listing(notes, (a, b) => compareInstants(a.updatedAt, b.updatedAt), most);
+}
 
-const OPENING_LENGTH = 70;
+const DAY_MS = 86_400_000;
 
-/** The start of a text on one line, to stand for it in a list. */
-export function openingOf(text: string): string {
-  const line = oneLine(text);
-  const start = [...line.slice(0, 2 * OPENING_LENGTH)].slice(0, OPENING_LENGTH).join("");
-  if (start === line) return line;
-  return `${start.replace(/[.,]? \S{0,20}$/, "")}…`;
+/** Whether it was written in again a day or more after it was begun. */
+export function wasEditedLater({ createdAt, updatedAt }: Note): boolean {
+  return Date.parse(updatedAt) - Date.parse(createdAt) >= DAY_MS;
 }

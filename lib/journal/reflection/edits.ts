@@ -1,7 +1,7 @@
 import { latestAssessment } from "../assessment/lookups";
 import { type Edit, patchRecord, refuse, withoutRecord } from "../edits/edit";
 import type { Reflection } from "../schema";
-import { hasCheckIn, isBlank, type ReflectionForm, USUAL_INTENSITY } from "./form";
+import { hasBody, isBlank, type ReflectionForm, USUAL_INTENSITY } from "./form";
 
 const NOTHING_WRITTEN = refuse("reflectionEmpty");
 
@@ -14,7 +14,7 @@ function storedFields(
     bodySpots: form.bodySpots,
     feeling: form.feeling.trim(),
     intensity: form.intensity ?? USUAL_INTENSITY,
-    checkInSkipped: hasCheckIn(form) ? undefined : true,
+    checkInSkipped: hasBody(form) ? undefined : true,
   };
 }
 
@@ -27,7 +27,7 @@ export const addReflection: Edit<{ areaId: string; form: ReflectionForm }> = (
   const reflection: Reflection = {
     id: newId(),
     areaId,
-    assessmentId: latestAssessment(journal)?.id,
+    assessmentId: latestAssessment(journal, now.localDate)?.id,
     ...storedFields(form),
     createdAt: now.at,
     localDate: now.localDate,

@@ -2,7 +2,6 @@ import * as v from "valibot";
 
 import type { Reflection } from "../schema";
 import { fitsLimit, hasText, TEXT_LIMITS } from "../schema/fields";
-import { capitalised, listOf } from "../wording";
 
 export const reflectionFormSchema = v.object({
   goingWell: v.string(),
@@ -29,12 +28,12 @@ export function formOf(reflection: Reflection): ReflectionForm {
   return { goingWell, toChange, bodySpots, feeling, ...(!checkInSkipped && { intensity }) };
 }
 
-export function hasCheckIn({ bodySpots, feeling, intensity }: ReflectionForm): boolean {
+export function hasBody({ bodySpots, feeling, intensity }: ReflectionForm): boolean {
   return bodySpots.length > 0 || hasText(feeling) || intensity !== undefined;
 }
 
 export function isBlank(form: ReflectionForm): boolean {
-  return !hasText(form.goingWell) && !hasText(form.toChange) && !hasCheckIn(form);
+  return !hasText(form.goingWell) && !hasText(form.toChange) && !hasBody(form);
 }
 
 export function canSaveReflection(form: ReflectionForm): boolean {
@@ -46,11 +45,4 @@ export function canSaveReflection(form: ReflectionForm): boolean {
 export function toggleSpot(spots: readonly string[], spot: string): string[] {
   if (spots.includes(spot)) return spots.filter((other) => other !== spot);
   return spot === "none" ? [spot] : [...spots.filter((other) => other !== "none"), spot];
-}
-
-/** "Restless · chest and stomach · intensity 3 of 5". */
-export function checkInText({ checkInSkipped, feeling, bodySpots, intensity }: Reflection): string {
-  if (checkInSkipped) return "Body check-in skipped";
-  const where = listOf(bodySpots.map((spot) => (spot === "none" ? "nowhere in the body" : spot)));
-  return capitalised([feeling, where, `intensity ${intensity} of 5`].filter(hasText).join(" · "));
 }

@@ -39,6 +39,8 @@ export const goal = v.object({
   /** The reflection that it was made from. */
   reflectionId: v.optional(uuid),
   ...doneFields,
+  /** How it stood when a new step reopened it, so that deleting that step completes it again. */
+  doneBefore: v.optional(v.object({ ...doneFields, untickedStepIds: v.array(uuid) })),
 });
 
 export const step = v.object({

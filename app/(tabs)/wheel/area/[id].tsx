@@ -4,5 +4,5 @@ import type { ReactElement } from "react";
 import { AreaPage } from "@/components/area-story/area-page";
 
 export default function AreaRoute(): ReactElement {
-  return <AreaPage id={useLocalSearchParams<{ id: string }>().id} />;
+  return <AreaPage tab="wheel" id={useLocalSearchParams<{ id: string }>().id} />;
 }

@@ -1,7 +1,8 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/kit/app-text";
 import { Panel, Section } from "@/components/kit/panel";
+import { UserText } from "@/components/kit/user-text";
 import { dayOf } from "@/lib/journal/dates";
 import { reflectionsByArea } from "@/lib/journal/reflection/lookups";
 import { hasText } from "@/lib/journal/schema/fields";
@@ -10,7 +11,7 @@ import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
 /** What the user last wanted to change in this area, to answer in the new reflection. */
-export function LastWish({ areaId }: { areaId: string }): ReactElement | null {
+export function LastWantedChange({ areaId }: { areaId: string }): ReactElement | null {
   const today = useToday();
   const last = useJournal((journal) =>
     reflectionsByArea(journal.reflections)
@@ -20,10 +21,8 @@ export function LastWish({ areaId }: { areaId: string }): ReactElement | null {
   if (!last) return null;
   return (
     <Panel featured>
-      <Section title="Last time you wanted to change" aside={dateText(dayOf(last), today)}>
-        <AppText kind="words" numberOfLines={8}>
-          {last.toChange}
-        </AppText>
+      <Section title={t`Last time you wanted to change`} aside={dateText(dayOf(last), today)}>
+        <UserText numberOfLines={8}>{last.toChange}</UserText>
       </Section>
     </Panel>
   );
