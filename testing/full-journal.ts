@@ -1,13 +1,8 @@
 import { excessOf } from "@/lib/documents/backup-size";
-import type { Journal, Note } from "@/lib/journal/schema";
+import type { Journal } from "@/lib/journal/schema";
 
-import { NEW_JOURNAL, testId } from "./journals";
-
-const AT = "2027-01-06T12:00:00.000Z";
-
-function note(number: number, text: string): Note {
-  return { id: testId(number), text, createdAt: AT, updatedAt: AT };
-}
+import { NEW_JOURNAL } from "./journals";
+import { note } from "./stored-journals";
 
 /** Notes that fill a backup to the last byte, in characters of three bytes. */
 export function fullJournal(): Journal {

@@ -1,23 +1,24 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Panel } from "@/components/kit/panel";
-import { contentsText } from "@/lib/documents/backup-contents";
 import type { Backup } from "@/lib/documents/backup-reader";
 import { localDateAt } from "@/lib/journal/dates";
-import { capitalised } from "@/lib/journal/wording";
-import { collectionsText } from "@/lib/language/collections";
+import { collectionsText, contentsText } from "@/lib/language/collections";
 import { dateText } from "@/lib/language/dates";
 
 /** When a backup or a safety copy was made, and what it holds. */
 export function BackupContents({ backup }: { backup: Backup }): ReactElement {
+  const date = dateText(localDateAt(backup.exportedAt));
+  const parts = collectionsText(backup.incomplete);
   return (
     <Panel featured>
-      <AppText kind="caps">{`From ${dateText(localDateAt(backup.exportedAt))}`}</AppText>
-      <AppText kind="words">{`${capitalised(contentsText(backup.journal))}.`}</AppText>
-      {backup.incomplete.length > 0 && (
+      <AppText kind="caps">{t({ message: `From ${date}`, context: "date of a backup" })}</AppText>
+      <AppText kind="words">{contentsText(backup.journal)}</AppText>
+      {parts !== "" && (
         <AppText>
-          {`This file is incomplete: some of your ${collectionsText(backup.incomplete)} could not be read when it was exported.`}
+          {t`This file is incomplete. When it was exported, part of the journal could not be read: ${parts}.`}
         </AppText>
       )}
     </Panel>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -8,39 +9,38 @@ import { Panel, Section } from "@/components/kit/panel";
 import { dateText } from "@/lib/language/dates";
 import { LAST_EXPORT } from "@/lib/state/backup-export";
 import { importBackup } from "@/lib/state/backup-import";
-import { useSlot, useSlotPart } from "@/lib/state/drafts";
-import { OWN_SERIES } from "@/lib/state/safety-copy";
+import { useFact } from "@/lib/state/device-facts";
 
 import { BackupStatus } from "./backup-status";
 import { ExportButton } from "./export-button";
 import { KeptCopies } from "./kept-copies";
+import { SetAsidePanel } from "./set-aside-panel";
 
 export function BackupSection(): ReactElement {
-  const lastExport = useSlot(LAST_EXPORT);
-  const ownSeries = useSlotPart(OWN_SERIES, (own) => own?.series);
+  const lastExport = useFact(LAST_EXPORT);
+  const date = lastExport && dateText(lastExport);
   const closeOtherTabs = useCloseOtherTabs();
   // Not awaited: an older browser never says that its file chooser was cancelled.
   const startImport = (): void => {
     void importBackup().then((replaced) => replaced && closeOtherTabs());
   };
   return (
-    <Section title="Backup">
+    <Section title={t`Backup`}>
       <Panel>
         <Column gap="loose">
           <Column gap="none">
-            <AppText kind="strong">
-              {lastExport ? `Last exported ${dateText(lastExport)}` : "Not exported yet"}
-            </AppText>
+            <AppText kind="strong">{date ? t`Last exported ${date}` : t`Not exported yet`}</AppText>
             <AppText>
-              Your journal is only on this device. A backup keeps it safe and moves it to a new one.
+              {t`Your journal is only on this device. A backup keeps it safe and moves it to a new one.`}
             </AppText>
           </Column>
           <BackupStatus />
           <ExportButton />
-          <ActionButton label="Import backup" tone="outline" onPress={startImport} />
+          <ActionButton label={t`Import backup`} tone="outline" onPress={startImport} />
         </Column>
       </Panel>
-      <KeptCopies key={ownSeries} ownSeries={ownSeries} onReplaced={closeOtherTabs} />
+      <SetAsidePanel />
+      <KeptCopies onReplaced={closeOtherTabs} />
     </Section>
   );
 }

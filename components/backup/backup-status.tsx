@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -7,12 +8,15 @@ import { Row } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
 import { Busy } from "@/components/kit/progress";
 import { GAPS } from "@/lib/look/scales";
-import { showNotice, useBackupStatus } from "@/lib/state/backup-status";
+import { REPLACE_PROMPT } from "@/lib/state/backup-import";
+import { noticeText, showNotice, useBackupStatus } from "@/lib/state/backup-status";
+import { usePrompts } from "@/lib/state/prompts";
 
 /** What is under way, or what came of it. While the import sheet is open, only it says so. */
 export function BackupStatus({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
-  const { busy, notice, proposal } = useBackupStatus();
-  if (inSheet !== (proposal !== undefined)) return null;
+  const { busy, notice } = useBackupStatus();
+  const sheetIsOpen = usePrompts(REPLACE_PROMPT.current) !== undefined;
+  if (inSheet !== sheetIsOpen) return null;
   if (busy) return <Busy label={busy} />;
   if (!notice) return null;
   return (
@@ -21,9 +25,9 @@ export function BackupStatus({ inSheet = false }: { inSheet?: boolean }): ReactE
         <AppText kind="strong" fill>
           {notice.title}
         </AppText>
-        <IconAction label="Dismiss" icon="close" onPress={dismiss} style={styles.dismiss} />
+        <IconAction label={t`Dismiss`} icon="close" onPress={dismiss} style={styles.dismiss} />
       </Row>
-      <AppText>{notice.text}</AppText>
+      <AppText>{noticeText(notice)}</AppText>
       {notice.action && <ActionButton {...notice.action} />}
     </Panel>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ErrorBoundaryProps } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { useColorScheme } from "react-native";
@@ -10,8 +11,7 @@ import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { Section } from "@/components/kit/panel";
 import { lookFor } from "@/lib/look/look";
-import { useBackupStatus } from "@/lib/state/backup-status";
-import { saveAllNow } from "@/lib/state/paced-saves";
+import { showNotice } from "@/lib/state/backup-status";
 import { usePrompts } from "@/lib/state/prompts";
 
 import { BackupStatus } from "./backup-status";
@@ -21,24 +21,23 @@ import { ExportButton } from "./export-button";
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const look = lookFor("dawn", useColorScheme() === "dark" ? "dark" : "light");
   useEffect(() => {
-    void saveAllNow();
     // Whatever was open over the screens may be what failed.
-    useBackupStatus.setState({ proposal: undefined, notice: undefined });
+    showNotice(undefined);
     usePrompts.setState(usePrompts.getInitialState(), true);
   }, []);
   return (
     <LookProvider look={look}>
       <Page>
         <PageHeading
-          title="Something went wrong"
-          lead="Wheel Life couldn't show that screen. What you saved is still on this device, and you can export it from here."
+          title={t`Something went wrong`}
+          lead={t`Wheel Life couldn't show that screen. What you saved is still on this device, and you can export it from here.`}
         />
         <Column gap="loose">
           <BackupStatus />
           <ExportButton />
-          <ActionButton label="Try again" tone="outline" onPress={retry} />
+          <ActionButton label={t`Try again`} tone="outline" onPress={retry} />
         </Column>
-        <Section title="What happened">
+        <Section title={t`What happened`}>
           <AppText kind="figureSmall" ink="soft" selectable>
             {String(error).slice(0, 400)}
           </AppText>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
@@ -13,15 +14,15 @@ interface ExportButtonProps {
 
 /** Export asks no question, so the warning stands beside the button. */
 export function ExportButton({
-  label = "Export backup",
+  label,
   tone,
-  onPress = () => exportBackup(),
+  onPress = exportBackup,
 }: ExportButtonProps): ReactElement {
   return (
     <Column gap="tight">
-      <ActionButton label={label} tone={tone} onPress={onPress} />
+      <ActionButton label={label ?? t`Export backup`} tone={tone} onPress={onPress} />
       <AppText kind="hint" align="center">
-        The file is not encrypted, so keep it somewhere private.
+        {t`The file is not encrypted, so keep it somewhere private.`}
       </AppText>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
@@ -11,7 +12,7 @@ export function ImportButton(): ReactElement {
   return (
     <Column>
       <BackupStatus />
-      <ActionButton label="Import backup" tone="plain" onPress={() => void importBackup()} />
+      <ActionButton label={t`Import backup`} tone="plain" onPress={() => void importBackup()} />
     </Column>
   );
 }

@@ -1,36 +1,69 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 
+import { ReplaceSheet } from "@/components/backup/replace-sheet";
 import { RestoreOffer } from "@/components/backup/restore-offer";
 import { ActionButton } from "@/components/kit/buttons";
+import { InLanguage } from "@/components/kit/in-language";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { reclaimJournal } from "@/lib/device/sole-window";
+import { REPLACE_PROMPT } from "@/lib/state/backup-import";
+import { useBackupStatus } from "@/lib/state/backup-status";
 import { useJournal, useJournalStore } from "@/lib/state/journal-store";
+import { usePrompts } from "@/lib/state/prompts";
 
 import { Onboarding } from "./onboarding";
 import { useServices } from "./use-services";
 
-/** What must be settled before the journal's screens show. */
-export function JournalGate({ children }: { children: ReactNode }): ReactNode {
-  const elsewhere = useJournalStore((state) => state.phase === "elsewhere");
-  const onboarded = useJournal(({ settings }) => settings.onboarded);
-  if (elsewhere) return <OpenElsewhere />;
-  return <RestoreOffer>{onboarded ? <InUse>{children}</InUse> : <Onboarding />}</RestoreOffer>;
+/** Shows the journal's screens once nothing stands before them. The import sheet outlives both. */
+export function JournalGate({ children }: { children: ReactNode }): ReactElement {
+  const page = usePageInFront();
+  const isOpen = useJournalStore(({ phase }) => phase === "open");
+  const replacement = usePrompts(REPLACE_PROMPT.current);
+  return (
+    <>
+      {page ? <InLanguage>{page}</InLanguage> : children}
+      {isOpen && !page && <Services />}
+      {isOpen && replacement && <ReplaceSheet {...replacement} />}
+    </>
+  );
 }
 
-function InUse({ children }: { children: ReactNode }): ReactNode {
+function usePageInFront(): ReactElement | undefined {
+  const phase = useJournalStore((state) => state.phase);
+  const offer = useBackupStatus((status) => status.offer);
+  const onboarded = useJournal(({ settings }) => settings.onboarded);
+  if (phase === "elsewhere") return <OpenElsewhere />;
+  if (phase === "tooNew") return <UpdateNeeded />;
+  if (offer) return <RestoreOffer offer={offer} />;
+  return onboarded ? undefined : <Onboarding />;
+}
+
+function Services(): null {
   useServices();
-  return children;
+  return null;
 }
 
 function OpenElsewhere(): ReactElement {
   return (
     <Page>
       <PageHeading
-        title="Open in another tab"
-        lead="Your journal is open in one tab at a time, so that nothing you write is overwritten."
+        title={t`Open in another tab`}
+        lead={t`Your journal is open in one tab at a time, so that nothing you write is overwritten.`}
       />
-      <ActionButton label="Use it here" onPress={reclaimJournal} />
+      <ActionButton label={t`Use it here`} onPress={reclaimJournal} />
+    </Page>
+  );
+}
+
+function UpdateNeeded(): ReactElement {
+  return (
+    <Page>
+      <PageHeading
+        title={t`Update the app`}
+        lead={t`Your journal was saved by a newer version of Wheel Life. It is still on this device, and this version will not change it.`}
+      />
     </Page>
   );
 }

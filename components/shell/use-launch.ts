@@ -3,13 +3,14 @@ import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { JetBrainsMono_500Medium } from "@expo-google-fonts/jetbrains-mono/500Medium";
 import { Outfit_700Bold } from "@expo-google-fonts/outfit/700Bold";
 import { useFonts } from "expo-font";
+import { usePathname } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { Platform } from "react-native";
 
 import { useJournalStore } from "@/lib/state/journal-store";
 import { followLanguage, useLanguageKey } from "@/lib/state/language";
-import { openJournal } from "@/lib/state/session";
+import { finishLaunch, startLaunch } from "@/lib/state/launch";
 import { watchSurroundings } from "@/lib/state/surroundings";
 
 const FONT_FILES = {
@@ -19,23 +20,28 @@ const FONT_FILES = {
   Outfit_700Bold,
 };
 
+const HOME_PATHS = ["/", "/wheel"];
+
 void SplashScreen.preventAutoHideAsync();
 
-/** Reads the journal, the fonts and the catalog behind the splash screen, and tells when all are there. */
+/** Tells when the first screen has its records, fonts and words. The rest of the journal follows it. */
 export function useLaunch(): boolean {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   // A browser sets the text again when a font arrives. A phone does not, so it waits.
   const fontsReady = fontsLoaded || fontError !== null || Platform.OS === "web";
   const worded = useLanguageKey() !== undefined;
   const ready = useJournalStore((state) => state.phase !== "opening") && fontsReady && worded;
+  const drawn = useDeferredValue(ready);
+  const wheelFirst = HOME_PATHS.includes(usePathname());
 
-  useEffect(() => {
-    void openJournal();
-    return watchSurroundings();
-  }, []);
+  useEffect(() => void startLaunch({ wheelFirst }), [wheelFirst]);
+  useEffect(watchSurroundings, []);
   useEffect(followLanguage, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
+  useEffect(() => {
+    if (drawn) void finishLaunch();
+  }, [drawn]);
   return ready;
 }

@@ -5,3 +5,11 @@ export function watchPresence(listener: (inForeground: boolean) => void): () => 
   const watch = AppState.addEventListener("change", (state) => listener(state === "active"));
   return () => watch.remove();
 }
+
+/** Passes over the times when iOS only lays something over the app, such as Control Centre. */
+export function watchBackground(listener: () => void): () => void {
+  const watch = AppState.addEventListener("change", (state) => {
+    if (state === "background") listener();
+  });
+  return () => watch.remove();
+}

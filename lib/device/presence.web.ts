@@ -8,3 +8,9 @@ export function watchPresence(listener: (inForeground: boolean) => void): () => 
     window.removeEventListener("pagehide", onHide);
   };
 }
+
+export function watchBackground(listener: () => void): () => void {
+  return watchPresence((inForeground) => {
+    if (!inForeground) listener();
+  });
+}

@@ -1,20 +1,22 @@
 import * as v from "valibot";
 
+import { migrationFrom } from "@/lib/journal/migrations";
 import {
   COLLECTION_NAMES,
   type CollectionName,
   type Journal,
+  type LifeArea,
   LIST_NAMES,
   type ListName,
   type Settings,
 } from "@/lib/journal/schema";
 import { BLANK_JOURNAL } from "@/lib/journal/schema/blank";
-import { type Fault, identityOf, recordFault, settingsFault } from "@/lib/journal/schema/checks";
-import { timestamp } from "@/lib/journal/schema/fields";
-import { soundRecordTest } from "@/lib/journal/schema/quick-check";
+import { identityOf, recordFault, settingsFault } from "@/lib/journal/schema/checks";
+import { isRecord, timestamp } from "@/lib/journal/schema/fields";
+import type { FileRefusal } from "@/lib/journal/schema/file-refusal";
 
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./backup";
-import { excessOf, LARGEST_BACKUP, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";
+import { excessOf, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";
 
 export interface Backup {
   /** Never has Pro, whatever the file says. */
@@ -24,11 +26,6 @@ export interface Backup {
   incomplete: readonly CollectionName[];
 }
 
-/** Why a file was refused, as a sentence for the user. */
-export interface Refused {
-  cause: string;
-}
-
 export interface ChosenFile {
   size: number;
   bytes: () => Promise<Uint8Array>;
@@ -36,35 +33,30 @@ export interface ChosenFile {
 
 /** A backup is seven levels deep. Far more would overflow the stack each time it was saved. */
 const DEEPEST = 32;
-const TOO_DEEP: Refused = { cause: "The file is nested too deeply." };
-const FOREIGN: Refused = { cause: "The file is not from Wheel Life. It may be another app's." };
 const LONGEST_SETTINGS = 180_000;
-
-function isRecord(input: unknown): input is Record<string, unknown> {
-  return typeof input === "object" && input !== null && !Array.isArray(input);
-}
 
 function nestsDeeperThan(levels: number, input: unknown): boolean {
   if (typeof input !== "object" || input === null) return false;
   return levels === 0 || Object.values(input).some((inner) => nestsDeeperThan(levels - 1, inner));
 }
 
-/** "In goals, record 3, title is missing." A field's path holds the file's own keys, so it is cut. */
-function faultIn(place: string, { field, problem }: Fault): Refused {
-  return { cause: `In ${place}${field ? `, ${field.slice(0, 80)}` : ""} ${problem}.` };
-}
-
-function listRefusal(name: ListName, list: unknown): Refused | undefined {
-  if (!Array.isArray(list)) return { cause: `The list of ${name} is missing.` };
-  const isSound = soundRecordTest(name);
+function listRefusal(collection: ListName, data: Record<string, unknown>): FileRefusal | undefined {
+  const list = data[collection];
+  if (!Array.isArray(list)) return { cause: "collectionMissing", collection };
+  // The areas are the first list to be checked.
+  const areas = collection === "lifeAreas" ? [] : (data.lifeAreas as LifeArea[]);
   const firstAt = new Map<string, number>();
-  for (const [at, record] of list.entries()) {
-    const fault = !isSound(record) && recordFault(name, record);
-    if (fault) return faultIn(`${name}, record ${at + 1}`, fault);
-    const identity = identityOf(name, record);
+  for (const [at, entry] of list.entries()) {
+    const record = at + 1;
+    const fault = recordFault(collection, entry);
+    if (fault) {
+      const area = areas.find(({ id }) => fault.path.includes(id))?.name;
+      return { cause: "wrongField", collection, record, area, ...fault };
+    }
+    const identity = identityOf(collection, entry);
     const first = firstAt.get(identity);
-    if (first) return { cause: `In ${name}, record ${at + 1} repeats the id of record ${first}.` };
-    firstAt.set(identity, at + 1);
+    if (first) return { cause: "repeated", collection, record, first };
+    firstAt.set(identity, record);
   }
   return undefined;
 }
@@ -78,61 +70,62 @@ function areTooLarge(settings: Settings): boolean {
   return Math.max(unchanging.length, settings.palette.length) > LONGEST_SETTINGS;
 }
 
-/** Checks a backup's `data`. The records are the file's own, with any fields that we do not know. */
-export function readBackupData(data: unknown): { journal: Journal } | Refused {
-  if (!isRecord(data)) return { cause: "The file holds no data." };
-  if (nestsDeeperThan(DEEPEST, data)) return TOO_DEEP;
-  if (!isRecord(data.settings)) return { cause: "The settings are missing." };
+/** Checks and migrates a backup's `data`. Records keep any fields that we do not know. */
+export function readBackupData(
+  data: unknown,
+  revision: unknown,
+): { journal: Journal } | FileRefusal {
+  if (!isRecord(data)) return { cause: "noData" };
+  if (nestsDeeperThan(DEEPEST, data)) return { cause: "tooDeep" };
+  if (!isRecord(data.settings)) return { cause: "collectionMissing", collection: "settings" };
+  const migrate = migrationFrom(data.settings.schemaVersion, revision);
+  if (!migrate) return { cause: "newer" };
   const settings = { ...data.settings, isPro: false };
   const fault = settingsFault(settings);
-  if (fault) return faultIn("settings", fault);
-  if (areTooLarge(settings as Settings)) return { cause: "The settings are too large." };
+  if (fault) return { cause: "wrongField", collection: "settings", ...fault };
+  if (areTooLarge(settings as Settings)) return { cause: "settingsTooLarge" };
   for (const name of LIST_NAMES) {
-    const refused = listRefusal(name, data[name]);
-    if (refused) return refused;
+    const refusal = listRefusal(name, data);
+    if (refusal) return refusal;
   }
   const lists = Object.fromEntries(LIST_NAMES.map((name) => [name, data[name]]));
-  return { journal: { settings, ...lists } as Journal };
+  return { journal: migrate({ settings, ...lists } as Journal) };
 }
 
-function parse(bytes: Uint8Array): { json: unknown } | Refused {
+function parse(bytes: Uint8Array): { json: unknown } | FileRefusal {
   let text: string;
   try {
     // `stream` lets a file that stops inside a character count as cut short.
     const stream = (bytes.at(-1) ?? 0) > 0x7f;
     text = new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream });
   } catch {
-    return { cause: "The file is not UTF-8 text." };
+    return { cause: "notText" };
   }
   try {
     return { json: JSON.parse(text) };
   } catch (error) {
     // Hermes gives up on deep nesting while it parses.
-    if (error instanceof RangeError) return TOO_DEEP;
-    if (text.trim() === "") return { cause: "The file is empty." };
+    if (error instanceof RangeError) return { cause: "tooDeep" };
+    if (text.trim() === "") return { cause: "empty" };
     const couldBeOurs = text.trimStart().startsWith("{") || text.includes(BACKUP_FORMAT);
-    return couldBeOurs ? { cause: "The file is cut short, or its text is damaged." } : FOREIGN;
+    return { cause: couldBeOurs ? "cutShort" : "foreign" };
   }
 }
 
 /** Judges a file by its content alone. */
-export function readBackup(bytes: Uint8Array): Backup | Refused {
+export function readBackup(bytes: Uint8Array): Backup | FileRefusal {
   const parsed = parse(bytes);
   if ("cause" in parsed) return parsed;
-  if (!isRecord(parsed.json) || parsed.json.format !== BACKUP_FORMAT) return FOREIGN;
-  const { version, exportedAt, incomplete, data } = parsed.json;
-  if (typeof version === "number" && version > BACKUP_VERSION) {
-    return { cause: "The file is from a newer version of Wheel Life. Update the app to open it." };
-  }
-  if (version !== BACKUP_VERSION)
-    return { cause: `The version must be the number ${BACKUP_VERSION}.` };
-  if (!v.is(timestamp, exportedAt))
-    return { cause: "exportedAt must be a real date and time such as 2026-01-31T19:00:00Z." };
-  const read = readBackupData(data);
+  if (!isRecord(parsed.json) || parsed.json.format !== BACKUP_FORMAT) return { cause: "foreign" };
+  const { version, revision, exportedAt, incomplete, data } = parsed.json;
+  if (typeof version === "number" && version > BACKUP_VERSION) return { cause: "newer" };
+  if (version !== BACKUP_VERSION) return { cause: "noVersion" };
+  if (!v.is(timestamp, exportedAt)) return { cause: "noDate" };
+  const read = readBackupData(data, revision);
   if ("cause" in read) return read;
   // Written out again, a number such as 1e20 is five times as long.
   if (!surelyFits(2 * bytes.length) && excessOf(read.journal) > 0) {
-    return { cause: `Its journal would be over ${LARGEST_BACKUP}.` };
+    return { cause: "journalTooLarge" };
   }
   const named: unknown[] = Array.isArray(incomplete) ? incomplete : [];
   return {
@@ -143,7 +136,7 @@ export function readBackup(bytes: Uint8Array): Backup | Refused {
 }
 
 /** A file that is too large is refused before any of it is read. */
-export async function readBackupFile(file: ChosenFile): Promise<Backup | Refused> {
-  if (file.size > LARGEST_BACKUP_BYTES) return { cause: `The file is over ${LARGEST_BACKUP}.` };
+export async function readBackupFile(file: ChosenFile): Promise<Backup | FileRefusal> {
+  if (file.size > LARGEST_BACKUP_BYTES) return { cause: "fileTooLarge" };
   return readBackup(await file.bytes());
 }

@@ -1,11 +1,11 @@
 import { memoized } from "@/lib/journal/collections";
 import { type CollectionName, type Journal, LIST_NAMES } from "@/lib/journal/schema";
 import { withDefaultAreas } from "@/lib/journal/schema/blank";
+import { LARGEST_JOURNAL_MB } from "@/lib/journal/schema/fields";
 
 // One measure for saving, exporting and importing, so that what one allows the others do too.
 
-export const LARGEST_BACKUP_BYTES = 50_000_000;
-export const LARGEST_BACKUP = "50 MB";
+export const LARGEST_BACKUP_BYTES = LARGEST_JOURNAL_MB * 1_000_000;
 
 /** The fields around `data`, at their longest, and the names of the collections. */
 const FRAME_BYTES = 500;

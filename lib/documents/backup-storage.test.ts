@@ -1,23 +1,24 @@
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 
 import type { Journal } from "@/lib/journal/schema";
+import { fileRefusalText } from "@/lib/language/backup-refusals";
 import { JournalStorage, type Opened } from "@/lib/storage/journal-storage";
-import { readSetAside } from "@/lib/storage/set-aside";
+import { NO_LOSSES } from "@/lib/storage/read-journal";
 import { inventJournal } from "@/testing/invent-journal";
 import { edited, storageEntries, threeYears, withPro } from "@/testing/journals";
 import { PhoneStorage } from "@/testing/phone-storage";
 
 import { backupText } from "./backup";
 import { replaceJournal } from "./backup-contents";
-import { copiesBySeries, readCopy } from "./backup-copies";
+import { copiesBySeries, copyName, readCopy } from "./backup-copies";
 import { readBackup } from "./backup-reader";
 
 // From a file's bytes to what the next launch finds.
 
 const VERSION_1 = readFileSync("testing/fixtures/version-1/backup.json");
-const SOUND = { wasEmpty: false, damaged: [], unreadable: [] };
+const SOUND = { wasEmpty: false, tooNew: false, losses: NO_LOSSES };
 
 function nextLaunch(phone: PhoneStorage): Promise<Opened> {
   return new JournalStorage(phone.restart(), randomUUID).open();
@@ -47,17 +48,44 @@ describe("version 1", () => {
   test("its storage opens, with a split collection and a change that was cut short", async () => {
     const dump = readFileSync("testing/fixtures/version-1/storage.json", "utf8");
     const phone = new PhoneStorage(JSON.parse(dump));
+    const storage = new JournalStorage(phone, randomUUID);
+    expect(await storage.open()).toEqual({ ...SOUND, journal });
+    await storage.finishOpening();
+    expect(await storage.setAside.read()).toEqual({ texts: setAside, whole: true });
     expect(await nextLaunch(phone)).toEqual({ ...SOUND, journal });
-    expect(await readSetAside(phone)).toEqual(setAside);
   });
 
-  test("its safety copy opens", () => {
-    const [copy] = [...copiesBySeries(["series.1798790400000.6435-d9df2e5f.json"]).values()].flat();
-    expect(readCopy(copy, Buffer.from(JSON.stringify(data)))).toEqual({
+  test("its safety copy opens, unless one letter has changed", () => {
+    const folder = "testing/fixtures/version-1/safety-copies";
+    const [copy] = [...copiesBySeries(readdirSync(folder), Date.now()).values()].flat();
+    const bytes = readFileSync(`${folder}/${copyName(copy)}`);
+    expect(readCopy(copy, bytes)).toEqual({
       journal,
       exportedAt: "2027-01-01T08:00:00.000Z",
       incomplete: [],
     });
+    const changed = Buffer.from(bytes.toString().replace("quiet", "quite"));
+    expect(() => readCopy(copy, changed)).toThrow();
+  });
+
+  test("of its safety copies, those of a series dated ahead come last", () => {
+    const [now, ahead] = [Date.UTC(2027, 0), Date.UTC(2099, 0)];
+    const names = [
+      `ended.${ahead}`,
+      `ended.${now - 9}`,
+      `current.${now - 5}`,
+      `current.${now - 1}`,
+    ];
+    const copies = copiesBySeries(
+      names.map((name) => `${name}.9-af.json`),
+      now,
+    );
+    expect([...copies.values()].flat().map(({ takenAt }) => takenAt)).toEqual([
+      now - 1,
+      now - 5,
+      ahead,
+      now - 9,
+    ]);
   });
 });
 
@@ -121,7 +149,11 @@ describe("a mutated backup is refused with a cause, or imports whole", () => {
     const property = fc.asyncProperty(mutants, async (bytes) => {
       const read = readBackup(bytes);
       outcomes.add("cause" in read ? "refused" : "imported");
-      if ("cause" in read) return expect(read.cause).toMatch(/^.{10,200}\.$/s);
+      if ("cause" in read) {
+        expect(fileRefusalText(read)).toMatch(/^.{10,200}\.$/s);
+        // No stored name such as questionAnswers, no id and no encoding.
+        return expect(fileRefusalText(read)).not.toMatch(/[a-z][A-Z]|[\da-f]{8}-|UTF|UUID/);
+      }
       const phone = new PhoneStorage(existing);
       expect(await importInto(phone, read.journal)).toBe(true);
       const { journal, ...state } = await nextLaunch(phone);

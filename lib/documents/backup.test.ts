@@ -1,18 +1,26 @@
 import fc from "fast-check";
 import { readdirSync, readFileSync } from "node:fs";
 
-import { COLLECTION_NAMES, type Journal } from "@/lib/journal/schema";
+import { COLLECTION_NAMES, type Journal, RECORD_SCHEMAS } from "@/lib/journal/schema";
+import { fieldName } from "@/lib/language/backup-fields";
+import { fileRefusalText } from "@/lib/language/backup-refusals";
+import { contentsText } from "@/lib/language/collections";
 import { inventJournal } from "@/testing/invent-journal";
 import { edited, NEW_JOURNAL, testId, threeYears, withPro } from "@/testing/journals";
 
 import { backupText } from "./backup";
-import { contentsText, hasEntries, replaceJournal } from "./backup-contents";
-import { type Backup, readBackup, readBackupFile, type Refused } from "./backup-reader";
+import { hasEntries, replaceJournal } from "./backup-contents";
+import { readBackup, readBackupFile } from "./backup-reader";
 
 const AT = "2027-01-06T12:00:00.000Z";
 const fixture = (path: string): Buffer => readFileSync(`testing/fixtures/${path}`);
-const read = (text: string): Backup | Refused => readBackup(Buffer.from(text));
+const read = (text: string) => readBackup(Buffer.from(text));
 const CLEAN = fixture("accepted/clean.json").toString();
+
+function refusalOf(bytes: Uint8Array): string | false {
+  const result = readBackup(bytes);
+  return "cause" in result && fileRefusalText(result);
+}
 
 function withNote(text: string): Journal {
   return { ...NEW_JOURNAL, notes: [{ id: testId(1), text, createdAt: AT, updatedAt: AT }] };
@@ -22,7 +30,12 @@ describe("writing", () => {
   test("a backup has the envelope, all 14 collections and no word of Pro", () => {
     const text = backupText(withPro(threeYears()), AT, { incomplete: [], setAside: [] });
     const { data, ...envelope } = JSON.parse(text);
-    expect(envelope).toEqual({ format: "life-balance-backup", version: 1, exportedAt: AT });
+    expect(envelope).toEqual({
+      format: "life-balance-backup",
+      version: 1,
+      revision: 1,
+      exportedAt: AT,
+    });
     expect(Object.keys(data)).toEqual(COLLECTION_NAMES);
     expect(text).not.toContain("isPro");
   });
@@ -65,38 +78,59 @@ describe("reading", () => {
     "empty.json": /is empty/,
     "newer-version.json": /newer version/,
     "other-json.json": /another app/,
-    "score-of-eleven.json": /^In assessments, record 1, scores\.\S+ must be a number from 0 to 10/,
-    "utf-16.json": /not UTF-8/,
+    "score-of-eleven.json":
+      /^Assessments, entry 1, Health, score: this must be a number from 0 to 10/,
+    "utf-16.json": /not text that Wheel Life can read/,
   };
   test.each(readdirSync("testing/fixtures/refused"))("%s is refused with its cause", (name) => {
-    const cause = expect.stringMatching(CAUSES[name]);
-    expect(readBackup(fixture(`refused/${name}`))).toEqual({ cause });
+    expect(refusalOf(fixture(`refused/${name}`))).toMatch(CAUSES[name]);
   });
 
   test.each<[string, (file: ReturnType<typeof JSON.parse>) => unknown]>([
-    ["In goals, record 1, title is missing.", ({ data }) => delete data.goals[0].title],
-    ["In notes, record 1 must be a record.", ({ data }) => data.notes.unshift(null)],
+    ["Goals, entry 1, title: this is missing.", ({ data }) => delete data.goals[0].title],
     [
-      "In lifeAreas, record 9 repeats the id of record 2.",
+      "Goals, entry 1, title: this must be text of 1 to 120 characters.",
+      ({ data }) => (data.goals[0].title = " "),
+    ],
+    [
+      "Goals, entry 1, status: this is not one of the choices.",
+      ({ data }) => (data.goals[0].status = "paused"),
+    ],
+    [
+      "Answers to statements, entry 1, answers: there must be exactly 3.",
+      ({ data }) => data.questionAnswers[0].answers.pop(),
+    ],
+    [
+      "The file is from a newer version of Wheel Life. Update the app to open it.",
+      ({ data }) => Object.assign(data.settings, { schemaVersion: 2, themeMode: "sepia" }),
+    ],
+    ["Notes, entry 1: this is not as Wheel Life wrote it.", ({ data }) => data.notes.unshift(null)],
+    [
+      "Life areas: entry 9 repeats entry 2.",
       ({ data }) => data.lifeAreas.splice(8, 0, data.lifeAreas[1]),
     ],
     [
-      "In settings, reminderDay must be a whole number from 1 to 28.",
+      "Settings, reminder day: this must be a whole number from 1 to 28.",
       ({ data }) => (data.settings.reminderDay = 31),
     ],
-    ["The list of reviews is missing.", ({ data }) => delete data.reviews],
-    ["The settings are missing.", ({ data }) => delete data.settings],
-    ["The settings are too large.", ({ data }) => (data.settings.extra = "x".repeat(200_000))],
-    ["The file holds no data.", (file) => (file.data = [])],
-    ["The version must be the number 1.", (file) => (file.version = "1")],
+    ["Reviews: this is missing.", ({ data }) => delete data.reviews],
+    ["Settings: this is missing.", ({ data }) => delete data.settings],
+    ["Its settings are too large.", ({ data }) => (data.settings.extra = "x".repeat(200_000))],
+    ["The file holds no journal.", (file) => (file.data = [])],
+    ["The file's version number is missing or damaged.", (file) => (file.version = "1")],
     [
-      "exportedAt must be a real date and time such as 2026-01-31T19:00:00Z.",
+      "The date of the export is missing, or is not a real date and time.",
       (file) => (file.exportedAt = "2027-02-30T12:00Z"),
     ],
   ])("%s", (cause, spoil) => {
     const file = JSON.parse(CLEAN);
     spoil(file);
-    expect(read(JSON.stringify(file))).toEqual({ cause });
+    expect(refusalOf(Buffer.from(JSON.stringify(file)))).toBe(cause);
+  });
+
+  test("lib/language/backup-fields.ts has a name for every field of a record", () => {
+    const fields = Object.values(RECORD_SCHEMAS).flatMap(({ entries }) => Object.keys(entries));
+    expect(fields.filter((field) => !fieldName([field]))).toEqual([]);
   });
 
   test("settings that were just small enough still import after a change of theme", () => {
@@ -116,20 +150,20 @@ describe("reading", () => {
   test("a file that stops at any byte is cut short, even inside a character", () => {
     const bytes = Buffer.from(backupText(withNote("家族と🎉"), AT));
     for (let end = 1; end < bytes.length; end++) {
-      expect(readBackup(bytes.subarray(0, end))).toEqual({ cause: expect.stringMatching(/cut/) });
+      expect(readBackup(bytes.subarray(0, end))).toEqual({ cause: "cutShort" });
     }
   });
 
   test("deep nesting in an unknown field is refused", () => {
     const nest = "[".repeat(200_000) + "]".repeat(200_000);
     const text = CLEAN.replace('"isDefault"', `"extra": ${nest}, "isDefault"`);
-    expect(read(text)).toEqual({ cause: "The file is nested too deeply." });
+    expect(read(text)).toEqual({ cause: "tooDeep" });
   });
 
   test("a file over 50 MB is refused before it is read", async () => {
     const bytes = jest.fn(async () => Buffer.from(CLEAN));
     expect(await readBackupFile({ size: 50_000_001, bytes })).toEqual({
-      cause: "The file is over 50 MB.",
+      cause: "fileTooLarge",
     });
     expect(bytes).not.toHaveBeenCalled();
     expect(await readBackupFile({ size: 50_000_000, bytes })).toHaveProperty("journal");

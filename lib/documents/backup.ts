@@ -1,22 +1,28 @@
+import { REVISION } from "@/lib/journal/migrations";
 import {
   COLLECTION_NAMES,
   type CollectionName,
   type Journal,
   LIST_NAMES,
-  type ListName,
 } from "@/lib/journal/schema";
 
 import { byteLength, excessOf, jsonBytes, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";
 
-// The format is described in docs/data.md.
+// The format is described in docs/backups.md.
 
 export const BACKUP_FORMAT = "life-balance-backup";
 export const BACKUP_VERSION = 1;
 
+/** Stored text that could not be understood. */
+export interface SetAside {
+  collection: string;
+  text: string;
+}
+
 /** What the app could not make sense of when it wrote a backup. */
 export interface Gaps {
   incomplete: readonly CollectionName[];
-  setAside: readonly { collection: string; text: string }[];
+  setAside: readonly SetAside[];
 }
 
 /** The journal as a backup holds it. Pro belongs to the store account, so it is left out. */
@@ -29,11 +35,17 @@ export function backupText(journal: Journal, exportedAt: string, gaps?: Gaps): s
   return JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
+    revision: REVISION,
     exportedAt,
     incomplete: gaps?.incomplete.length ? gaps.incomplete : undefined,
     data: backupData(journal),
     setAside: gaps?.setAside.length ? gaps.setAside : undefined,
   });
+}
+
+/** Each text under the name of its collection, for a text file. */
+export function setAsideText(texts: readonly SetAside[]): string {
+  return texts.map(({ collection, text }) => `${collection}\n${text}\n`).join("\n");
 }
 
 export interface FittedBackup {
@@ -43,9 +55,9 @@ export interface FittedBackup {
 }
 
 /** Takes records off the end of the largest lists until the rest fit. */
-function trimmed(journal: Journal): { kept: Journal; cut: [ListName, string][] } {
+function trimmed(journal: Journal): { kept: Journal; cut: SetAside[] } {
   let kept = journal;
-  const cut: [ListName, string][] = [];
+  const cut: SetAside[] = [];
   const largestFirst = [...LIST_NAMES].sort(
     (a, b) => jsonBytes(journal[b]) - jsonBytes(journal[a]),
   );
@@ -55,7 +67,7 @@ function trimmed(journal: Journal): { kept: Journal; cut: [ListName, string][] }
     if (excess <= 0) break;
     while (excess > 0 && records.length > 0) excess -= jsonBytes(records.pop() ?? {});
     kept = { ...kept, [name]: records };
-    cut.push([name, JSON.stringify(journal[name].slice(records.length))]);
+    cut.push({ collection: name, text: JSON.stringify(journal[name].slice(records.length)) });
   }
   return { kept, cut };
 }
@@ -70,10 +82,11 @@ export function fittedBackup(journal: Journal, exportedAt: string, gaps: Gaps): 
     surelyFits(text.length) || (excessOf(journal) <= 0 && byteLength(text) <= LARGEST_BACKUP_BYTES);
   if (fits) return { text, leftOut: "" };
   const { kept, cut } = trimmed(journal);
-  const incomplete = [...new Set([...gaps.incomplete, ...cut.map(([name]) => name)])];
-  const leftOut = [...gaps.setAside.map((entry) => [entry.collection, entry.text]), ...cut];
+  const incomplete = COLLECTION_NAMES.filter(
+    (name) => gaps.incomplete.includes(name) || kept[name] !== journal[name],
+  );
   return {
     text: backupText(kept, exportedAt, { incomplete, setAside: [] }),
-    leftOut: leftOut.map((lines) => `${lines.join("\n")}\n`).join("\n"),
+    leftOut: setAsideText([...gaps.setAside, ...cut]),
   };
 }

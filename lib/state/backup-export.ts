@@ -1,80 +1,101 @@
+import { t } from "@lingui/core/macro";
+
 import { handOverFile } from "@/lib/device/files";
-import { fittedBackup, type Gaps } from "@/lib/documents/backup";
+import { fittedBackup, type Gaps, setAsideText } from "@/lib/documents/backup";
 import type { Backup } from "@/lib/documents/backup-reader";
-import { LARGEST_BACKUP } from "@/lib/documents/backup-size";
-import { type Moment, momentAt } from "@/lib/journal/dates";
+import { localDateAt, type Moment, momentAt } from "@/lib/journal/dates";
 import type { Journal } from "@/lib/journal/schema";
-import { plainDate } from "@/lib/journal/schema/fields";
+import { LARGEST_JOURNAL_MB as megabytes, plainDate } from "@/lib/journal/schema/fields";
 import { collectionsText } from "@/lib/language/collections";
+import { nameList } from "@/lib/language/names";
 
-import { type Notice, showNotice, whileBusy } from "./backup-status";
-import { commitSlot, deviceSlot } from "./drafts";
-import { currentJournal } from "./journal-store";
-import { saveAllNow } from "./paced-saves";
-import { journalGaps, openJournal } from "./session";
+import { showNotice, whileBusy } from "./backup-status";
+import { deviceFact, storeFact } from "./device-facts";
+import { unfinishedDrafts } from "./drafts/upkeep";
+import { finishLaunch } from "./launch";
+import { onceAllIsSaved } from "./saved-journal";
+import { incompleteCollections, inTurn } from "./session";
 
-export const LAST_EXPORT = deviceSlot("last-export", plainDate);
+/** The day on which this journal was last exported from this device. */
+export const LAST_EXPORT = deviceFact("last-export", plainDate);
 
-const FAILED: Notice = {
-  title: "Couldn't export",
-  text: "Check that this device has free space, then try again.",
-};
-
-// Sharing cannot tell a save from a cancel, so no notice says "saved".
-
-function exportedNotice(name: string, { incomplete, setAside }: Gaps): Notice {
-  const also = setAside.length > 0 ? " It also holds the damaged text that was set aside." : "";
-  return incomplete.length > 0
-    ? {
-        title: "Exported, but incomplete",
-        text: `Some of your ${collectionsText(incomplete)} could not be read, so keep your earlier backups. The file holds everything else.${also}`,
-      }
-    : { title: "Backup exported", text: `Check that ${name} is where you want it.${also}` };
+async function exporting(work: () => Promise<void>): Promise<void> {
+  await whileBusy(t`Exporting…`, work).catch(() =>
+    showNotice({
+      title: t`Couldn't export`,
+      lines: [t`Check that this device has free space, then try again.`],
+    }),
+  );
 }
 
-function leftOutNotice(name: string, leftOut: string): Notice {
-  const exportRest = (): Promise<void> => handOverFile(name, "text/plain", leftOut);
-  return {
-    title: "Exported, but incomplete",
-    text: `A backup holds ${LARGEST_BACKUP}, and there was more. The rest is still on this device, and you can keep it as a text file.`,
-    action: {
-      label: "Export the rest",
-      onPress: () => exportRest().catch(() => showNotice(FAILED)),
-    },
-  };
+/** Sharing cannot tell a save from a cancel, so no notice says "saved". */
+async function handOver(
+  journal: Journal,
+  { at, localDate }: Moment,
+  gaps: Gaps,
+  omissions: readonly (string | false)[] = [],
+): Promise<void> {
+  const fileName = `wheel-life-backup-${localDate}.json`;
+  const { text, leftOut } = fittedBackup(journal, at, gaps);
+  await handOverFile(fileName, "application/json", text);
+
+  const isIncomplete = gaps.incomplete.length > 0;
+  const overflows = leftOut !== "";
+  const parts = collectionsText(gaps.incomplete);
+  const exportRest = (): Promise<void> =>
+    exporting(() => handOverFile(`wheel-life-left-out-${localDate}.txt`, "text/plain", leftOut));
+  showNotice({
+    title: isIncomplete || overflows ? t`Exported, but incomplete` : t`Backup exported`,
+    lines: [
+      t`Check that ${fileName} is where you want it.`,
+      isIncomplete &&
+        t`Keep your earlier backups, because part of your journal could not be read: ${parts}.`,
+      overflows
+        ? t`A backup holds ${megabytes} MB, and there was more. The rest is still on this device, and you can keep it as a text file.`
+        : gaps.setAside.length > 0 && t`The file also holds the damaged text that was set aside.`,
+      ...omissions,
+    ],
+    action: overflows ? { label: t`Export the rest`, onPress: exportRest } : undefined,
+  });
 }
 
-/** False if the file could not be handed over. The user has been told either way. */
-async function handOver(journal: Journal, { at, localDate }: Moment, gaps: Gaps): Promise<boolean> {
-  const name = `wheel-life-backup-${localDate}.json`;
-  try {
-    const { text, leftOut } = fittedBackup(journal, at, gaps);
-    await handOverFile(name, "application/json", text);
-    showNotice(
-      leftOut
-        ? leftOutNotice(`wheel-life-left-out-${localDate}.txt`, leftOut)
-        : exportedNotice(name, gaps),
-    );
-    return true;
-  } catch {
-    showNotice(FAILED);
-    return false;
-  }
+function unreadSetAsideText(): string {
+  return t`Some of the text that was set aside could not be read, and is not in the file.`;
 }
 
-export async function exportBackup(): Promise<void> {
-  await whileBusy("Exporting…", async () => {
+export function exportBackup(): Promise<void> {
+  return exporting(async () => {
     // The crash screen can show before the journal has been read.
-    await openJournal();
-    await saveAllNow();
-    const gaps = await journalGaps();
+    await finishLaunch();
+    const { journal, texts, whole, incomplete } = await onceAllIsSaved(async (storage) => ({
+      journal: storage.journal,
+      incomplete: incompleteCollections(),
+      ...(await storage.setAside.read()),
+    }));
+    const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => title))]);
     const now = momentAt(new Date());
-    if (await handOver(currentJournal(), now, gaps)) await commitSlot(LAST_EXPORT, now.localDate);
+    await handOver(journal, now, { incomplete, setAside: texts }, [
+      !whole && unreadSetAsideText(),
+      drafts !== "" && t`What you have not finished is not in the file: ${drafts}.`,
+    ]);
+    await storeFact(LAST_EXPORT, now.localDate);
   });
 }
 
 /** The way out for a safety copy when storage will not take it back. */
-export async function exportCopy({ journal, exportedAt }: Backup): Promise<void> {
+export function exportCopy({ journal, exportedAt }: Backup): Promise<void> {
   const taken = momentAt(new Date(exportedAt));
-  await whileBusy("Exporting…", () => handOver(journal, taken, { incomplete: [], setAside: [] }));
+  return exporting(() => handOver(journal, taken, { incomplete: [], setAside: [] }));
+}
+
+export function exportSetAside(): Promise<void> {
+  return exporting(async () => {
+    const { texts, whole } = await inTurn(({ setAside }) => setAside.read());
+    const fileName = `wheel-life-damaged-text-${localDateAt(new Date())}.txt`;
+    await handOverFile(fileName, "text/plain", setAsideText(texts));
+    showNotice({
+      title: t`Text exported`,
+      lines: [t`Check that ${fileName} is where you want it.`, !whole && unreadSetAsideText()],
+    });
+  });
 }

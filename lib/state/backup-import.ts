@@ -1,64 +1,99 @@
+import { t } from "@lingui/core/macro";
+
 import { withChosenFile } from "@/lib/device/files";
 import { type Backup, readBackupFile } from "@/lib/documents/backup-reader";
-import type { Journal } from "@/lib/journal/schema";
+import { fileRefusalText } from "@/lib/language/backup-refusals";
 
-import { showNotice, useBackupStatus, whileBusy } from "./backup-status";
-import { clearDrafts } from "./drafts";
-import { dropWaitingSaves, saveAllNow } from "./paced-saves";
-import { dismissMessage, showMessage } from "./prompts";
+import { LAST_EXPORT } from "./backup-export";
+import { showNotice, whileBusy } from "./backup-status";
+import { storeFact } from "./device-facts";
+import { saveAllNow } from "./drafts/saving";
+import { clearDrafts } from "./drafts/upkeep";
+import { retryUnreadable } from "./launch";
+import { ask, createPrompt, dismissMessage, showMessage } from "./prompts";
 import { restoreRemedy } from "./save-failure";
-import { queueReplacement } from "./session";
+import { inTurn, queueReplacement } from "./session";
 
-/** All or nothing. Drafts go only once the new journal is saved, so a failure loses none. */
-export async function replaceWith(journal: Journal): Promise<boolean> {
-  const replaced = await whileBusy("Restoring…", async () => {
-    await saveAllNow();
-    const settled = await queueReplacement(journal);
-    if (!("changes" in settled)) {
-      const remedy = restoreRemedy("failed" in settled && settled.failed);
-      showNotice({ title: "Couldn't restore", text: `Nothing was changed. ${remedy}` });
-      return false;
-    }
-    dropWaitingSaves();
-    await clearDrafts();
-    return true;
-  });
-  return replaced === true;
+export interface Replacement {
+  backup: Backup;
+  /**
+   * A "repair" puts this same journal back after a loss, so its drafts and set-aside text stay.
+   * A file or a kept copy may be another journal, and nothing of this one is left.
+   */
+  kind: "file" | "keptCopy" | "repair";
 }
 
-/** Shows what the backup holds and lets the user choose. True once it has replaced the journal. */
-export function propose(title: string, backup: Backup): Promise<boolean> {
-  return new Promise((resolve) => {
-    const answer = (replaced: boolean): void => {
-      useBackupStatus.setState({ proposal: undefined, notice: undefined });
-      resolve(replaced);
-    };
-    useBackupStatus.setState({ proposal: { title, backup, answer }, notice: undefined });
+/** Shows what would come and what would go. */
+export const REPLACE_PROMPT = createPrompt<Replacement>();
+
+async function removeSetAside(): Promise<void> {
+  await inTurn(({ setAside }) => setAside.discard()).catch(() =>
+    showNotice({ title: t`Couldn't discard the damaged text`, lines: [t`Try again in a moment.`] }),
+  );
+}
+
+export async function discardSetAside(): Promise<void> {
+  const sure = await ask({
+    title: t`Discard the damaged text?`,
+    message: t`It may hold writing that your journal no longer has. This can't be undone.`,
+    action: t`Discard`,
+    destructive: true,
   });
+  if (sure) await removeSetAside();
+}
+
+/** All or nothing. What lies beside the journal goes only once the new one is saved. */
+async function replace({ backup: { journal }, kind }: Replacement): Promise<boolean> {
+  await retryUnreadable();
+  const settled = await queueReplacement(journal);
+  if (!("changes" in settled)) {
+    const remedy = restoreRemedy("failed" in settled && settled.failed);
+    showNotice({ title: t`Couldn't restore`, lines: [t`Nothing was changed.`, remedy] });
+    return false;
+  }
+  if (kind === "repair") {
+    // If this fails the text stays whole under More, where it can be discarded.
+    await inTurn(({ setAside }) => setAside.trim(journal)).catch(() => undefined);
+  } else {
+    await Promise.all([clearDrafts(), storeFact(LAST_EXPORT, undefined), removeSetAside()]);
+  }
+  return true;
+}
+
+export async function replaceNow(replacement: Replacement): Promise<boolean> {
+  return (await whileBusy(t`Restoring…`, () => replace(replacement))) === true;
+}
+
+export async function askAndReplace(replacement: Replacement): Promise<boolean> {
+  await saveAllNow();
+  showNotice(undefined);
+  const sure = await REPLACE_PROMPT.open(replacement);
+  return sure && replaceNow(replacement);
 }
 
 async function chooseBackup(): Promise<Backup | undefined> {
   try {
     const read = await withChosenFile((file) =>
-      whileBusy("Reading the file…", () => readBackupFile(file)),
+      whileBusy(t`Reading the file…`, () => readBackupFile(file)),
     );
     if (!read || !("cause" in read)) return read;
-    showNotice({ title: "Not a valid backup", text: `${read.cause} Nothing was changed.` });
+    const lines = [fileRefusalText(read), t`Nothing was changed.`];
+    showNotice({ title: t`Not a valid backup`, lines });
   } catch {
     showNotice({
-      title: "Couldn't open that file",
-      text: "If it is kept online, download it to this device, then try again.",
+      title: t`Couldn't open that file`,
+      lines: [t`If it is kept online, download it to this device, then try again.`],
     });
   }
   return undefined;
 }
 
-/** From the file picker to the answer. True if the journal was replaced. */
+/** From the file picker to the new journal. True if the journal was replaced. */
 export async function importBackup(): Promise<boolean> {
   // "Backup imported." from last time would pass for this one's result.
   dismissMessage();
   const backup = await chooseBackup();
-  const replaced = backup !== undefined && (await propose("Import this backup?", backup));
-  if (replaced) showMessage("Backup imported.");
+  const replaced = backup !== undefined && (await askAndReplace({ backup, kind: "file" }));
+  if (replaced) showMessage(t`Backup imported.`);
   return replaced;
 }

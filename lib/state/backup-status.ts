@@ -1,19 +1,24 @@
 import { create } from "zustand";
 
 import { announce } from "@/lib/device/announce";
+import type { Copy } from "@/lib/documents/backup-copies";
 import type { Backup } from "@/lib/documents/backup-reader";
 
 export interface Notice {
   title: string;
-  text: string;
+  /** Whole sentences. Those that do not apply are `false`. */
+  lines: readonly (string | false)[];
   action?: { label: string; onPress: () => unknown };
 }
 
-/** A journal that would replace this one, waiting for the user's answer. */
-export interface Proposal {
-  title: string;
-  backup: Backup;
-  answer: (replaced: boolean) => void;
+export interface OpenedCopy extends Backup {
+  series: string;
+}
+
+/** A safety copy, for a launch that found a loss. */
+export interface Offer {
+  copy: OpenedCopy;
+  allLost: boolean;
 }
 
 interface BackupStatus {
@@ -21,21 +26,31 @@ interface BackupStatus {
   busy?: string;
   /** What came of the last attempt. It stays until it is dismissed, since a cause takes reading. */
   notice?: Notice;
-  proposal?: Proposal;
+  offer?: Offer;
+  /** The newest copy of each series that the journal has left. Only the user removes these. */
+  keptCopies?: readonly Copy[];
+  /** The last attempt at a safety copy failed. */
+  copyFailed?: boolean;
 }
 
 /** Outside the screens, because an import from onboarding outlives the card that began it. */
 export const useBackupStatus = create<BackupStatus>(() => ({}));
 
-export function showNotice(notice: Notice | undefined): void {
-  useBackupStatus.setState({ notice });
-  if (notice) announce(`${notice.title}. ${notice.text}`);
+export function noticeText({ lines }: Notice): string {
+  return lines.filter(Boolean).join(" ");
 }
 
-/** Long enough for a frame to be drawn before the work holds the thread. */
-const PAINT_MS = 40;
+export function showNotice(notice: Notice | undefined): void {
+  useBackupStatus.setState({ notice });
+  if (notice) announce(`${notice.title}. ${noticeText(notice)}`);
+}
 
-/** Shows `label` while `work` runs. One thing runs at a time, so a double tap does nothing. */
+/** The frame after the next begins only once the next has been drawn. */
+function nextFrameDrawn(): Promise<unknown> {
+  return new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+}
+
+/** Shows `label` before `work` takes the thread. Nothing starts while other work is under way. */
 export async function whileBusy<Result>(
   label: string,
   work: () => Result | Promise<Result>,
@@ -44,7 +59,7 @@ export async function whileBusy<Result>(
   useBackupStatus.setState({ busy: label, notice: undefined });
   announce(label);
   try {
-    await new Promise((painted) => setTimeout(painted, PAINT_MS));
+    await nextFrameDrawn();
     return await work();
   } finally {
     useBackupStatus.setState({ busy: undefined });

@@ -1,71 +1,67 @@
-import { copyShelf } from "@/lib/device/copy-shelf";
-import { type Copy, copyName, readCopy } from "@/lib/documents/backup-copies";
-import type { Backup } from "@/lib/documents/backup-reader";
+import { t } from "@lingui/core/macro";
 
-import { propose, replaceWith } from "./backup-import";
-import { showNotice, whileBusy } from "./backup-status";
-import { useJournalStore } from "./journal-store";
+import type { Copy } from "@/lib/documents/backup-copies";
+
+import { askAndReplace, replaceNow } from "./backup-import";
+import { type Offer, showNotice, useBackupStatus, whileBusy } from "./backup-status";
 import { ask, showMessage } from "./prompts";
-import { joinSeries, shelvedCopies } from "./safety-copy";
+import { openNewestCopy, removeCopies, shelvedCopies } from "./safety-copy";
+import { inTurn } from "./session";
 
-export interface OpenedCopy extends Backup {
-  series: string;
+export async function listKeptCopies(): Promise<void> {
+  await inTurn(async ({ ledger }) => {
+    const keptCopies = [...shelvedCopies()].flatMap(([series, [newest]]) =>
+      series !== ledger.facts.series && newest ? [newest] : [],
+    );
+    useBackupStatus.setState({ keptCopies });
+  }).catch(() => useBackupStatus.setState({ copyFailed: true }));
 }
 
-/** The newest copy that is whole, of one series or of any. */
-export function openNewestCopy(series?: string): OpenedCopy | undefined {
-  const shelved = shelvedCopies();
-  for (const copy of (series ? shelved.get(series) : [...shelved.values()].flat()) ?? []) {
-    try {
-      const backup = copyShelf && readCopy(copy, copyShelf.read(copyName(copy)));
-      if (backup) return { ...backup, series: copy.series };
-    } catch {
-      // An older copy may still be readable.
-    }
-  }
-  return undefined;
-}
-
-/** The newest copy of each series that the journal has left. Only the user removes these. */
-export function keptCopies(ownSeries: string | undefined): Copy[] {
-  return [...shelvedCopies()].flatMap(([series, [newest]]) =>
-    series !== ownSeries && newest ? [newest] : [],
-  );
-}
-
-/** Asks first, unless there is nothing to replace. True if the journal was replaced. */
-export async function restoreCopy(copy: OpenedCopy): Promise<boolean> {
-  const { wasEmpty, journal } = useJournalStore.getState();
-  const replaced = await (wasEmpty && !journal.settings.onboarded
-    ? replaceWith(copy.journal)
-    : propose("Restore this copy?", copy));
-  if (!replaced) return false;
-  await joinSeries(copy.series, copy.journal);
-  showMessage("Your journal is restored.");
-  return true;
-}
-
-export async function restoreKeptCopy({ series }: Copy): Promise<boolean> {
-  const copy = await whileBusy("Reading the copy…", () => {
-    const opened = openNewestCopy(series);
-    if (!opened) showNotice({ title: "Couldn't read that copy", text: "Nothing was changed." });
-    return opened;
+/** The restored journal carries on its own series, and the one that it replaced is now kept. */
+async function carryOn(series: string): Promise<void> {
+  await inTurn(({ ledger }) => {
+    ledger.note({ series, copy: "behind" });
+    return ledger.storeIfPossible();
   });
-  return copy !== undefined && restoreCopy(copy);
+  await listKeptCopies();
+  closeOffer();
+  showMessage(t`Your journal is restored.`);
+}
+
+export function closeOffer(): void {
+  useBackupStatus.setState({ offer: undefined, notice: undefined });
+}
+
+/** Asks first, unless there is nothing to replace. */
+export async function acceptOffer({ copy, allLost }: Offer): Promise<void> {
+  const replace = allLost ? replaceNow : askAndReplace;
+  if (await replace({ backup: copy, kind: "repair" })) await carryOn(copy.series);
+}
+
+/** True if the journal was replaced. */
+export async function restoreKeptCopy({ series }: Copy): Promise<boolean> {
+  const backup = await whileBusy(t`Reading the copy…`, () => {
+    const copy = openNewestCopy(series);
+    if (!copy) showNotice({ title: t`Couldn't read that copy`, lines: [t`Nothing was changed.`] });
+    return copy;
+  });
+  const replaced = backup !== undefined && (await askAndReplace({ backup, kind: "keptCopy" }));
+  if (replaced) await carryOn(series);
+  return replaced;
 }
 
 export async function discardKeptCopy({ series }: Copy): Promise<void> {
   const sure = await ask({
-    title: "Discard this copy?",
-    message:
-      "It may hold writing that is in neither your journal nor a backup. This can't be undone.",
-    action: "Discard",
+    title: t`Discard this copy?`,
+    message: t`It may hold writing that your journal no longer has. This can't be undone.`,
+    action: t`Discard`,
     destructive: true,
   });
   if (!sure) return;
   try {
-    for (const copy of shelvedCopies().get(series) ?? []) copyShelf?.remove(copyName(copy));
+    removeCopies(shelvedCopies().get(series));
   } catch {
-    showMessage("Couldn't discard that copy. Try again.");
+    showMessage(t`Couldn't discard that copy. Try again.`);
   }
+  await listKeptCopies();
 }

@@ -1,89 +1,75 @@
-import * as v from "valibot";
-
 import { copyShelf } from "@/lib/device/copy-shelf";
-import { newId } from "@/lib/device/ids";
-import { watchPresence } from "@/lib/device/presence";
-import { backupData } from "@/lib/documents/backup";
-import { filledLists, hasEntries } from "@/lib/documents/backup-contents";
-import { copiesBySeries, type Copy, copyName } from "@/lib/documents/backup-copies";
-import { checksum } from "@/lib/documents/checksum";
-import { NO_CHANGE } from "@/lib/journal/edits/edit";
-import { type Journal, LIST_NAMES } from "@/lib/journal/schema";
+import { watchBackground } from "@/lib/device/presence";
+import { hasEntries } from "@/lib/documents/backup-contents";
+import {
+  copiesBySeries,
+  type Copy,
+  copyName,
+  copyText,
+  readCopy,
+} from "@/lib/documents/backup-copies";
+import type { JournalStorage } from "@/lib/storage/journal-storage";
+import { affectedBy } from "@/lib/storage/read-journal";
 
-import { commitSlot, deviceSlot, readSlot } from "./drafts";
-import { type JournalState, useJournalStore } from "./journal-store";
-import { saveAllNow } from "./paced-saves";
-import { mayWrite, queueEdit } from "./session";
+import { type OpenedCopy, useBackupStatus } from "./backup-status";
+import { useJournalStore } from "./journal-store";
+import { onceAllIsSaved } from "./saved-journal";
 
-/**
- * The series that this journal's copies go to, and the lists that the last of them had filled.
- * It is stored beside the journal, so whatever wipes one wipes the other, and the copies from
- * before are then out of reach of every later refresh.
- */
-export const OWN_SERIES = deviceSlot(
-  "safety-copy",
-  v.object({ series: v.string(), filled: v.array(v.picklist(LIST_NAMES)) }),
-);
-
-/** Every copy on this phone, by series. Both are newest first. */
+/** Every copy on this phone, by series. Both are newest first. Throws if they cannot be listed. */
 export function shelvedCopies(): Map<string, Copy[]> {
+  return copiesBySeries(copyShelf?.names() ?? [], Date.now());
+}
+
+export function removeCopies(copies: readonly Copy[] = []): void {
+  for (const copy of copies) copyShelf?.remove(copyName(copy));
+}
+
+function unlessItThrows<Result>(attempt: () => Result): Result | undefined {
   try {
-    return copiesBySeries(copyShelf?.names() ?? []);
+    return attempt();
   } catch {
-    return new Map();
+    return undefined;
   }
 }
 
-export function joinSeries(series: string, journal: Journal): Promise<void> {
-  return commitSlot(OWN_SERIES, { series, filled: filledLists(journal) });
+/** The newest copy that is whole, of one series or of any. One that fails today stays under More. */
+export function openNewestCopy(series?: string): OpenedCopy | undefined {
+  const copies = [...(unlessItThrows(shelvedCopies)?.values() ?? [])].flat();
+  for (const copy of copies.filter((each) => !series || each.series === series)) {
+    const backup = unlessItThrows(
+      () => copyShelf && readCopy(copy, copyShelf.read(copyName(copy))),
+    );
+    if (backup) return { ...backup, series: copy.series };
+  }
+  return undefined;
 }
 
-/** Adds a copy unless the newest is the same. The one before stays, in case of a power cut. */
-function shelve(series: string, journal: Journal): void {
-  const text = JSON.stringify(backupData(journal));
-  const [newest, ...older] = shelvedCopies().get(series) ?? [];
-  // Later than the newest even if the clock was put back.
-  const takenAt = Math.max(Date.now(), (newest?.takenAt ?? 0) + 1);
-  const copy = { series, takenAt, checksum: checksum(text) };
-  if (copy.checksum === newest?.checksum) return;
-  copyShelf?.write(copyName(copy), text);
-  for (const old of older) copyShelf?.remove(copyName(old));
+/** The copy before stays, in case of a power cut, unless it holds something that has been deleted. */
+async function refreshCopy({ ledger, journal, writable }: JournalStorage): Promise<void> {
+  if (!writable || affectedBy(useJournalStore.getState().losses).length > 0) return;
+  const { series, copy } = ledger.facts;
+  const shelved = shelvedCopies();
+  const earlier = shelved.get(series) ?? [];
+  if (copy === "current" && earlier.length > 0) return;
+  await ledger.storeSeries();
+  if (hasEntries(journal)) {
+    const text = copyText(journal);
+    const serial = 1 + Math.max(0, ...[...shelved.values()].flat().map((each) => each.serial));
+    const measure = String(text.length);
+    copyShelf?.write(copyName({ series, takenAt: Date.now(), measure, serial }), text);
+  }
+  removeCopies(copy === "holdsDeleted" ? earlier : earlier.slice(1));
+  ledger.note({ copy: "current" });
+  await ledger.storeIfPossible();
 }
 
-/** Refreshes the copy each time the app leaves the foreground with something changed. */
+/** A failure leaves the earlier copy and shows under More. The next time tries again. */
 export function watchSafetyCopy(): () => void {
   if (!copyShelf) return () => undefined;
-  let copied: Journal | undefined;
-  const refresh = async (): Promise<void> => {
-    await saveAllNow();
-    // Waits for the edits ahead of it, so that none that is taken back gets into the copy.
-    await queueEdit(() => NO_CHANGE, undefined);
-    const { journal, damaged } = useJournalStore.getState();
-    if (journal === copied || !mayWrite() || damaged.length > 0 || !hasEntries(journal)) return;
-    const series = readSlot(OWN_SERIES)?.series ?? newId();
-    void joinSeries(series, journal);
-    shelve(series, journal);
-    copied = journal;
-  };
-  // A failure leaves the earlier copy, and the next time in the background tries again.
-  return watchPresence((inForeground) => void (inForeground || refresh().catch(() => undefined)));
-}
-
-function hasLostRecords({ journal, damaged, unreadable }: JournalState): boolean {
-  if (damaged.length > 0) return true;
-  // iOS can drop a key without any error, so a list that has emptied between launches counts.
-  const filled = unreadable.length > 0 ? [] : (readSlot(OWN_SERIES)?.filled ?? []);
-  return filled.some((name) => journal[name].length === 0);
-}
-
-/** From launch on: a journal that has lost something leaves its series, and so keeps those copies. */
-export function watchForLosses(): () => void {
-  if (!copyShelf) return () => undefined;
-  const leaveSeries = (): void => void commitSlot(OWN_SERIES, undefined);
-  if (hasLostRecords(useJournalStore.getState())) leaveSeries();
-  return useJournalStore.subscribe((state, before) => {
-    if (before.unreadable.length === 0 || state.unreadable.length > 0 || !mayWrite()) return;
-    const wentOnWithout = state.journal === before.journal;
-    if (wentOnWithout || hasLostRecords(state)) leaveSeries();
+  return watchBackground(() => {
+    onceAllIsSaved(refreshCopy).then(
+      () => useBackupStatus.setState({ copyFailed: undefined }),
+      () => useBackupStatus.setState({ copyFailed: true }),
+    );
   });
 }

@@ -1,29 +1,31 @@
-import { LARGEST_BACKUP } from "@/lib/documents/backup-size";
-import { JOURNAL_FULL } from "@/lib/storage/journal-storage";
+import { t } from "@lingui/core/macro";
+
+import { LARGEST_JOURNAL_MB as megabytes } from "@/lib/journal/schema/fields";
+import { JOURNAL_FULL } from "@/lib/storage/size-limit";
 
 import { mayWrite } from "./session";
 
-const JOURNAL_LIMIT = `A journal holds up to ${LARGEST_BACKUP}, so that it always fits in a backup.`;
-const BROWSER_LIMIT = "A browser has room for only about 5 MB.";
-
 function isOverQuota(failure: unknown): boolean {
-  return failure instanceof Error && failure.name === "QuotaExceededError";
+  return failure instanceof Error && /^QuotaExceededError$/.test(failure.name);
 }
 
 /** Why a save failed, and what to do about it. */
 export function saveRemedy(failure: unknown): string {
-  if (failure === JOURNAL_FULL) return `${JOURNAL_LIMIT} Delete something to make room.`;
+  if (failure === JOURNAL_FULL) {
+    return t`A journal holds up to ${megabytes} MB, so that it always fits in a backup. Delete something to make room.`;
+  }
   // Storage that is this full can refuse a deletion too.
-  if (isOverQuota(failure))
-    return `${BROWSER_LIMIT} Export a backup, and carry on in the phone app.`;
+  if (isOverQuota(failure)) {
+    return t`A browser has room for only about 5 MB. Export a backup, and carry on in the phone app.`;
+  }
   return mayWrite()
-    ? "Check that this device has free space, then try again."
-    : "Saving is paused until the whole journal can be read.";
+    ? t`Check that this device has free space, then try again.`
+    : t`Saving is paused until the whole journal can be read.`;
 }
 
 export function restoreRemedy(failure: unknown): string {
-  if (failure === JOURNAL_FULL) return JOURNAL_LIMIT;
+  if (failure === JOURNAL_FULL) return t`Its journal would be over ${megabytes} MB.`;
   return isOverQuota(failure)
-    ? `${BROWSER_LIMIT} The backup must fit beside the journal that is here. The phone app has room for both.`
-    : "Check that this device has room for both journals, then try again.";
+    ? t`A browser has room for only about 5 MB. The backup must fit beside the journal that is here. The phone app has room for both.`
+    : t`Check that this device has room for both journals, then try again.`;
 }

@@ -49,12 +49,12 @@ test("an edit that rested on a failed one is refused", async () => {
   void queue.add(addAnchor, "First", now);
   const second = queue.add(
     (journal, text, context) =>
-      journal.anchors.length ? addAnchor(journal, text, context) : refuse("Gone"),
+      journal.anchors.length ? addAnchor(journal, text, context) : refuse("goalGone"),
     "Second",
     now,
   );
   writes[0].fail();
-  expect(await second).toEqual({ refused: "rule", message: "Gone" });
+  expect(await second).toEqual({ refused: "rule", code: "goalGone" });
   expect(texts()).toEqual([]);
 });
 
@@ -62,7 +62,7 @@ test("a record that could not be read back is refused, and nothing is written", 
   const { queue, writes } = heldQueue();
   expect(await queue.add(addAnchor, "x".repeat(121), now)).toEqual({
     refused: "rule",
-    message: "Not saved: text must be text of at most 120 characters.",
+    code: "outsideLimits",
   });
   expect(writes).toEqual([]);
 });

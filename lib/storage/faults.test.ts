@@ -2,38 +2,32 @@ import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 
-import { BLANK_DRAFT } from "@/lib/journal/assessment/draft";
-import { saveAssessment } from "@/lib/journal/assessment/save";
 import { changePreferences } from "@/lib/journal/edits/settings";
-import { addReflection } from "@/lib/journal/reflection/edits";
-import { BLANK_REFLECTION } from "@/lib/journal/reflection/form";
-import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { inventJournal } from "@/testing/invent-journal";
-import { edited, NEW_JOURNAL } from "@/testing/journals";
+import { edited, NEW_JOURNAL, threeYears } from "@/testing/journals";
 import { PhoneStorage } from "@/testing/phone-storage";
 
 import { JournalStorage } from "./journal-storage";
+import { NO_LOSSES } from "./read-journal";
 
-const ANSWERED = Object.fromEntries(
-  DEFAULT_AREAS.map(({ id, name }) => [`${id} ${name.toLowerCase()}`, [5, 3, 1]]),
-);
+const { assessments, questionAnswers, reflections } = threeYears();
 
 /** Edits of every shape that storage treats differently: one head or many, growing, split, shrinking. */
 const change = fc.oneof(
-  fc.constantFrom("slider", "questions").map(
-    (mode) => (journal) =>
-      edited(journal, saveAssessment, {
-        draft: { ...BLANK_DRAFT, mode, answers: ANSWERED },
-        replace: true,
-      }),
-  ),
-  fc.constantFrom(5, 50_000).map((length) => (journal) => {
-    const form = {
-      ...BLANK_REFLECTION,
-      goingWell: "健".repeat(length),
-      toChange: "🌱".repeat(length),
+  fc.boolean().map((answered) => (journal) => {
+    const id = randomUUID();
+    return {
+      ...journal,
+      assessments: [...journal.assessments, { ...assessments[0], id }],
+      questionAnswers: answered
+        ? [...journal.questionAnswers, { ...questionAnswers[0], assessmentId: id }]
+        : journal.questionAnswers,
     };
-    return edited(journal, addReflection, { areaId: DEFAULT_AREAS[0].id, form });
+  }),
+  fc.constantFrom(5, 50_000).map((length) => (journal) => {
+    const words = { goingWell: "健".repeat(length), toChange: "🌱".repeat(length) };
+    const added = { ...reflections[0], id: randomUUID(), ...words };
+    return { ...journal, reflections: [...journal.reflections, added] };
   }),
   fc.constant((journal) =>
     edited(journal, changePreferences, { palette: `${journal.settings.palette}x` }),
@@ -49,7 +43,7 @@ const changesBetween = (before, after) =>
 async function launch(phone) {
   const storage = new JournalStorage(phone.restart(), randomUUID);
   const opened = await storage.open();
-  expect([...opened.damaged, ...opened.unreadable]).toEqual([]);
+  expect(opened.losses).toEqual(NO_LOSSES);
   return { storage, journal: opened.journal };
 }
 
@@ -94,7 +88,7 @@ test.each(Object.entries(FAULTS))(
               ),
             ).toBe(true);
 
-            await restarted.storage.tidy();
+            await restarted.storage.finishOpening();
             expect(JSON.stringify((await launch(phone)).journal)).toBe(found);
             expect(Object.keys(phone.entries).filter((key) => key.includes("undo"))).toEqual([]);
             if (!reached) sound.reset(phone.entries);
@@ -111,7 +105,7 @@ test("a full disk refuses the whole change, and deleting still works", async () 
   const { storage } = await launch(phone);
   const small = inventJournal("typical", 0.5);
   await storage.save(small);
-  const entries = phone.entries;
+  const { entries } = phone;
 
   for (const spare of [0, 300, 5_000, 40_000, 200_000]) {
     phone.capacity = Buffer.byteLength(Object.values(entries).join("")) + spare;

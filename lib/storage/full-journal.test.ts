@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { backupText, fittedBackup } from "@/lib/documents/backup";
 import { readBackupFile } from "@/lib/documents/backup-reader";
 import { excessOf } from "@/lib/documents/backup-size";
@@ -7,8 +5,9 @@ import { COLLECTION_NAMES } from "@/lib/journal/schema";
 import { fullJournal } from "@/testing/full-journal";
 import { NEW_JOURNAL, testId } from "@/testing/journals";
 import { PhoneStorage } from "@/testing/phone-storage";
+import { launch } from "@/testing/stored-journals";
 
-import { JOURNAL_FULL, JournalStorage } from "./journal-storage";
+import { JOURNAL_FULL } from "./size-limit";
 
 const AT = "2027-01-06T12:00:00.000Z";
 const NO_GAPS = { incomplete: [], setAside: [] };
@@ -18,11 +17,6 @@ const anchor = (number) => ({ id: testId(number), kind: "people", text: "Friends
 function importing(text) {
   const bytes = Buffer.from(text);
   return readBackupFile({ size: bytes.length, bytes: async () => bytes });
-}
-
-async function launch(phone) {
-  const storage = new JournalStorage(phone.restart(), randomUUID);
-  return { storage, ...(await storage.open()) };
 }
 
 const withFirst = (notes, text) => ({ notes: notes.with(0, { ...notes[0], text }) });
@@ -99,7 +93,7 @@ describe("what a backup has no room for is handed over beside it", () => {
 });
 
 describe("a file under 50 MB is refused if it could not be exported again", () => {
-  const TOO_LARGE = { cause: "Its journal would be over 50 MB." };
+  const TOO_LARGE = { cause: "journalTooLarge" };
 
   test("its numbers grow when they are written out", async () => {
     const extra = `"extra":[${"1e20,".repeat(2_300_000)}0],"order"`;

@@ -2,8 +2,15 @@ import * as v from "valibot";
 
 import { COLLECTION_NAMES, type CollectionName } from "@/lib/journal/schema";
 
-import { type Found, headKey, type KeyValueStore, parseJson, UNDO_MARKER, undoKey } from "./keys";
-import type { Read } from "./read-collection";
+import {
+  type Found,
+  headKey,
+  type KeyValueStore,
+  parseJson,
+  type Read,
+  UNDO_MARKER,
+  undoKey,
+} from "./keys";
 
 interface HeadChange {
   name: CollectionName;
@@ -13,7 +20,7 @@ interface HeadChange {
 
 /** For each collection that it names: true if its head is under its undo key, false if it has none. */
 const markerSchema = v.record(v.picklist(COLLECTION_NAMES), v.boolean());
-type Marker = v.InferOutput<typeof markerSchema>;
+export type Marker = v.InferOutput<typeof markerSchema>;
 
 /** The collections that the marker names, each with its true head. */
 type Marked = Map<CollectionName, Found>;
@@ -61,11 +68,11 @@ export class HeadWriter {
 
   found(
     marker: Marker | undefined,
-    heads: readonly { name: CollectionName; head: Found }[],
+    heads: ReadonlyMap<CollectionName, { head: Found }>,
     allKeys: readonly string[],
   ): void {
-    const named = heads.filter(({ name }) => marker && name in marker);
-    this.marked = new Map(named.map(({ name, head }) => [name, head]));
+    const named = [...heads].filter(([name]) => marker && name in marker);
+    this.marked = new Map(named.map(([name, { head }]) => [name, head]));
     this.markerAgrees = marker === undefined;
     this.doubted = undefined;
     this.copies = new Set(COLLECTION_NAMES.filter((name) => allKeys.includes(undoKey(name))));

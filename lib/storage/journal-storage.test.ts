@@ -1,23 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
+import { backupText } from "@/lib/documents/backup";
+import { copyText, readCopy } from "@/lib/documents/backup-copies";
+import { readBackup } from "@/lib/documents/backup-reader";
 import { inventJournal } from "@/testing/invent-journal";
-import { NEW_JOURNAL, storageEntries, testId, threeYears } from "@/testing/journals";
+import { NEW_JOURNAL, testId, threeYears } from "@/testing/journals";
 import { PhoneStorage } from "@/testing/phone-storage";
+import { holding, launch, note } from "@/testing/stored-journals";
 
 import { JournalStorage } from "./journal-storage";
-import { readSetAside } from "./set-aside";
-
-const AT = "2027-01-06T12:00:00Z";
-const note = (number, text) => ({ id: testId(number), text, createdAt: AT, updatedAt: AT });
-
-async function launch(phone) {
-  const storage = new JournalStorage(phone.restart(), randomUUID);
-  return { storage, ...(await storage.open()) };
-}
-
-const holding = (journal, entries = {}) =>
-  new PhoneStorage({ ...storageEntries(journal), ...entries });
 
 describe("sizes", () => {
   test("a collection is plain JSON under its key up to 500 kB, counted in bytes", async () => {
@@ -70,6 +61,9 @@ describe("sizes", () => {
 
     expect(Object.values(phone.entries).every((text) => text.isWellFormed())).toBe(true);
     expect((await launch(phone)).journal.values).toEqual([value]);
+
+    await phone.removeItem("wheel-life:values");
+    expect((await launch(phone)).journal.values).toEqual([value]);
   });
 
   test("fields that this release does not know survive a save", async () => {
@@ -83,104 +77,75 @@ describe("sizes", () => {
   });
 });
 
-describe("damage", () => {
-  test("the sound records load, and the text is set aside before it is written over", async () => {
-    const text = JSON.stringify([
-      note(1, "Kept"),
-      { ...note(2, "Odd"), createdAt: "2026-02-30T12:00:00Z" },
-      note(1, "Twin"),
-    ]);
-    const phone = holding(NEW_JOURNAL, { "wheel-life:notes": text });
-    const { storage, journal, damaged } = await launch(phone);
-    expect(damaged).toEqual(["notes"]);
-    expect(journal.notes).toEqual([note(1, "Kept")]);
+describe("a launch in two stages", () => {
+  test("reads no long list for the wheel, and no key twice", async () => {
+    const journal = threeYears();
+    const phone = holding(journal);
+    const read = jest.spyOn(phone, "getItem");
+    const storage = new JournalStorage(phone, randomUUID);
+    const { settings, lifeAreas, assessments } = journal;
+    expect(await storage.openWheel()).toEqual({ settings, lifeAreas, assessments });
+    expect(read.mock.calls.join()).not.toMatch(/notes|reflections/);
+    await expect(storage.save(NEW_JOURNAL)).rejects.toThrow();
 
-    phone.fault = (_, key) => (key.includes("set-aside") ? "fail" : undefined);
-    await expect(storage.save({ notes: [] })).rejects.toThrow();
-    expect(phone.entries["wheel-life:notes"]).toBe(text);
-
-    phone.restart();
-    await storage.save({ notes: [] });
-    expect(await readSetAside(phone)).toEqual([{ collection: "notes", text }]);
+    expect((await storage.open()).journal.notes).toEqual(journal.notes);
+    expect(new Set(read.mock.calls.flat()).size).toBe(read.mock.calls.length);
   });
 
-  test("lost settings and areas neither restart onboarding nor empty the wheel", async () => {
-    const phone = holding(threeYears(), {
-      "wheel-life:settings": "{",
-      "wheel-life:lifeAreas": "7",
-    });
-    const { journal } = await launch(phone);
-    expect(journal.settings.onboarded).toBe(true);
-    expect(journal.lifeAreas).toEqual(DEFAULT_AREAS);
-    expect(journal.assessments).toHaveLength(36);
-  });
-
-  test("one wrong setting leaves the others", async () => {
-    const settings = { ...NEW_JOURNAL.settings, palette: "tide", isPro: true, reminderDay: 31 };
-    const { journal } = await launch(holding({ ...NEW_JOURNAL, settings }));
-    expect(journal.settings).toEqual({ ...settings, reminderDay: 1 });
-  });
-
-  test("records come back from their parts when the list of parts is damaged", async () => {
-    const notes = Array.from({ length: 12 }, (_, n) => note(n, "a".repeat(50_000)));
-    const phone = holding(NEW_JOURNAL);
-    await (await launch(phone)).storage.save({ notes });
-    await phone.setItem("wheel-life:notes", '{"parts":[["wheel-');
-
-    const { journal, damaged } = await launch(phone);
-    expect(damaged).toEqual(["notes"]);
-    expect(journal.notes).toEqual(notes);
-
-    // Without the list of keys the parts cannot be found, and a save would orphan them.
-    phone.fault = (call) => (call === "getAllKeys" ? "fail" : undefined);
-    expect((await new JournalStorage(phone, randomUUID).open()).unreadable).toEqual(["notes"]);
-  });
-
-  test("a marker whose copy is gone, or which is damaged itself, loses no collection", async () => {
-    const notes = [note(1, "Mine")];
-    const gone = holding({ ...NEW_JOURNAL, notes }, { "wheel-life:undo": '{"notes":true}' });
-    const broken = holding(NEW_JOURNAL, {
-      "wheel-life:undo": '{"no',
-      "wheel-life:undo:notes": JSON.stringify(notes),
-    });
-    for (const phone of [gone, broken]) {
-      await (await launch(phone)).storage.tidy();
-      expect(phone.entries).toEqual(storageEntries({ ...NEW_JOURNAL, notes }));
-    }
+  test.each([
+    ["a damaged assessment", { assessments: [{ id: testId(1) }] }],
+    ["a newer version", { settings: { ...NEW_JOURNAL.settings, schemaVersion: 2 } }],
+  ])("draws no wheel from %s", async (_, spoiled) => {
+    const storage = new JournalStorage(holding({ ...NEW_JOURNAL, ...spoiled }), randomUUID);
+    expect(await storage.openWheel()).toBeUndefined();
   });
 });
 
-describe("a failed read", () => {
-  async function launchFailing() {
-    const phone = holding(threeYears());
-    phone.fault = (call, key) =>
-      call === "getItem" && key === "wheel-life:notes" ? "fail" : undefined;
-    const storage = new JournalStorage(phone, randomUUID);
-    return { phone, storage, ...(await storage.open()) };
-  }
-
-  test("stops every write until a later read returns the data", async () => {
-    const { phone, storage, unreadable, journal } = await launchFailing();
-    expect([unreadable, journal.notes, journal.settings.onboarded]).toEqual([["notes"], [], true]);
-    await expect(storage.save({ anchors: [] })).rejects.toThrow();
-    expect(phone.entries).toEqual(storageEntries(threeYears()));
-
-    phone.restart();
-    expect((await storage.open()).journal.notes).toHaveLength(74);
-    await storage.save({ anchors: [] });
-    expect(phone.entries["wheel-life:anchors"]).toBe("[]");
-  });
-
-  test("is still a failure when the next read gives null, as on iOS", async () => {
-    const { phone, storage } = await launchFailing();
-    await phone.restart().removeItem("wheel-life:notes");
-    expect((await storage.open()).unreadable).toEqual(["notes"]);
-  });
-
-  test("leaves the unread collection alone when the user goes on and saves others", async () => {
-    const { phone, storage } = await launchFailing();
+describe("versions", () => {
+  test("what a newer release stored is never written, not even by an import", async () => {
+    const journal = threeYears();
+    const phone = holding({
+      ...journal,
+      settings: { ...journal.settings, schemaVersion: 2 },
+      goals: journal.goals.map((goal) => ({ ...goal, status: "paused" })),
+    });
+    const { entries } = phone;
+    const { storage, tooNew } = await launch(phone);
     storage.goOnWithoutUnreadable();
-    await storage.save({ anchors: [], goals: [] });
-    expect((await launch(phone)).journal).toMatchObject({ anchors: [], notes: threeYears().notes });
+    await expect(storage.save({ notes: [] })).rejects.toThrow();
+    await expect(storage.save(NEW_JOURNAL)).rejects.toThrow();
+    expect([tooNew, phone.entries]).toEqual([true, entries]);
+  });
+
+  const reflection = { ...threeYears().reflections[0], toChange: "Swim" };
+  const { areaId, createdAt } = reflection;
+  const goal = { id: testId(1), title: "Swim", horizon: 1, valueIds: [], status: "active" };
+  const unlinked = {
+    ...NEW_JOURNAL,
+    reflections: [reflection],
+    goals: [{ ...goal, areaId, createdAt }],
+  };
+  const linkIn = ({ journal }) => journal.goals[0].reflectionId;
+
+  test("a launch migrates once, and tries again if it could not store the result", async () => {
+    const phone = holding(unlinked);
+    const full = (call, key) => (call === "setItem" && key.endsWith("goals") ? "fail" : undefined);
+    expect(linkIn(await launch(phone, full))).toBe(reflection.id);
+
+    const { storage } = await launch(phone);
+    expect(phone.entries["wheel-life:goals"]).toContain(reflection.id);
+    expect(JSON.parse(phone.entries["wheel-life:settings"]).schemaVersion).toBe(1);
+    await storage.save({ goals: unlinked.goals });
+    expect(linkIn(await launch(phone))).toBeUndefined();
+  });
+
+  test("a backup of 1.0.0 is migrated, and this release's backups and copies are not", () => {
+    const text = backupText(unlinked, createdAt);
+    expect(linkIn(readBackup(Buffer.from(text.replace('"revision":1,', ""))))).toBe(reflection.id);
+    expect(linkIn(readBackup(Buffer.from(text)))).toBeUndefined();
+
+    const copied = copyText(unlinked);
+    const copy = { series: "first", takenAt: 0, measure: String(copied.length), serial: 1 };
+    expect(readCopy(copy, Buffer.from(copied)).journal).toEqual(unlinked);
   });
 });

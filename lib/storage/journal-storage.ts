@@ -1,114 +1,140 @@
-import { excessBytes, surelyFits } from "@/lib/documents/backup-size";
+import { migrationFrom, REVISION } from "@/lib/journal/migrations";
 import { COLLECTION_NAMES, type CollectionName, type Journal } from "@/lib/journal/schema";
-import { BLANK_JOURNAL, withDefaultAreas } from "@/lib/journal/schema/blank";
 
-import { HeadWriter, readMarker } from "./head-writer";
-import { headKey, type KeyValueStore, partPrefix, undoKey } from "./keys";
-import { collectionBytes, pack } from "./parts";
-import { type Read, readCollection, type StoredCollection } from "./read-collection";
-import { type SetAside, setAside } from "./set-aside";
+import { HeadWriter } from "./head-writer";
+import { type KeyValueStore, partPrefix, storedParts } from "./keys";
+import { Ledger } from "./ledger";
+import { pack } from "./parts";
+import {
+  affectedBy,
+  beginReading,
+  type Collections,
+  isEmpty,
+  journalIn,
+  type Losses,
+  lossesIn,
+  type Reading,
+} from "./read-journal";
+import { SetAsideTexts } from "./set-aside";
+import { JOURNAL_FULL, outgrowsBackup } from "./size-limit";
 
 export interface Opened {
   journal: Journal;
+  losses: Losses;
   /** Nothing was stored: a first launch, or a phone that wiped its storage. */
   wasEmpty: boolean;
-  /** Held text that is not valid. What was sound has loaded and the rest is set aside. */
-  damaged: readonly CollectionName[];
-  /** The read itself failed. Nothing is written until a read succeeds or the user goes on. */
-  unreadable: readonly CollectionName[];
+  /** A newer release stored it. Nothing else here can be trusted, and nothing is ever written. */
+  tooNew: boolean;
 }
 
-/** Why a save was refused: the journal would have grown past what a backup can hold. */
-export const JOURNAL_FULL = new Error("The journal is full.");
+const WHEEL_COLLECTIONS = ["settings", "lifeAreas", "assessments"] as const;
+export type WheelCollections = Pick<Journal, (typeof WHEEL_COLLECTIONS)[number]>;
 
-type Collections = Map<CollectionName, StoredCollection>;
-
-/** The journal in a key-value store. One call at a time: `EditQueue` sees to that. */
+/** The journal in a key-value store. One call at a time: lib/state/session.ts sees to that. */
 export class JournalStorage {
+  ledger: Ledger;
+  readonly setAside: SetAsideTexts;
   private readonly heads: HeadWriter;
+  private begun?: Reading;
   private stored: Collections = new Map();
+  /** What the migrations changed and no save has stored yet. */
+  private migrated: Partial<Journal> = {};
   private readonly failedKeys = new Set<string>();
   /** Keys that nothing points at once the last change is finished or taken back. */
-  private readonly litter = new Set<string>();
-  private mayWrite = false;
+  private readonly unusedKeys = new Set<string>();
+  private access: "none" | "paused" | "open" = "none";
 
   constructor(
     private readonly store: KeyValueStore,
     private readonly newId: () => string,
   ) {
+    this.ledger = new Ledger(store, null, null);
+    this.setAside = new SetAsideTexts(store);
     this.heads = new HeadWriter(store);
   }
 
   get writable(): boolean {
-    return this.mayWrite;
+    return this.access === "open";
   }
 
-  /** Also after the user has gone on without them, until they are saved anew. */
-  get unreadable(): CollectionName[] {
-    return COLLECTION_NAMES.filter((name) => this.stored.get(name)?.readFailed);
+  /** What the next launch would show. */
+  get journal(): Journal {
+    return { ...journalIn(this.stored), ...this.migrated };
   }
 
-  private readonly read: Read = async (key) => {
-    const text = await this.store.getItem(key).catch(() => undefined);
-    if (text === undefined) this.failedKeys.add(key);
-    // iOS forgets a key whose read failed, so `null` after a failure is still that failure.
-    return text === null && this.failedKeys.has(key) ? undefined : text;
-  };
+  /** Also after the user has gone on without them, for as long as something stays unread. */
+  get unreadable(): readonly CollectionName[] {
+    return lossesIn(this.stored).unreadable;
+  }
+
+  /** A head start on `open`. Gives nothing if the launch has more to do than draw the wheel. */
+  async openWheel(): Promise<WheelCollections | undefined> {
+    this.begun = await beginReading(this.store, this.failedKeys);
+    const found = await this.begun.collections(WHEEL_COLLECTIONS);
+    const { settings, lifeAreas, assessments } = journalIn(found);
+    const usable = settings.onboarded && migrationFrom(settings.schemaVersion, REVISION);
+    if (!usable || affectedBy(lossesIn(found)).length > 0) return undefined;
+    return { settings, lifeAreas, assessments };
+  }
 
   /** Reads everything and writes nothing. May be called again to retry a failed read. */
   async open(): Promise<Opened> {
-    const allKeys = await this.store.getAllKeys().catch(() => undefined);
-    const { marker, readFailed } = await readMarker(this.read, allKeys, this.failedKeys);
-    const collections = await Promise.all(
-      COLLECTION_NAMES.map(async (name) => {
-        const key =
-          marker && name in marker ? (marker[name] ? undoKey(name) : null) : headKey(name);
-        const found = await readCollection(name, key, this.read, allKeys);
-        return { name, ...found, readFailed: found.readFailed || readFailed };
-      }),
-    );
-
-    this.stored = new Map(collections.map((found) => [found.name, found]));
-    this.heads.found(marker, collections, allKeys ?? []);
-    this.litter.clear();
-    for (const { name, partKeys, readFailed } of collections) {
-      const parts = readFailed
-        ? []
-        : (allKeys ?? []).filter((key) => key.startsWith(partPrefix(name)));
-      for (const key of parts) if (!partKeys.includes(key)) this.litter.add(key);
+    const reading = this.begun ?? (await beginReading(this.store, this.failedKeys));
+    this.begun = undefined;
+    this.stored = await reading.collections(COLLECTION_NAMES);
+    this.ledger = reading.ledger;
+    this.heads.found(reading.marker, this.stored, reading.allKeys);
+    this.setAside.found(this.stored, reading.allKeys);
+    this.unusedKeys.clear();
+    for (const [name, { partKeys, readFailed }] of this.stored) {
+      const keys = readFailed ? [] : storedParts(name, reading.allKeys).flat();
+      for (const key of keys) if (!partKeys.includes(key)) this.unusedKeys.add(key);
     }
 
-    const { unreadable } = this;
-    const damaged = collections.flatMap((found) => (found.damagedTexts.length ? found.name : []));
-    const wasEmpty = unreadable.length === 0 && collections.every(({ head }) => head === null);
-    this.mayWrite = unreadable.length === 0;
-    const found: Partial<Journal> = Object.fromEntries(
-      collections.flatMap(({ name, value }) => (value ? [[name, value]] : [])),
-    );
-    return { journal: wasEmpty ? BLANK_JOURNAL : completed(found), wasEmpty, damaged, unreadable };
-  }
-
-  notYetSetAside(): SetAside[] {
-    return [...this.stored].flatMap(([collection, { damagedTexts }]) =>
-      damagedTexts.map((text) => ({ collection, text })),
-    );
+    const losses = lossesIn(this.stored);
+    const wasEmpty = isEmpty(this.stored);
+    if (wasEmpty || losses.damaged.length + losses.missing.length > 0) this.endSeries();
+    const found = journalIn(this.stored);
+    const migrate = migrationFrom(found.settings.schemaVersion, this.ledger.facts.revision);
+    const journal = migrate?.(found) ?? found;
+    const changed = COLLECTION_NAMES.filter((name) => journal[name] !== found[name]);
+    this.migrated = Object.fromEntries(changed.map((name) => [name, journal[name]]));
+    this.access = !migrate ? "none" : losses.unreadable.length > 0 ? "paused" : "open";
+    return { journal, losses, wasEmpty, tooNew: !migrate };
   }
 
   goOnWithoutUnreadable(): void {
-    this.mayWrite = true;
+    if (this.access !== "paused") return;
+    this.access = "open";
+    this.endSeries();
   }
 
-  /** Settles an unfinished change, sets damaged text aside and clears what is left over. */
-  async tidy(): Promise<void> {
+  private endSeries(): void {
+    this.ledger.note({ series: this.newId(), copy: "behind" });
+  }
+
+  /** The writing that `open` left undone. What fails here is met again by a save or a launch. */
+  async finishOpening(): Promise<void> {
+    if (!this.writable || isEmpty(this.stored)) return;
+    await this.tidy();
+    await this.setAside.store();
+    await this.setAside.trim();
+    await this.save(this.migrated);
+  }
+
+  /** Settles an unfinished change, clears what is left over and brings the ledger up to date. */
+  private async tidy(): Promise<void> {
     await this.heads.settle();
-    for (const [name, stored] of this.stored) {
-      for (const text of stored.damagedTexts) await setAside(this.store, name, text);
-      stored.damagedTexts = [];
-    }
-    for (const key of this.litter) {
+    for (const key of this.unusedKeys) {
       await this.store.removeItem(key);
-      this.litter.delete(key);
+      this.unusedKeys.delete(key);
     }
+    const filled = [...this.stored].flatMap(([name, { length, missing, head, readFailed }]) =>
+      length > "[]".length || missing || (readFailed && head !== null) ? name : [],
+    );
+    const isMigrated = Object.keys(this.migrated).length === 0 && this.unreadable.length === 0;
+    this.ledger.note({ filled, ...(isMigrated && { revision: REVISION }) });
+    await this.ledger.storeIfPossible();
   }
 
   /**
@@ -116,29 +142,38 @@ export class JournalStorage {
    * only a whole journal is taken, since that rests on nothing unread, and it ends the pause.
    */
   async save(changes: Partial<Journal>): Promise<void> {
-    if (!this.mayWrite && !COLLECTION_NAMES.every((name) => changes[name])) {
-      throw new Error("Part of the journal could not be read.");
+    const replacesAll = COLLECTION_NAMES.every((name) => changes[name]);
+    if (!this.writable && !(replacesAll && this.access === "paused")) {
+      throw new Error("The journal may not be written.");
     }
     const packs = [...this.stored].flatMap(([name, old]) => {
       const value = changes[name];
       if (!value) return [];
-      const { newValues, ...packed } = pack(
-        value,
-        old.parts,
-        () => partPrefix(name) + this.newId(),
-      );
+      const newKey = (): string => partPrefix(name) + this.newId();
+      const { newValues, ...packed } = pack(value, replacesAll ? [] : old.parts, newKey);
       const partKeys = packed.parts.flatMap(({ keys }) => keys);
-      const next = { ...packed, value, partKeys, damagedTexts: [], readFailed: false };
+      const readFailed = packed.parts.some(({ unread }) => unread);
+      const next = { ...packed, value, partKeys, damagedTexts: [], readFailed };
       return { name, old, next, newValues };
     });
+    if (packs.length === 0) return;
     const after: Collections = new Map(this.stored);
     for (const { name, next } of packs) after.set(name, next);
     if (outgrowsBackup(this.stored, after)) throw JOURNAL_FULL;
 
+    const deletes = replacesAll || packs.some(({ old, next }) => next.length < old.length);
+    if (deletes) this.ledger.note({ copy: "holdsDeleted" });
+    else if (this.ledger.facts.copy === "current") this.ledger.note({ copy: "behind" });
     await this.tidy();
+    for (const { name, old } of packs) {
+      await this.setAside.store(name);
+      // This save removes the signs of a loss, so the next launch must learn of it from the ledger.
+      const wasSound = old.head && !old.missing && !old.damagedTexts.length;
+      if (!wasSound) await this.ledger.storeSeries();
+    }
     try {
       for (const [key, text] of packs.flatMap(({ newValues }) => newValues)) {
-        this.litter.add(key);
+        this.unusedKeys.add(key);
         await this.store.setItem(key, text);
       }
       await this.heads.write(
@@ -146,39 +181,16 @@ export class JournalStorage {
           old.head === next.head ? [] : { name, before: old.head, after: next.head },
         ),
       );
-      for (const { old, next } of packs) {
-        // A part that could not be read is left where it is.
-        if (!old.readFailed) for (const key of old.partKeys) this.litter.add(key);
-        for (const key of next.partKeys) this.litter.delete(key);
+      for (const { name, old, next } of packs) {
+        for (const key of old.partKeys) this.unusedKeys.add(key);
+        for (const key of next.partKeys) this.unusedKeys.delete(key);
+        delete this.migrated[name];
       }
       this.stored = after;
-      this.mayWrite = true;
+      this.access = "open";
     } finally {
       // The outcome is settled. What fails here is tried again before the next save.
       await this.tidy().catch(() => undefined);
     }
   }
-}
-
-/** A journal that is somehow too large already may still shrink. */
-function outgrowsBackup(before: Collections, after: Collections): boolean {
-  if (surelyFits([...after.values()].reduce((sum, { length }) => sum + length, 0))) return false;
-  const excess = (collections: Collections): number =>
-    excessBytes((name) => {
-      const { value = BLANK_JOURNAL[name], parts = [] } = collections.get(name) ?? {};
-      return collectionBytes(value, parts);
-    });
-  return excess(after) > Math.max(0, excess(before));
-}
-
-/** A journal that lost its settings or areas still opens on the wheel, never on onboarding. */
-function completed(found: Partial<Journal>): Journal {
-  const settings = found.settings ?? { ...BLANK_JOURNAL.settings, onboarded: true };
-  const lifeAreas = found.lifeAreas ?? [];
-  return {
-    ...BLANK_JOURNAL,
-    ...found,
-    settings,
-    lifeAreas: settings.onboarded ? withDefaultAreas(lifeAreas) : lifeAreas,
-  };
 }

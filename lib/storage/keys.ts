@@ -1,3 +1,4 @@
+import { groupedBy } from "@/lib/journal/collections";
 import type { CollectionName } from "@/lib/journal/schema";
 
 /** The part of AsyncStorage that the journal uses. Its `multi` calls are not atomic on iOS. */
@@ -11,10 +12,11 @@ export interface KeyValueStore {
 /** A key's text, `null` if it has none, or `undefined` if the read failed. */
 export type Found = string | null | undefined;
 
+export type Read = (key: string) => Promise<Found>;
+
 export const KEY_PREFIX = "wheel-life:";
 /** Names the collections to read from their undo keys. Absent when no change is under way. */
 export const UNDO_MARKER = `${KEY_PREFIX}undo`;
-export const SET_ASIDE_PREFIX = `${KEY_PREFIX}set-aside:`;
 
 /** Holds the collection's plain JSON, or the list of its parts. */
 export function headKey(name: CollectionName): string {
@@ -27,6 +29,19 @@ export function undoKey(name: CollectionName): string {
 
 export function partPrefix(name: CollectionName): string {
   return `${KEY_PREFIX}part:${name}:`;
+}
+
+/** Keys made from one label sort in the order of their slices. */
+export function sliceKey(label: string, index: number): string {
+  return `${label}:${String(index).padStart(4, "0")}`;
+}
+
+/** The keys of each part of a collection that storage holds, whether or not a head lists it. */
+export function storedParts(name: CollectionName, allKeys: readonly string[]): string[][] {
+  const prefix = partPrefix(name);
+  const keys = allKeys.filter((key) => key.startsWith(prefix));
+  const parts = groupedBy(keys, (key) => key.slice(prefix.length).split(":")[0]);
+  return [...parts.values()].map((slices) => slices.sort());
 }
 
 /** UTF-16 units. At three bytes each this is still under 500 kB. */

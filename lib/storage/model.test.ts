@@ -4,6 +4,7 @@ import { NEW_JOURNAL, storageEntries, testId } from "@/testing/journals";
 import { PhoneStorage } from "@/testing/phone-storage";
 
 import { JournalStorage } from "./journal-storage";
+import { NO_LOSSES } from "./read-journal";
 
 // Random runs of launches, failed reads, saves, imports and kills. The model is one label for each
 // list, and after every step a healthy phone must find the labels of the last save that succeeded.
@@ -20,18 +21,21 @@ const LISTS = Object.keys(RECORDS);
 let made = 0;
 const newId = () => testId(++made);
 /** One record is a short head, and twelve a long one. Twelve notes are split. */
-const listOf = (name, count) =>
-  Array.from({ length: count }, () => RECORDS[name](newId(), count > 1));
-const labelOf = (list) => `${list.length} from ${list[0]?.id}`;
+function listOf(name, count) {
+  const batch = made;
+  return Array.from({ length: count }, () => ({ ...RECORDS[name](newId(), count > 1), batch }));
+}
+/** Of the newest batch, since a part that went unread stays beside what is saved after it. */
+function labelOf(list) {
+  const newest = Math.max(...list.map(({ batch }) => batch));
+  return `${list.filter(({ batch }) => batch === newest).length} of batch ${newest}`;
+}
 const labelsOf = (lists) =>
   Object.fromEntries(LISTS.flatMap((name) => (lists[name] ? [[name, labelOf(lists[name])]] : [])));
 
 async function healthyLaunch(entries) {
-  const { journal, damaged, unreadable } = await new JournalStorage(
-    new PhoneStorage(entries),
-    newId,
-  ).open();
-  expect([...damaged, ...unreadable]).toEqual([]);
+  const { journal, losses } = await new JournalStorage(new PhoneStorage(entries), newId).open();
+  expect(losses).toEqual(NO_LOSSES);
   return labelsOf(journal);
 }
 
@@ -93,7 +97,8 @@ class Run {
     const { phone } = this;
     const fails = (key) => failingReads.some((kind) => UNREADABLE[kind].test(key));
     phone.restart().fault = (_, key) => (fails(key) ? "fail" : undefined);
-    const { journal, unreadable } = await this.storage.open();
+    const { journal } = await this.storage.open();
+    const { unreadable } = this.storage;
     expect(phone.writes).toBe(0);
     expect(this.storage.writable).toBe(unreadable.length === 0);
 
@@ -157,7 +162,7 @@ test("whatever fails, the next launch finds the last save that succeeded, whole"
       for (const next of steps) await run[next.act](next);
 
       await run.launch({ failingReads: [] });
-      await run.storage.tidy();
+      await run.storage.finishOpening();
       await run.check();
       const { entries } = run.phone;
       const pointedAt = (key) => entries["wheel-life:notes"].includes(key);

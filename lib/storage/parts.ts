@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { byteLength, jsonBytes } from "@/lib/documents/backup-size";
 
-import { SLICE_LENGTH, sliceText } from "./keys";
+import { SLICE_LENGTH, sliceKey, sliceText } from "./keys";
 
 /** A run of records stored as one JSON list. Its keys are never written twice. */
 export interface Part {
@@ -12,6 +12,8 @@ export interface Part {
   length: number;
   /** Kept in the head, so that no save has to measure the parts that it leaves alone. */
   bytes?: number;
+  /** Its read failed. The head goes on listing it, so its records return once it reads again. */
+  unread?: boolean;
 }
 
 /** How one collection is, or is about to be, stored. */
@@ -99,7 +101,8 @@ function batchesOf(records: readonly unknown[]): { records: unknown[]; text: str
 export function pack(collection: object, stored: readonly Part[], newKey: () => string): Packed {
   if (!Array.isArray(collection)) return plain(collection);
   const runs = runsOf(collection, stored);
-  if (sumOf(runs, (run) => (Array.isArray(run) ? 0 : run.length)) <= PLAIN_LIMIT_BYTES) {
+  const keptLength = sumOf(runs, (run) => (Array.isArray(run) ? 0 : run.length));
+  if (keptLength <= PLAIN_LIMIT_BYTES && !stored.some(({ unread }) => unread)) {
     const packed = plain(collection);
     if (fitsOneKey(packed.head)) return packed;
   }
@@ -107,7 +110,11 @@ export function pack(collection: object, stored: readonly Part[], newKey: () => 
   const parts = runs.flatMap((run): Part[] => {
     if (!Array.isArray(run)) return [run];
     return batchesOf(run).map(({ records, text }) => {
-      const values = sliceText(text).map((slice): [string, string] => [newKey(), slice]);
+      const key = newKey();
+      const values = sliceText(text).map((slice, at): [string, string] => [
+        at === 0 ? key : sliceKey(key, at),
+        slice,
+      ]);
       newValues.push(...values);
       return {
         keys: values.map(([key]) => key),
@@ -117,6 +124,7 @@ export function pack(collection: object, stored: readonly Part[], newKey: () => 
       };
     });
   });
+  for (const [at, part] of stored.entries()) if (part.unread) parts.splice(at, 0, part);
   const head = JSON.stringify({
     parts: parts.map(({ keys }) => keys),
     bytes: parts.map(partBytes),

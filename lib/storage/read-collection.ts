@@ -8,13 +8,12 @@ import {
   settingsSchema,
 } from "@/lib/journal/schema";
 import { BLANK_JOURNAL } from "@/lib/journal/schema/blank";
-import { identityOf } from "@/lib/journal/schema/checks";
-import { soundRecordTest } from "@/lib/journal/schema/quick-check";
+import type { AnyRecord } from "@/lib/journal/schema/checks";
+import { isRecord } from "@/lib/journal/schema/fields";
 
-import { type Found, parseJson, partPrefix } from "./keys";
+import { type Found, parseJson, type Read, storedParts } from "./keys";
 import { type Part, type SplitHead, splitHeadSchema } from "./parts";
-
-export type Read = (key: string) => Promise<Found>;
+import { sift, type Sifted, withoutRepeats } from "./sift";
 
 export interface StoredCollection {
   /** Everything that could be read. Nothing when the collection was never saved. */
@@ -22,12 +21,24 @@ export interface StoredCollection {
   head: Found;
   /** Of all the text that `value` came from. */
   length: number;
-  /** The parts that are whole, and so can be pointed at again. */
+  /** The parts that a new head may point at: those that are whole, and those that went unread. */
   parts: readonly Part[];
   partKeys: readonly string[];
   /** Text to set aside before the collection is next written. */
   damagedTexts: readonly string[];
-  readFailed: boolean;
+  /** A key that once held records is gone. */
+  missing?: boolean;
+  /** There was no head to go by, so `value` is whatever the stored parts hold. */
+  recovered?: boolean;
+  readFailed?: boolean;
+}
+
+/** What a launch knows before it reads a collection. */
+export interface Source {
+  read: Read;
+  allKeys: readonly string[] | undefined;
+  /** Nothing if that is not known. */
+  wasFilled: boolean | undefined;
 }
 
 const NOTHING: StoredCollection = {
@@ -36,105 +47,120 @@ const NOTHING: StoredCollection = {
   parts: [],
   partKeys: [],
   damagedTexts: [],
-  readFailed: false,
 };
 
 /** One wrong setting falls back to its default and leaves the others as they were. */
 function readSettings(head: string): StoredCollection {
   const stored = parseJson(head);
-  const isRecord = typeof stored === "object" && stored !== null && !Array.isArray(stored);
-  const settings: Record<string, unknown> = isRecord ? { ...stored } : {};
-  const fallback: Settings = { ...BLANK_JOURNAL.settings, onboarded: true };
-  const wrong = (Object.keys(fallback) as (keyof Settings)[]).filter(
-    (field) => !v.is(settingsSchema.entries[field], settings[field]),
+  const settings = isRecord(stored) ? stored : {};
+  const fallback: Record<string, unknown> = { ...BLANK_JOURNAL.settings, onboarded: true };
+  const wrong = Object.entries(settingsSchema.entries).filter(
+    ([field, schema]) => !v.is(schema, settings[field]),
   );
-  for (const field of wrong) settings[field] = fallback[field];
-  return {
-    ...NOTHING,
-    value: settings as Settings,
-    head,
-    length: head.length,
-    damagedTexts: wrong.length ? [head] : [],
-  };
+  for (const [field] of wrong) settings[field] = fallback[field];
+  const damagedTexts = wrong.length ? [head] : [];
+  return { ...NOTHING, value: settings as Settings, head, length: head.length, damagedTexts };
 }
 
-type AnyRecord = Journal[ListName][number];
+interface FoundPart {
+  keys: string[];
+  bytes?: number;
+  slices: Found[];
+  length: number;
+  sifted: Sifted;
+}
 
-/** The sound records of a parsed list. `seen` spans the parts, to catch a repeated id. */
-function soundRecords(
+/** Each part is checked as it arrives, so that a long journal never holds the thread for long. */
+async function readPart(name: ListName, keys: string[], read: Read): Promise<FoundPart> {
+  const slices = await Promise.all(keys.map(read));
+  const text = slices.includes(undefined) ? "" : slices.join("");
+  return { keys, slices, length: text.length, sifted: sift(name, text, parseJson(text)) };
+}
+
+/** Of two records with one id, the one whose part comes first in `preferred` is kept. */
+function joined(
   name: ListName,
-  parsed: unknown,
-  seen: Set<string>,
-): { records: AnyRecord[]; whole: boolean } {
-  if (!Array.isArray(parsed)) return { records: [], whole: false };
-  const isSound = soundRecordTest(name);
-  const records = parsed.filter((record): record is AnyRecord => {
-    if (!isSound(record)) return false;
-    const before = seen.size;
-    return seen.add(identityOf(name, record)).size > before;
+  head: Found,
+  found: FoundPart[],
+  preferred = found,
+): StoredCollection {
+  const seen = new Map<string, AnyRecord>();
+  for (const part of preferred) part.sifted = withoutRepeats(name, part.sifted, seen);
+  const parts = found.flatMap(({ keys, bytes, slices, length, sifted }): Part[] => {
+    const unread = slices.includes(undefined);
+    return unread || sifted.whole ? [{ keys, records: sifted.records, length, bytes, unread }] : [];
   });
-  return { records, whole: records.length === parsed.length };
-}
-
-async function readParts(
-  name: ListName,
-  head: string,
-  { parts: keyGroups, bytes }: SplitHead,
-  read: Read,
-): Promise<StoredCollection> {
-  const groups = await Promise.all(
-    keyGroups.map(async (keys) => ({ keys, slices: await Promise.all(keys.map(read)) })),
-  );
-  const seen = new Set<string>();
-  const lists: AnyRecord[][] = [];
-  const parts: Part[] = [];
-  const damagedTexts: string[] = [];
-  let length = 0;
-  for (const [at, { keys, slices }] of groups.entries()) {
-    if (slices.includes(undefined)) continue;
-    const text = slices.join("");
-    const { records, whole } = soundRecords(name, parseJson(text), seen);
-    lists.push(records);
-    length += text.length;
-    if (whole) parts.push({ keys, records, length: text.length, bytes: bytes?.[at] });
-    else damagedTexts.push(text || head);
-  }
   return {
-    value: lists.flat() as Journal[ListName],
+    value: found.flatMap(({ sifted }) => sifted.records) as Journal[ListName],
     head,
-    length,
+    length: found.reduce((sum, { length }) => sum + length, 0),
     parts,
-    partKeys: keyGroups.flat(),
-    damagedTexts,
-    readFailed: lists.length < groups.length,
+    partKeys: found.flatMap(({ keys }) => keys),
+    damagedTexts: found.flatMap(({ sifted }) => sifted.damagedText || []),
+    missing: found.some(({ slices }) => slices.includes(null)),
+    readFailed: parts.some(({ unread }) => unread),
   };
 }
 
-/** Reads as much of a collection as is sound, and tells damaged text from a failed read. */
+function readListedParts(name: ListName, head: SplitHead, read: Read): Promise<FoundPart[]> {
+  return Promise.all(
+    head.parts.map(async (keys, at) => ({
+      ...(await readPart(name, keys, read)),
+      bytes: head.bytes?.[at],
+    })),
+  );
+}
+
+function lastChange({ sifted }: FoundPart): string {
+  const times = sifted.records.map((record) => ("updatedAt" in record ? record.updatedAt : ""));
+  return times.sort().at(-1) ?? "";
+}
+
+/** A kill can leave a part beside the one that replaced it, so the later of the two is preferred. */
+async function recover(name: ListName, head: Found, source: Source): Promise<StoredCollection> {
+  const groups = storedParts(name, source.allKeys ?? []);
+  const found = await Promise.all(groups.map((keys) => readPart(name, keys, source.read)));
+  const latestFirst = found
+    .map((part) => ({ part, at: lastChange(part) }))
+    .sort((a, b) => Number(a.at < b.at) - Number(a.at > b.at))
+    .map(({ part }) => part);
+  const stored = joined(name, head, found, latestFirst);
+  return {
+    ...stored,
+    damagedTexts: head ? [head, ...stored.damagedTexts] : stored.damagedTexts,
+    missing: head === null,
+    recovered: found.length > 0,
+    readFailed: stored.readFailed || head === undefined || !source.allKeys,
+  };
+}
+
+/** Reads as much of a collection as is sound, and tells damage, loss and a failed read apart. */
 export async function readCollection(
   name: CollectionName,
-  key: string | null,
-  read: Read,
-  allKeys: readonly string[] | undefined,
+  head: Found,
+  source: Source,
 ): Promise<StoredCollection> {
-  const head = key === null ? null : await read(key);
-  if (typeof head !== "string") return { ...NOTHING, head, readFailed: head === undefined };
-  if (name === "settings") return readSettings(head);
-
-  const parsed = parseJson(head);
-  if (Array.isArray(parsed)) {
-    const { records, whole } = soundRecords(name, parsed, new Set());
-    const value = records as Journal[ListName];
-    return { ...NOTHING, value, head, length: head.length, damagedTexts: whole ? [] : [head] };
+  if (head === null) {
+    // Parts with no head are a loss, unless they are known to be from a first save that was killed.
+    const missing = source.wasFilled ?? storedParts(name, source.allKeys ?? []).length > 0;
+    if (!missing) return NOTHING;
   }
-  if (v.is(splitHeadSchema, parsed)) return readParts(name, head, parsed, read);
-
-  // A broken head may have been the list of parts, and those still hold the records.
-  const parts = (allKeys ?? []).flatMap((key) => (key.startsWith(partPrefix(name)) ? [[key]] : []));
-  const rescued = await readParts(name, head, { parts }, read);
-  return {
-    ...rescued,
-    damagedTexts: [head, ...rescued.damagedTexts],
-    readFailed: rescued.readFailed || !allKeys,
-  };
+  if (name === "settings") {
+    if (typeof head === "string") return readSettings(head);
+    return { ...NOTHING, head, missing: head === null, readFailed: head === undefined };
+  }
+  const parsed = head && parseJson(head);
+  if (head && Array.isArray(parsed)) {
+    const { records, damagedText } = withoutRepeats(name, sift(name, head, parsed));
+    const damagedTexts = damagedText ? [damagedText] : [];
+    return {
+      ...NOTHING,
+      value: records as Journal[ListName],
+      head,
+      length: head.length,
+      damagedTexts,
+    };
+  }
+  if (!v.is(splitHeadSchema, parsed)) return recover(name, head, source);
+  return joined(name, head, await readListedParts(name, parsed, source.read));
 }

@@ -2,7 +2,7 @@ import type { Moment } from "../dates";
 import type { ProFeature } from "../pro/plans";
 import { type Journal, LIST_NAMES } from "../schema";
 import type { RefusalCode } from "./refusal-codes";
-import { type Fault, recordFault, settingsFault } from "../schema/checks";
+import { isSoundRecord, settingsFault } from "../schema/checks";
 
 export interface EditContext {
   now: Moment;
@@ -55,17 +55,27 @@ export function withoutRecord<Item extends { id: string }>(
   return list.filter((item) => item.id !== id);
 }
 
-function firstFault(journal: Journal, changes: Partial<Journal>): Fault | undefined {
-  for (const list of LIST_NAMES) {
-    const records = changes[list];
-    if (!records) continue;
-    const known = new Set<unknown>(journal[list]);
-    for (const record of records) {
-      const fault = known.has(record) ? undefined : recordFault(list, record);
-      if (fault) return fault;
-    }
+/** Most edits touch one record of thousands, so the ends that stayed are passed over first. */
+function newRecords(before: readonly unknown[], after: readonly unknown[]): unknown[] {
+  const shorter = Math.min(before.length, after.length);
+  let start = 0;
+  while (start < shorter && before[start] === after[start]) start++;
+  let oldEnd = before.length;
+  let newEnd = after.length;
+  while (oldEnd > start && newEnd > start && before[oldEnd - 1] === after[newEnd - 1]) {
+    oldEnd--;
+    newEnd--;
   }
-  return changes.settings && settingsFault(changes.settings);
+  const known = new Set(before.slice(start, oldEnd));
+  return after.slice(start, newEnd).filter((record) => !known.has(record));
+}
+
+function areSound(journal: Journal, changes: Partial<Journal>): boolean {
+  if (changes.settings && settingsFault(changes.settings)) return false;
+  return LIST_NAMES.every((list) => {
+    const added = changes[list] ? newRecords(journal[list], changes[list]) : [];
+    return added.every((record) => isSoundRecord(list, record));
+  });
 }
 
 /** Runs an edit and holds its new records to the schema, so that whatever is saved reads back. */
@@ -77,5 +87,5 @@ export function runEdit<Input>(
 ): EditResult {
   const result = edit(journal, input, context);
   if ("refused" in result) return result;
-  return firstFault(journal, result.changes) ? refuse("outsideLimits") : result;
+  return areSound(journal, result.changes) ? result : refuse("outsideLimits");
 }

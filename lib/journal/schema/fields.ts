@@ -12,6 +12,9 @@ export const TEXT_LIMITS = {
   prose: 50_000,
 } as const;
 
+/** The most that a journal may hold, and so a backup too. */
+export const LARGEST_JOURNAL_MB = 50;
+
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
 /** Unicode code points after trimming: the one measure that counters and the schema share. */
@@ -48,69 +51,88 @@ const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 type TextSchema = v.GenericSchema<string>;
 
-/** One check with no pipe, since a long journal runs these many thousand times at launch. */
-function textThat(holds: (text: string) => boolean, message: string): TextSchema {
-  return v.custom<string>((input) => typeof input === "string" && holds(input), message);
+/** What a field should have been. */
+export type Problem =
+  | { code: "missing" | "shape" | "list" | "id" | "flag" | "choice" | "score" }
+  | { code: "colour" | "time" | "date" | "timestamp" }
+  | { code: "text" | "requiredText"; max: number }
+  | { code: "wholeNumber"; min: number; max: number }
+  | { code: "count"; count: number };
+
+const problems = new Map<string, Problem>();
+
+/** Valibot reports only a message, so each check's message is the key to its problem. */
+function coded(problem: Problem): string {
+  const key = Object.values(problem).join();
+  problems.set(key, problem);
+  return key;
 }
 
-export const uuid = textThat((text) => UUID.test(text), "must be a UUID");
+export function problemCoded(message: string): Problem | undefined {
+  return problems.get(message);
+}
+
+/** One check with no pipe, since a long journal runs these many thousand times. */
+function textThat(holds: (text: string) => boolean, problem: Problem): TextSchema {
+  return v.custom<string>((input) => typeof input === "string" && holds(input), coded(problem));
+}
+
+export function isRecord(input: unknown): input is Record<string, unknown> {
+  return typeof input === "object" && input !== null && !Array.isArray(input);
+}
+
+export const uuid = textThat((text) => UUID.test(text), { code: "id" });
 
 /** Valibot's `record` alone would pass a list, and passes over a key such as "constructor". */
 function isKeyedById(input: unknown): boolean {
-  const isRecord = typeof input === "object" && input !== null && !Array.isArray(input);
-  return isRecord && Object.keys(input).every((key) => UUID.test(key));
+  return isRecord(input) && Object.keys(input).every((key) => UUID.test(key));
 }
 
 export function byId(figure: v.GenericSchema<number>): v.GenericSchema<Record<string, number>> {
   return v.pipe(
-    v.custom<Record<string, number>>(isKeyedById, "must be scores by area id"),
+    v.custom<Record<string, number>>(isKeyedById, coded({ code: "shape" })),
     v.record(v.string(), figure),
   );
 }
 
-export const colour = textThat(
-  (text) => /^#(?:[\da-f]{3}){1,2}$/i.test(text),
-  "must be a colour such as #1FA172",
-);
-export const clockTime = textThat((text) => CLOCK_ONLY.test(text), "must be a time such as 19:00");
-export const plainDate = textThat(
-  (text) => DATE_ONLY.test(text) && startsWithRealDate(text),
-  "must be a real date such as 2026-01-31",
-);
-export const timestamp = textThat(
-  (text) => TIMESTAMP.test(text) && startsWithRealDate(text),
-  "must be a real date and time such as 2026-01-31T19:00:00Z",
-);
+export const colour = textThat((text) => /^#(?:[\da-f]{3}){1,2}$/i.test(text), { code: "colour" });
+export const clockTime = textThat((text) => CLOCK_ONLY.test(text), { code: "time" });
+export const plainDate = textThat((text) => DATE_ONLY.test(text) && startsWithRealDate(text), {
+  code: "date",
+});
+export const timestamp = textThat((text) => TIMESTAMP.test(text) && startsWithRealDate(text), {
+  code: "timestamp",
+});
 
 export const doneFields = { doneAt: v.optional(timestamp), doneLocalDate: v.optional(plainDate) };
 
 export function textUpTo(limit: number): TextSchema {
-  return textThat((text) => fitsLimit(text, limit), `must be text of at most ${limit} characters`);
+  return textThat((text) => fitsLimit(text, limit), { code: "text", max: limit });
 }
 
 export function requiredText(limit: number): TextSchema {
-  return textThat(
-    (text) => hasText(text) && fitsLimit(text, limit),
-    `must be text of 1 to ${limit} characters`,
-  );
+  return textThat((text) => hasText(text) && fitsLimit(text, limit), {
+    code: "requiredText",
+    max: limit,
+  });
 }
 
 export function wholeNumber(min: number, max = Infinity): v.GenericSchema<number> {
   return v.custom<number>(
     (input) => typeof input === "number" && Number.isInteger(input) && input >= min && input <= max,
-    `must be a whole number ${max === Infinity ? `of ${min} or more` : `from ${min} to ${max}`}`,
+    coded({ code: "wholeNumber", min, max }),
   );
 }
 
 export const prose = textUpTo(TEXT_LIMITS.prose);
-export const flag = v.boolean("must be true or false");
+export const flag = v.boolean(coded({ code: "flag" }));
 export const score = v.custom<number>(
   (input) => typeof input === "number" && input >= 0 && input <= 10,
-  "must be a number from 0 to 10",
+  coded({ code: "score" }),
 );
 
 export function oneOf<const Options extends readonly (string | number)[]>(
   options: Options,
 ): v.PicklistSchema<Options, string> {
-  return v.picklist(options, `must be one of ${options.join(", ")}`);
+  return v.picklist(options, coded({ code: "choice" }));
 }
