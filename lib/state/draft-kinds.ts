@@ -13,7 +13,7 @@ import { closingReview } from "@/lib/journal/year/close-year";
 import { areaName } from "@/lib/language/names";
 
 import { hasUnreadRecords } from "./drafts/side-store";
-import { type Draft, openVersion, versionsOf } from "./drafts/versions";
+import { type Draft, openVersion } from "./drafts/versions";
 
 // Every draft that the app keeps. The keys are stored, so they never change.
 
@@ -175,13 +175,14 @@ export const DRAFTS = {
     key: "draft:unsaved-note",
     schema: uuid,
     words: () => "",
+    exists: ({ notes }) => !byId(notes, unsavedNoteId()),
     place: () => at(t`Note`, "/summary"),
   }),
   note: (id: string): Draft<string> =>
     text({
       key: `draft:note:${id}`,
       saved: ({ notes }) => byId(notes, id)?.text,
-      exists: ({ notes }) => !!byId(notes, id) || isUnsavedNote(id),
+      exists: ({ notes }) => !!byId(notes, id) || id === unsavedNoteId() || hasUnreadRecords(),
       place: () => at(t`Note`, `/summary/note/${id}`),
     }),
   review: () => text({ key: "draft:review", place: () => at(t`Review`, "/summary") }),
@@ -195,10 +196,8 @@ export const DRAFTS = {
     }),
 } satisfies Record<string, (...parts: never[]) => Draft>;
 
-/** Words begun over saved text belong to a note that had a record, and has been deleted. */
-function isUnsavedNote(id: string): boolean {
-  const wasSaved = versionsOf(DRAFTS.note(id)).some(({ over }) => over);
-  return !wasSaved && (openVersion(DRAFTS.unsavedNote())?.value === id || hasUnreadRecords());
+function unsavedNoteId(): string {
+  return openVersion(DRAFTS.unsavedNote())?.value ?? "";
 }
 
 /** Nothing for a key that a later release wrote. */
