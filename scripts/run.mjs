@@ -1,5 +1,6 @@
 // The steps that the npm scripts share. Uses only Node, since it runs before anything is installed.
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
 import { existsSync, readdirSync, statSync, utimesSync } from "node:fs";
 import { delimiter, resolve } from "node:path";
 
@@ -21,6 +22,29 @@ export function run(command, env = {}) {
     env: { ...process.env, ...env },
   });
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/**
+ * Runs command lines side by side, prints each one's output whole, and ends this process if any failed.
+ * @param {string[]} commands
+ */
+export async function runTogether(...commands) {
+  console.log(`\nSide by side:\n${commands.map((command) => `$ ${command}`).join("\n")}`);
+  const runs = commands.map(async (command) => {
+    const child = spawn(command, { shell: true, stdio: ["ignore", "pipe", "pipe"] });
+    let output = "";
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.setEncoding("utf8").on("data", (text) => (output += text));
+    }
+    const [status] = await once(child, "close");
+    console.log(`\n${status === 0 ? "Passed" : "FAILED"}: ${command}\n${output}`.trimEnd());
+    return status === 0 ? [] : [command];
+  });
+  const failed = (await Promise.all(runs)).flat();
+  if (failed.length === 0) return;
+  // A pipe may still be taking the output above, and exiting would cut it short.
+  await new Promise((done) => process.stdout.write(`\nFailed: ${failed.join("; ")}\n`, done));
+  process.exit(1);
 }
 
 /**

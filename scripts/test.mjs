@@ -1,9 +1,8 @@
 import { installBrowser } from "./browser.mjs";
-import { install, run } from "./run.mjs";
+import { install, run, runTogether } from "./run.mjs";
 
 install();
 installBrowser();
-run("npm run check");
-run("jest");
-run("npm run build:web");
+await runTogether("npm run check", "jest", "npm run build:web && npm run test:phones");
+// Alone, since only the browser's tests run on real time.
 run("playwright test");

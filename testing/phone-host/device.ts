@@ -52,8 +52,8 @@ export class Device {
   readonly problems: string[] = [];
   /** Decides the fate of each native call. */
   fault: (call: NativeCall) => CallFault | undefined = () => undefined;
-  /** Milliseconds of CPU that the app's JavaScript has used. */
-  cpuTime = 0;
+  /** Milliseconds of CPU that the app's JavaScript has used, and that its worklets have. */
+  readonly cpuTime = { main: 0, ui: 0 };
 
   constructor(readonly os: Os) {
     this.files.reset();

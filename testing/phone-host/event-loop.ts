@@ -11,6 +11,7 @@ interface Task {
   every?: number;
   /** JavaScript's own timers stop in the background, while native replies still arrive. */
   pauses?: boolean;
+  thread?: keyof Device["cpuTime"];
 }
 
 interface Owner {
@@ -31,13 +32,15 @@ export class EventLoop {
 
   constructor(private readonly owner: Owner) {}
 
-  later(run: () => unknown, delay = 0, options?: Pick<Task, "every" | "pauses">): number {
+  later(run: () => unknown, delay = 0, options?: Omit<Task, "run" | "at">): number {
     this.tasks.set(++this.lastId, { run, at: this.elapsed + Math.max(0, delay || 0), ...options });
     return this.lastId;
   }
 
-  nextFrame = (draw: (time: number) => void): number =>
-    this.later(() => draw(this.elapsed), FRAME_MS - (this.elapsed % FRAME_MS), { pauses: true });
+  nextFrame(draw: (time: number) => void, thread?: Task["thread"]): number {
+    const delay = FRAME_MS - (this.elapsed % FRAME_MS);
+    return this.later(() => draw(this.elapsed), delay, { pauses: true, thread });
+  }
 
   cancel = (id: number): void => void this.tasks.delete(id);
 
@@ -52,7 +55,7 @@ export class EventLoop {
       if (task.at > this.elapsed) standing = 0;
       if (standing > MOST_TASKS_AT_ONE_INSTANT) throw new Error("The app never comes to rest.");
       this.moveTo(task.at);
-      await this.perform(task.run);
+      await this.perform(task.run, task.thread);
     }
     this.moveTo(end);
   }
@@ -76,12 +79,12 @@ export class EventLoop {
     this.elapsed = time;
   }
 
-  private async perform(run: () => unknown): Promise<void> {
+  private async perform(run: () => unknown, thread: Task["thread"] = "main"): Promise<void> {
     const before = process.cpuUsage();
     this.owner.guard(run);
     await microtasksDone();
     const { user, system } = process.cpuUsage(before);
-    this.owner.device.cpuTime += (user + system) / 1000;
+    this.owner.device.cpuTime[thread] += (user + system) / 1000;
     await this.owner.afterTask();
   }
 }

@@ -31,7 +31,7 @@ export function installGlobals(app: RunningApp): void {
       loop.later(() => run(...args), delay, { pauses: true }),
     setInterval: (run: Callback, delay?: number) =>
       loop.later(run, delay, { every: delay || 1, pauses: true }),
-    requestAnimationFrame: loop.nextFrame,
+    requestAnimationFrame: (draw: Callback) => loop.nextFrame(draw),
     clearTimeout: loop.cancel,
     clearInterval: loop.cancel,
     cancelAnimationFrame: loop.cancel,

@@ -85,7 +85,7 @@ export class Locator {
       }
       await this.screen.wait(RETRY_MS);
     }
-    throw new Error(`${this.description} ${this.obstacle(at)}.`);
+    throw new Error(`"${this.name()}" ${this.obstacle(at)}.`);
   }
 
   /** Pages down a list until it has drawn this. */

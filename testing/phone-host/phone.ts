@@ -56,10 +56,10 @@ export class Phone extends Screen {
   }
 
   /** Starts the app on what is stored, by a link if there is a path. A running app is killed. */
-  async launch(path?: string, settle = LAUNCH_MS): Promise<void> {
+  async launch(path?: string, settle = LAUNCH_MS, until?: () => boolean): Promise<void> {
     if (this.running) this.kill();
     this.running = new RunningApp(this, this.layOut, path ? linkTo(this, path) : null);
-    await this.wait(settle);
+    await this.wait(settle, until);
   }
 
   /** Ends the app with no warning, and clears the faults of its storage and files. */

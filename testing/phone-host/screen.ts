@@ -26,6 +26,7 @@ export interface TouchOptions {
 const SETTLE_MS = 700;
 /** How far a dragging finger moves in a frame. */
 const STRIDE = 6;
+const CONTROLS = /^(button|link|tab|radio|checkbox|switch|slider|textbox)$/;
 
 /** What a user can see and do on the phone's screen. */
 export abstract class Screen extends Device {
@@ -54,6 +55,12 @@ export abstract class Screen extends Device {
 
   testId(id: string): Locator {
     return this.locate(`test id "${id}"`, ({ props }) => props.testID === id, shownViews);
+  }
+
+  /** Everything that a user can operate. */
+  controls(): Locator {
+    const fits = (view: View): boolean => CONTROLS.test(roleOf(view, this.app.tree) ?? "");
+    return this.locate("control", fits, spokenViews);
   }
 
   button = (name: Name): Locator => this.role("button", name);

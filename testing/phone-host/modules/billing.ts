@@ -1,5 +1,5 @@
-import { FakeAppStore, FakeGooglePlay } from "../../phone-stores";
-import { keptOnDevice } from "../device";
+import { FakeAppStore, FakeGooglePlay, playPurchase } from "../../phone-stores";
+import { type Device, keptOnDevice } from "../device";
 import type { StandIn } from "../stand-in";
 
 /** `linked` is false for a build that lacks the billing module. */
@@ -8,6 +8,12 @@ export const storesOf = keptOnDevice(() => ({
   google: new FakeGooglePlay(),
   linked: true,
 }));
+
+/** The user's store account has bought Pro. */
+export function ownPro(device: Device): void {
+  storesOf(device).apple.latest = "verified";
+  storesOf(device).google.held = [{ ...playPurchase(1), acknowledged: true }];
+}
 
 function methods<Store>(store: Store, ...names: (keyof Store)[]): object {
   return Object.fromEntries(

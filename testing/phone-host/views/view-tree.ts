@@ -52,10 +52,13 @@ export class ViewTree {
 
   /** The view, then its ancestors as far as its window: a modal or the root. */
   lineage({ tag }: View): View[] {
-    const place = this.placeOf(tag);
-    if (!place) return [];
-    const { view, parent } = place;
-    return parent && !isModal(view) ? [view, ...this.lineage(parent)] : [view];
+    const views: View[] = [];
+    let view = this.find(tag);
+    while (view) {
+      views.push(view);
+      view = isModal(view) ? undefined : this.placeOf(view.tag)?.parent;
+    }
+    return views;
   }
 
   /** The window that takes touches. */
@@ -82,16 +85,17 @@ export class ViewTree {
     return box;
   }
 
-  /** The view that a finger at this point of the window lands on. */
+  /** The view that a finger lands on at this point of `view`, which is the window at first. */
   hitTest(point: Point, view = this.front): View | undefined {
     const { pointerEvents, overflow } = view.props;
-    const inside = contains(this.boxOf(view), point);
+    const inside = contains({ ...this.frameOf(view), x: 0, y: 0 }, point);
     const clips = overflow === "hidden" || isScroller(view);
     if (pointerEvents === "none" || (clips && !inside)) return undefined;
     const layer = ({ props }: View): number => Number(props.zIndex ?? 0);
     const children = pointerEvents === "box-only" ? [] : drawnChildren(view);
     for (const child of children.sort((a, b) => layer(a) - layer(b)).reverse()) {
-      const hit = this.hitTest(point, child);
+      const [{ x, y }, scrolled] = [this.frameOf(child), this.offsetOf(view)];
+      const hit = this.hitTest({ x: point.x + scrolled.x - x, y: point.y + scrolled.y - y }, child);
       if (hit) return hit;
     }
     return inside && pointerEvents !== "box-none" ? view : undefined;

@@ -35,7 +35,7 @@ export class UiRuntime {
       __RUNTIME_KIND: UI_RUNTIME_KIND,
       __RUNTIME_NAME: "UI",
       __workletsModuleProxy: this.worklets(realm),
-      __nativeRequestAnimationFrame: loop.nextFrame,
+      __nativeRequestAnimationFrame: (draw: Work) => loop.nextFrame(draw, "ui"),
       performance: { now: () => loop.elapsed },
       _getAnimationTimestamp: () => loop.elapsed,
       _toString: String,
@@ -103,9 +103,10 @@ export class UiRuntime {
   }
 
   private schedule(work: () => unknown): void {
-    this.app.loop.later(() => {
+    const run = (): void => {
       work();
       (this.realm.__callMicrotasks as Work | undefined)?.();
-    });
+    };
+    this.app.loop.later(run, 0, { thread: "ui" });
   }
 }
