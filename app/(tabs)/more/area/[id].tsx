@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AreaPage } from "@/components/area-story/area-page";
+
+export default function AreaRoute(): ReactElement {
+  return <AreaPage tab="more" id={useLocalSearchParams<{ id: string }>().id} />;
+}
