@@ -17,7 +17,7 @@ const REFUSALS: Record<RefusalCode, MessageDescriptor> = {
   wheelFull: msg`Your wheel has ${maxAreas} areas. Deactivate one to add another.`,
   areaUnavailable: msg`That area is already on the wheel, or has been deleted.`,
   nameUnusable: msg`Give the area a name that no other area has.`,
-  valuesFull: msg`You can hold ${maxValues} values at once. Let one go to choose another.`,
+  valuesFull: msg`You can choose up to ${maxValues} values. Let one go to choose another.`,
   wordTaken: msg`That is already one of the words.`,
   valueLetGo: msg`Choose this value again to write about it.`,
   goalGone: msg`This goal has been deleted.`,
