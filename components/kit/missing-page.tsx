@@ -16,18 +16,16 @@ const HOMES = {
 
 interface MissingPageProps {
   /** Such as "This goal isn't here". */
-  title?: string;
+  title: string;
   home: keyof typeof HOMES;
-  what?: string;
-  homeLabel?: string;
 }
 
 /** Where an unknown link, or the link of a deleted record, lands. */
-export function MissingPage({ title, what, home }: MissingPageProps): ReactElement {
+export function MissingPage({ title, home }: MissingPageProps): ReactElement {
   return (
     <Page title={t`Not found`}>
       <EmptyState
-        title={title ?? `This ${what} isn't here`}
+        title={title}
         message={t`It may have been deleted, or the link may be incomplete. The rest of your journal is as you left it.`}
       >
         <ActionButton label={i18n._(HOMES[home])} onPress={() => router.dismissTo(home)} />

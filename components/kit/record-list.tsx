@@ -24,7 +24,6 @@ interface FewRecordsProps<Item> extends RecordsProps<Item> {
   total?: number;
   /** In place of "See all 9", where that page has more than this list. */
   allLabel?: string;
-  besides?: string;
   /** The most rows to show. Keep it small, so that a tab opens as quickly in year ten as ever. */
   few?: number;
 }

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from "react";
 
 import { fitsLimit, hasText, TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import type { Outcome } from "@/lib/state/apply";
-import { draftAt } from "@/lib/state/draft-kinds";
 import { useDraft } from "@/lib/state/drafts/use-draft";
 import type { Draft } from "@/lib/state/drafts/versions";
 
@@ -17,7 +16,7 @@ interface TextSheetProps {
   title: string;
   label: string;
   /** Keeps the text if the sheet is closed without saving. */
-  draft: Draft<string> | string;
+  draft: Draft<string>;
   initial?: string;
   /** Makes the text required, and Enter saves it. Without a limit it is prose, and may be left empty. */
   limit?: number;
@@ -29,13 +28,11 @@ interface TextSheetProps {
   children?: ReactNode;
 }
 
-export async function discardText(_draft: string): Promise<void> {}
-
 /** A sheet that asks for one piece of text. */
 export function TextSheet({
   title,
   label,
-  draft: given,
+  draft,
   initial = "",
   limit,
   errorFor,
@@ -43,7 +40,6 @@ export function TextSheet({
   onClose,
   children,
 }: TextSheetProps): ReactElement {
-  const draft = typeof given === "string" ? (draftAt(`draft:${given}`) as Draft<string>) : given;
   const { value: text, change: setText, save: saveText } = useDraft(draft, initial);
   const isProse = limit === undefined;
   const error = errorFor?.(text);

@@ -16,6 +16,7 @@ import { haptic } from "@/lib/device/haptics";
 
 import { MainTabs } from "./main-tabs";
 import { Scene, Scenes } from "./scenes";
+import { TabShown } from "./screen-stack-content";
 
 interface TabSwitchProps {
   /** The tabs that have been visited. */
@@ -55,7 +56,7 @@ export function TabSwitch({ scenes, current, onOpen, onRewind }: TabSwitchProps)
         <Scenes>
           {scenes.map(({ key, name, content }) => (
             <Scene key={key} shown={name === shown}>
-              {content}
+              <TabShown value={name === shown}>{content}</TabShown>
             </Scene>
           ))}
         </Scenes>

@@ -7,8 +7,6 @@ import { createPrompt } from "./prompts";
 
 const PAYWALL = createPrompt<{ feature?: ProFeature }>({ isScreen: true });
 
-export const usePaywallWait = { getState: () => ({ release: PAYWALL.current() }) };
-
 /** Tells, when the paywall closes, if Pro was bought. While one is open, a second call says no. */
 export async function showPaywall(feature?: ProFeature): Promise<boolean> {
   if (PAYWALL.current()) return false;

@@ -106,8 +106,6 @@ export function closeDialogs(): void {
   for (const { close } of [...usePrompts.getState().dialogs].reverse()) close();
 }
 
-export const closeModals = closeDialogs;
-
 /** The sheet in which prompts must be drawn, since it would cover them. */
 export function topSheet(prompts: Prompts): string | undefined {
   if (isWaitingOnScreen(prompts)) return undefined;

@@ -4,8 +4,8 @@ import { watchReducedMotion } from "@/lib/device/motion";
 import { watchPresence } from "@/lib/device/presence";
 import { localDateAt } from "@/lib/journal/dates";
 
+import { saveAllNow } from "./drafts/saving";
 import { watchDrafts } from "./drafts/upkeep";
-import { saveAllNow } from "./paced-saves";
 
 const useSurroundings = create(() => ({ today: localDateAt(new Date()), reducedMotion: false }));
 

@@ -1,1 +1,0 @@
-export { useSideStore } from "./drafts/side-store";
