@@ -1,26 +1,44 @@
+import type { Phone } from "../phone";
 import type { RunningApp } from "../running-app";
 import type { StandIn } from "../stand-in";
 import { shownViews } from "../views/accessibility";
 
+interface Picker {
+  startsAt: number;
+  answer: (picked: object) => void;
+}
+
+const openDialogs = new WeakMap<RunningApp, Picker>();
+
 /** Android's picker is a system dialog, and iOS's is a view of the app's. */
-const openDialogs = new WeakMap<RunningApp, (picked: object) => void>();
+function openPicker(app: RunningApp): Picker | undefined {
+  const view = shownViews(app.tree).find(({ kind }) => kind === "RNDateTimePicker");
+  if (!view) return openDialogs.get(app);
+  const answer = (picked: object): void => app.fabric.send(view, "topChange", picked);
+  return { startsAt: Number(view.props.date), answer };
+}
+
+/** What the open picker shows, or nothing if none is open. */
+export function openPickerDate({ app }: Phone): Date | undefined {
+  const picker = openPicker(app);
+  return picker && new Date(picker.startsAt);
+}
 
 export function answerPicker(app: RunningApp, when: Date): void {
-  const picked = { timestamp: when.getTime(), utcOffset: -when.getTimezoneOffset() };
-  const view = shownViews(app.tree).find(({ kind }) => kind === "RNDateTimePicker");
-  const answer = openDialogs.get(app);
+  const picker = openPicker(app);
+  if (!picker) throw new Error("No picker is open.");
   openDialogs.delete(app);
-  if (view) app.fabric.send(view, "topChange", picked);
-  else if (answer) answer(picked);
-  else throw new Error("No picker is open.");
+  picker.answer({ timestamp: when.getTime(), utcOffset: -when.getTimezoneOffset() });
 }
 
 export const datePicker: StandIn = (app) => {
   const dialog = (action: string): object => ({
-    open: async () => ({
-      action,
-      ...(await new Promise<object>((answer) => openDialogs.set(app, answer))),
-    }),
+    async open({ value }: { value: number }) {
+      const picked = await new Promise<object>((answer) =>
+        openDialogs.set(app, { startsAt: value, answer }),
+      );
+      return { action, ...picked };
+    },
     dismiss: async () => openDialogs.delete(app),
   });
   return {

@@ -9,6 +9,14 @@ type Measured = (...figures: number[]) => void;
 
 const PRIORITY = { default: 0, discrete: 1, continuous: 2, idle: 3 };
 const DISCRETE = /^top(Touch(Start|End|Cancel)|Change|Focus|Blur|SubmitEditing)$/;
+/** They draw a ripple, or put a control back to its props, which are all that the host shows. */
+const UNSEEN_COMMANDS = [
+  "hotspotUpdate",
+  "setPressed",
+  "setTextAndSelection",
+  "setValue",
+  "setNativeValue",
+];
 
 function cloned(view: View, children: View[], changes?: Props): View {
   return { ...view, children, props: changes ? { ...view.props, ...changes } : view.props };
@@ -67,8 +75,7 @@ export class Fabric {
     else if (command === "blur") app.keyboard.blur(view);
     else if (command === "scrollTo") scrollTo(app, view, { x: Number(x), y: Number(y) });
     else if (command === "scrollToEnd") scrollTo(app, view, { x: Infinity, y: Infinity });
-    // These put a control back to its props, which is all that the host ever shows.
-    else if (!["setTextAndSelection", "setValue", "setNativeValue"].includes(command)) {
+    else if (!UNSEEN_COMMANDS.includes(command)) {
       app.report(`The command ${command} of ${view.kind} has no stand-in.`);
     }
   }
