@@ -44,7 +44,7 @@ test("a reflection survives a reload unsaved, and is then saved, edited and dele
   // An intensity that is pressed again is taken back.
   await page.getByRole("radio", { name: /^2/ }).click({ clickCount: 2 });
   await app.press("Save");
-  await expect(app.text("Body check-in skipped")).toBeVisible();
+  await expect(app.text("In your body: skipped")).toBeVisible();
   await app.expectAccessible();
 
   await app.press("Edit the reflection of 6 Jan 2027");

@@ -46,7 +46,7 @@ export function BreathingScreen(): ReactElement {
           <CycleStepper cycles={cycles} onChange={setCycles} />
           <ToggleRow
             title={t`Feel each phase`}
-            hint={t`A light tap from your phone, so that your eyes can close`}
+            hint={t`A light tap, so that your eyes can close`}
             value={withHaptics}
             onChange={(on) => {
               if (on) haptic("tick");

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import * as v from "valibot";
 
 import { SegmentBar } from "@/components/compass/segment-bar";
@@ -39,6 +40,7 @@ interface SessionProps {
 export function BreathingSession({ cycles, withHaptics, onEnd }: SessionProps): ReactElement {
   const column = usePageColumn(false);
   const { pageWidth, height } = useWindowShape();
+  const paddingBottom = GAPS.inset + useSafeAreaInsets().bottom;
   const totalMs = cycles * CYCLE_MS;
   const { elapsed, origin, toggle } = useSessionClock(totalMs);
   const [shownBefore] = useState(() => readFact(SHOWN_IDS) ?? []);
@@ -67,12 +69,13 @@ export function BreathingSession({ cycles, withHaptics, onEnd }: SessionProps): 
       label={finished ? t`Done` : paused ? t`Resume` : t`Pause`}
       tone={paused ? "solid" : "tinted"}
       doubleTap="once"
-      fill
       onPress={finished ? onEnd : toggle}
     />
   );
   return (
-    <PageFrame buttons={button}>
+    <PageFrame
+      buttons={<Column style={[column, { paddingTop: GAPS.row, paddingBottom }]}>{button}</Column>}
+    >
       <Row style={[column, styles.top]}>
         <SegmentBar
           done={current}

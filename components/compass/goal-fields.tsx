@@ -44,7 +44,7 @@ export function TargetDateField({
         onClear={clear}
       />
       {query ? (
-        <Panel featured>
+        <Panel>
           <AppText role="alert" ink="strong">
             {query}
           </AppText>
@@ -54,7 +54,7 @@ export function TargetDateField({
                 one: "Make it a #-year goal",
                 other: "Make it a #-year goal",
               })}
-              tone="outline"
+              tone="tinted"
               doubleTap="once"
               onPress={() => onHorizon(years)}
             />

@@ -36,10 +36,10 @@ export function cuesInTurn(
   const shown = new Set(shownIds);
   const isNew = ({ id }: Cue): boolean => !shown.has(id);
   const byId = new Map([...values, ...affirmations].map((cue) => [cue.id, cue]));
-  return [
-    ...alternating(values.filter(isNew), affirmations.filter(isNew)),
-    ...shownIds.flatMap((id) => byId.get(id) ?? []),
-  ];
+  const again = shownIds.flatMap((id) => byId.get(id) ?? []);
+  const [first, second] =
+    again.at(-1)?.kind === "value" ? [affirmations, values] : [values, affirmations];
+  return [...alternating(first.filter(isNew), second.filter(isNew)), ...again];
 }
 
 /** The ids that have had a turn once `cycles` of a session are over. Any that is gone drops out. */

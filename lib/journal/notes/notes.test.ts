@@ -2,7 +2,8 @@ import fc from "fast-check";
 
 import { edited, NEW_JOURNAL, testId } from "@/testing/journals";
 
-import { notesInOrder, openingOf, writeNote } from "./notes";
+import { listNotes, wasEditedLater, writeNote } from "./notes";
+import { shortLine } from "./short-line";
 
 const id = testId(1);
 
@@ -17,20 +18,33 @@ test("only a change to its text brings a note to the top", () => {
   const first = edited(NEW_JOURNAL, writeNote, { id, text: "First" }, "2026-01-01");
   const both = edited(first, writeNote, { id: testId(2), text: "Second" }, "2026-02-01");
   expect(edited(both, writeNote, { id, text: "First" }).notes).toBe(both.notes);
-  expect(notesInOrder(edited(both, writeNote, { id, text: "First!" }).notes)).toMatchObject([
+  expect(listNotes(edited(both, writeNote, { id, text: "First!" })).items).toMatchObject([
     { text: "First!", createdAt: "2026-01-01T12:00:00.000Z" },
     { text: "Second" },
   ]);
 });
 
-test("an opening is one short line that ends at a word", () => {
-  expect(openingOf("\n Rain\n\nall day ")).toBe("Rain all day");
-  expect(openingOf("A long walk. ".repeat(9))).toBe(`${"A long walk. ".repeat(5)}A…`);
+test("a note keeps the day on which it was begun, and a moment its value", () => {
+  const begun = edited(
+    NEW_JOURNAL,
+    writeNote,
+    { id, text: "Late", valueId: testId(2) },
+    "2026-12-31",
+  );
+  const [later] = edited(begun, writeNote, { id, text: "Later" }, "2027-01-02").notes;
+  expect(later).toMatchObject({ localDate: "2026-12-31", valueId: testId(2) });
+  expect([begun.notes[0], later].map(wasEditedLater)).toEqual([false, true]);
+});
+
+test("a short line ends at a word, and never inside a flag", () => {
+  expect(shortLine("\n Rain\n\nall day ", 71)).toBe("Rain all day");
+  expect(shortLine("A long walk. ".repeat(9), 71)).toBe(`${"A long walk. ".repeat(5)}A…`);
+  expect(shortLine(`a${"🇵🇱".repeat(9)}`, 8)).toBe("a🇵🇱…");
   fc.assert(
     fc.property(fc.string({ unit: "grapheme", maxLength: 200, size: "max" }), (text) => {
-      const opening = openingOf(text);
-      expect([...opening].length).toBeLessThanOrEqual(71);
-      expect(opening).not.toMatch(/\p{Surrogate}/u);
+      const line = shortLine(text, 71);
+      expect([...line].length).toBeLessThanOrEqual(71);
+      expect(line).not.toMatch(/\p{Surrogate}/u);
     }),
   );
 });

@@ -1,7 +1,8 @@
+import { bodyText } from "@/lib/language/reflection";
 import { contextOn, edited, NEW_JOURNAL, threeYears } from "@/testing/journals";
 
 import { addReflection, reviseReflection } from "./edits";
-import { BLANK_REFLECTION, checkInText, formOf, toggleSpot } from "./form";
+import { BLANK_REFLECTION, formOf, toggleSpot } from "./form";
 import { latestAssessment } from "../assessment/lookups";
 import { DEFAULT_AREAS } from "../schema/blank";
 
@@ -12,25 +13,25 @@ const add = (journal, form) =>
 test("a reflection links to the latest assessment, and needs none", () => {
   const journal = threeYears();
   expect(add(journal, { toChange: "Sleep" }).reflections.at(-1).assessmentId).toBe(
-    latestAssessment(journal).id,
+    latestAssessment(journal, "2027-01-06").id,
   );
   expect(add(NEW_JOURNAL, { toChange: "Sleep" }).reflections[0].assessmentId).toBeUndefined();
 });
 
-test("a check-in that was left alone is skipped, until it is filled in later", () => {
+test("In your body that was left alone is skipped, until it is filled in later", () => {
   const journal = add(NEW_JOURNAL, { goingWell: "Walks" });
   const [skipped] = journal.reflections;
   expect(skipped).toMatchObject({ intensity: 3, checkInSkipped: true });
-  expect(checkInText(skipped)).toBe("Body check-in skipped");
+  expect(bodyText(skipped)).toBe("In your body: skipped");
 
-  const form = { ...formOf(skipped), bodySpots: ["chest", "head"], feeling: "calm" };
+  const form = { ...formOf(skipped), bodySpots: ["chest", "head"], feeling: "Calm" };
   const [revised] = edited(
     journal,
     reviseReflection,
     { id: skipped.id, form },
     "2027-03-01",
   ).reflections;
-  expect(checkInText(revised)).toBe("Calm · chest and head · intensity 3 of 5");
+  expect(bodyText(revised)).toBe("Calm · Chest, Head · Intensity 3 of 5");
   expect(revised.localDate).toBe("2027-01-06");
 });
 
