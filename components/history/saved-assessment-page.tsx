@@ -25,7 +25,7 @@ import { ageText, dateText } from "@/lib/language/dates";
 import { averageText } from "@/lib/language/figures";
 import { assessmentDate, methodName } from "@/lib/language/history";
 import { areaName, asHeading, isolated } from "@/lib/language/names";
-import { useJournal } from "@/lib/state/journal-store";
+import { useAllows, useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
 import { type HomeTab, openCompare, openCorrection } from "./assessment-actions";
@@ -47,6 +47,7 @@ export function SavedAssessmentPage({
   const assessments = useJournal((journal) => journal.assessments);
   const reflections = useJournal((journal) => journal.reflections);
   const answers = useJournal((journal) => journal.questionAnswers);
+  const mayCompare = useAllows("compare");
   const today = useToday();
   const age = isAhead(assessment, today)
     ? t`Dated ahead`
@@ -78,12 +79,15 @@ export function SavedAssessmentPage({
               {canCompare(upToLatest({ assessments }, today), assessment) && (
                 <ActionButton
                   label={t`Compare`}
+                  icon={mayCompare ? undefined : "lock"}
+                  tone={mayCompare ? "solid" : "tinted"}
                   fill
                   onPress={() => openCompare(tab, { from: assessment.id })}
                 />
               )}
               <ActionButton
                 label={t({ message: "Correct", context: "verb: change a saved assessment" })}
+                icon="pencil"
                 tone="tinted"
                 fill
                 onPress={() => openCorrection(tab, assessment.id)}

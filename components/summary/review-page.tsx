@@ -100,12 +100,14 @@ function ReviewWords({ review }: { review: Review }): ReactElement | null {
   if (written.length === 0) return null;
   return (
     <Panel featured>
-      {written.map(({ label, text }) => (
-        <Column key={label} gap="tight">
-          <AppText kind="caps">{label}</AppText>
-          <UserText>{text}</UserText>
-        </Column>
-      ))}
+      <Column gap="inset">
+        {written.map(({ label, text }) => (
+          <Column key={label} gap="tight">
+            <AppText kind="caps">{label}</AppText>
+            <UserText>{text}</UserText>
+          </Column>
+        ))}
+      </Column>
     </Panel>
   );
 }
@@ -116,7 +118,7 @@ function KeptWheel({ wheel }: { wheel: ReviewWheel }): ReactElement | null {
   const { pageWidth } = useWindowShape();
   if (wheel.state === "none") return null;
   if (wheel.state === "locked") {
-    const message = t`This review's scores are from an earlier assessment. They are kept safe.`;
+    const message = t`This review's scores are not from your latest assessment. They are kept safe.`;
     return (
       <ProLock feature="history" title={t`An earlier wheel is part of Pro`} message={message} />
     );

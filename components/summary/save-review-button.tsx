@@ -8,12 +8,12 @@ import { Column, Row } from "@/components/kit/flow";
 import { Section } from "@/components/kit/panel";
 import { TextSheet } from "@/components/kit/text-sheet";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
-import { saveReview } from "@/lib/journal/reviews/reviews";
+import { saveReview, wheelWillLock } from "@/lib/journal/reviews/reviews";
 import { todaysSnapshot } from "@/lib/journal/reviews/snapshot";
 import { dateText } from "@/lib/language/dates";
 import { apply, type Outcome } from "@/lib/state/apply";
 import { DRAFTS } from "@/lib/state/draft-kinds";
-import { useAllows, useJournal } from "@/lib/state/journal-store";
+import { currentJournal, useJournal } from "@/lib/state/journal-store";
 import { showMessage } from "@/lib/state/prompts";
 import { useToday } from "@/lib/state/surroundings";
 
@@ -21,7 +21,11 @@ async function save(comment: string): Promise<Outcome> {
   const outcome = await apply(saveReview, comment);
   const onPress = (): void =>
     router.navigate(`/summary/review/${outcome.id}`, { withAnchor: true });
-  if (outcome.saved) showMessage(t`Review saved.`, { label: t`Open`, onPress });
+  // The keyboard may have hidden the sheet's own word about Pro.
+  const text = wheelWillLock(currentJournal())
+    ? t`Review saved. Its wheel will need Pro once you have a newer one.`
+    : t`Review saved.`;
+  if (outcome.saved) showMessage(text, { label: t`Open`, onPress });
   return outcome;
 }
 
@@ -33,7 +37,7 @@ export function SaveReviewButton(): ReactElement {
       {open && (
         <TextSheet
           title={t`Today's review`}
-          label={t`What do you want to remember about this time?`}
+          label={t`What do you want to remember?`}
           draft={DRAFTS.review()}
           onSave={save}
           onClose={() => setOpen(false)}
@@ -48,7 +52,6 @@ export function SaveReviewButton(): ReactElement {
 function WhatIsKept(): ReactElement {
   const journal = useJournal((whole) => whole);
   const { areas, assessedOn, goals, values } = todaysSnapshot(journal, useToday()).frozen;
-  const willLock = !useAllows("history") && areas.length > 0;
   const date = assessedOn && dateText(assessedOn);
   const [goalCount, valueCount] = [goals.length, values.length];
   return (
@@ -73,9 +76,9 @@ function WhatIsKept(): ReactElement {
           </AppText>
         </Column>
       </Row>
-      {willLock && (
+      {wheelWillLock(journal) && (
         <AppText kind="hint">
-          {t`Once you rate again, seeing this review's wheel will need Pro. Your words, goals and values stay free to read.`}
+          {t`Once you have a newer assessment, seeing this review's wheel will need Pro. Your words, goals and values stay free to read.`}
         </AppText>
       )}
     </Section>

@@ -25,6 +25,8 @@ import { MonthSheet } from "./month-sheet";
 export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement {
   const [opened, setOpened] = useState<number>();
   const months = monthFigures(figures);
+  const today = useToday();
+  const hasGap = months.some((month) => (dayToAdd(month, today) ?? today) < today);
   const shown = months.find(({ month, assessments }) => month === opened && assessments.length > 0);
   return (
     <Section title={t`Month by month`}>
@@ -33,9 +35,14 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
           <MonthCell key={month.month} month={month} onOpen={() => setOpened(month.month)} />
         ))}
       </Row>
+      {hasGap && <AppText kind="hint">{t`Add an earlier wheel to any month marked +.`}</AppText>}
       {shown && <MonthSheet month={shown} onClose={() => setOpened(undefined)} />}
     </Section>
   );
+}
+
+function dayToAdd({ assessments, firstDay }: MonthFigures, today: string): string | undefined {
+  return assessments.length === 0 ? dayToAddIn(monthNumber(firstDay), today) : undefined;
 }
 
 function MonthCell({ month, onOpen }: { month: MonthFigures; onOpen: () => void }): ReactElement {
@@ -51,7 +58,7 @@ function MonthCell({ month, onOpen }: { month: MonthFigures; onOpen: () => void 
       </Tap>
     );
   }
-  const day = dayToAddIn(monthNumber(month.firstDay), today);
+  const day = dayToAdd(month, today);
   if (!day) {
     return (
       <View accessible role="group" aria-label={label} style={cell}>

@@ -50,24 +50,29 @@ export function describeChart(shown: readonly AreaLine[]): string {
 /** What goes with an assessment and what stays, naming only what it has. */
 export function deletionWarning(effects: DeletionEffects): string {
   const { reviewsKeepingWheel: keeping, reviewsLosingWheel: losing } = effects;
-  return [
+  const own = [
     effects.answersGo
       ? t`Its scores and answers will be gone for good.`
       : t`Its scores will be gone for good.`,
     effects.lineGoes && t`Its line for the month goes too.`,
     effects.focusGoes && t`Its focus goes too.`,
     effects.reflectionsStay && t`Your reflections stay.`,
+  ];
+  const reviews = [
     keeping > 0 &&
       plural(keeping, {
         one: "# saved review keeps its own copy of this wheel.",
         other: "# saved reviews keep their own copies of this wheel.",
       }),
+    effects.keptWheelLocks && t`Seeing it there will need Pro.`,
     losing > 0 &&
       plural(losing, {
         one: "# saved review will lose its wheel, and keep its words.",
         other: "# saved reviews will lose their wheel, and keep their words.",
       }),
-  ]
-    .filter(Boolean)
-    .join(" ");
+  ];
+  return [own, reviews]
+    .map((sentences) => sentences.filter(Boolean).join(" "))
+    .join("\n\n")
+    .trim();
 }

@@ -80,6 +80,7 @@ export function reviewGoalText(
   { frozen }: Review,
   { doneSteps = 0, steps, metOn }: ReviewGoal,
 ): string | undefined {
-  if (frozen?.covers === "year") return yearProgressText(doneSteps, metOn);
+  if (frozen?.covers === "year")
+    return yearProgressText(doneSteps, metOn) || t`No steps done that year`;
   return steps ? progressText(doneSteps, steps) : undefined;
 }

@@ -10,18 +10,20 @@ import type { Journal } from "@/lib/journal/schema";
 
 import { currentJournal } from "./journal-store";
 import { requirePro } from "./pro-gate";
-import { showMessage } from "./prompts";
+import { dismissMessage, showMessage } from "./prompts";
 
 /** One export at a time: Android throws on a second share sheet. */
 export const usePdfExport = create(() => ({ busy: false }));
 
 async function exportPdf(write: (journal: Journal, today: string) => PdfDocument): Promise<void> {
   if (!(await requirePro("pdf")) || usePdfExport.getState().busy) return;
+  const failure = t`Couldn't export the PDF. Check that this device has free space, then try again.`;
+  dismissMessage(failure);
   usePdfExport.setState({ busy: true });
   try {
     await printDocument(write(currentJournal(), localDateAt(new Date())));
   } catch {
-    showMessage(t`Couldn't export the PDF. Check that this device has free space, then try again.`);
+    showMessage(failure);
   } finally {
     usePdfExport.setState({ busy: false });
   }

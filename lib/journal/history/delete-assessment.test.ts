@@ -50,14 +50,15 @@ test("the question names what goes and what reviews keep, and nothing that is no
   const journal = edited({ ...sample, assessments: [full], reviews: [] }, saveReview, "");
   const [review] = journal.reviews;
   const reviews = [review, review, { ...review, frozen: undefined }];
-  expect(deletionWarning(deletionEffects({ ...journal, reviews }, full)).split(/(?<=\.) /)).toEqual(
-    [
-      "Its scores and answers will be gone for good.",
-      "Its line for the month goes too.",
-      "Its focus goes too.",
-      "Your reflections stay.",
-      "2 saved reviews keep their own copies of this wheel.",
-      "1 saved review will lose its wheel, and keep its words.",
-    ],
-  );
+  expect(
+    deletionWarning(deletionEffects({ ...journal, reviews }, full)).split(/(?<=\.)\s+/),
+  ).toEqual([
+    "Its scores and answers will be gone for good.",
+    "Its line for the month goes too.",
+    "Its focus goes too.",
+    "Your reflections stay.",
+    "2 saved reviews keep their own copies of this wheel.",
+    "Seeing it there will need Pro.",
+    "1 saved review will lose its wheel, and keep its words.",
+  ]);
 });

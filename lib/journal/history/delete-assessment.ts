@@ -1,5 +1,6 @@
 import { isAhead, mayOpenAssessment } from "../assessment/lookups";
 import { type Edit, needsPro, NO_CHANGE, withoutRecord } from "../edits/edit";
+import { allows } from "../pro/plans";
 import type { Assessment, Journal } from "../schema";
 import { reflectionsWith } from "./reflections";
 import { hasText } from "../schema/fields";
@@ -16,6 +17,8 @@ export interface DeletionEffects {
   focusGoes: boolean;
   reflectionsStay: boolean;
   reviewsKeepingWheel: number;
+  /** Without Pro, a review shows only the latest assessment's wheel. */
+  keptWheelLocks: boolean;
   /** Those that froze nothing, and so show the assessment itself. */
   reviewsLosingWheel: number;
 }
@@ -32,6 +35,7 @@ export function deletionEffects(
     focusGoes: focus !== undefined,
     reflectionsStay: reflectionsWith(journal, id).length > 0,
     reviewsKeepingWheel,
+    keptWheelLocks: reviewsKeepingWheel > 0 && !allows(journal.settings, "history"),
     reviewsLosingWheel: reviews.length - reviewsKeepingWheel,
   };
 }

@@ -3,6 +3,7 @@ import { compareText, dayNumber, dayOf, inDateOrder } from "../dates";
 import { todaysSnapshot } from "./snapshot";
 import { type Edit, withoutRecord } from "../edits/edit";
 import { placesInDay } from "../history/same-day";
+import { allows } from "../pro/plans";
 import type { Journal, Review } from "../schema";
 import { answeredPrompts } from "../year/close-year";
 
@@ -16,6 +17,11 @@ export const saveReview: Edit<string> = (journal, comment, { now, newId }) => {
   };
   return { changes: { reviews: [...journal.reviews, review] }, id: review.id };
 };
+
+/** Without Pro, a review's wheel shows only until there is a newer assessment. */
+export function wheelWillLock({ assessments, settings }: Journal): boolean {
+  return assessments.length > 0 && !allows(settings, "history");
+}
 
 export const deleteReview: Edit<string> = ({ reviews }, id) => ({
   changes: { reviews: withoutRecord(reviews, id) },

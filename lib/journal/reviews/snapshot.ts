@@ -77,7 +77,8 @@ export function yearSnapshot(journal: Journal, year: number, today: string): Sna
   return snapshotOf(journal, {
     covers: "year",
     assessment: assessmentsIn(source, year).at(-1)?.item,
-    goals: journal.goals.flatMap((goal) => {
+    goals: [...new Set([...moved.keys(), ...journal.goals])].flatMap((goal) => {
+      if (!goal) return [];
       const active = wasActiveAtEndOf(year, goal, journal.steps);
       const progress = moved.get(goal);
       if (!active && !progress) return [];

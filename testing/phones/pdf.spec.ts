@@ -1,0 +1,33 @@
+import { threeYears, withPro } from "@/testing/journals";
+import { expect, test } from "@/testing/phone-host/test";
+
+const journal = withPro(threeYears());
+
+test("a double tap shares the year once, under its own name and with one set of margins", async ({
+  phone,
+}) => {
+  await phone.open({ journal, path: "/summary/year?year=2025" });
+  await phone.button("Export PDF").doubleTap();
+
+  expect(phone.files.shared).toMatchObject([
+    { name: "wheel-life-2025-in-review.pdf", mimeType: "application/pdf" },
+  ]);
+  const { html, margins, textZoom } = JSON.parse(phone.files.shared[0].bytes.toString());
+  expect(html).toContain("10 assessments in 9 months.");
+  const cssMargin = Number(/@page { margin: (\d+)pt/.exec(html)[1]);
+  expect([margins?.top, cssMargin]).toEqual(phone.os === "ios" ? [44, 0] : [undefined, 44]);
+  expect(textZoom).toBe(phone.os === "ios" ? undefined : 100);
+  expect(phone.files.under("file:///cache/Print")).toEqual([]);
+});
+
+test("a print that fails is reported, and the next one works", async ({ phone }) => {
+  await phone.open({ journal, path: "/summary" });
+  phone.fail("ExpoPrint.printToFileAsync", 1);
+  await phone.press("Export PDF");
+  expect(phone.text(/^Couldn't export the PDF/)).toBeShown();
+  expect(phone.files.shared).toEqual([]);
+
+  await phone.press("Export PDF");
+  expect(phone.files.shared).toMatchObject([{ name: "wheel-life-summary-2027-01-06.pdf" }]);
+  expect(phone.text(/^Couldn't export the PDF/)).not.toBeShown();
+});
