@@ -1,6 +1,7 @@
 import { NEW_JOURNAL, threeYears, withPro } from "@/testing/journals";
 
 import { expect, test } from "./app";
+import { wheel } from "./wheel-parts";
 
 test("acceptance check 7: adding Spirit in purple gives a new assessment 9 sliders", async ({
   app,
@@ -32,6 +33,8 @@ test("areas are renamed with a warning, deactivated, swapped and deleted", async
   await app.expectAccessible();
   await app.press("Health");
   await app.field("Name").fill("Body");
+  await expect(app.text(/I wake up rested/)).toBeVisible();
+  await app.page.getByRole("radio", { name: "General ones" }).click();
   await app.press("Save");
   await expect(app.text(/Its history is renamed too/)).toBeVisible();
   await app.press("Rename");
@@ -58,9 +61,25 @@ test("areas are renamed with a warning, deactivated, swapped and deleted", async
     .getByText("Delete", { exact: true })
     .click();
   await expect(app.button("Travel")).toHaveCount(0);
+  // Spirit took its place beside Body.
+  const orders = [0, 2, 3, 4, 5, 6, 7, 8, 1, 9];
+  const [health, ...others] = threeYears().lifeAreas.map((area, at) => ({
+    ...area,
+    order: orders[at],
+  }));
   await expect
     .poll(() => app.stored("lifeAreas"))
-    .toEqual(threeYears().lifeAreas.map((area, at) => (at ? area : { ...area, name: "Body" })));
+    .toEqual([{ ...health, name: "Body", statementSet: "general" }, ...others]);
+});
+
+test("two quick taps move an area up two places", async ({ app, page }) => {
+  await app.open({ journal: withPro(NEW_JOURNAL), path: "/more/areas" });
+  await app.press("Reorder");
+  await app.button("Move up: Finances").dblclick({ delay: 40 });
+  await app.expectAccessible();
+  await app.tab("Wheel");
+  await app.press("Rate my areas");
+  await expect(wheel(page)).toHaveAccessibleName(/^Wheel: Finances 5, Health 5, Career/);
 });
 
 test("without Pro, extra areas stay readable behind the paywall", async ({ app, page }) => {
@@ -72,5 +91,7 @@ test("without Pro, extra areas stay readable behind the paywall", async ({ app, 
   await expect(app.button("Add area")).toHaveCount(0);
   await app.expectAccessible();
   await app.press("Spirit");
-  await expect(page).toHaveURL(/\/wheel\/area\//);
+  await expect(page.getByRole("heading", { name: "Spirit" })).toBeVisible();
+  await app.press("Back");
+  await expect(page).toHaveURL("/more/areas");
 });

@@ -86,6 +86,43 @@ test("a draft resumes after leaving and after a reload, until Start again", asyn
   await expect(slider(page, "Health")).toHaveAttribute("aria-valuenow", "3");
 });
 
+test("a double tap on Next turns one area, and Undo ends at the first new answer", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: NEW_JOURNAL, path: "/wheel/assess" });
+  const answer = (figure) => page.getByRole("radio", { name: new RegExp(`^${figure}`) }).first();
+  await page.getByRole("radio", { name: "Questions" }).click();
+  await app.button("Next").dblclick({ delay: 40 });
+  await answer(4).click();
+  await expect(app.text("Area 2 of 8")).toBeVisible();
+
+  await app.press("Start again");
+  await app.press("Undo");
+  await expect(answer(4)).toBeChecked();
+  await app.press("Start again");
+  await answer(2).click();
+  await expect(app.button("Undo")).toHaveCount(0);
+});
+
+test("a draft that 1.0.0 stored opens with its date, in both modes", async ({ app, page }) => {
+  const [health, career] = NEW_JOURNAL.lifeAreas;
+  const draft = {
+    mode: "slider",
+    sliders: { [career.id]: 2 },
+    answers: { [`${health.id} health`]: [5, 5, 3] },
+    begunOn: "2027-01-02",
+  };
+  await app.open({
+    journal: NEW_JOURNAL,
+    storage: { "wheel-life:draft:assessment": JSON.stringify(draft) },
+  });
+  await expect(app.text(/You began one on 2 Jan/)).toBeVisible();
+  await app.press("Rate my areas");
+  await expect(wheel(page)).toHaveAccessibleName(/^Wheel: Health 8.3, Career 2, Finances 5/);
+  await expect(app.button("Discard")).toBeVisible();
+});
+
 const DAYS = [
   // The clocks go back: 24 hours later is still the same day.
   {

@@ -1,5 +1,5 @@
 import { areaRenders } from "@/testing/area-renders";
-import { assessmentOn, NEW_JOURNAL, TWELVE_AREAS, withPro } from "@/testing/journals";
+import { assessmentOn, NEW_JOURNAL, threeYears, TWELVE_AREAS, withPro } from "@/testing/journals";
 import { watchRenders } from "@/testing/renders";
 
 import { expect, test } from "./app";
@@ -13,6 +13,63 @@ test("nine touches rate eight areas and save them", async ({ app, page }) => {
   await expect
     .poll(async () => Object.values((await app.stored("assessments"))[0]?.scores ?? {}))
     .toEqual(wanted);
+});
+
+test("a touch on a name rates nothing, and brings that area's words into view", async ({
+  app,
+  page,
+}) => {
+  const journal = threeYears();
+  const lifeAreas = journal.lifeAreas.map((area) => ({
+    ...area,
+    vision: `${area.name} at its best`,
+  }));
+  const wrote = {
+    ...journal.reflections[0],
+    areaId: lifeAreas[6].id,
+    goingWell: "",
+    toChange: "The cello",
+  };
+  await app.open({
+    journal: { ...journal, lifeAreas, reflections: [wrote] },
+    path: "/wheel/assess",
+  });
+  await expect(page.getByRole("slider")).toHaveCount(8);
+  const before = await scores(page);
+  await app.drag(await onWheel(page, 6, 10.4));
+  await expect(app.text("Fun & Recreation at its best")).toBeInViewport({ ratio: 1 });
+  await expect(app.text("The cello")).toBeInViewport({ ratio: 1 });
+  expect(await scores(page)).toEqual(before);
+  await page.getByRole("radio", { name: "Questions" }).click();
+  await expect(app.text("Health at its best")).toBeVisible();
+});
+
+test("last time's scores stay hidden until they are asked for", async ({ app, page }) => {
+  await app.open({ journal: threeYears(), path: "/wheel/assess" });
+  await app.press("Hide last scores");
+  await page.reload();
+  await app.drag(await onWheel(page, 1, 8));
+  await expect(wheel(page)).toHaveAccessibleName(/^Wheel: Health not rated, Career 8,/);
+  await expect(app.text(/Was |Unchanged/)).toHaveCount(0);
+  await expect(app.button("Save")).toBeDisabled();
+  await app.press("Show last scores");
+  await expect(wheel(page)).toHaveAccessibleName(/^Wheel: Health 3, Career 8,/);
+});
+
+test("on a short phone an outward drag rates, and home then shows the new wheel", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ journal: threeYears() });
+  await app.button("New assessment").evaluate((button) => button.scrollIntoView());
+  await app.press("New assessment");
+  await expect(slider(page, "Health")).toBeVisible();
+  await app.drag(...(await Promise.all([2, 4, 7, 9].map((score) => onWheel(page, 0, score)))));
+  await expect(slider(page, "Health")).toHaveAttribute("aria-valuenow", "9");
+  await app.press("Save");
+  await app.press("Skip");
+  await expect(page.getByRole("heading", { name: "January" })).toBeInViewport();
 });
 
 test("a drag stays with its wedge, a slider follows a finger, and scrolling moves nothing", async ({

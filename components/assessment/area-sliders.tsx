@@ -42,7 +42,7 @@ export function AreaSliders(props: SlidersProps): ReactElement {
           ? t`How satisfied are you with each area?`
           : t`How satisfied were you with each area?`}
       </AppText>
-      <AppText kind="hint">{t`Touch the wheel or use the sliders: 0 is not at all, 10 is fully.`}</AppText>
+      <AppText kind="hint">{t`Touch the wheel or slide: 0 is not at all, 10 is fully.`}</AppText>
       {rows.slice(0, inView)}
       <AfterFirstFrame>{rows.slice(inView)}</AfterFirstFrame>
     </Column>

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { type ReactElement, useEffect, useRef } from "react";
+import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
@@ -8,7 +8,6 @@ import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { PageFrame, usePageColumn } from "@/components/kit/page-frame";
 import { GAPS } from "@/lib/look/scales";
 import { type OpenForm, useFormPart } from "@/lib/state/assessment";
-import { useCalmMotion } from "@/lib/state/surroundings";
 
 import { AnswersWheel, AreaQuestions } from "./area-questions";
 import { AreaSliders } from "./area-sliders";
@@ -18,6 +17,7 @@ import { FormNotices } from "./form-notices";
 import { LastScoresToggle, ModeBar } from "./form-options";
 import { RatingWheel } from "./rating-wheel";
 import { useFormLayout } from "./use-form-layout";
+import { useFormScroll } from "./use-form-scroll";
 
 /** Both modes share one frame, so that the mode toggle keeps its place and its focus. */
 export function AssessmentPage({ form }: { form: OpenForm }): ReactElement {
@@ -27,24 +27,15 @@ export function AssessmentPage({ form }: { form: OpenForm }): ReactElement {
   const { largeText, gutter } = useWindowShape();
   const { pinned, split, width, wheelSize } = useFormLayout();
   const column = usePageColumn(split);
-  const animated = !useCalmMotion();
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const inHand = useRef<View>(null);
-
-  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [askedId, bySliders]);
-  const showAreaInHand = (): void => {
-    if (!content.current) return;
-    inHand.current?.measureLayout(content.current, (_left, top) =>
-      scroller.current?.scrollTo({ y: top - GAPS.row, animated }),
-    );
-  };
+  const { scrollProps, contentRef, inHandRef, showInHand } = useFormScroll(
+    `${askedId} ${bySliders}`,
+  );
 
   const top = (
     <Column gap="tight">
       <ModeBar form={form} />
       {bySliders && (
-        <RatingWheel form={form} size={wheelSize} scrolls={!pinned} onLift={showAreaInHand} />
+        <RatingWheel form={form} size={wheelSize} scrolls={!pinned} onLift={showInHand} />
       )}
       {bySliders && form.hasLastTime && <LastScoresToggle />}
       {!bySliders && split && <AnswersWheel form={form} size={wheelSize} named />}
@@ -59,7 +50,7 @@ export function AssessmentPage({ form }: { form: OpenForm }): ReactElement {
       buttons={
         <FormFooter
           form={form}
-          heading={inHand}
+          heading={inHandRef}
           style={[column, split && { paddingLeft: width + 2 * gutter }]}
         />
       }
@@ -69,15 +60,15 @@ export function AssessmentPage({ form }: { form: OpenForm }): ReactElement {
           <View style={split ? { width } : [column, bySliders && styles.pinned]}>{top}</View>
         )}
         {/* As a second column it takes over the gutter, where a scroll bar has room. */}
-        <ScrollView ref={scroller} style={[styles.fill, split && { marginRight: -gutter }]}>
-          <View ref={content} collapsable={false} style={[column, styles.content]}>
+        <ScrollView {...scrollProps} style={[styles.fill, split && { marginRight: -gutter }]}>
+          <View ref={contentRef} collapsable={false} style={[column, styles.content]}>
             {largeText && <DateChip form={form} />}
             {!pinned && top}
             <FormNotices form={form} />
             {bySliders ? (
-              <AreaSliders form={form} width={width} inHandRef={inHand} />
+              <AreaSliders form={form} width={width} inHandRef={inHandRef} />
             ) : (
-              <AreaQuestions form={form} heading={inHand} withWheel={!split} />
+              <AreaQuestions form={form} heading={inHandRef} withWheel={!split} />
             )}
           </View>
         </ScrollView>

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   unseen: { opacity: 0 },
   toggle: { minHeight: TOUCH_SIZE },
   line: { flexDirection: "row", alignItems: "center", gap: GAPS.row },
-  corner: { position: "absolute", right: 0, bottom: 0, width: 56, alignItems: "flex-end" },
+  corner: { position: "absolute", right: 0, bottom: 0, width: 68, alignItems: "flex-end" },
 });

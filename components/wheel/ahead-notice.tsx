@@ -46,6 +46,7 @@ export function AheadNotice(): ReactElement | null {
           <ActionButton
             label={t`Move to today`}
             tone="tinted"
+            doubleTap="once"
             fill
             onPress={() => apply(moveToToday, newest.id)}
           />

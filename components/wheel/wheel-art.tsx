@@ -78,10 +78,11 @@ interface WedgeProps extends WedgePlace, Pick<Slice, "color" | "score"> {
 export function Wedge(props: WedgeProps): ReactElement {
   const { index, count, size, color, score, focused, waiting } = props;
   const radius = radiusWithNames(size, count);
-  const tint = tinted(useLook().ground, color, focused ? 0.32 : 0.15);
+  const { ground } = useLook();
+  const tint = tinted(ground, color, focused ? 0.32 : 0.15);
   const { ghost, fill, outline } = wedgeShapes(index, count, radius, score);
   if (outline && !waiting) {
-    return <Path d={outline} fill="none" stroke={color} strokeOpacity={focused ? 1 : 0.6} />;
+    return <Path d={outline} fill={ground} stroke={color} strokeOpacity={focused ? 1 : 0.6} />;
   }
   return (
     <>

@@ -31,7 +31,8 @@ const LIST_LENGTH = 42;
 /** As many of the names as fit, and always the first: "Health, Career and 3 others". */
 function shortList(all: readonly string[], shown = all.length): string {
   const rest = all.length - shown;
-  const others = plural(rest, { one: "# other", other: "# others" });
-  const list = nameList(rest > 0 ? [...all.slice(0, shown), others] : all);
+  const list = nameList(
+    rest > 0 ? [...all.slice(0, shown), plural(rest, { one: "# other", other: "# others" })] : all,
+  );
   return shown > 1 && list.length > LIST_LENGTH ? shortList(all, shown - 1) : list;
 }

@@ -119,4 +119,3 @@ async function saveAsking(
   });
   return replace ? apply(saveAssessment, { ...occasion, draft, replace }) : outcome;
 }
-export { useLatestWheel as useStanding } from "./assessment-lookups";

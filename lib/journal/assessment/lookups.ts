@@ -24,7 +24,7 @@ export function assessmentsSoFar(list: Assessments, today: string): Assessments 
 /** One dated ahead is the latest only when they all are. */
 export function latestAssessment(
   journal: Pick<Journal, "assessments">,
-  today = "9999-12-31",
+  today: string,
 ): Assessment | undefined {
   const ordered = assessmentsInOrder(journal.assessments);
   return ordered.findLast((assessment) => !isAhead(assessment, today)) ?? ordered.at(-1);

@@ -45,7 +45,7 @@ export const assessment = v.object({
 export const questionAnswer = v.object({
   assessmentId: uuid,
   areaId: uuid,
-  answers: v.pipe(v.array(wholeNumber(1, 5)), v.length(3, "must hold three answers")),
+  answers: v.pipe(v.array(wholeNumber(1, 5)), v.length(3)),
   /** Which statements were answered, so that a renamed area never shows others beside them. */
   statementSet: v.optional(prose),
 });
