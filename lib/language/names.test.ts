@@ -13,8 +13,8 @@ test("names are listed as a sentence would", () => {
 test("only a name that runs right to left needs isolating", () => {
   expect(["Santé", "בריאות", "الصحة 2"].map(isolated)).toEqual([
     "Santé",
-    "\u2068בריאות\u2069",
-    "\u2068الصحة 2\u2069",
+    "\u200e\u2068בריאות\u2069",
+    "\u200e\u2068الصحة 2\u2069",
   ]);
 });
 

@@ -28,7 +28,8 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\u202b\u202e\ufb1d-\ufdff\ufe70-\ufef
 export function isolated(text: string): string {
   // Lingui would read a typed "\x41" as an escape; the joiner is invisible.
   const literal = text.replace(/\\(?=[ux])/g, "\\\u2060");
-  return RIGHT_TO_LEFT.test(text) ? `\u2068${literal}\u2069` : literal;
+  // The first mark keeps a sentence that starts with the name running left to right.
+  return RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${literal}\u2069` : literal;
 }
 
 /** "Health", "Health and Career", "Health, Career and Finances". Hermes has no ListFormat. */

@@ -19,7 +19,8 @@ async function activate(): Promise<void> {
   const language = languages.find(isLanguage) ?? "en";
   const locale = country ? `${language}-${country}` : language;
   const { messages } = await CATALOGS[language]();
-  i18n.loadAndActivate({ locale: language, locales: [locale], messages });
+  // With a region, the plural rules would need Intl.Locale, which Hermes lacks.
+  i18n.loadAndActivate({ locale: language, messages });
   setRegion({ locale, decimalSeparator, uses24Hours });
   useWording.setState({ key: [locale, decimalSeparator, uses24Hours].join() });
 }
