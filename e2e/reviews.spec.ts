@@ -7,7 +7,7 @@ test("a review says what it will keep, and is saved, opened and deleted", async 
   await app.open({ journal: threeYears(), path: "/summary" });
   await app.expectAccessible();
   await app.button("Save review").dblclick();
-  await app.field("What do you want to remember about this time?").fill("A steady month");
+  await app.field("What do you want to remember?").fill("A steady month");
   for (const line of ["Your wheel of 20 Dec 2026", "6 active goals", "7 values", "will need Pro"]) {
     await expect(page.getByRole("dialog")).toContainText(line);
   }
