@@ -34,40 +34,43 @@ export function LivedMonths({ id, chosen }: { id: string; chosen: boolean }): Re
   }
 
   const { months, hasEarlier } = year;
-  const paged = hasEarlier || yearsBack > 0;
-  const years = [...new Set(months.map(({ month }) => yearOf(month)))].join("–");
+  const years = [...new Set(months.map(({ month }) => yearOf(month)))];
   return (
     <Section
       title={title}
       aside={
-        <Row gap="none">
-          {paged && (
+        (hasEarlier || yearsBack > 0) && (
+          <Row gap="none">
             <IconAction
               label={t`Earlier months`}
               icon="left"
               disabled={!hasEarlier}
               onPress={() => setYearsBack(yearsBack + 1)}
             />
-          )}
-          <AppText kind="hint" aria-live="polite">
-            {years}
-          </AppText>
-          {paged && (
             <IconAction
               label={t`Later months`}
               icon="right"
               disabled={yearsBack === 0}
               onPress={() => setYearsBack(yearsBack - 1)}
             />
-          )}
-        </Row>
+          </Row>
+        )
       }
     >
-      <Row gap="none" spread accessible role="img" aria-label={describeLived(months)}>
-        {months.map((month) => (
-          <Month key={month.month} {...month} size={size} />
-        ))}
-      </Row>
+      <View accessible role="img" aria-label={describeLived(months)}>
+        <Row gap="none" spread>
+          {months.map((month) => (
+            <Month key={month.month} {...month} size={size} />
+          ))}
+        </Row>
+        <Row spread>
+          {years.map((each) => (
+            <AppText key={each} kind="hint">
+              {each}
+            </AppText>
+          ))}
+        </Row>
+      </View>
     </Section>
   );
 }

@@ -61,7 +61,13 @@ export function MatrixByValue({ values, value, intro, onMove }: MatrixByValuePro
       <View style={styles.pinned}>
         <Panel featured style={styles.card}>
           <Row gap="none">
-            <AppText kind={largeText ? "subheading" : "heading"} ink="accent" level={2} fill>
+            <AppText
+              kind={largeText ? "subheading" : "heading"}
+              ink="accent"
+              level={2}
+              fill
+              style={styles.wrapping}
+            >
               {word}
             </AppText>
             <IconAction
@@ -91,7 +97,7 @@ export function MatrixByValue({ values, value, intro, onMove }: MatrixByValuePro
         <Column gap={largeText ? "inset" : "tight"}>
           {areas.map((area) => (
             <Column key={area.id} style={!largeText && styles.across}>
-              <Row fill={!largeText}>
+              <Row fill={!largeText} style={styles.wrapping}>
                 <Dot colour={area.color} />
                 <AppText kind="strong">{areaName(area)}</AppText>
               </Row>
@@ -111,7 +117,8 @@ export function MatrixByValue({ values, value, intro, onMove }: MatrixByValuePro
 
 const useStyles = themedStyles((look) => ({
   pinned: { paddingVertical: GAPS.loose, backgroundColor: look.ground },
-  card: { gap: 0, paddingTop: GAPS.tight },
+  card: { gap: 0, paddingTop: GAPS.row },
+  wrapping: { paddingVertical: GAPS.tight },
   last: { marginRight: -GAPS.loose },
   across: { flexDirection: "row", alignItems: "center" },
 }));

@@ -10,6 +10,12 @@ import { currentJournal } from "@/lib/state/journal-store";
 
 const FIELDS: readonly MeaningField[] = ["meaning", "inDailyLife"];
 
+/** Whether a field shows text that is not saved. */
+export function hasOpenDraft(valueId: string): boolean {
+  return FIELDS.some((field) => readDraft(DRAFTS.value(valueId, field)) !== undefined);
+}
+
+/** Also counts a version that is only offered beside the field. */
 export function hasUnsavedWording(valueId: string): boolean {
   return FIELDS.some((field) => {
     const draft = DRAFTS.value(valueId, field);

@@ -12,12 +12,13 @@ import type { Value } from "@/lib/journal/schema";
 import { choiceOf, chosenIds, valueWithId } from "@/lib/journal/values/lookups";
 import { isDescribed, type MeaningField } from "@/lib/journal/values/meanings";
 import { glossText } from "@/lib/language/value-glosses";
+import { saveAllNow } from "@/lib/state/drafts/saving";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
 
 import { chooseAgain, letValueGo } from "./choice-actions";
 import { deleteValue } from "./delete-actions";
 import { LivedMonths } from "./lived-months";
-import { hasUnsavedWording } from "./meaning-drafts";
+import { hasUnsavedWording, hasOpenDraft } from "./meaning-drafts";
 import { MeaningEditor } from "./meaning-editor";
 import { ValueHeading } from "./value-heading";
 import { ValueLinks } from "./value-links";
@@ -37,13 +38,19 @@ export function ValuePage({ id, edit }: { id: string; edit: boolean }): ReactEle
   if (!value) return <MissingPage title={t`This value isn't here`} home="/values" />;
 
   const chosen = rank > 0;
-  const done = (): void => (cameToWrite ? goBack("/values") : setEditing(undefined));
+  const done = async (): Promise<void> => {
+    if (cameToWrite) return goBack("/values");
+    await saveAllNow();
+    // The page to read would show the old words, and hide why.
+    if (!hasOpenDraft(id)) setEditing(undefined);
+  };
   const takeBack = async (): Promise<void> => {
     await chooseAgain(value);
     if (hasUnsavedWording(id)) setEditing({});
   };
   return (
     <Page
+      topKey={chosen}
       title={chosen ? t`Value ${rank} of ${total}` : t`Not chosen now`}
       action={
         chosen && (

@@ -34,6 +34,3 @@ export function choiceOf(journal: ValueLists, valueId: string): RankedValue | un
 export function valueWithId({ values }: Pick<Journal, "values">, id: string): Value | undefined {
   return values.find((value) => value.id === id);
 }
-
-export type HeldValue = RankedValue;
-export const heldValues = chosenInOrder;
