@@ -1,4 +1,4 @@
 import { install, runTogether } from "./run.mjs";
 
 install();
-await runTogether("npm run types", "jest --selectProjects rules");
+await runTogether("npm run types", "jest");

@@ -8,7 +8,7 @@ type Call = keyof KeyValueStore;
 const READABLE_BYTES = 2 * 1024 * 1024;
 const IOS_INLINE_LENGTH = 1024;
 
-/** AsyncStorage with the ways in which it fails on both phones. See docs/data.md. */
+/** AsyncStorage with the ways in which it fails on both phones. See docs/storage.md. */
 export class PhoneStorage implements KeyValueStore {
   values = new Map<string, string>();
   capacity = 256 * 1024 * 1024;
@@ -98,6 +98,3 @@ export class PhoneStorage implements KeyValueStore {
 
   getAllKeys = (): Promise<string[]> => this.call("getAllKeys", "", () => [...this.values.keys()]);
 }
-
-/** What the app gets in place of AsyncStorage under the phone presets. */
-export const phoneStorage = new PhoneStorage();

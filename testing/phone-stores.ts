@@ -123,9 +123,3 @@ export class FakeGooglePlay extends Emitter<PlayReport> implements PlayBilling {
     return code;
   }
 }
-
-/** The native modules that this build of the app has. */
-export const linkedStores: { apple: FakeAppStore | null; google: FakeGooglePlay | null } = {
-  apple: null,
-  google: null,
-};

@@ -1,10 +1,14 @@
 import { posix } from "node:path";
 
+import { keptOnDevice } from "../device";
 import type { StandIn } from "../stand-in";
 import { librariesCache, permitted } from "./file-system";
 
 /** What Android's picker hands over when it makes no copy. Deleting it deletes the user's file. */
 export const USERS_OWN_FILE = "content://documents/picked";
+
+/** `rendersNothing` is the one failure on iOS that resolves, with an error in place of the file. */
+export const printerOf = keptOnDevice(() => ({ rendersNothing: false }));
 
 /** The share sheet, the file picker and the printer. */
 export const fileTransfers: StandIn = ({ device }) => {
@@ -30,6 +34,7 @@ export const fileTransfers: StandIn = ({ device }) => {
       ExpoPrint: {
         // The "PDF" holds the options that it was rendered with, so a test can read what was shared.
         async printToFileAsync(options: { base64?: boolean }) {
+          if (printerOf(device).rendersNothing) return { code: "ERR_PDF_NOT_RENDERED" };
           const uri = `${librariesCache(device)}/Print/rendered.pdf`;
           files.put(uri, JSON.stringify(options));
           const base64 = options.base64 ? files.read(uri).toString("base64") : undefined;

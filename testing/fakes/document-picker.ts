@@ -1,1 +1,0 @@
-jest.mock("expo-document-picker", () => jest.requireActual("../phone-files").documentPicker);

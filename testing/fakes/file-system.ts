@@ -1,3 +1,0 @@
-jest.mock("expo-file-system", () => jest.requireActual("../phone-files").fileSystem);
-
-beforeEach(() => jest.requireActual("../phone-files").phoneFiles.reset());

@@ -1,1 +1,0 @@
-jest.mock("@/lib/device/ids", () => ({ newId: jest.requireActual("node:crypto").randomUUID }));

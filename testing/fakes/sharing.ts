@@ -1,1 +1,0 @@
-jest.mock("expo-sharing", () => jest.requireActual("../phone-files").sharing);

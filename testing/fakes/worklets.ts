@@ -1,3 +1,0 @@
-jest.mock("react-native-worklets", () =>
-  jest.requireActual("react-native-worklets/lib/module/mock"),
-);

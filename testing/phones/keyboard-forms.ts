@@ -1,0 +1,35 @@
+import type { Name } from "@/testing/phone-host/locator";
+import type { Phone } from "@/testing/phone-host/phone";
+import { pathsOf } from "@/testing/routes";
+
+export interface Form {
+  name: string;
+  route: string;
+  /** The buttons that lead to it. */
+  through?: Name[];
+}
+
+/** Every place where the user writes, as it opens in `CROWDED_JOURNAL`. */
+export const FORMS: Form[] = [
+  { name: "an area's page", route: "/wheel/area/[id]" },
+  { name: "a new reflection", route: "/wheel/reflect" },
+  { name: "an earlier reflection", route: "/wheel/reflection/[id]" },
+  { name: "a value's meaning", route: "/values/value/[id]", through: ["Edit"] },
+  { name: "a moment", route: "/values/value/[id]", through: ["Add a moment"] },
+  { name: "an affirmation", route: "/more/affirmations", through: ["Add an affirmation"] },
+  { name: "a new goal", route: "/compass/new-goal" },
+  { name: "an edited goal", route: "/compass/edit-goal/[id]" },
+  { name: "a new step", route: "/compass/goal/[id]" },
+  { name: "an edited step", route: "/compass/goal/[id]", through: [/^Edit.* Tell one person/] },
+  { name: "an anchor", route: "/compass", through: ["Add a place"] },
+  { name: "a note", route: "/summary/note/[id]" },
+  { name: "a review", route: "/summary", through: ["Save review"] },
+  { name: "a year's closing answers", route: "/summary/year?year=2026" },
+  { name: "an area's name", route: "/more/areas", through: [/^Spirit/] },
+];
+
+/** Launches the app afresh and goes to the form. */
+export async function launchAt(phone: Phone, { route, through = [] }: Form): Promise<void> {
+  await phone.launch(pathsOf(route)[0]);
+  for (const button of through) await phone.press(button);
+}
