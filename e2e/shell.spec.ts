@@ -1,4 +1,4 @@
-import { NEW_JOURNAL, threeYears } from "@/testing/journals";
+import { NEW_JOURNAL, testId, threeYears } from "@/testing/journals";
 
 import { expect, test } from "./app";
 
@@ -40,6 +40,38 @@ test("an unknown link has a way back", async ({ app, page }) => {
   await app.expectAccessible();
   await app.press("Go to the wheel");
   await expect(page).toHaveURL("/wheel");
+});
+
+test("each paragraph of the user's text takes its own direction", async ({ app }) => {
+  const areaId = NEW_JOURNAL.lifeAreas[0].id;
+  const reflection = {
+    id: testId(1),
+    areaId,
+    createdAt: "2026-12-01T12:00:00.000Z",
+    goingWell: "יום טוב!\nToday was good!",
+    toChange: "",
+    bodySpots: [],
+    feeling: "",
+    intensity: 3,
+  };
+  await app.open({
+    journal: { ...NEW_JOURNAL, reflections: [reflection] },
+    path: `/wheel/area/${areaId}`,
+  });
+  const endsOf = (text: string): Promise<number[]> =>
+    app.text(text).evaluate(({ firstChild, textContent }) =>
+      [0, textContent.length - 1].map((at) => {
+        const range = new Range();
+        range.setStart(firstChild, at);
+        range.setEnd(firstChild, at + 1);
+        return range.getBoundingClientRect().x;
+      }),
+    );
+  const [hebrewStart, hebrewEnd] = await endsOf("יום טוב!");
+  const [englishStart, englishEnd] = await endsOf("Today was good!");
+  expect(englishStart).toBeLessThan(englishEnd);
+  expect(englishEnd).toBeLessThan(hebrewEnd);
+  expect(hebrewEnd).toBeLessThan(hebrewStart);
 });
 
 test("only one tab at a time has the journal", async ({ app, page, context }) => {

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
   Easing,
   ReduceMotion,
@@ -13,12 +13,25 @@ import { scheduleOnRN } from "react-native-worklets";
 import { AREA_COLOURS } from "@/lib/look/palettes";
 import { useCalmMotion } from "@/lib/state/surroundings";
 
-/** Spread by irrational steps, which looks random and is the same every time. */
-const PIECES = Array.from({ length: 36 }, (_, index) => ({
-  across: ((index * 0.618) % 1) - 0.5,
-  lift: 0.15 + ((index * 0.414) % 1) * 0.3,
-  spin: 240 + ((index * 0.732) % 1) * 720,
-  colour: AREA_COLOURS[index % 9]?.color,
+/** A handful flies as one view, since an animated style for each piece costs more than the save. */
+const HANDFULS = [
+  { lift: 0.34, fall: 0.5, spin: 50 },
+  { lift: 0.26, fall: 0.62, spin: -70 },
+  { lift: 0.3, fall: 0.42, spin: -25 },
+  { lift: 0.22, fall: 0.56, spin: 95 },
+].map((flight, handful) => ({
+  ...flight,
+  // Spread by irrational steps, which looks random and is the same every time.
+  pieces: AREA_COLOURS.slice(0, 9).map(({ color }, at) => {
+    const index = at * 4 + handful;
+    const reach = 50 * Math.sqrt((index * 0.414) % 1);
+    return {
+      backgroundColor: color,
+      left: `${50 + reach * Math.cos(index * 2.4)}%`,
+      top: `${50 + reach * Math.sin(index * 2.4)}%`,
+      transform: [{ rotate: `${index * 67}deg` }],
+    } as const;
+  }),
 }));
 
 const FLIGHT = { duration: 1600, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
@@ -32,14 +45,15 @@ export function ConfettiPieces({ onEnd }: { onEnd: () => void }): ReactElement[]
       }),
     );
   }, [onEnd, time]);
-  return PIECES.map((piece) => <Piece key={piece.across} time={time} {...piece} />);
+  return HANDFULS.map((handful) => <Handful key={handful.spin} time={time} {...handful} />);
 }
 
-type PieceProps = (typeof PIECES)[number] & { time: SharedValue<number> };
+type HandfulProps = (typeof HANDFULS)[number] & { time: SharedValue<number> };
 
-function Piece({ time, across, lift, spin, colour }: PieceProps): ReactElement {
+function Handful({ time, lift, fall, spin, pieces }: HandfulProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const calm = useCalmMotion();
+  const side = Math.min(width, 560);
   const flight = useAnimatedStyle(() => {
     // With reduced motion the pieces stand still at the top of their arc and only fade.
     const at = calm ? 0.35 : time.get();
@@ -47,15 +61,23 @@ function Piece({ time, across, lift, spin, colour }: PieceProps): ReactElement {
     return {
       opacity: Math.min(1, time.get() * 12, (1 - time.get()) * 4),
       transform: [
-        { translateX: across * Math.min(width, 640) * thrown },
-        { translateY: height * (0.55 * at * at - lift * thrown) },
+        { translateY: height * (fall * at * at - lift * thrown) },
         { rotate: `${spin * at}deg` },
+        { scale: 0.1 + thrown },
       ],
     };
   });
-  return <Animated.View style={[styles.piece, { backgroundColor: colour }, flight]} />;
+  const box = { width: side, height: side, margin: -side / 2 };
+  return (
+    <Animated.View style={[styles.handful, box, flight]}>
+      {pieces.map((piece) => (
+        <View key={piece.backgroundColor} style={[styles.piece, piece]} />
+      ))}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({
-  piece: { position: "absolute", left: "50%", top: "45%", width: 8, height: 13, borderRadius: 2 },
+  handful: { position: "absolute", left: "50%", top: "45%" },
+  piece: { position: "absolute", width: 8, height: 13, borderRadius: 2 },
 });

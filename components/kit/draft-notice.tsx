@@ -46,10 +46,11 @@ function Begun({ draft }: { draft: Draft }): ReactElement | null {
   const [resumed, setResumed] = useState(() => openVersion(draft)?.over !== undefined);
   const begunOn = useSyncExternalStore(watchJournalAndDrafts, () => {
     const open = openVersion(draft);
-    return open && isUnsaved(draft, open.value) ? open.begunOn : null;
+    const isOld = open && (resumed || open.begunOn !== today);
+    return isOld && isUnsaved(draft, open.value) ? open.begunOn : null;
   });
   if (resumed && begunOn === null) setResumed(false);
-  if (begunOn === null || (begunOn === today && !resumed)) return null;
+  if (begunOn === null) return null;
   return (
     <Row spread wrap gap="none">
       <AppText kind="hint">{begunText(begunOn, today)}</AppText>

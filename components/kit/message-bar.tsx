@@ -7,7 +7,7 @@ import { CORNERS } from "@/lib/look/scales";
 import { dismissMessage, type Message, usePrompts } from "@/lib/state/prompts";
 
 import { AppText } from "./app-text";
-import { themedStyles } from "./look";
+import { themedStyles, useWindowShape } from "./look";
 import { usePaperTheme } from "./paper-theme";
 import { usePress } from "./tap";
 
@@ -20,9 +20,16 @@ function end(id: number): void {
   if (usePrompts.getState().message?.id === id) dismissMessage();
 }
 
-export function MessageBar(message: Message): ReactElement {
+export function MessageBar({
+  message,
+  inSheet,
+}: {
+  message: Message;
+  inSheet: boolean;
+}): ReactElement {
   const { id, text, action } = message;
   const styles = useStyles();
+  const { gutter } = useWindowShape();
   const theme = usePaperTheme();
   const onPress = usePress(() => action?.onPress(), "once");
   useEffect(() => {
@@ -40,7 +47,7 @@ export function MessageBar(message: Message): ReactElement {
       onDismiss={() => end(id)}
       action={{ label: action?.label ?? t`OK`, onPress, maxFontSizeMultiplier: 1.4 }}
       wrapperStyle={styles.place}
-      style={styles.bar}
+      style={[styles.bar, !inSheet && { marginHorizontal: gutter }]}
     >
       <AppText ink="strong" maxFontSizeMultiplier={1.4}>
         {text}

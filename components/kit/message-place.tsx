@@ -14,7 +14,7 @@ export function MessagePlace({ sheet }: { sheet?: string }): ReactElement | null
   // The wait lets a message that is shown on the way out of a screen belong to the next one.
   return (
     <AfterFirstFrame key={message.id}>
-      <MessageBar {...message} />
+      <MessageBar message={message} inSheet={sheet !== undefined} />
     </AfterFirstFrame>
   );
 }

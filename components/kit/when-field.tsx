@@ -63,7 +63,7 @@ export function WhenField({
   return (
     <Column gap="none">
       {chip ? (
-        <Pill role="button" label={chip} {...button} />
+        <Pill role="button" label={chip} icon="down" {...button} />
       ) : (
         <Column>
           <AppText kind="caps" aria-hidden>

@@ -32,6 +32,7 @@ export function WhenField({
         <Pill
           role="button"
           label={chip}
+          icon="down"
           chosen={focused}
           aria-hidden
           tabIndex={-1}

@@ -13,9 +13,11 @@ interface Dated {
   localDate?: string;
 }
 
-/** The day of an instant in the device's time zone. */
+/** The day of an instant in the device's time zone. Whole lists pass through it, and dayjs is slow. */
 export function localDateAt(instant: string | Date): string {
-  return dayjs(instant).format("YYYY-MM-DD");
+  const date = new Date(instant);
+  const padded = (part: number, digits = 2): string => String(part).padStart(digits, "0");
+  return `${padded(date.getFullYear(), 4)}-${padded(date.getMonth() + 1)}-${padded(date.getDate())}`;
 }
 
 export function momentAt(instant: Date): Moment {

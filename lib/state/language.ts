@@ -4,6 +4,7 @@ import { i18n } from "@lingui/core";
 import { create } from "zustand";
 
 import { phoneLocale } from "@/lib/device/locale";
+import { watchPresence } from "@/lib/device/presence";
 import { CATALOGS, isLanguage } from "@/lib/language/languages";
 import { setRegion } from "@/lib/language/region";
 
@@ -25,6 +26,8 @@ async function activate(): Promise<void> {
   useWording.setState({ key: [locale, decimalSeparator, uses24Hours].join() });
 }
 
-export function followLanguage(): void {
+/** The settings can change while the app waits in the background. */
+export function followLanguage(): () => void {
   void activate();
+  return watchPresence((inForeground) => void (inForeground && activate()));
 }

@@ -52,7 +52,7 @@ test("Save leaves another area's unfinished reflection unsaved", async ({ phone 
   expect(phone.stored("assessments")).toHaveLength(1);
   await phone.field("Going well").fill("Half a thought");
   await phone.press("Another area");
-  await phone.press(/^Career/);
+  await phone.role("radio", /^Career/).tap();
   await phone.field("Going well").fill("A new role");
   await phone.button("Save").doubleTap();
   expect(phone.stored("reflections")).toMatchObject([{ goingWell: "A new role" }]);

@@ -1,3 +1,5 @@
+import fc from "fast-check";
+
 import type { Journal } from "@/lib/journal/schema";
 import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { GOAL_ID, stepId, withGoal } from "@/testing/goals";
@@ -128,6 +130,29 @@ test.describe("when storage fails", () => {
     await write(phone, "Going well", "Sleep");
     await phone.launch(HEALTH);
     expect(phone.field("Going well").value()).toBe(LONG);
+  });
+
+  test("no run of faults and kills takes a note back, or loses what was stored", async ({
+    phone,
+  }) => {
+    const faults = fc.subarray(["setItem :notes", "setItem :draft:", "removeItem :draft:"]);
+    const seed = Number(process.env.SEED ?? 1);
+    const turns = fc.sample(fc.tuple(faults, fc.boolean()), { seed, numRuns: 24 });
+    await phone.open({ journal: withNote("Start"), path: NOTE });
+    let kept = "Start";
+    for (const [turn, [failing, killed]] of turns.entries()) {
+      phone.storage.fault = (call, key) =>
+        failing.some((each) => `${call} ${key.slice(key.indexOf(":"))}`.startsWith(each))
+          ? "fail"
+          : undefined;
+      const text = `Turn ${turn}.`;
+      await write(phone, "Note", text);
+      if (failing.filter((each) => each.startsWith("setItem")).length < 2) kept = text;
+      if (!killed) continue;
+      await phone.launch(NOTE);
+      expect(phone.field("Note").value()).toBe(kept);
+      expect(phone.stored("notes")).toMatchObject([{ text: kept }]);
+    }
   });
 
   test("a draft that could not be stored is stored on leaving the app", async ({ phone }) => {

@@ -74,14 +74,3 @@ test("in a sheet it leaves Save and the field clear of it and the keyboard", asy
   expect(phone.button("Save").obstacle()).toBeUndefined();
   expect(phone.field("Step").obstacle()).toBeUndefined();
 });
-
-test("a change of region redraws every screen and keeps the way back", async ({ phone }) => {
-  await phone.open({ journal: withGoal([], { targetDate: "2027-06-30" }), path: "/compass" });
-  await phone.press(/^Run 5 km/);
-  expect(phone.text(/30 Jun 2027/)).toBeShown();
-  await phone.set({ locales: ["en-US"] });
-  expect(phone.text(/Jun 30, 2027/)).toBeShown();
-  expect(phone.button("Delete goal")).toBeShown();
-  await phone.back();
-  expect(phone.button("Add a goal")).toBeShown();
-});
