@@ -31,7 +31,7 @@ const LOOKING_BACK: readonly ProFeature[] = ["history", "compare", "year"];
 export function Paywall({ feature }: { feature?: ProFeature }): ReactElement {
   const isPro = useJournal(({ settings }) => settings.isPro);
   const [cameWithPro] = useState(isPro);
-  const settled = usePurchase((state) => !state.asking);
+  const settled = usePurchase((state) => !state.asking && !state.saving);
   const finished = useIsFocused() && isPro && !cameWithPro && settled;
 
   useEffect(() => paywallClosed, []);

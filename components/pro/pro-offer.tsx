@@ -17,6 +17,7 @@ export function ProOffer(): ReactElement {
       <ActionButton
         label={price ? t`Buy Pro for ${price}` : t`Buy Pro`}
         disabled={asking}
+        doubleTap="once"
         onPress={() => askStore("buy")}
       />
       <ActionButton

@@ -11,7 +11,7 @@ export async function printDocument(printed: PdfDocument): Promise<void> {
   const page = (frame = document.createElement("iframe"));
   page.inert = true;
   page.ariaHidden = "true";
-  page.setAttribute("sandbox", "allow-same-origin allow-modals");
+  page.sandbox.add("allow-same-origin", "allow-modals");
   page.style.cssText = "position:absolute;width:0;height:0;border:0";
   page.srcdoc = pageHtml(printed);
   await new Promise((loaded) => {

@@ -24,18 +24,20 @@ import { mayWrite } from "./session";
 import { useToday } from "./surroundings";
 
 /** Long enough for the first screen to be drawn before the store is woken. */
-export const LAUNCH_CHECK_DELAY_MS = 400;
+const LAUNCH_CHECK_DELAY_MS = 400;
 
 const NOTES = deviceFact("purchase", PurchaseNotesSchema);
 
 interface Purchase {
   /** Buy or Restore is waiting for the store. */
   asking: boolean;
-  /** The store's last answer to one of them. */
+  /** A change to Pro shows already, and may yet be taken back. */
+  saving: boolean;
+  /** The store's last answer to Buy or Restore. */
   reply?: StoreAnswer;
 }
 
-export const usePurchase = create<Purchase>(() => ({ asking: false }));
+export const usePurchase = create<Purchase>(() => ({ asking: false, saving: false }));
 
 let lastRequest: Promise<unknown> = Promise.resolve();
 
@@ -61,9 +63,12 @@ async function recordAnswer(
   const isPro = hasPro();
   const after = ownershipAfter({ isPro, notes }, occasion, answer, localDateAt(new Date()));
   const changed = after.isPro !== isPro;
-  // If this fails the notes stay as they are, so a purchase is granted at the next check.
-  if (changed && !(await apply(recordEntitlement, after.isPro)).saved) return;
-  await keepNotes(after.notes);
+  if (changed) usePurchase.setState({ saving: true });
+  const saved = !changed || (await apply(recordEntitlement, after.isPro)).saved;
+  // Otherwise the notes stay as they are, so a purchase is granted at the next check.
+  if (saved) await keepNotes(after.notes);
+  if (changed) usePurchase.setState({ saving: false });
+  if (!saved) return;
   if (changed && isPro) {
     const text = t`The store no longer lists Pro for this account. Everything you wrote is still here.`;
     showMessage(text, undefined, lacksPro);
@@ -115,8 +120,8 @@ async function checkEntitlement(): Promise<boolean> {
   const waitedFor = lastRequest;
   await waitedFor;
   const answer = await proStore().checkEntitlement().catch(unreachable);
-  // A button pressed meanwhile has a newer answer than this one.
-  if (lastRequest !== waitedFor || !mayWrite()) return false;
+  // A button pressed meanwhile has a newer answer than this one, and an unsaved Pro is not yet so.
+  if (lastRequest !== waitedFor || usePurchase.getState().saving || !mayWrite()) return false;
   await recordAnswer("check", answer, readNotes());
   if (answer === "owned" || answer === "pending") forgetStoreReply();
   return answer === "owned" && lacksPro();

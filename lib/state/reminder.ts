@@ -20,7 +20,7 @@ import type { Settings } from "@/lib/journal/schema";
 
 import { apply } from "./apply";
 import { currentJournal, useJournalStore } from "./journal-store";
-import { closeDialogs, isWaitingOnScreen, showMessage } from "./prompts";
+import { closeDialogs, dismissMessage, isWaitingOnScreen, showMessage } from "./prompts";
 import { mayWrite } from "./session";
 
 /** Why the reminder is not as the user set it. */
@@ -61,6 +61,10 @@ function cancel(): Promise<ReminderProblem | undefined> {
   );
 }
 
+function notAllowedText(): string {
+  return t`Your monthly reminder is off, because notifications aren't allowed.`;
+}
+
 async function turnOff(problem: ReminderProblem): Promise<void> {
   // Not followed, since a failed save turns the setting on again and would repeat this for ever.
   turningOff = true;
@@ -69,9 +73,8 @@ async function turnOff(problem: ReminderProblem): Promise<void> {
   if (!saved) return;
   const isOff = (): boolean => !currentJournal().settings.reminderOn;
   if (problem === "notAllowed") {
-    const text = t`Your monthly reminder is off, because notifications aren't allowed.`;
     const label = t({ message: "Settings", comment: "Opens the phone's settings" });
-    showMessage(text, { label, onPress: openSystemSettings }, isOff);
+    showMessage(notAllowedText(), { label, onPress: openSystemSettings }, isOff);
   } else {
     const text = t`Your monthly reminder is off, because this phone couldn't set it.`;
     showMessage(text, undefined, isOff);
@@ -93,8 +96,9 @@ async function matchSettings(): Promise<void> {
   } else if (scheduled) {
     useReminder.setState({ problem: await cancel() });
   } else if (useReminder.getState().problem === "notAllowed") {
-    const allowed = await mayNotify({ prompt: false }).catch(() => false);
-    if (allowed) useReminder.setState({ problem: undefined });
+    if (!(await mayNotify({ prompt: false }).catch(() => false))) return;
+    useReminder.setState({ problem: undefined });
+    dismissMessage(notAllowedText());
   }
 }
 
