@@ -49,7 +49,7 @@ async function firstEvening(app: App): Promise<void> {
   await app.open({ now: "2024-01-07T20:00:00Z" });
   for (const button of ["Next", "Next", "Start"]) await app.press(button);
   await rate(app, { Career: 2, "Fun & Recreation": -2 }, PIANO);
-  await expect(app.text("Fullest in Career. Most room in Fun & Recreation.")).toBeVisible();
+  await expect(app.text("Highest: Career. Most room: Fun & Recreation.")).toBeVisible();
 
   await app.press("Fun & Recreation 3");
   await app.press("Make this a goal");
@@ -90,9 +90,9 @@ async function missedQuarter(app: App): Promise<void> {
   await expect(app.text("3 Mar 2024 · 4 months ago")).toBeVisible();
   await expect(app.text("You began one on 2 Apr.")).toBeVisible();
   await app.press("New assessment");
-  await expect(app.text("You began this on 2 Apr.")).toBeVisible();
+  await expect(app.text("Begun on 2 Apr")).toBeVisible();
   await app.press("Start again");
-  await expect(app.text("You began this")).toBeHidden();
+  await expect(app.text("Begun on")).toBeHidden();
   await app.press("Back");
   await rate(app, { Career: -3 });
 }

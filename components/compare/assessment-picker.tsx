@@ -40,7 +40,8 @@ export function AssessmentPicker(props: PickerProps): ReactElement {
   const years = [...new Set(newestFirst.map(({ day }) => yearOf(day)))];
   const jumpTo = (year: number): void => {
     const index = newestFirst.findIndex(({ day }) => yearOf(day) === year);
-    list.current?.scrollToIndex({ index, animated: false });
+    // A browser's list takes an offset of 0 for one that has not yet opened, and draws no rows there.
+    list.current?.scrollToOffset({ offset: Math.max(1, index * height), animated: false });
   };
   return (
     <Sheet title={title} onClose={onClose} holdsList>

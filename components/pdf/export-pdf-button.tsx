@@ -20,6 +20,7 @@ export function ExportPdfButton({
       icon={useAllows("pdf") ? undefined : "lock"}
       fill={fill}
       disabled={busy}
+      doubleTap="once"
       onPress={onExport}
     />
   );

@@ -1,4 +1,5 @@
 import { threeYears, withPro } from "@/testing/journals";
+import { printerOf } from "@/testing/phone-host/modules/file-transfers";
 import { expect, test } from "@/testing/phone-host/test";
 
 const journal = withPro(threeYears());
@@ -20,13 +21,16 @@ test("a double tap shares the year once, under its own name and with one set of 
   expect(phone.files.under("file:///cache/Print")).toEqual([]);
 });
 
-test("a print that fails is reported, and the next one works", async ({ phone }) => {
+test("a print that fails without rejecting is reported, and the next one works", async ({
+  phone,
+}) => {
   await phone.open({ journal, path: "/summary" });
-  phone.fail("ExpoPrint.printToFileAsync", 1);
+  printerOf(phone).rendersNothing = true;
   await phone.press("Export PDF");
   expect(phone.text(/^Couldn't export the PDF/)).toBeShown();
   expect(phone.files.shared).toEqual([]);
 
+  printerOf(phone).rendersNothing = false;
   await phone.press("Export PDF");
   expect(phone.files.shared).toMatchObject([{ name: "wheel-life-summary-2027-01-06.pdf" }]);
   expect(phone.text(/^Couldn't export the PDF/)).not.toBeShown();

@@ -5,7 +5,7 @@ export const TREND_SIZE = { width: 84, height: 30 } as const;
 /** Room for the line's round ends. */
 const EDGE = 2.5;
 /** A tiny ring, which the stroke fills into a dot. */
-const DOT = "m-1 0a1 1 0 0 0 2 0a1 1 0 0 0-2 0";
+const DOT = "m-1,0a1,1,0,0,0,2,0a1,1,0,0,0-2,0";
 
 /**
  * January to December across, and 0 to 10 up. `solid` joins neighbouring months and marks a lone
