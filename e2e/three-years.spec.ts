@@ -42,7 +42,7 @@ async function rate(app: App, moves: Record<string, number>, toChange?: string):
   if (!toChange) return app.press("Skip");
   await app.field("Want to change").fill(toChange);
   await app.press("Save");
-  await expect(app.text(/^Your reflection is saved under/).first()).toBeVisible();
+  await expect(app.text(/^Reflection saved: /).first()).toBeVisible();
 }
 
 async function firstEvening(app: App): Promise<void> {
