@@ -5,12 +5,13 @@ import type { Locator } from "./locator";
 import { Phone } from "./phone";
 import { type LayOut, loadLayout } from "./views/layout";
 
+let layOut: LayOut | undefined;
+
 /** Playwright is only the runner here: no browser starts. */
-export const test = base.extend<{ phone: Phone; os: Os }, { layOut: LayOut }>({
+export const test = base.extend<{ phone: Phone; os: Os }>({
   os: ["ios", { option: true }],
-  layOut: [async ({}, provide) => provide(await loadLayout()), { scope: "worker" }],
-  phone: async ({ os, layOut }, provide) => {
-    const phone = new Phone(os, layOut);
+  phone: async ({ os }, provide) => {
+    const phone = new Phone(os, (layOut ??= await loadLayout()));
     await provide(phone);
     phone.kill();
     phone.expectNoProblems();

@@ -1,7 +1,7 @@
+import { LIST_NAMES } from "@/lib/journal/schema";
 import { GOAL_ID, withGoal } from "@/testing/goals";
 import { inventJournal } from "@/testing/invent-journal";
 import { assessmentOn, NEW_JOURNAL, withPro } from "@/testing/journals";
-import { LIST_NAMES } from "@/lib/journal/schema";
 import { ownPro } from "@/testing/phone-host/modules/billing";
 import { notificationsOf } from "@/testing/phone-host/modules/notifications";
 import { expect, test } from "@/testing/phone-host/test";

@@ -1,6 +1,8 @@
+import type { Journal } from "@/lib/journal/schema";
+import { testId } from "@/testing/journals";
 import type { Name } from "@/testing/phone-host/locator";
 import type { Phone } from "@/testing/phone-host/phone";
-import { pathsOf } from "@/testing/routes";
+import { CROWDED_JOURNAL, pathsOf } from "@/testing/routes";
 
 export interface Form {
   name: string;
@@ -9,12 +11,18 @@ export interface Form {
   through?: Name[];
 }
 
-/** Every place where the user writes, as it opens in `CROWDED_JOURNAL`. */
+export const JOURNAL: Journal = {
+  ...CROWDED_JOURNAL,
+  values: [...CROWDED_JOURNAL.values, { id: testId(500), word: "Sisu", custom: true }],
+};
+
+/** Every place where the user writes, as it opens in `JOURNAL`. */
 export const FORMS: Form[] = [
   { name: "an area's page", route: "/wheel/area/[id]" },
   { name: "a new reflection", route: "/wheel/reflect" },
   { name: "an earlier reflection", route: "/wheel/reflection/[id]" },
   { name: "a value's meaning", route: "/values/value/[id]", through: ["Edit"] },
+  { name: "an own word", route: "/values/choose", through: ["Edit Sisu"] },
   { name: "a moment", route: "/values/value/[id]", through: ["Add a moment"] },
   { name: "an affirmation", route: "/more/affirmations", through: ["Add an affirmation"] },
   { name: "a new goal", route: "/compass/new-goal" },
@@ -24,7 +32,7 @@ export const FORMS: Form[] = [
   { name: "an anchor", route: "/compass", through: ["Add a place"] },
   { name: "a note", route: "/summary/note/[id]" },
   { name: "a review", route: "/summary", through: ["Save review"] },
-  { name: "a year's closing answers", route: "/summary/year?year=2026" },
+  { name: "a year's closing form", route: "/summary/year?year=2026" },
   { name: "an area's name", route: "/more/areas", through: [/^Spirit/] },
 ];
 

@@ -2,9 +2,8 @@ import { GOAL_ID, withGoal } from "@/testing/goals";
 import { NEW_JOURNAL } from "@/testing/journals";
 import type { Locator } from "@/testing/phone-host/locator";
 import { expect, test } from "@/testing/phone-host/test";
-import { CROWDED_JOURNAL } from "@/testing/routes";
 
-import { FORMS, launchAt } from "./keyboard-forms";
+import { FORMS, JOURNAL, launchAt } from "./keyboard-forms";
 
 const PHONES = {
   "a usual phone": {},
@@ -26,7 +25,7 @@ function expectCaretInView(field: Locator): void {
 for (const form of [...FORMS, { name: "the word search", route: "/values/choose" }]) {
   for (const [size, settings] of Object.entries(PHONES)) {
     test(`${form.name} stays usable with the keyboard up on ${size}`, async ({ phone }) => {
-      await phone.install({ journal: CROWDED_JOURNAL, ...settings });
+      await phone.install({ journal: JOURNAL, ...settings });
       await launchAt(phone, form);
       expect(phone.role("textbox")).toBeShown();
 
@@ -59,7 +58,7 @@ test("a sheet that opens with the keyboard already up stands above it", async ({
 });
 
 test("the keyboard leaves a covered page where it was", async ({ phone }) => {
-  await phone.open({ journal: CROWDED_JOURNAL, path: "/summary" });
+  await phone.open({ journal: JOURNAL, path: "/summary" });
   const place = await phone.button("New note").reach();
   await phone.press("New note");
   await phone.field("Note").tap();

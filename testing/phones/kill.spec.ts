@@ -1,12 +1,11 @@
 import { expect, test } from "@/testing/phone-host/test";
-import { CROWDED_JOURNAL } from "@/testing/routes";
 
-import { FORMS, launchAt } from "./keyboard-forms";
+import { FORMS, JOURNAL, launchAt } from "./keyboard-forms";
 
 for (const form of FORMS) {
   test(`${form.name} outlasts a kill while typing`, async ({ phone }) => {
     const field = phone.role("textbox").nth(0);
-    await phone.install({ journal: CROWDED_JOURNAL });
+    await phone.install({ journal: JOURNAL });
     await launchAt(phone, form);
 
     // With no warning, steady typing loses at most its last word.
