@@ -59,7 +59,8 @@ test("an affirmation is added, limited, edited, toggled and deleted", async ({ a
   await app.field("Affirmation").fill("Second thoughts");
   await app.press("Close");
   await app.press("Edit: I can rest.");
-  await app.press("Discard changes");
+  await app.press("Discard");
+  await page.getByLabel("Discard your changes?").getByRole("button", { name: "Discard" }).click();
   await expect(app.field("Affirmation")).toHaveValue("I can rest.");
   await app.field("Affirmation").fill("I may rest.");
   await app.press("Save");

@@ -16,7 +16,6 @@ import { useJournal } from "@/lib/state/journal-store";
 
 import { GoalCard } from "./goal-card";
 import { GoalRow, type InTab } from "./goal-row";
-import { useJournalOnScreen } from "./use-journal-on-screen";
 
 const EMPTY = {
   active: msg`No active goals here.`,
@@ -29,8 +28,8 @@ export function AllGoals({ tab }: InTab): ReactElement {
   const params = useLocalSearchParams<{ horizon?: string; area?: string; status?: string }>();
   const horizon = horizonFrom(params.horizon);
   const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === params.area));
-  const goals = useJournalOnScreen((journal) => journal.goals);
-  const steps = useJournalOnScreen((journal) => journal.steps);
+  const goals = useJournal((journal) => journal.goals);
+  const steps = useJournal((journal) => journal.steps);
   const lists = GOAL_STATUSES.map((status) => ({
     status,
     ...listGoals({ goals, steps }, { status, horizon, areaId: area?.id }),

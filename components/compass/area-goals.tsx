@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 
 import { RecordList } from "@/components/kit/record-list";
 import { GOAL_STATUSES, listGoals } from "@/lib/journal/compass/goal-lists";
+import { useJournal } from "@/lib/state/journal-store";
 
 import { GoalRow } from "./goal-row";
-import { useJournalOnScreen } from "./use-journal-on-screen";
 
 /** The tabs in which an area's page opens. */
 export interface InAreaTab {
@@ -14,8 +14,8 @@ export interface InAreaTab {
 }
 
 export function AreaGoals({ areaId, tab }: InAreaTab & { areaId: string }): ReactElement {
-  const goals = useJournalOnScreen((journal) => journal.goals);
-  const steps = useJournalOnScreen((journal) => journal.steps);
+  const goals = useJournal((journal) => journal.goals);
+  const steps = useJournal((journal) => journal.steps);
   return (
     <RecordList
       title={t`Goals`}

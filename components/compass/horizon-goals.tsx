@@ -18,7 +18,6 @@ import { useJournal } from "@/lib/state/journal-store";
 
 import { GoalCard } from "./goal-card";
 import { GoalRow } from "./goal-row";
-import { useJournalOnScreen } from "./use-journal-on-screen";
 
 const CARDS = { firstFrame: 3, most: 6 };
 const MOST_COMPLETED = 5;
@@ -28,9 +27,7 @@ type OfHorizon = Pick<Goal, "horizon">;
 /** Active goals as cards, with the rest folded away. Those made with Pro stay under the lock. */
 export function HorizonGoals({ horizon }: OfHorizon): ReactElement {
   const open = useJournal((journal) => allowsHorizon(journal, horizon));
-  const goals = useJournalOnScreen((journal) => journal.goals).filter(
-    (goal) => goal.horizon === horizon,
-  );
+  const goals = useJournal((journal) => journal.goals).filter((goal) => goal.horizon === horizon);
   const { items, total } = listGoals({ goals, steps: [] }, { status: "active" }, CARDS.most);
   const shown = useAfterFirstFrame() ? items : items.slice(0, CARDS.firstFrame);
   const countWith = (wanted: Goal["status"]): number =>
@@ -127,8 +124,8 @@ function PastGoals({
 }
 
 function CompletedGoals({ horizon }: OfHorizon): ReactElement {
-  const goals = useJournalOnScreen((journal) => journal.goals);
-  const steps = useJournalOnScreen((journal) => journal.steps);
+  const goals = useJournal((journal) => journal.goals);
+  const steps = useJournal((journal) => journal.steps);
   return (
     <FewRecords
       title={t`Completed goals`}

@@ -7,8 +7,6 @@ import { valueWord } from "@/lib/language/value-words";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-import { useJournalOnScreen } from "./use-journal-on-screen";
-
 interface GoalParts {
   steps: readonly Step[];
   area?: LifeArea;
@@ -18,7 +16,7 @@ interface GoalParts {
 
 export function useGoalParts(goal: Goal): GoalParts {
   const today = useToday();
-  const steps = useJournalOnScreen(useShallow((journal) => stepsOf(journal, goal.id)));
+  const steps = useJournal(useShallow((journal) => stepsOf(journal, goal.id)));
   const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === goal.areaId));
   const when =
     goal.status === "active"

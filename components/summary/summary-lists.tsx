@@ -2,12 +2,12 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { GoalRow } from "@/components/compass/goal-row";
-import { useJournalOnScreen } from "@/components/compass/use-journal-on-screen";
 import { type ListExtent, RecordList } from "@/components/kit/record-list";
 import { startNote, useHasUnsavedNote } from "@/components/notes/new-note";
 import { listDoneSteps, listGoals } from "@/lib/journal/compass/goal-lists";
 import { listNotes } from "@/lib/journal/notes/notes";
 import { reviewsInOrder } from "@/lib/journal/reviews/reviews";
+import { useJournal } from "@/lib/state/journal-store";
 
 import { DoneStepRow, NoteRow, ReviewRow } from "./summary-rows";
 
@@ -15,7 +15,7 @@ import { DoneStepRow, NoteRow, ReviewRow } from "./summary-rows";
 const rowsFor = (whole?: boolean): number => (whole ? Infinity : 3);
 
 export function ActiveGoals({ whole }: ListExtent): ReactElement {
-  const goals = useJournalOnScreen((journal) => journal.goals);
+  const goals = useJournal((journal) => journal.goals);
   return (
     <RecordList
       whole={whole}
@@ -29,8 +29,8 @@ export function ActiveGoals({ whole }: ListExtent): ReactElement {
 }
 
 export function CompletedGoals({ whole }: ListExtent): ReactElement {
-  const goals = useJournalOnScreen((journal) => journal.goals);
-  const steps = useJournalOnScreen((journal) => journal.steps);
+  const goals = useJournal((journal) => journal.goals);
+  const steps = useJournal((journal) => journal.steps);
   return (
     <RecordList
       whole={whole}
@@ -44,8 +44,8 @@ export function CompletedGoals({ whole }: ListExtent): ReactElement {
 }
 
 export function RecentSteps({ whole }: ListExtent): ReactElement {
-  const goals = useJournalOnScreen((journal) => journal.goals);
-  const steps = useJournalOnScreen((journal) => journal.steps);
+  const goals = useJournal((journal) => journal.goals);
+  const steps = useJournal((journal) => journal.steps);
   return (
     <RecordList
       whole={whole}
@@ -59,7 +59,7 @@ export function RecentSteps({ whole }: ListExtent): ReactElement {
 }
 
 export function Notes({ whole }: ListExtent): ReactElement {
-  const notes = useJournalOnScreen((journal) => journal.notes);
+  const notes = useJournal((journal) => journal.notes);
   const hasUnsaved = useHasUnsavedNote();
   return (
     <RecordList
@@ -75,7 +75,7 @@ export function Notes({ whole }: ListExtent): ReactElement {
 }
 
 export function Reviews({ whole }: ListExtent): ReactElement {
-  const reviews = useJournalOnScreen((journal) => journal.reviews);
+  const reviews = useJournal((journal) => journal.reviews);
   return (
     <RecordList
       whole={whole}

@@ -133,3 +133,25 @@ test("deleting a goal says that a review keeps it, only if one does", async ({ p
     expect(phone.text(/A saved review/).count()).toBe(count);
   }
 });
+
+test("drafts stored by 1.0.0 still open", async ({ phone }) => {
+  const drafts = {
+    "new-goal:3": { title: "Learn Welsh", horizon: 3, valueIds: [] },
+    [`new-step:${GOAL_ID}`]: "Find a club",
+    "anchor:places": "The pier",
+  };
+  const storage = Object.fromEntries(
+    Object.entries(drafts).map(([name, value]) => [
+      `wheel-life:draft:${name}`,
+      JSON.stringify(value),
+    ]),
+  );
+  await phone.open({ journal: withPro(withGoal([])), storage, path: GOAL });
+  expect(phone.field("New step").value()).toBe("Find a club");
+  await phone.press("Back");
+  await phone.press("Add a goal");
+  expect(phone.field("Title").value()).toBe("Learn Welsh");
+  await phone.press("Back");
+  await phone.press("Add a place");
+  expect(phone.field("Where do you feel well?").value()).toBe("The pier");
+});

@@ -64,7 +64,7 @@ test("a reflection opens its goal after that is reworded and completed", async (
 test("deleting a reflection deletes the goal that was begun from it and abandoned", async ({
   phone,
 }) => {
-  const everything = (): string => JSON.stringify([...phone.storage.entries]);
+  const everything = (): string => JSON.stringify(phone.storage.entries);
   await phone.open({ journal, path: `/wheel/area/${HEALTH}` });
   await phone.field("Want to change").fill("A private thing");
   await phone.press("Save");

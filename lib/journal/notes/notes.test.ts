@@ -48,3 +48,25 @@ test("a short line ends at a word, and never inside a flag", () => {
     }),
   );
 });
+
+test("the first few notes are the start of the whole list, whatever their UTC offsets", () => {
+  const instant = fc
+    .tuple(
+      fc.integer({ min: 1, max: 6 }),
+      fc.constantFrom("00", "12", "23"),
+      fc.constantFrom("Z", "+14:00", "-23:59"),
+    )
+    .map(([day, hour, offset]) => `2026-01-0${day}T${hour}:00${offset}`);
+  fc.assert(
+    fc.property(fc.array(instant, { maxLength: 12 }), (instants) => {
+      const notes = instants.map((at, place) => ({
+        id: testId(place),
+        text: "",
+        createdAt: at,
+        updatedAt: at,
+      }));
+      const { items, total } = listNotes({ notes });
+      expect(listNotes({ notes }, 3)).toEqual({ items: items.slice(0, 3), total });
+    }),
+  );
+});

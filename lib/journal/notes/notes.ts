@@ -30,12 +30,21 @@ export const deleteNote: Edit<string> = ({ notes }, id) => ({
   changes: { notes: withoutRecord(notes, id) },
 });
 
+const DAY_MS = 86_400_000;
+
 /** The one last written in comes first. */
-export function listNotes({ notes }: Pick<Journal, "notes">, most?: number): Listing<Note> {
-  return listing(notes, (a, b) => compareInstants(a.updatedAt, b.updatedAt), most);
+export function listNotes({ notes }: Pick<Journal, "notes">, most = Infinity): Listing<Note> {
+  const contenders = notes.length > most ? withoutPlainlyOlder(notes, notes.slice(-most)) : notes;
+  const { items } = listing(contenders, (a, b) => compareInstants(a.updatedAt, b.updatedAt), most);
+  return { items, total: notes.length };
 }
 
-const DAY_MS = 86_400_000;
+/** Compares as text, which is far quicker than as instants. A day's margin covers any offset. */
+function withoutPlainlyOlder(notes: readonly Note[], than: readonly Note[]): Note[] {
+  const oldest = Math.min(...than.map(({ updatedAt }) => Date.parse(updatedAt)));
+  const from = new Date(oldest - DAY_MS).toISOString().slice(0, 10);
+  return notes.filter((note) => note.updatedAt >= from);
+}
 
 /** Whether it was written in again a day or more after it was begun. */
 export function wasEditedLater({ createdAt, updatedAt }: Note): boolean {
