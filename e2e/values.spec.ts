@@ -1,10 +1,11 @@
 import type { Locator, Page } from "@playwright/test";
 
-import { NEW_JOURNAL, testId, threeYears } from "@/testing/journals";
+import { NEW_JOURNAL, testId, threeYears, withPro } from "@/testing/journals";
 import { rendersOutside, watchRenders } from "@/testing/renders";
 import { twelveByTwelve } from "@/testing/twelve-values";
 
 import { expect, test } from "./app";
+import { layoutFaults } from "./layout-faults";
 
 const SEARCH = "Search, or add your own word";
 const MEANING = "What it means to me";
@@ -133,7 +134,7 @@ test("typing a meaning, and saving it, renders nothing outside its field", async
     await expect.poll(async () => (await app.stored("chosenValues"))[0]?.meaning).toBe("No lies");
   });
   expect(outside).toBe(0);
-  await app.press("Done");
+  await app.press("Back");
   await expect(app.button(/Honesty.*No lies/)).toBeVisible();
 });
 
@@ -158,6 +159,26 @@ test("every cell of a 12 by 12 matrix is a thumb wide on a 320-wide phone", asyn
     page.getByText("Nature", { exact: true }).filter({ visible: true }),
   ).toBeInViewport();
   await app.expectAccessible();
+});
+
+test("a value's page and its areas pass axe, and fit 320 wide at 200% text", async ({
+  app,
+  page,
+}) => {
+  const full = withPro(threeYears());
+  const [{ valueId }] = full.chosenValues;
+  const journal = {
+    ...full,
+    assessments: full.assessments.map((each) => ({ ...each, lived: { [valueId]: 3 } })),
+    notes: full.notes.map((note) => ({ ...note, valueId })),
+  };
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ journal, path: `/values/value/${valueId}`, textScale: 2 });
+  for (const button of ["Earlier months", "Mark its areas"]) {
+    await app.press(button);
+    await app.expectAccessible();
+    expect(await page.evaluate(layoutFaults)).toEqual([]);
+  }
 });
 
 test("after losing Pro, marks stay readable behind the paywall and cannot change", async ({

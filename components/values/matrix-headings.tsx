@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { themedStyles } from "@/components/kit/look";
+import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { isolated } from "@/lib/language/names";
 import { GAPS } from "@/lib/look/scales";
 import { TYPE } from "@/lib/look/type";
@@ -13,7 +13,10 @@ import { CELL_GAP, type MatrixLayout } from "./matrix-layout";
 const LETTER_WIDTH = 0.58;
 /** Capitals and the scripts whose letters are about square. */
 const WIDE_LETTER = /(?!^)[A-Z]|[\u2e80-\ud7ff\uff00-\uff60]/g;
-const TALLEST = 132;
+
+function useTallest(): number {
+  return useWindowShape().largeText ? 176 : 132;
+}
 
 interface HeadingsProps {
   words: string[];
@@ -30,10 +33,11 @@ interface Heading {
 
 function useHeadings({ words, firstRank, layout }: HeadingsProps): Heading[] {
   const size = (TYPE.small.fontSize ?? 0) * Math.min(2, useWindowDimensions().fontScale);
+  const room = Math.max(useTallest(), layout.cellWidth);
   return words.map((word, at) => {
     const wide = word.match(WIDE_LETTER)?.length ?? 0;
     const length = ((word.length - wide) * LETTER_WIDTH + wide) * size + GAPS.tight;
-    const cut = length > Math.max(TALLEST, layout.cellWidth);
+    const cut = length > room;
     return { text: cut ? `${firstRank + at}. ${isolated(word)}` : word, length, cut };
   });
 }
@@ -44,7 +48,7 @@ export function MatrixHeadings(props: HeadingsProps): ReactElement {
   const headings = useHeadings(props);
   const { cellWidth, nameWidth } = props.layout;
   const longest = Math.max(...headings.map(({ length }) => length));
-  const length = Math.min(TALLEST, longest);
+  const length = Math.min(useTallest(), longest);
   const turned = length > cellWidth;
   return (
     <View aria-hidden style={styles.bar}>

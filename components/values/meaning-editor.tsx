@@ -7,13 +7,14 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { choiceOf } from "@/lib/journal/values/lookups";
 import {
-  finishDescribing,
+  completesMeanings,
   isDescribed,
   type MeaningField,
   valueAfter,
 } from "@/lib/journal/values/meanings";
-import { apply } from "@/lib/state/apply";
+import { saveAllNow } from "@/lib/state/drafts/saving";
 import { currentJournal, useJournal } from "@/lib/state/journal-store";
+import { celebrate } from "@/lib/state/prompts";
 
 import { MeaningInput } from "./meaning-input";
 
@@ -43,7 +44,8 @@ export function MeaningEditor({ id, rank, focus }: MeaningEditorProps): ReactEle
 function celebrateOnLeaving(id: string): () => void {
   const hadMeaning = isDescribed(choiceOf(currentJournal(), id));
   return () => {
-    if (!hadMeaning) void apply(finishDescribing, id);
+    if (!hadMeaning)
+      void saveAllNow().then(() => completesMeanings(currentJournal(), id) && celebrate());
   };
 }
 

@@ -14,7 +14,7 @@ import {
 } from "./choosing";
 import { choiceOf, chosenIds, chosenInOrder } from "./lookups";
 import { cycleMark } from "./matrix";
-import { finishDescribing, valueAfter, writeMeaning } from "./meanings";
+import { completesMeanings, valueAfter, writeMeaning } from "./meanings";
 import { correctWord, removeWord } from "./own-words";
 import { earlierWordings, pastValues } from "./past";
 import { wordClash } from "./word-matching";
@@ -184,11 +184,11 @@ describe("a value's past", () => {
 test("the last meaning is celebrated, and Next value comes round to a blank one", () => {
   const half = wrote(choosing(["Rest", "Joy"]), "Joy", "Dancing");
   const [rest, joy] = [idOf(half, "Rest"), idOf(half, "Joy")];
-  expect(tried(half, finishDescribing, joy)).toMatchObject({ celebrate: false });
-  expect(tried(without(half, "Rest"), finishDescribing, rest)).toMatchObject({ celebrate: false });
+  expect(completesMeanings(half, joy)).toBe(false);
+  expect(completesMeanings(without(half, "Rest"), rest)).toBe(false);
   expect(valueAfter(half, joy)?.valueId).toBe(rest);
   const whole = wrote(half, "Rest", "Sleep");
-  expect(tried(whole, finishDescribing, rest)).toMatchObject({ celebrate: true });
+  expect(completesMeanings(whole, rest)).toBe(true);
   expect(valueAfter(whole, joy)).toBeUndefined();
 });
 

@@ -76,14 +76,10 @@ export const writeMeaning: Edit<Writing> = (journal, { valueId, field, text }, {
   return { changes: { chosenValues, ...(values && { values }) } };
 };
 
-/**
- * Leaving the editor of a value that had no meaning when it opened. It is an edit so that it waits
- * its turn behind the last keystroke's save.
- */
-export const finishDescribing: Edit<string> = (journal, valueId) => ({
-  changes: {},
-  celebrate: isDescribed(choiceOf(journal, valueId)) && chosenInOrder(journal).every(isDescribed),
-});
+/** Whether this value is chosen, and it and all the others now have a meaning. */
+export function completesMeanings(journal: Journal, valueId: string): boolean {
+  return isDescribed(choiceOf(journal, valueId)) && chosenInOrder(journal).every(isDescribed);
+}
 
 /** The next in rank, or from the last one the first that still has no meaning. */
 export function valueAfter(journal: Journal, valueId: string): RankedValue | undefined {
