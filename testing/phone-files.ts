@@ -11,7 +11,7 @@ interface SharedFile {
 }
 
 /** A phone's disk, share sheet and file picker, written from the libraries' types and source. */
-class PhoneFiles {
+export class PhoneFiles {
   /** By URI. */
   files = new Map<string, Buffer>();
   folders = new Set<string>();
@@ -85,101 +85,3 @@ class PhoneFiles {
 }
 
 export const phoneFiles = new PhoneFiles();
-
-class Entry {
-  uri: string;
-
-  constructor(...steps: (string | Entry)[]) {
-    this.uri = steps.map((step) => (typeof step === "string" ? step : step.uri)).join("/");
-  }
-
-  get name(): string {
-    return posix.basename(this.uri);
-  }
-
-  delete(): void {
-    phoneFiles.remove(this.uri);
-  }
-}
-
-class File extends Entry {
-  get exists(): boolean {
-    return phoneFiles.files.has(this.uri);
-  }
-
-  get size(): number {
-    return phoneFiles.files.get(this.uri)?.length ?? 0;
-  }
-
-  write(content: string | Uint8Array): void {
-    phoneFiles.write(this.uri, content);
-  }
-
-  bytesSync(): Uint8Array {
-    phoneFiles.reads++;
-    return new Uint8Array(phoneFiles.read(this.uri));
-  }
-
-  async bytes(): Promise<Uint8Array> {
-    return this.bytesSync();
-  }
-
-  moveSync(target: Entry): void {
-    phoneFiles.move(this.uri, target.uri);
-    this.uri = target.uri;
-  }
-
-  async move(target: Entry): Promise<void> {
-    this.moveSync(target);
-  }
-
-  rename(name: string): void {
-    this.moveSync(new File(posix.dirname(this.uri), name));
-  }
-}
-
-class Directory extends Entry {
-  get exists(): boolean {
-    return phoneFiles.folders.has(this.uri);
-  }
-
-  create({ idempotent = false, intermediates = false } = {}): void {
-    if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
-    const parent = new Directory(posix.dirname(this.uri));
-    if (!parent.exists && !intermediates) throw new Error(`No folder for ${this.uri}`);
-    if (!parent.exists) parent.create({ intermediates });
-    phoneFiles.folders.add(this.uri);
-  }
-
-  list(): File[] {
-    if (!this.exists) throw new Error(`No folder at ${this.uri}`);
-    return phoneFiles.under(this.uri).map((uri) => new File(uri));
-  }
-}
-
-export const fileSystem = {
-  File,
-  Directory,
-  Paths: { cache: new Directory(CACHE), document: new Directory(DOCUMENTS) },
-};
-
-export const sharing = {
-  async shareAsync(uri: string, { mimeType }: { mimeType?: string } = {}): Promise<void> {
-    phoneFiles.shared.push({
-      uri,
-      name: posix.basename(uri),
-      mimeType,
-      bytes: phoneFiles.read(uri),
-    });
-  },
-};
-
-export const documentPicker = {
-  /** Hands over a copy that it never removes, and leaves out the size, as some providers do. */
-  async getDocumentAsync({ copyToCacheDirectory = true } = {}): Promise<object> {
-    if (!phoneFiles.nextPick) return { canceled: true, assets: null };
-    const uri = `${copyToCacheDirectory ? `${CACHE}/DocumentPicker` : "file:///tmp"}/picked`;
-    phoneFiles.put(uri, phoneFiles.nextPick);
-    return { canceled: false, assets: [{ uri, name: "picked" }] };
-  },
-};
