@@ -42,15 +42,17 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
         style={[styles.goal, next && styles.overStep]}
       >
         {name || aside ? (
-          <Row>
-            {area && <Dot colour={area.color} />}
-            {name ? (
-              <AppText kind="hint" ink="soft" style={styles.area}>
-                {name}
-              </AppText>
-            ) : null}
+          <Row spread wrap gap="none" style={styles.facts}>
+            {area && (
+              <Row style={styles.area}>
+                <Dot colour={area.color} />
+                <AppText kind="hint" ink="soft">
+                  {name}
+                </AppText>
+              </Row>
+            )}
             {aside ? (
-              <AppText kind="hint" ink="soft" align="right">
+              <AppText kind="hint" ink="soft">
                 {aside}
               </AppText>
             ) : null}
@@ -100,7 +102,8 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   goal: { gap: GAPS.row, padding: GAPS.inset },
   overStep: { paddingBottom: 0 },
-  area: { marginRight: "auto" },
+  facts: { columnGap: GAPS.row },
+  area: { maxWidth: "100%" },
   step: {
     minHeight: TOUCH_SIZE,
     flexDirection: "row",

@@ -8,15 +8,13 @@ import { useMomentWord } from "@/components/notes/use-moment-word";
 import { goalById } from "@/lib/journal/compass/lookups";
 import { dayOf, doneDayOf } from "@/lib/journal/dates";
 import { wasEditedLater } from "@/lib/journal/notes/notes";
-import { shortLine } from "@/lib/journal/notes/short-line";
 import { reviewWords } from "@/lib/journal/reviews/reviews";
 import type { Note, Review, Step } from "@/lib/journal/schema";
 import { dateText } from "@/lib/language/dates";
 import { reviewTitle } from "@/lib/language/reviews";
+import { previewOf } from "@/lib/language/summary";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
-
-const PREVIEW_LENGTH = 71;
 
 export function NoteRow({ note }: { note: Note }): ReactElement {
   const word = useMomentWord(note);
@@ -45,7 +43,7 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
 /** The opening words over a caption. With no words, the caption takes their place. */
 function WritingRow(props: { text: string; caption: string; href: Href }): ReactElement {
   const { text, caption, href } = props;
-  const words = shortLine(text, PREVIEW_LENGTH);
+  const words = previewOf(text);
   return (
     <ListRow
       title={words || caption}

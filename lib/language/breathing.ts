@@ -2,8 +2,7 @@ import { t } from "@lingui/core/macro";
 
 import type { Cue } from "@/lib/journal/breathing/cues";
 import type { Breath } from "@/lib/journal/breathing/pacing";
-import { shortLine } from "@/lib/journal/notes/short-line";
-import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
+import { openingOf } from "@/lib/journal/text/opening";
 
 import { valueWord } from "./value-words";
 
@@ -18,7 +17,7 @@ export function cueWords(cue: Cue | undefined): { caption?: string; text: string
   if (cue.kind === "affirmation") return { text: cue.text };
   const word = valueWord(cue.value);
   if (!cue.meaning) return { text: word };
-  return { caption: word, text: shortLine(cue.meaning, TEXT_LIMITS.affirmation) };
+  return { caption: word, text: openingOf(cue.meaning) };
 }
 
 /** A screen reader hears the cue once, as its cycle begins. */

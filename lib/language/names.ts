@@ -22,7 +22,7 @@ export function areaName({ id, name }: Pick<LifeArea, "id" | "name">): string {
   return message ? i18n._(message) : name;
 }
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\u202b\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
+export const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\u202b\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /** The user's text, ready to be set inside a sentence that shows. A label takes it bare. */
 export function isolated(text: string): string {
