@@ -67,11 +67,3 @@ export async function saveAllNow(): Promise<void> {
   await runAutosaves();
   await storeSideRecords();
 }
-
-/** As a kill would. */
-export function dropWaitingSaves(): void {
-  clearTimeout(pause);
-  pause = undefined;
-  autosaves.clear();
-  unstored.clear();
-}
