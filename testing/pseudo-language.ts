@@ -1,3 +1,5 @@
+import { runInNewContext } from "node:vm";
+
 import type { Journal } from "@/lib/journal/schema";
 import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 
@@ -44,7 +46,9 @@ function translatedAll(messages: Record<string, Token[] | number>): typeof messa
 export function withPseudoLanguage(bundle: string): string {
   const start = bundle.lastIndexOf('JSON.parse("', bundle.indexOf('[\\"not rated\\"]'));
   const literal = bundle.slice(start + "JSON.parse(".length, bundle.indexOf('}")', start) + 2);
-  const catalog = JSON.stringify(JSON.stringify(translatedAll(JSON.parse(JSON.parse(literal)))));
+  // The minifier writes escapes such as \xb7, which JavaScript reads and JSON does not.
+  const messages = JSON.parse(runInNewContext(literal));
+  const catalog = JSON.stringify(JSON.stringify(translatedAll(messages)));
   return bundle.replace(literal, () => catalog);
 }
 
