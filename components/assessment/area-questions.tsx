@@ -39,7 +39,7 @@ export function AreaQuestions({ form, heading, withWheel }: QuestionProps): Reac
   return (
     <Column>
       <Row gap="loose" align={largeText ? "top" : undefined}>
-        <View ref={heading} accessible tabIndex={-1} style={styles.heading}>
+        <View ref={heading} testID="area-heading" accessible tabIndex={-1} style={styles.heading}>
           <AppText kind="caps">{t`Area ${place} of ${count}`}</AppText>
           <AppText kind="headline" level={2} maxFontSizeMultiplier={1.4}>
             {areaName(area)}

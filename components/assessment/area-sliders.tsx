@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
-import { Icon } from "@/components/kit/icon";
 import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import { Tap } from "@/components/kit/tap";
@@ -82,7 +81,7 @@ function AreaSlider({
         <Column gap="none" fill>
           <Row gap="tight">
             <AppText kind="strong">{name}</AppText>
-            <Icon name={seen.open ? "up" : "down"} ink="quiet" size={13} />
+            <View style={[styles.arrow, seen.open && styles.arrowUp]} />
           </Row>
           <AppText kind="hint" numberOfLines={1}>
             {[given && band, status].filter(hasText).join(" · ")}
@@ -99,6 +98,7 @@ function AreaSlider({
       </Tap>
       <ScoreTrack
         label={name}
+        inHand={inHand}
         score={score}
         spoken={`${scoreText(score)}, ${[band, status].filter(hasText).join(". ")}`}
         previous={area.previous}
@@ -129,5 +129,16 @@ const useStyles = themedStyles((look) => ({
   head: { minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: GAPS.row },
   // Room for 8.3, so that a change of score does not wrap the name and move the track.
   score: { minWidth: 38, flexShrink: 0 },
+  // Two borders, since a drawing in every row would slow the screen's opening.
+  arrow: {
+    width: 6,
+    height: 6,
+    marginHorizontal: GAPS.tight,
+    borderRightWidth: 1.2,
+    borderBottomWidth: 1.2,
+    borderColor: look.quiet,
+    transform: [{ translateY: -1 }, { rotate: "45deg" }],
+  },
+  arrowUp: { transform: [{ translateY: 2 }, { rotate: "225deg" }] },
   words: { paddingBottom: GAPS.loose },
 }));

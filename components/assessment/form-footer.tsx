@@ -1,5 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import type { ReactElement, RefObject } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -30,10 +30,13 @@ export function FormFooter({
   const paddingBottom = Math.max(GAPS.loose, useSafeAreaInsets().bottom);
   const byQuestions = useFormPart(form, (draft) => draft.mode === "questions");
   const left = useFormPart(form, (draft) => areasLeft(draft, form.areas).length);
+  const inWheelTab = usePathname().startsWith("/wheel");
   const save = async (): Promise<void> => {
     if (!(await saveForm(form))) return;
-    if (form.kind === "today") router.replace("/wheel/reflect");
-    else goBack();
+    const reflects = form.kind === "today";
+    if (reflects && inWheelTab) return router.replace("/wheel/reflect");
+    goBack();
+    if (reflects) router.navigate("/wheel/reflect", { withAnchor: true });
   };
   return (
     <View style={[style, styles.footer, { paddingBottom }]}>
@@ -45,7 +48,13 @@ export function FormFooter({
               {plural(left, { one: "# left", other: "# left" })}
             </AppText>
           )}
-          <ActionButton label={t`Save`} disabled={left > 0} onPress={save} style={styles.grows} />
+          <ActionButton
+            label={t`Save`}
+            disabled={left > 0}
+            doubleTap="once"
+            onPress={save}
+            style={styles.grows}
+          />
         </Row>
       </Row>
     </View>

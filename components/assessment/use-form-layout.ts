@@ -13,8 +13,8 @@ interface FormLayout {
 
 /** Below this height there would be no room left to scroll the sliders in, under the wheel. */
 const STACKS_FROM = 460;
-/** The title bar and the toggle. */
-const ABOVE_THE_WHEEL = 130;
+/** The title bar, the toggle and the row that holds Save. */
+const BARS = 184;
 
 export function useFormLayout(): FormLayout {
   const { pageWidth, columnWidth, gutter, hasColumns, largeText, ...window } = useWindowShape();
@@ -24,10 +24,6 @@ export function useFormLayout(): FormLayout {
   const split = !largeText && (hasColumns || (!stacks && pageWidth > STACKS_FROM));
   const pinned = split || (!largeText && stacks);
   const width = !split ? pageWidth : hasColumns ? columnWidth : (pageWidth - gutter) / 2;
-  const room = split
-    ? height - ABOVE_THE_WHEEL
-    : pinned
-      ? height * 0.38
-      : Math.max(280, height * 0.5);
+  const room = split ? height - BARS : pinned ? height * 0.38 : Math.max(280, height * 0.5);
   return { pinned, split, width, wheelSize: Math.floor(Math.min(width, room)) };
 }

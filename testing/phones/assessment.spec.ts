@@ -25,7 +25,8 @@ test("Questions turns one area at a double tap, takes the focus along and saves 
   for (let area = 1; area <= 8; area++) {
     if (area > 1) {
       await phone.button("Next").doubleTap();
-      expect(phone.text(`Area ${area} of 8`).hasReaderFocus()).toBe(true);
+      expect(phone.text(`Area ${area} of 8`)).toBeShown();
+      expect(phone.testId("area-heading").hasReaderFocus()).toBe(true);
     }
     expect(phone.button("Save").isDisabled()).toBe(true);
     for (const at of [0, 1, 2]) await phone.role("radio", "4, Mostly true").nth(at).tap();
