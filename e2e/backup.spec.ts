@@ -104,6 +104,7 @@ test("at large text, the notice of a failed read leaves its buttons and the tabs
 
 test("a crash shows a screen that exports the journal and leads back", async ({ app, page }) => {
   await app.open({ journal: threeYears(), path: "/more" });
+  const stored = await everything(app);
   // Every wheel is drawn with this.
   await page.evaluate(() => {
     Math.sin = () => {
@@ -114,9 +115,11 @@ test("a crash shows a screen that exports the journal and leads back", async ({ 
   await expect(app.text("Something went wrong")).toBeVisible();
   await app.expectAccessible();
   const { data } = JSON.parse(readFileSync(await download(app), "utf8"));
-  expect(withPro(data, false)).toEqual(threeYears());
+  expect(withPro(data, false)).toEqual(stored);
 
   await page.evaluate(() => (Math.sin = (angle) => Math.cos(angle - Math.PI / 2)));
+  // Starting again must not read storage anew, or it would forget which reads had failed.
+  await page.evaluate(() => localStorage.clear());
   await app.press("Try again");
   await expect(page.getByRole("tab", { name: "Wheel" })).toBeVisible();
 });

@@ -20,6 +20,10 @@ test("the first screen runs none of Reanimated, the gesture handler or Paper", a
     );
     return LIBRARIES.filter((text) => modules.some((module) => module.includes(text)));
   };
+  // They are loaded when the browser is next idle, which here is never.
+  await page.addInitScript(() => {
+    Object.defineProperty(window, "requestIdleCallback", { get: () => () => 0, set() {} });
+  });
   const journal = withPro(threeYears());
   const launch = async () => {
     await app.open({ journal });

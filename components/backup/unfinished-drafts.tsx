@@ -9,10 +9,8 @@ import { Column, Row } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
 import { oneLine } from "@/lib/journal/text/one-line";
-import { cutTo } from "@/lib/journal/text/opening";
+import { openingOf } from "@/lib/journal/text/opening";
 import type { UnfinishedDraft } from "@/lib/state/drafts/upkeep";
-
-const PREVIEW_LENGTH = 80;
 
 interface UnfinishedDraftsProps {
   drafts: readonly UnfinishedDraft[];
@@ -35,7 +33,7 @@ export function UnfinishedDrafts({ drafts, onLeave }: UnfinishedDraftsProps): Re
         <Row key={key}>
           <Column gap="none" style={styles.words}>
             <AppText kind="strong">{title}</AppText>
-            {words !== "" && <UserText>{cutTo(oneLine(words), PREVIEW_LENGTH)}</UserText>}
+            {words !== "" && <UserText numberOfLines={2}>{oneLine(openingOf(words))}</UserText>}
           </Column>
           <ActionButton
             label={t({ message: "Finish", context: "a draft" })}

@@ -5,9 +5,10 @@ import { Outfit_700Bold } from "@expo-google-fonts/outfit/700Bold";
 import { useFonts } from "expo-font";
 import { usePathname } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
-import { useDeferredValue, useEffect } from "react";
+import { useEffect } from "react";
 import { Platform } from "react-native";
 
+import { nextFrameDrawn } from "@/lib/device/frames";
 import { useJournalStore } from "@/lib/state/journal-store";
 import { followLanguage, useLanguageKey } from "@/lib/state/language";
 import { finishLaunch, startLaunch } from "@/lib/state/launch";
@@ -31,17 +32,15 @@ export function useLaunch(): boolean {
   const fontsReady = fontsLoaded || fontError !== null || Platform.OS === "web";
   const worded = useLanguageKey() !== undefined;
   const ready = useJournalStore((state) => state.phase !== "opening") && fontsReady && worded;
-  const drawn = useDeferredValue(ready);
   const wheelFirst = HOME_PATHS.includes(usePathname());
 
   useEffect(() => void startLaunch({ wheelFirst }), [wheelFirst]);
   useEffect(watchSurroundings, []);
   useEffect(followLanguage, []);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    void nextFrameDrawn().then(finishLaunch);
   }, [ready]);
-  useEffect(() => {
-    if (drawn) void finishLaunch();
-  }, [drawn]);
   return ready;
 }

@@ -15,6 +15,14 @@ function folder(): Directory {
   return new Directory(Platform.OS === "ios" ? Paths.cache : Paths.document, "safety-copies");
 }
 
+const UNFINISHED = "unfinished";
+
+/** Half a copy takes room, and may hold words that have since been deleted. */
+function removeUnfinished(): void {
+  const file = new File(folder(), UNFINISHED);
+  if (file.exists) file.delete();
+}
+
 export const copyShelf: CopyShelf | undefined = {
   names() {
     const shelf = folder();
@@ -23,9 +31,16 @@ export const copyShelf: CopyShelf | undefined = {
   read: (name) => new File(folder(), name).bytesSync(),
   write(name, text) {
     folder().create({ idempotent: true });
-    const file = new File(folder(), "unfinished");
-    file.write(text);
-    file.rename(name);
+    const file = new File(folder(), UNFINISHED);
+    try {
+      file.write(text);
+      file.rename(name);
+    } finally {
+      removeUnfinished();
+    }
   },
-  remove: (name) => new File(folder(), name).delete(),
+  remove(name) {
+    removeUnfinished();
+    new File(folder(), name).delete();
+  },
 };

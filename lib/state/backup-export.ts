@@ -60,7 +60,7 @@ async function handOver(
 }
 
 function unreadSetAsideText(): string {
-  return t`Some of the text that was set aside could not be read, and is not in the file.`;
+  return t`Storage could not be read in full, so the file may lack damaged text that was set aside.`;
 }
 
 export function exportBackup(): Promise<void> {
@@ -72,7 +72,7 @@ export function exportBackup(): Promise<void> {
       incomplete: incompleteCollections(),
       ...(await storage.setAside.read()),
     }));
-    const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => title))]);
+    const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => t`“${title}”`))]);
     const now = momentAt(new Date());
     await handOver(journal, now, { incomplete, setAside: texts }, [
       !whole && unreadSetAsideText(),

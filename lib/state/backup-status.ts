@@ -1,6 +1,7 @@
 import { create } from "zustand";
 
 import { announce } from "@/lib/device/announce";
+import { nextFrameDrawn } from "@/lib/device/frames";
 import type { Copy } from "@/lib/documents/backup-copies";
 import type { Backup } from "@/lib/documents/backup-reader";
 
@@ -43,11 +44,6 @@ export function noticeText({ lines }: Notice): string {
 export function showNotice(notice: Notice | undefined): void {
   useBackupStatus.setState({ notice });
   if (notice) announce(`${notice.title}. ${noticeText(notice)}`);
-}
-
-/** The frame after the next begins only once the next has been drawn. */
-function nextFrameDrawn(): Promise<unknown> {
-  return new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
 }
 
 /** Shows `label` before `work` takes the thread. Nothing starts while other work is under way. */

@@ -31,7 +31,7 @@ export async function startLaunch({ wheelFirst }: { wheelFirst: boolean }): Prom
   if (underWay || !isLaunching()) return;
   underWay = true;
   const restIsWanted = new Promise<void>((resolve) => (readTheRest = resolve));
-  claimJournal(() => useJournalStore.setState({ phase: "elsewhere" }));
+  claimJournal(() => useJournalStore.setState({ phase: "elsewhere", partial: undefined }));
   const storage = new JournalStorage(keyValueStore, newId);
   const [wheel] = await Promise.all([storage.openWheel(), loadSideRecords()]);
   if (wheel && wheelFirst && isLaunching()) {

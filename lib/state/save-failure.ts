@@ -6,7 +6,7 @@ import { JOURNAL_FULL } from "@/lib/storage/size-limit";
 import { mayWrite } from "./session";
 
 function isOverQuota(failure: unknown): boolean {
-  return failure instanceof Error && /^QuotaExceededError$/.test(failure.name);
+  return failure instanceof Error && failure.name === "QuotaExceededError";
 }
 
 /** Why a save failed, and what to do about it. */

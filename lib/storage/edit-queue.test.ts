@@ -66,3 +66,14 @@ test("a record that could not be read back is refused, and nothing is written", 
   });
   expect(writes).toEqual([]);
 });
+
+test("an unseen edit shows only once it is saved", async () => {
+  const { queue, writes, texts } = heldQueue();
+  for (const outcome of ["fail", "succeed"]) {
+    const settled = queue.addUnseen(addAnchor, outcome, now);
+    expect(texts()).toEqual([]);
+    writes.at(-1)[outcome]();
+    await settled;
+  }
+  expect(texts()).toEqual(["succeed"]);
+});

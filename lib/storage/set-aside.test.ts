@@ -36,8 +36,12 @@ test("a whole list that 1.0.0 set aside is cut down to its damaged records", asy
   const unwritable = await launch(phone, (call) => (call === "setItem" ? "fail" : undefined));
   expect(await setAsideIn(unwritable.storage)).toEqual(ONLY_THE_DAMAGED);
 
-  const halfRead = await launch(phone, (_, key) => (key.endsWith("0001") ? "fail" : undefined));
-  expect((await halfRead.storage.setAside.read()).whole).toBe(false);
+  for (const failing of [/0001$/, /^getAllKeys/]) {
+    const { storage } = await launch(phone, (call, key) =>
+      failing.test(call + key) ? "fail" : undefined,
+    );
+    expect((await storage.setAside.read()).whole).toBe(false);
+  }
 
   expect(await setAsideIn((await launch(phone)).storage)).toEqual(ONLY_THE_DAMAGED);
   expect(everything(phone)).not.toContain("Regretted");

@@ -37,7 +37,7 @@ function damagedPart({ collection, text }: SetAside, journal?: Journal): string 
 export class SetAsideTexts {
   /** Found by this launch, and so far only in the collection that it came from. */
   private waiting: SetAside[] = [];
-  private keys = new Set<string>();
+  private readonly keys = new Set<string>();
 
   constructor(private readonly keyValues: KeyValueStore) {}
 
@@ -49,7 +49,11 @@ export class SetAsideTexts {
     this.waiting = [...collections].flatMap(([collection, { damagedTexts }]) =>
       damagedTexts.map((text) => ({ collection, text })),
     );
-    this.keys = new Set(allKeys.filter((key) => key.startsWith(PREFIX)));
+    this.noteKeys(allKeys);
+  }
+
+  private noteKeys(allKeys: readonly string[]): void {
+    for (const key of allKeys) if (key.startsWith(PREFIX)) this.keys.add(key);
   }
 
   /** Must succeed before the collection is written over. With no name, takes every collection's. */
@@ -62,11 +66,14 @@ export class SetAsideTexts {
 
   /** `whole` is false if some of it could not be read today. */
   async read(): Promise<{ texts: SetAside[]; whole: boolean }> {
+    // The launch may have failed to list the keys.
+    const allKeys = await this.keyValues.getAllKeys().catch(() => undefined);
+    this.noteKeys(allKeys ?? []);
     const stored = await this.readStored();
     const texts = [...stored, ...this.waiting]
       .map((entry) => ({ collection: entry.collection, text: damagedPart(entry) }))
       .filter(({ text }, at, all) => text && all.findIndex((other) => other.text === text) === at);
-    return { texts, whole: stored.every(({ whole }) => whole) };
+    return { texts, whole: allKeys !== undefined && stored.every(({ whole }) => whole) };
   }
 
   /** Leaves only the damaged part of each text in storage. */
@@ -80,6 +87,7 @@ export class SetAsideTexts {
   }
 
   async discard(): Promise<void> {
+    this.noteKeys(await this.keyValues.getAllKeys());
     this.waiting = [];
     await this.remove([...this.keys]);
   }
