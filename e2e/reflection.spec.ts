@@ -67,6 +67,7 @@ test("what a 10 looks like is shown again while rating", async ({ app }) => {
   await app.field("What a 10 looks like for me").fill("Waking before the alarm");
   await app.press("Back");
   await app.press("Rate my areas");
+  await app.press("About this area: Health");
   await expect(app.text(/^Your 10$/).locator("..")).toContainText("Waking before the alarm");
 });
 
