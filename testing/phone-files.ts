@@ -83,5 +83,3 @@ export class PhoneFiles {
     if (this.killed) throw new Error("The app was killed");
   }
 }
-
-export const phoneFiles = new PhoneFiles();

@@ -1,4 +1,4 @@
-import { phoneFiles } from "../phone-files";
+import { PhoneFiles } from "../phone-files";
 import { PhoneStorage } from "../phone-storage";
 
 export type Os = "ios" | "android";
@@ -46,7 +46,7 @@ export class Device {
   /** The phone's clock, which moves only as the test waits. */
   now = Date.parse("2027-01-06T12:00:00Z");
   readonly storage = new PhoneStorage();
-  readonly files = phoneFiles;
+  readonly files = new PhoneFiles();
   readonly calls: NativeCall[] = [];
   /** What the app did that it must not. Any entry fails the test. */
   readonly problems: string[] = [];
