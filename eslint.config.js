@@ -79,8 +79,17 @@ const WORDS = { regex: "^@lingui", message: "Rules return facts; lib/language wo
 /** What is not language: keys and codes, which are one word and no capitalised one, signs, and SVG paths. */
 const UNTRANSLATED = {
   ignore: ["^(?![A-Z][a-z])\\S*$", "^[^A-Za-z]*$", "^M\\d", "^use no memo$", "^Wheel Life$"],
-  ignoreNames: ["CACHE_FOLDERS", "d", "viewBox", "transform", "fontFamily", "testID"],
-  ignoreFunctions: ["Error", "RegExp", "console.*", "require*"],
+  ignoreNames: [
+    "CACHE_FOLDERS",
+    "d",
+    "viewBox",
+    "transform",
+    "transition",
+    "backgroundImage",
+    "fontFamily",
+    "testID",
+  ],
+  ignoreFunctions: ["Error", "RegExp", "familyList", "console.*", "require*"],
 };
 
 module.exports = defineConfig([

@@ -80,6 +80,8 @@ function Tab({ tab, chosen, slot, onOpen }: TabProps): ReactElement {
       <AppText
         ink={chosen ? "strong" : "quiet"}
         maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={[styles.label, chosen && styles.chosenLabel]}
       >
         {i18n._(tab.label)}

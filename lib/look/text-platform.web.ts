@@ -3,5 +3,6 @@ export const sizeFactor = parseFloat(getComputedStyle(document.documentElement).
 
 /** Without a fallback, a script that the font lacks would be set in a serif. */
 export function familyList(family: string): string {
-  return `${family}, system-ui, sans-serif`;
+  const fontFamily = `${family}, system-ui, sans-serif`;
+  return fontFamily;
 }

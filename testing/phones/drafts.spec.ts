@@ -136,7 +136,7 @@ test.describe("when storage fails", () => {
     phone,
   }) => {
     const faults = fc.subarray(["setItem :notes", "setItem :draft:", "removeItem :draft:"]);
-    const seed = Number(process.env.SEED ?? 1);
+    const seed = Number(process.env.SEED ?? 2027);
     const turns = fc.sample(fc.tuple(faults, fc.boolean()), { seed, numRuns: 24 });
     await phone.open({ journal: withNote("Start"), path: NOTE });
     let kept = "Start";
