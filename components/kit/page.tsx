@@ -1,5 +1,12 @@
-import { type ReactElement, type ReactNode, useRef } from "react";
-import { FlatList, type FlatListProps, StyleSheet, View, type ViewStyle } from "react-native";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import {
+  FlatList,
+  type FlatListProps,
+  type LayoutChangeEvent,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAPS } from "@/lib/look/scales";
@@ -55,26 +62,38 @@ export function ListPage<Item>({
 }: ListPageProps<Item>): ReactElement {
   const content = useContentStyle({ title, wide });
   const frame = useRef<View>(null);
+  const [windowSize, noteHeight] = useWindowSize();
   const list = useRef<FlatList<Item>>(null);
   const { reveal, scrollProps } = useFieldReveal(frame, (offset) =>
     list.current?.scrollToOffset({ offset }),
   );
   return (
     <PageFrame title={title} action={action} onBack={onBack} wide={wide} buttons={buttons}>
-      <View ref={frame} collapsable={false} style={styles.fill}>
+      <View
+        ref={frame}
+        collapsable={false}
+        style={styles.fill}
+        onLayout={(event) => noteHeight("list", event)}
+      >
         <RevealField value={reveal}>
           <FlatList
             ref={list}
             contentContainerStyle={content}
             CellRendererComponent={ListCell}
             ItemSeparatorComponent={RowGap}
-            ListHeaderComponent={children ? <Column gap="section">{children}</Column> : null}
+            ListHeaderComponent={
+              children ? (
+                <View onLayout={(event) => noteHeight("header", event)}>
+                  <Column gap="section">{children}</Column>
+                </View>
+              ) : null
+            }
             ListHeaderComponentStyle={styles.header}
             ListEmptyComponent={empty}
             ListFooterComponent={footer}
             ListFooterComponentStyle={styles.footer}
             initialNumToRender={8}
-            windowSize={5}
+            windowSize={windowSize}
             removeClippedSubviews={false}
             {...scrollProps}
             {...rows}
@@ -83,6 +102,25 @@ export function ListPage<Item>({
       </View>
     </PageFrame>
   );
+}
+
+const LEAST_WINDOW = 5;
+
+/**
+ * How many screenfuls a list draws. One whose window ends within its header draws every row, so the
+ * window widens to reach past a tall header, as it must when the keyboard shortens the list.
+ */
+function useWindowSize(): [number, (part: "header" | "list", event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState(LEAST_WINDOW);
+  const heights = useRef({ header: 0, list: 0 });
+  return [
+    size,
+    (part, { nativeEvent }) => {
+      heights.current[part] = nativeEvent.layout.height;
+      const { header, list } = heights.current;
+      if (list > 0) setSize(Math.max(LEAST_WINDOW, Math.ceil((2 * header) / list)));
+    },
+  ];
 }
 
 /** Not a `gap`: a list whose window ends between two cells draws every row to its end. */
