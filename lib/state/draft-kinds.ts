@@ -9,7 +9,7 @@ import { formOf, isBlank, reflectionFormSchema } from "@/lib/journal/reflection/
 import type { Journal } from "@/lib/journal/schema";
 import { colour, uuid } from "@/lib/journal/schema/fields";
 import { movesSchema } from "@/lib/journal/values/moves";
-import { closingReview } from "@/lib/journal/year/close-year";
+import { closingFormSchema, closingReview } from "@/lib/journal/year/close-year";
 import { areaName } from "@/lib/language/names";
 
 import { hasUnreadRecords } from "./drafts/side-store";
@@ -189,7 +189,7 @@ export const DRAFTS = {
   yearEnd: (year: number | string) =>
     form({
       key: `draft:year-end:${year}`,
-      schema: v.object({ keep: v.string(), letGo: v.string(), focus: v.string() }),
+      schema: closingFormSchema,
       words: ({ keep, letGo, focus }) => [keep, letGo, focus].join("\n"),
       saved: ({ reviews }) => closingReview(reviews, Number(year))?.yearEnd,
       place: () => at(t`Closing answers: ${year}`, `/summary/year?year=${year}`),

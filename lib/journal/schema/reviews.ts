@@ -1,6 +1,16 @@
 import * as v from "valibot";
 
-import { colour, oneOf, plainDate, prose, score, timestamp, uuid, wholeNumber } from "./fields";
+import {
+  byId,
+  colour,
+  oneOf,
+  plainDate,
+  prose,
+  score,
+  timestamp,
+  uuid,
+  wholeNumber,
+} from "./fields";
 
 export const review = v.object({
   id: uuid,
@@ -33,5 +43,14 @@ export const review = v.object({
     }),
   ),
   /** Present on the review that closes a year. */
-  yearEnd: v.optional(v.object({ year: wholeNumber(0), keep: prose, letGo: prose, focus: prose })),
+  yearEnd: v.optional(
+    v.object({
+      year: wholeNumber(0),
+      keep: prose,
+      letGo: prose,
+      focus: prose,
+      /** The scores hoped for in the year after, by the area's id. */
+      hoped: v.optional(byId(score)),
+    }),
+  ),
 });
