@@ -4,6 +4,7 @@ import { storageEntries } from "../journals";
 import type { DeviceSettings, Os } from "./device";
 import { answerPicker } from "./modules/date-picker";
 import { linkTo } from "./modules/expo-core";
+import { uninstallSecrets } from "./modules/secure-store";
 import { announceSettings } from "./modules/settings";
 import { RunningApp } from "./running-app";
 import { Screen } from "./screen";
@@ -52,6 +53,7 @@ export class Phone extends Screen {
     this.kill();
     this.storage.reset({ ...(journal && storageEntries(journal)), ...storage });
     this.files.reset();
+    uninstallSecrets(this);
     await this.set(settings);
   }
 

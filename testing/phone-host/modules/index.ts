@@ -1,6 +1,7 @@
 import type { StandIn } from "../stand-in";
 import { animation } from "./animation";
 import { asyncStorage } from "./async-storage";
+import { authentication } from "./authentication";
 import { billing } from "./billing";
 import { datePicker } from "./date-picker";
 import { expoCore } from "./expo-core";
@@ -9,12 +10,15 @@ import { fileSystem } from "./file-system";
 import { fileTransfers } from "./file-transfers";
 import { network } from "./network";
 import { notifications } from "./notifications";
+import { privacyGuard } from "./privacy-guard";
 import { reactNative } from "./react-native";
+import { secureStore } from "./secure-store";
 import { settings } from "./settings";
 
 export const STAND_INS: StandIn[] = [
   animation,
   asyncStorage,
+  authentication,
   billing,
   datePicker,
   expoCore,
@@ -23,6 +27,8 @@ export const STAND_INS: StandIn[] = [
   fileTransfers,
   network,
   notifications,
+  privacyGuard,
   reactNative,
+  secureStore,
   settings,
 ];

@@ -1,0 +1,3 @@
+export function confirmOwner(): Promise<"noScreenLock"> {
+  return Promise.resolve("noScreenLock");
+}
