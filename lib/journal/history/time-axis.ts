@@ -4,8 +4,8 @@ import { firstDayOfMonth, monthNumber } from "./months";
 export interface Tick {
   x: number;
   day: string;
-  /** What begins on that day, and so what the tick is named after. */
-  marks: "year" | "month" | "day";
+  /** What begins on that day, and so what the tick is named after. An initial is a month's. */
+  marks: "year" | "month" | "initial" | "day";
 }
 
 export interface TimeAxis {
