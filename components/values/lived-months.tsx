@@ -23,7 +23,6 @@ export function LivedMonths({ id, chosen }: { id: string; chosen: boolean }): Re
   const assessments = useJournal((journal) => journal.assessments);
   const [yearsBack, setYearsBack] = useState(0);
   const year = livedYear(assessments, id, useToday(), yearsBack);
-  const size = Math.min(LARGEST_RING, 2 * Math.floor((useWindowShape().pageWidth / 12 - 5) / 2));
   const title = t`How closely I lived it`;
   if (!year) {
     return chosen ? (
@@ -58,11 +57,7 @@ export function LivedMonths({ id, chosen }: { id: string; chosen: boolean }): Re
       }
     >
       <View accessible role="img" aria-label={describeLived(months)}>
-        <Row gap="none" spread>
-          {months.map((month) => (
-            <Month key={month.month} {...month} size={size} />
-          ))}
-        </Row>
+        <LivedRings months={months} />
         <Row spread>
           {years.map((each) => (
             <AppText key={each} kind="hint">
@@ -72,6 +67,17 @@ export function LivedMonths({ id, chosen }: { id: string; chosen: boolean }): Re
         </Row>
       </View>
     </Section>
+  );
+}
+
+export function LivedRings({ months }: { months: readonly LivedMonth[] }): ReactElement {
+  const size = Math.min(LARGEST_RING, 2 * Math.floor((useWindowShape().pageWidth / 12 - 5) / 2));
+  return (
+    <Row gap="none" spread>
+      {months.map((month) => (
+        <Month key={month.month} {...month} size={size} />
+      ))}
+    </Row>
   );
 }
 
