@@ -2,6 +2,8 @@ import { BODY_SPOTS, type Goal, type Journal, type Step } from "@/lib/journal/sc
 import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { scoreFromAnswers } from "@/lib/journal/wheel/scores";
 
+import { withCheckIns } from "./invent-check-ins";
+import { Dice } from "./invented-dice";
 import { AREA_LINES, STEP_LINES, VALUE_LINES } from "./invented-lines";
 import { NEW_JOURNAL } from "./journals";
 
@@ -17,28 +19,6 @@ const EVERY_LINE = AREA_LINES.flatMap((lines) => [...lines.goingWell, ...lines.t
 
 type Habit = (typeof HABITS)[keyof typeof HABITS];
 type Span = { years: number; end: number };
-
-class Dice {
-  constructor(private state: number) {}
-
-  below(bound: number): number {
-    this.state = (this.state * 48271) % 2147483647;
-    return Math.floor((this.state / 2147483647) * bound);
-  }
-
-  pick<Item>(items: readonly Item[]): Item {
-    return items[this.below(items.length)] as Item;
-  }
-
-  id(): string {
-    return "xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx".replace(/x/g, () => this.below(16).toString(16));
-  }
-
-  prose(lines: readonly string[], count: number): string {
-    const first = this.below(lines.length);
-    return Array.from({ length: count }, (_, at) => lines[(first + at) % lines.length]).join(" ");
-  }
-}
 
 const iso = (time: number): string => new Date(time).toISOString();
 const clamp = (value: number, min: number, max: number): number =>
@@ -161,7 +141,7 @@ export function inventJournal(
   );
   const goals = pursuits.map(({ goal }) => goal);
   const steps = pursuits.flatMap((pursuit) => pursuit.steps);
-  return {
+  const journal: Journal = {
     ...NEW_JOURNAL,
     ...rated,
     goals,
@@ -210,4 +190,5 @@ export function inventJournal(
         },
       })),
   };
+  return withCheckIns(journal, dice);
 }
