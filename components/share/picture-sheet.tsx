@@ -1,0 +1,55 @@
+import { t } from "@lingui/core/macro";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import type Svg from "react-native-svg";
+
+import { ActionButton } from "@/components/kit/buttons";
+import { useWindowShape } from "@/components/kit/look";
+import { Sheet } from "@/components/kit/sheet";
+import { type Picture, PICTURE_WIDTH } from "@/lib/documents/picture/marks";
+import { sharePicture } from "@/lib/state/picture";
+
+import { PictureView } from "./picture-view";
+
+/** About what the sheet takes round the picture, and the widths between which it reads well. */
+const AROUND = { width: 50, height: 260 };
+const WIDTH = { least: 250, most: 440 };
+
+interface PictureSheetProps {
+  title: string;
+  picture: Picture;
+  onClose: () => void;
+  /** Choices about what the picture shows. */
+  children?: ReactNode;
+}
+
+/** Shows a picture just as it will go. */
+export function PictureSheet({
+  title,
+  picture,
+  onClose,
+  children,
+}: PictureSheetProps): ReactElement {
+  const view = useRef<Svg>(null);
+  const { width, height } = useWindowShape();
+  const wholeInView = ((height - AROUND.height) * PICTURE_WIDTH) / picture.height;
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      action={
+        <ActionButton
+          label={t`Share`}
+          doubleTap="once"
+          onPress={() => view.current && sharePicture(picture, view.current)}
+        />
+      }
+    >
+      <PictureView
+        ref={view}
+        picture={picture}
+        width={Math.min(width - AROUND.width, WIDTH.most, Math.max(WIDTH.least, wholeInView))}
+      />
+      {children}
+    </Sheet>
+  );
+}

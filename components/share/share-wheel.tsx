@@ -1,0 +1,44 @@
+import { t } from "@lingui/core/macro";
+import { type ReactElement, useState } from "react";
+
+import { useAreas } from "@/components/history/use-areas";
+import { useLook } from "@/components/kit/look";
+import { ToggleRow } from "@/components/kit/toggle-row";
+import { wheelPicture } from "@/lib/documents/picture/pictures";
+import { dayOf } from "@/lib/journal/dates";
+import { wheelAsRated } from "@/lib/journal/history/assessments";
+import type { Assessment } from "@/lib/journal/schema";
+import { hasText } from "@/lib/journal/schema/fields";
+
+import { PictureSheet } from "./picture-sheet";
+import { ShareButton, type ShareSheetProps } from "./share-button";
+
+export function ShareWheelButton(props: {
+  assessment: Assessment;
+  compact?: boolean;
+}): ReactElement {
+  return (
+    <ShareButton
+      title={t`Share the wheel`}
+      compact={props.compact}
+      sheet={(frame) => <WheelSheet assessment={props.assessment} {...frame} />}
+    />
+  );
+}
+
+function WheelSheet({
+  assessment,
+  ...frame
+}: ShareSheetProps & { assessment: Assessment }): ReactElement {
+  // Off each time, so that no words go by habit.
+  const [withLine, setWithLine] = useState(false);
+  const slices = wheelAsRated(useAreas(), assessment);
+  const line = withLine ? assessment.line : undefined;
+  return (
+    <PictureSheet picture={wheelPicture(useLook(), slices, dayOf(assessment), line)} {...frame}>
+      {hasText(assessment.line) && (
+        <ToggleRow title={t`Add the month's line`} value={withLine} onChange={setWithLine} />
+      )}
+    </PictureSheet>
+  );
+}
