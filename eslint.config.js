@@ -136,7 +136,14 @@ module.exports = defineConfig([
         ),
         ...[...PUSH, ...DOWNLOADS].map((property) => ({ property, message: OFFLINE })),
         ...["toSorted", "groupBy", "randomUUID"].map((property) => ({ property, message: HERMES })),
-        ...["Segmenter", "PluralRules", "RelativeTimeFormat", "ListFormat"].map((property) => ({
+        ...[
+          "Segmenter",
+          "PluralRules",
+          "RelativeTimeFormat",
+          "ListFormat",
+          "Locale",
+          "DisplayNames",
+        ].map((property) => ({
           object: "Intl",
           property,
           message: HERMES,
@@ -156,7 +163,7 @@ module.exports = defineConfig([
   },
   // These hold the English names that journals store. lib/language shows them.
   {
-    files: ["lib/content/{areas,value-words}.ts"],
+    files: ["lib/content/{areas,languages,value-words}.ts"],
     rules: { "lingui/no-unlocalized-strings": "off" },
   },
   { files: ["lib/device/connection.ts"], rules: { "no-restricted-imports": bannedImports() } },

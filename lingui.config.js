@@ -3,7 +3,7 @@ const { formatter } = require("@lingui/format-po");
 
 module.exports = defineConfig({
   sourceLocale: "en",
-  locales: ["en"],
+  locales: ["en", "de", "es", "fr", "it", "pl", "pt", "ja"],
   catalogs: [
     {
       path: "<rootDir>/lib/language/catalogs/{locale}",

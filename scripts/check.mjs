@@ -6,5 +6,6 @@ await runTogether(
   "npm run types",
   "prettier --check . --cache --log-level warn",
   "node scripts/check-bans.mjs",
+  "node scripts/check-catalogs.mjs",
   "knip",
 );

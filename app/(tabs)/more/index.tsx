@@ -9,6 +9,7 @@ import { PageHeading } from "@/components/kit/page-frame";
 import { Section } from "@/components/kit/panel";
 import { AppearanceSection } from "@/components/more/appearance-section";
 import { JournalLinks } from "@/components/more/journal-links";
+import { LanguageSection } from "@/components/more/language-section";
 import { ProSection } from "@/components/pro/pro-section";
 import { ReminderSection } from "@/components/reminder/reminder-section";
 import { notMedicalNotice } from "@/lib/language/notices";
@@ -23,6 +24,7 @@ export default function MoreRoute(): ReactElement {
       <AfterFirstFrame>
         <ReminderSection />
         <AppearanceSection />
+        <LanguageSection />
         <Section title={t`Not medical advice`}>
           <AppText>{notMedicalNotice()}</AppText>
         </Section>
