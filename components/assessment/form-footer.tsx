@@ -14,6 +14,7 @@ import { areasLeft, draftScore, questionTurn } from "@/lib/journal/assessment/dr
 import { areaName } from "@/lib/language/names";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { changeForm, type OpenForm, saveForm, useFormPart } from "@/lib/state/assessment";
+import { beginCheckIn } from "@/lib/state/check-in";
 
 interface FooterProps {
   form: OpenForm;
@@ -32,11 +33,13 @@ export function FormFooter({
   const left = useFormPart(form, (draft) => areasLeft(draft, form.areas).length);
   const inWheelTab = usePathname().startsWith("/wheel");
   const save = async (): Promise<void> => {
-    if (!(await saveForm(form))) return;
-    const reflects = form.kind === "today";
-    if (reflects && inWheelTab) return router.replace("/wheel/reflect");
+    const { id } = await saveForm(form);
+    if (!id) return;
+    if (form.kind !== "today" || form.existing) return goBack();
+    beginCheckIn(id);
+    if (inWheelTab) return router.replace("/wheel/reflect");
     goBack();
-    if (reflects) router.navigate("/wheel/reflect", { withAnchor: true });
+    router.navigate("/wheel/reflect", { withAnchor: true });
   };
   return (
     <View style={[style, styles.footer, { paddingBottom }]}>

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { AssessmentScreen } from "./assessment-screen";
@@ -8,7 +8,7 @@ import { AssessmentScreen } from "./assessment-screen";
 /** Metro runs a module when it is first named. Each line is short enough not to hold up a touch. */
 const unloaded: (() => unknown)[] = [
   () => scheduleOnRN,
-  () => [Animated.View, useAnimatedStyle, useSharedValue],
+  () => [useAnimatedStyle, useSharedValue],
   () => [Gesture, GestureDetector, GestureHandlerRootView],
   () => AssessmentScreen,
 ];

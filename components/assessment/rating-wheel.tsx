@@ -1,75 +1,19 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
 
-import { type Point, radiusWithNames, scoreAt, wedgeAt } from "@/lib/journal/wheel/geometry";
 import { changeForm, type OpenForm, rateArea } from "@/lib/state/assessment";
 
 import { DraftWheel } from "./draft-wheel";
-import { scrollSafe } from "./scroll-safe-gesture";
+import { type TouchProps, WheelTouches } from "./touch-wheel";
 
-interface RatingWheelProps {
-  form: OpenForm;
-  size: number;
-  /** It is inside the page's scroll view, so a finger that lands on it may only be scrolling. */
-  scrolls: boolean;
-  /** A finger that took an area in hand has lifted. */
-  onLift: () => void;
-}
-
-/** How far past the rim a touch still means 10. An area's name starts just beyond. */
-const RIM_SLACK = 2;
-
-/**
- * The wheel as an input. A touch sets a wedge, and a drag stays with the wedge where it began.
- * A touch on a name takes its area in hand and rates nothing.
- */
-export function RatingWheel({ form, size, scrolls, onLift }: RatingWheelProps): ReactElement {
-  const count = form.areas.length;
-  const radius = radiusWithNames(size, count);
-  /** The wedge where this touch began, and the whole score that it last gave. −1 is none. */
-  const wedge = useSharedValue(-1);
-  const given = useSharedValue(-1);
-
+export function RatingWheel({ form, ...touch }: TouchProps & { form: OpenForm }): ReactElement {
   const take = (index: number, score: number): void => {
     const touchedId = form.areas[index]?.id;
     if (touchedId && score >= 0) rateArea(form, touchedId, score);
     else changeForm(form, (draft) => ({ ...draft, touchedId }));
   };
-  const follow = ({ x, y }: Point): void => {
-    "worklet";
-    const point = { x: x - size / 2, y: y - size / 2 };
-    const onName = given.get() < 0 && Math.hypot(point.x, point.y) > radius + RIM_SLACK;
-    if (wedge.get() < 0 || onName) return;
-    const score = scoreAt(point, wedge.get(), count, radius);
-    if (score !== given.get()) scheduleOnRN(take, wedge.get(), score);
-    given.set(score);
-  };
-  const begin = ({ x, y }: Point): void => {
-    "worklet";
-    const point = { x: x - size / 2, y: y - size / 2 };
-    wedge.set(Math.hypot(point.x, point.y) <= size / 2 ? wedgeAt(point, count) : -1);
-    given.set(-1);
-    if (scrolls || wedge.get() < 0) return;
-    follow({ x, y });
-    if (given.get() < 0) scheduleOnRN(take, wedge.get(), -1);
-  };
-  const lift = (): void => {
-    "worklet";
-    if (wedge.get() >= 0) scheduleOnRN(onLift);
-  };
-  const drag = Gesture.Pan().maxPointers(1).onBegin(begin).onUpdate(follow);
-  const gesture = scrolls ? scrollSafe(drag, follow) : drag.minDistance(0).onFinalize(lift);
-
   return (
-    <GestureDetector gesture={gesture} touchAction={scrolls ? "pan-y" : "none"}>
-      <View collapsable={false} style={styles.target}>
-        <DraftWheel form={form} size={size} />
-      </View>
-    </GestureDetector>
+    <WheelTouches {...touch} count={form.areas.length} onTake={take}>
+      <DraftWheel form={form} size={touch.size} />
+    </WheelTouches>
   );
 }
-
-const styles = StyleSheet.create({ target: { alignSelf: "center", cursor: "pointer" } });

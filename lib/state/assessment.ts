@@ -94,13 +94,13 @@ export function startAgain({ draft }: OpenForm): void {
 }
 
 /** Saves the form, asking first if that replaces an assessment. A failure keeps the draft. */
-export async function saveForm(form: OpenForm): Promise<boolean> {
-  const { saved } = await saveDraft(form.draft, (value = BLANK_DRAFT) => {
+export async function saveForm(form: OpenForm): Promise<Outcome> {
+  const outcome = await saveDraft(form.draft, (value = BLANK_DRAFT) => {
     held = { key: form.draft.key, journal: currentJournal(), value };
     return saveAsking(form, value);
   });
-  if (!saved) release();
-  return saved;
+  if (!outcome.saved) release();
+  return outcome;
 }
 
 async function saveAsking(

@@ -36,7 +36,7 @@ export function needsReplacement(journal: Journal, area: LifeArea): boolean {
   return wheel.length <= PLANS.pro.minAreas && wheel.some(({ id }) => id === area.id);
 }
 
-export type NameProblem = { kind: "blank" } | { kind: "taken"; by: LifeArea };
+type NameProblem = { kind: "blank" } | { kind: "taken"; by: LifeArea };
 
 /** Why a name cannot be used. Sliders and rows go by name, so two areas may not share one. */
 export function nameProblem(

@@ -31,7 +31,7 @@ export function statementSetOf(area: LifeArea): StatementSet {
   return area.isDefault ? setNamed(area.statementSet ?? area.name) : "general";
 }
 
-export interface GivenAnswers {
+interface GivenAnswers {
   set: StatementSet;
   answers: readonly number[];
 }

@@ -2,6 +2,7 @@ import { areasLeft, type AssessmentDraft, draftScore, givenTo, hasScores } from 
 import { type AssessmentForm, assessmentForm, type Occasion } from "./form";
 import { isRatableDay, occasionNeedsPro } from "./limits";
 import { assessmentOfDay, isAhead } from "./lookups";
+import { isHardMonth } from "../check-in/lookups";
 import { compareInstants, type Moment } from "../dates";
 import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edits/edit";
 import type { Assessment, Journal, QuestionAnswer } from "../schema";
@@ -41,7 +42,7 @@ export const saveAssessment: Edit<SaveInput> = (journal, input, { now, newId }) 
   return {
     changes: { assessments, ...answerChanges(journal, id, form, draft) },
     id,
-    celebrate: !edit,
+    celebrate: !edit && (isHardMonth({ scores }) ? "quietly" : true),
   };
 };
 

@@ -7,13 +7,18 @@ export interface Suggestion {
   reason: "lowest" | "movedMost";
 }
 
+/** Where a reflection and a focus start. Ties go by wheel order. */
+export function lowestArea(slices: readonly Slice[]): Slice | undefined {
+  const lowest = figuresOf(slices)?.lowest;
+  return slices.find(({ score }) => score === lowest);
+}
+
 /**
- * Where to start reflecting: the lowest area, then the one that moved most. Ties go by wheel order,
+ * The areas most worth a thought: the lowest area, then the one that moved most. Ties go by wheel order,
  * and a level wheel has no lowest.
  */
 export function suggestedAreas(slices: readonly Slice[]): Suggestion[] {
-  const figures = figuresOf(slices);
-  const lowest = figures?.spread ? slices.find(({ score }) => score === figures.lowest) : undefined;
+  const lowest = figuresOf(slices)?.spread ? lowestArea(slices) : undefined;
   const moves = slices.map((slice) => Math.abs(changeIn(slice) ?? 0));
   const moved = slices.find((_, at) => moves[at] && moves[at] === Math.max(...moves));
   const suggestions: Suggestion[] = [];

@@ -16,6 +16,8 @@ import {
   wholeNumber,
 } from "./fields";
 
+export const OUTCOMES = ["happened", "partly", "notThisTime"] as const;
+
 const focus = v.object({
   areaId: uuid,
   want: prose,
@@ -24,7 +26,7 @@ const focus = v.object({
   step: v.optional(v.object({ text: requiredText(TEXT_LIMITS.step), done: flag, ...doneFields })),
   /** The goal that it was made into. */
   goalId: v.optional(uuid),
-  outcome: v.optional(oneOf(["happened", "partly", "notThisTime"])),
+  outcome: v.optional(oneOf(OUTCOMES)),
 });
 
 export const assessment = v.object({
