@@ -78,9 +78,16 @@ const WORDS = { regex: "^@lingui", message: "Rules return facts; lib/language wo
 
 /** What is not language: keys and codes, which are one word and no capitalised one, signs, and SVG paths. */
 const UNTRANSLATED = {
-  ignore: ["^(?![A-Z][a-z])\\S*$", "^[^A-Za-z]*$", "^M\\d", "^use no memo$", "^Wheel Life$"],
+  ignore: [
+    "^(?![A-Z][a-z])\\S*$",
+    "^[^A-Za-z]*$",
+    "^M\\d|^[MALZ\\d\\s]+$",
+    "^use no memo$",
+    "^Wheel Life$",
+  ],
   ignoreNames: [
     "CACHE_FOLDERS",
+    "STATEMENT_SETS",
     "d",
     "viewBox",
     "transform",
