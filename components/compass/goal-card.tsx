@@ -72,21 +72,22 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   );
 }
 
+/** A next step leaves its card as it is ticked, so a slip needs another way back. */
+export async function tickNextStep(id: string, isLast: boolean): Promise<void> {
+  if (!(await apply(tickStep, { id, done: true })).saved) return;
+  offerUndo(isLast ? t`Goal completed.` : t`Step done.`, () =>
+    apply(tickStep, { id, done: false }),
+  );
+}
+
 function NextStep({ step: { id, text }, isLast }: { step: Step; isLast: boolean }): ReactElement {
-  // The step leaves the card as it is ticked, so a slip needs another way back.
-  const tick = async (): Promise<void> => {
-    if (!(await apply(tickStep, { id, done: true })).saved) return;
-    offerUndo(isLast ? t`Goal completed.` : t`Step done.`, () =>
-      apply(tickStep, { id, done: false }),
-    );
-  };
   return (
     <Tap
       role="checkbox"
       aria-checked={false}
       aria-label={t`${text}, next step`}
       doubleTap="once"
-      onPress={tick}
+      onPress={() => tickNextStep(id, isLast)}
       style={styles.step}
     >
       <TickBox ticked={false} />

@@ -6,6 +6,7 @@ import { useShallow } from "zustand/react/shallow";
 import { MissingPage } from "@/components/kit/missing-page";
 import { OwnWords } from "@/components/kit/own-words";
 import { goBack } from "@/components/kit/page-frame";
+import { makeFocusAGoal } from "@/lib/journal/check-in/edits";
 import { type GoalSource, newGoalFrom } from "@/lib/journal/compass/goal-form";
 import { addGoal, reviseGoal } from "@/lib/journal/compass/goals";
 import { goalById } from "@/lib/journal/compass/lookups";
@@ -25,14 +26,15 @@ export function GoalScreen({ tab }: InTab): ReactElement {
 
 export function NewGoalScreen({ tab }: InTab): ReactElement {
   const sources = useJournal(
-    useShallow(({ reflections, lifeAreas, values, chosenValues }) => ({
+    useShallow(({ assessments, reflections, lifeAreas, values, chosenValues }) => ({
+      assessments,
       reflections,
       lifeAreas,
       values,
       chosenValues,
     })),
   );
-  const { details, sourceId, reflectionId, shortenedFrom } = newGoalFrom(
+  const { details, sourceId, reflectionId, focusOf, shortenedFrom } = newGoalFrom(
     sources,
     useLocalSearchParams<GoalSource>(),
   );
@@ -41,7 +43,11 @@ export function NewGoalScreen({ tab }: InTab): ReactElement {
       title={t`New goal`}
       draft={DRAFTS.newGoal(sourceId)}
       initial={details}
-      onSave={(goal) => apply(addGoal, { ...goal, reflectionId })}
+      onSave={(goal) =>
+        focusOf
+          ? apply(makeFocusAGoal, { id: focusOf, goal })
+          : apply(addGoal, { ...goal, reflectionId })
+      }
       onSaved={({ id }) => router.replace(`/${tab}/goal/${id}`)}
     >
       {shortenedFrom ? (

@@ -11,6 +11,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { AREA_COLOURS } from "@/lib/look/palettes";
+import { usePrompts } from "@/lib/state/prompts";
 import { useCalmMotion } from "@/lib/state/surroundings";
 
 /** A handful flies as one view, since an animated style for each piece costs more than the save. */
@@ -21,6 +22,7 @@ const HANDFULS = [
   { lift: 0.22, fall: 0.56, spin: 95 },
 ].map((flight, handful) => ({
   ...flight,
+  brightness: 1,
   // Spread by irrational steps, which looks random and is the same every time.
   pieces: AREA_COLOURS.slice(0, 9).map(({ color }, at) => {
     const index = at * 4 + handful;
@@ -34,9 +36,21 @@ const HANDFULS = [
   }),
 }));
 
+/** One pale handful that drifts where the others are thrown. */
+const QUIET_HANDFULS = HANDFULS.slice(0, 1).map((handful) => ({
+  ...handful,
+  lift: 0.16,
+  fall: 0.1,
+  spin: 15,
+  brightness: 0.55,
+}));
+
 const FLIGHT = { duration: 1600, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 export function ConfettiPieces({ onEnd }: { onEnd: () => void }): ReactElement[] {
+  const handfuls = usePrompts(({ confettiIsQuiet }) =>
+    confettiIsQuiet ? QUIET_HANDFULS : HANDFULS,
+  );
   const time = useSharedValue(0);
   useEffect(() => {
     time.set(
@@ -45,12 +59,12 @@ export function ConfettiPieces({ onEnd }: { onEnd: () => void }): ReactElement[]
       }),
     );
   }, [onEnd, time]);
-  return HANDFULS.map((handful) => <Handful key={handful.spin} time={time} {...handful} />);
+  return handfuls.map((handful) => <Handful key={handful.spin} time={time} {...handful} />);
 }
 
 type HandfulProps = (typeof HANDFULS)[number] & { time: SharedValue<number> };
 
-function Handful({ time, lift, fall, spin, pieces }: HandfulProps): ReactElement {
+function Handful({ time, lift, fall, spin, brightness, pieces }: HandfulProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const calm = useCalmMotion();
   const side = Math.min(width, 560);
@@ -59,7 +73,7 @@ function Handful({ time, lift, fall, spin, pieces }: HandfulProps): ReactElement
     const at = calm ? 0.35 : time.get();
     const thrown = 1 - (1 - at) ** 4;
     return {
-      opacity: Math.min(1, time.get() * 12, (1 - time.get()) * 4),
+      opacity: Math.min(brightness, time.get() * 12, (1 - time.get()) * 4),
       transform: [
         { translateY: height * (fall * at * at - lift * thrown) },
         { rotate: `${spin * at}deg` },

@@ -18,6 +18,8 @@ interface TextFieldProps extends Omit<TextInputProps, "maxLength" | "style" | "v
   value: string;
   /** For a field whose purpose is plain from its place. Screen readers still get the label. */
   hideLabel?: boolean;
+  /** Stands over the field, which stays short enough to keep it in view while typing. */
+  question?: string;
   /** Text is never cut: the counter shows the excess, and the caller holds Save with `fitsLimit`. */
   limit?: number;
   error?: string;
@@ -28,6 +30,7 @@ interface TextFieldProps extends Omit<TextInputProps, "maxLength" | "style" | "v
 export function TextField({
   label,
   hideLabel,
+  question,
   limit = TEXT_LIMITS.prose,
   error,
   lines = 3,
@@ -37,8 +40,10 @@ export function TextField({
   const look = useLook();
   const field = useRef<TextInput>(null);
   const [focused, focusProps] = useFieldFocus(field, input);
+  const room = useWindowDimensions().height - useKeyboardHeight();
+  const underQuestion = question ? Math.max(TWO_LINES, room - QUESTION_AND_BARS) : room;
   // Past this height the field scrolls inside, which keeps the caret above the keyboard.
-  const maxHeight = (useWindowDimensions().height - useKeyboardHeight()) * 0.55;
+  const maxHeight = Math.min(room * 0.55, underQuestion);
   const minHeight = Math.min(maxHeight, lines * (TYPE.words.lineHeight ?? 0) + 2 * PADDING);
   const counted = limit < TEXT_LIMITS.prose || input.value.length > limit * 0.9;
   const count = counted ? countCharacters(input.value) : 0;
@@ -49,11 +54,16 @@ export function TextField({
 
   return (
     <Column>
-      {!hideLabel && (
+      {!hideLabel && question !== label && (
         <AppText kind="caps" aria-hidden>
           {label}
         </AppText>
       )}
+      {question ? (
+        <AppText kind="subheading" aria-hidden={question === label} maxFontSizeMultiplier={1.4}>
+          {question}
+        </AppText>
+      ) : null}
       <TextInput
         ref={field}
         aria-label={label}
@@ -87,6 +97,8 @@ export function TextField({
 }
 
 const PADDING = 11;
+const TWO_LINES = 72;
+const QUESTION_AND_BARS = 290;
 
 const useStyles = themedStyles((look) => ({
   input: {

@@ -19,6 +19,7 @@ import { useJournal } from "@/lib/state/journal-store";
 import { askToDiscard } from "@/lib/state/prompts";
 
 import { ReflectionFields } from "./reflection-fields";
+import { removeReflection } from "./remove-reflection";
 import { SaveReflection } from "./save-reflection";
 
 export function EditReflectionPage({ id }: { id: string }): ReactElement {
@@ -36,7 +37,7 @@ export function EditReflectionPage({ id }: { id: string }): ReactElement {
         <SaveReflection
           draftId={id}
           save={(form) => apply(reviseReflection, { id, form })}
-          onSaved={goBack}
+          onSaved={() => goBack()}
         />
       }
     >
@@ -53,6 +54,11 @@ export function EditReflectionPage({ id }: { id: string }): ReactElement {
           onPress={async () => (await askToDiscard()) && discardDraft(DRAFTS.reflection(id))}
         />
       )}
+      <ActionButton
+        label={t`Delete`}
+        tone="destructive"
+        onPress={() => removeReflection(reflection, goBack)}
+      />
     </Page>
   );
 }

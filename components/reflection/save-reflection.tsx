@@ -6,6 +6,7 @@ import { ActionButton } from "@/components/kit/buttons";
 import {
   BLANK_REFLECTION,
   canSaveReflection,
+  isBlank,
   type ReflectionForm,
 } from "@/lib/journal/reflection/form";
 import type { Outcome } from "@/lib/state/apply";
@@ -16,16 +17,23 @@ import { useDraftPart } from "@/lib/state/drafts/use-draft";
 interface SaveReflectionProps {
   draftId: string;
   save: (form: ReflectionForm) => Promise<Outcome>;
-  onSaved: () => void;
+  onSaved: (outcome: Outcome) => void;
+  /** Makes the button read Next, and do this, for as long as nothing is entered. */
+  onNext?: () => void;
 }
 
-export function SaveReflection({ draftId, save, onSaved }: SaveReflectionProps): ReactElement {
+export function SaveReflection(props: SaveReflectionProps): ReactElement {
+  const { draftId, save, onSaved, onNext } = props;
   const draft = DRAFTS.reflection(draftId);
   const ready = useDraftPart(draft, (form) => form && canSaveReflection(form));
+  const blank = useDraftPart(draft, (form) => !form || isBlank(form));
+  if (blank && onNext) return <ActionButton label={t`Next`} doubleTap="once" onPress={onNext} />;
+
   const press = async (): Promise<void> => {
-    if (!(await saveDraft(draft, (form) => save(form ?? BLANK_REFLECTION))).saved) return;
+    const outcome = await saveDraft(draft, (form) => save(form ?? BLANK_REFLECTION));
+    if (!outcome.saved) return;
     Keyboard.dismiss();
-    onSaved();
+    onSaved(outcome);
   };
   return <ActionButton label={t`Save`} disabled={!ready} doubleTap="once" onPress={press} />;
 }

@@ -17,11 +17,16 @@ import { type ReminderProblem, useReminder } from "@/lib/state/reminder";
 
 const DAYS = Array.from({ length: 28 }, (_, at) => ({ value: at + 1, label: `${at + 1}` }));
 
-export function ReminderSection(): ReactElement {
+interface ReminderProps {
+  /** The day of the month that turning it on starts from, in place of the stored one. */
+  firstDay?: number;
+}
+
+export function ReminderSection({ firstDay }: ReminderProps): ReactElement {
   return (
     <Section title={t`Reminder`}>
       {CAN_NOTIFY ? (
-        <ReminderSettings />
+        <ReminderSettings firstDay={firstDay} />
       ) : (
         <Panel rows>
           <ListRow
@@ -34,9 +39,10 @@ export function ReminderSection(): ReactElement {
   );
 }
 
-function ReminderSettings(): ReactElement {
+function ReminderSettings({ firstDay }: ReminderProps): ReactElement {
   const { reminderOn, reminderDay, reminderTime } = useJournal(({ settings }) => settings);
   const { problem } = useReminder();
+  const start = firstDay ? { reminderDay: Math.min(firstDay, DAYS.length) } : {};
   return (
     <>
       <Panel rows>
@@ -44,7 +50,7 @@ function ReminderSettings(): ReactElement {
           title={t`Monthly reminder`}
           hint={t`One notification a month, when it is time to check in`}
           value={reminderOn}
-          onChange={(on) => apply(changePreferences, { reminderOn: on })}
+          onChange={(on) => apply(changePreferences, { reminderOn: on, ...start })}
         />
         {reminderOn && <DayRow day={reminderDay} />}
       </Panel>

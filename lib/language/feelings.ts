@@ -1,21 +1,93 @@
 import { i18n, type MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 
-const FEELINGS = new Map<string, MessageDescriptor>(
-  Object.entries({
-    Calm: msg({ message: "Calm", context: "feeling" }),
-    Hopeful: msg({ message: "Hopeful", context: "feeling" }),
-    Proud: msg({ message: "Proud", context: "feeling" }),
-    Grateful: msg({ message: "Grateful", context: "feeling" }),
-    Tired: msg({ message: "Tired", context: "feeling" }),
-    Restless: msg({ message: "Restless", context: "feeling" }),
-    Tense: msg({ message: "Tense", context: "feeling" }),
-    Heavy: msg({ message: "Heavy", context: "feeling" }),
-  }),
-);
+/** Each word is stored as its key here, whatever the language. */
+const FAMILIES: { name: MessageDescriptor; words: Record<string, MessageDescriptor> }[] = [
+  {
+    name: msg({ message: "Peace", context: "family of feelings" }),
+    words: {
+      Calm: msg({ message: "Calm", context: "feeling" }),
+      Content: msg({ message: "Content", context: "feeling" }),
+      Safe: msg({ message: "Safe", context: "feeling" }),
+      Rested: msg({ message: "Rested", context: "feeling" }),
+      Relieved: msg({ message: "Relieved", context: "feeling" }),
+      Steady: msg({ message: "Steady", context: "feeling" }),
+    },
+  },
+  {
+    name: msg({ message: "Joy", context: "family of feelings" }),
+    words: {
+      Happy: msg({ message: "Happy", context: "feeling" }),
+      Hopeful: msg({ message: "Hopeful", context: "feeling" }),
+      Proud: msg({ message: "Proud", context: "feeling" }),
+      Excited: msg({ message: "Excited", context: "feeling" }),
+      Playful: msg({ message: "Playful", context: "feeling" }),
+      Curious: msg({ message: "Curious", context: "feeling" }),
+    },
+  },
+  {
+    name: msg({ message: "Warmth", context: "family of feelings" }),
+    words: {
+      Grateful: msg({ message: "Grateful", context: "feeling" }),
+      Loved: msg({ message: "Loved", context: "feeling" }),
+      Connected: msg({ message: "Connected", context: "feeling" }),
+      Tender: msg({ message: "Tender", context: "feeling" }),
+      Moved: msg({ message: "Moved", context: "feeling" }),
+      Understood: msg({ message: "Understood", context: "feeling" }),
+    },
+  },
+  {
+    name: msg({ message: "Weariness", context: "family of feelings" }),
+    words: {
+      Tired: msg({ message: "Tired", context: "feeling" }),
+      Drained: msg({ message: "Drained", context: "feeling" }),
+      Flat: msg({ message: "Flat", context: "feeling" }),
+      Numb: msg({ message: "Numb", context: "feeling" }),
+      Bored: msg({ message: "Bored", context: "feeling" }),
+      Stuck: msg({ message: "Stuck", context: "feeling" }),
+    },
+  },
+  {
+    name: msg({ message: "Unease", context: "family of feelings" }),
+    words: {
+      Restless: msg({ message: "Restless", context: "feeling" }),
+      Tense: msg({ message: "Tense", context: "feeling" }),
+      Worried: msg({ message: "Worried", context: "feeling" }),
+      Unsure: msg({ message: "Unsure", context: "feeling" }),
+      Afraid: msg({ message: "Afraid", context: "feeling" }),
+      Overwhelmed: msg({ message: "Overwhelmed", context: "feeling" }),
+    },
+  },
+  {
+    name: msg({ message: "Sadness", context: "family of feelings" }),
+    words: {
+      Heavy: msg({ message: "Heavy", context: "feeling" }),
+      Sad: msg({ message: "Sad", context: "feeling" }),
+      Wistful: msg({ message: "Wistful", context: "feeling" }),
+      Lonely: msg({ message: "Lonely", context: "feeling" }),
+      Disappointed: msg({ message: "Disappointed", context: "feeling" }),
+      Ashamed: msg({ message: "Ashamed", context: "feeling" }),
+    },
+  },
+  {
+    name: msg({ message: "Anger", context: "family of feelings" }),
+    words: {
+      Irritated: msg({ message: "Irritated", context: "feeling" }),
+      Frustrated: msg({ message: "Frustrated", context: "feeling" }),
+      Angry: msg({ message: "Angry", context: "feeling" }),
+      Resentful: msg({ message: "Resentful", context: "feeling" }),
+      Hurt: msg({ message: "Hurt", context: "feeling" }),
+      Envious: msg({ message: "Envious", context: "feeling" }),
+    },
+  },
+];
+
+const FEELINGS = new Map(FAMILIES.flatMap(({ words }) => Object.entries(words)));
 
 /** The built-in feelings, by the English words that they are stored under. */
-export const BUILT_IN_FEELINGS = [...FEELINGS.keys()];
+export function feelingFamilies(): { name: string; feelings: string[] }[] {
+  return FAMILIES.map(({ name, words }) => ({ name: i18n._(name), feelings: Object.keys(words) }));
+}
 
 /** A built-in feeling shows in the user's language, and their own word as they wrote it. */
 export function feelingWord(feeling: string): string {

@@ -38,7 +38,7 @@ export async function apply<Input>(edit: Edit<Input>, input: Input): Promise<Out
   if (editsUnderWay === 0) dropSpentDrafts();
   if ("changes" in result) {
     if (complaint && Object.keys(result.changes).length > 0) dismissMessage(complaint);
-    if (result.celebrate) celebrate();
+    if (result.celebrate) celebrate({ quietly: result.celebrate === "quietly" });
     return { saved: true, id: result.id };
   }
   if ("failed" in result) {

@@ -3,6 +3,7 @@ import type { Href } from "expo-router";
 import * as v from "valibot";
 
 import { assessmentDraftSchema, isUnderWay } from "@/lib/journal/assessment/draft";
+import { focusFormOf, focusFormSchema } from "@/lib/journal/check-in/focus-form";
 import { memoized } from "@/lib/journal/collections";
 import { goalFormSchema } from "@/lib/journal/compass/goal-form";
 import { formOf, isBlank, reflectionFormSchema } from "@/lib/journal/reflection/form";
@@ -41,7 +42,9 @@ const assessment = (draft: Pick<Draft, "key" | "exists">, href: Href) =>
   });
 
 /** What a new goal grows from, as its link names it. */
-function goalSource({ reflections, lifeAreas, values }: Journal, id: string): string | undefined {
+function goalSource(journal: Journal, id: string): string | undefined {
+  const { assessments, reflections, lifeAreas, values } = journal;
+  if (byId(assessments, id)?.focus) return "focus";
   if (byId(reflections, id)) return "reflection";
   return byId(lifeAreas, id) ? "area" : byId(values, id) && "value";
 }
@@ -58,6 +61,26 @@ export const DRAFTS = {
       : assessment({ key: "draft:assessment" }, "/wheel/assess"),
   assessmentOn: (date: string) =>
     assessment({ key: `draft:assessment-on:${date}` }, `/wheel/assess?date=${date}`),
+  /** These two by their assessment's id. */
+  line: (id: string) =>
+    text({
+      key: `draft:line:${id}`,
+      saved: ({ assessments }) => byId(assessments, id)?.line,
+      exists: ({ assessments }) => !!byId(assessments, id),
+      place: () => at(t`What do you notice?`, `/wheel/check-in/${id}`),
+    }),
+  focus: (id: string) =>
+    form({
+      key: `draft:focus:${id}`,
+      schema: focusFormSchema,
+      words: ({ want, step }) => [want, step].join("\n"),
+      saved: ({ assessments }) => {
+        const focus = byId(assessments, id)?.focus;
+        return focus && focusFormOf(focus);
+      },
+      exists: ({ assessments }) => !!byId(assessments, id),
+      place: () => at(t`Your focus`, `/wheel/focus/${id}`),
+    }),
   area: (id = "new") =>
     form({
       key: `draft:area:${id}`,

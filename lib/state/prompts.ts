@@ -43,6 +43,7 @@ interface Prompts {
   message?: Message;
   /** Counts up, so that a second burst restarts the first. 0 while none plays. */
   confetti: number;
+  confettiIsQuiet?: boolean;
 }
 
 export const usePrompts = create<Prompts>(() => ({ waiting: [], dialogs: [], confetti: 0 }));
@@ -148,7 +149,7 @@ watchJournalAndDrafts(() => {
   if (usePrompts.getState().message?.holds?.() === false) dismissMessage();
 });
 
-export function celebrate(): void {
-  haptic("success");
-  usePrompts.setState(({ confetti }) => ({ confetti: confetti + 1 }));
+export function celebrate({ quietly } = { quietly: false }): void {
+  haptic(quietly ? "tick" : "success");
+  usePrompts.setState(({ confetti }) => ({ confetti: confetti + 1, confettiIsQuiet: quietly }));
 }

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { activeAreas } from "../areas/lookups";
+import { assessmentById } from "../check-in/lookups";
 import { shortLine } from "../notes/short-line";
 import { PLANS } from "../pro/plans";
 import type { Goal, Journal, LifeArea, Value } from "../schema";
@@ -23,7 +24,9 @@ export const goalFormSchema = v.object({
 export type GoalDetails = v.InferOutput<typeof goalFormSchema>;
 
 /** What a link says that a new goal grows from: a horizon, or the id of a record. */
-export type GoalSource = Partial<Record<"horizon" | "reflection" | "area" | "value", string>>;
+export type GoalSource = Partial<
+  Record<"horizon" | "reflection" | "focus" | "area" | "value", string>
+>;
 
 /** The horizon that a link names, if it names one. */
 export function horizonFrom(param: string | undefined): Goal["horizon"] | undefined {
@@ -36,24 +39,28 @@ export function canSaveGoal({ title }: GoalDetails): boolean {
 
 interface NewGoal {
   details: GoalDetails;
-  /** The reflection, area or value that it grows from. */
+  /** The reflection, area or value that it grows from, or the assessment whose focus it is. */
   sourceId?: string;
   reflectionId?: string;
-  /** The reflection's whole "Want to change", if the title has room for only its start. */
+  focusOf?: string;
+  /** The whole of what the user wanted, if the title has room for only its start. */
   shortenedFrom?: string;
 }
 
 /** What a new goal's form opens with. A record that is gone is skipped. */
 export function newGoalFrom(
-  journal: Pick<Journal, "reflections" | "lifeAreas" | "values" | "chosenValues">,
+  journal: Pick<Journal, "assessments" | "reflections" | "lifeAreas" | "values" | "chosenValues">,
   source: GoalSource,
 ): NewGoal {
   const reflection = source.reflection
     ? journal.reflections.findLast(({ id }) => id === source.reflection)
     : undefined;
-  const area = journal.lifeAreas.find(({ id }) => id === (reflection?.areaId ?? source.area));
+  const focus = assessmentById(journal, source.focus)?.focus;
+  const focusOf = focus && source.focus;
+  const wantedAreaId = (reflection ?? focus)?.areaId ?? source.area;
+  const area = journal.lifeAreas.find(({ id }) => id === wantedAreaId);
   const value = chosenInOrder(journal).find(({ valueId }) => valueId === source.value);
-  const toChange = reflection?.toChange ?? "";
+  const toChange = reflection?.toChange ?? focus?.want ?? "";
   const title = shortLine(toChange, TEXT_LIMITS.goalTitle);
   return {
     details: {
@@ -62,8 +69,9 @@ export function newGoalFrom(
       areaId: area?.id,
       valueIds: value ? [value.valueId] : [],
     },
-    sourceId: reflection?.id ?? area?.id ?? value?.valueId,
+    sourceId: reflection?.id ?? focusOf ?? area?.id ?? value?.valueId,
     reflectionId: reflection?.id,
+    focusOf,
     shortenedFrom: title === oneLine(toChange) ? undefined : toChange,
   };
 }

@@ -15,7 +15,7 @@ export interface Accepted {
   /** The record that the edit made, for a screen that goes on to it. */
   id?: string;
   /** Plays confetti once the change is saved. */
-  celebrate?: boolean;
+  celebrate?: boolean | "quietly";
 }
 
 export type Refusal =

@@ -1,0 +1,1 @@
+export { BreathingScreen as default } from "@/components/breathing/breathing-screen";

@@ -1,0 +1,78 @@
+import { router, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { type ReactElement, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { goBack } from "@/components/kit/page-frame";
+import { type CheckInStep, checkInSteps } from "@/lib/journal/check-in/steps";
+import { useLatestWheel } from "@/lib/state/assessment-lookups";
+import {
+  type CheckInPlace,
+  endCheckIn,
+  keepPlace,
+  useUnfinishedCheckIn,
+} from "@/lib/state/check-in";
+import { useJournal } from "@/lib/state/journal-store";
+
+import { FocusStep } from "./focus-step";
+import { LineStep } from "./line-step";
+import { LivedValues } from "./lived-values";
+import { ReflectionStep } from "./reflection-step";
+import { type Course, StepPage } from "./step-page";
+
+/** The steps after Save. With no check-in under way, it is an area's reflection alone. */
+export function CheckInScreen(): ReactElement {
+  const course = useCourse();
+  const { latest, slices } = useLatestWheel();
+  const { step } = course.place;
+  if (!latest || step === "reflection") return <ReflectionStep course={course} slices={slices} />;
+  if (step === "line") return <LineStep course={course} assessment={latest} slices={slices} />;
+  if (step === "focus") return <FocusStep course={course} assessment={latest} />;
+  return (
+    <StepPage course={course}>
+      <LivedValues assessment={latest} kind="headline" />
+    </StepPage>
+  );
+}
+
+const ALONE: readonly CheckInStep[] = ["reflection"];
+
+function useCourse(): Course {
+  const unfinished = useUnfinishedCheckIn();
+  // A copy, so that the last step stays as it was while the screen slides away.
+  const [place, setPlace] = useState<CheckInPlace>(unfinished ?? { step: "reflection" });
+  const steps = useJournal((journal) => (place.assessmentId ? checkInSteps(journal) : ALONE));
+  // The values may all have been let go since the check-in was broken off there.
+  const step = steps.includes(place.step) ? place.step : "focus";
+  const at = steps.indexOf(step);
+
+  const move = (to: Partial<CheckInPlace>): void => {
+    const moved = { ...place, ...to, ended: undefined };
+    setPlace(moved);
+    if (moved.assessmentId) keepPlace(moved);
+  };
+  const leave = (): void => {
+    void endCheckIn(place);
+    router.dismissTo("/wheel");
+  };
+  const turn = (to: CheckInStep | undefined, atEnd: () => void, noting = {}): void => {
+    Keyboard.dismiss();
+    if (to) move({ ...noting, step: to });
+    else atEnd();
+  };
+  const back = (): void => turn(steps[at - 1], goBack);
+
+  const screen = useNavigation();
+  usePreventRemove(at > 0, ({ data: { action } }) =>
+    ["GO_BACK", "POP"].includes(action.type) ? back() : screen.dispatch(action),
+  );
+  return {
+    place: { ...place, step },
+    number: at + 1,
+    total: steps.length,
+    move,
+    next: (noting) => turn(steps[at + 1], leave, noting),
+    back,
+    leave,
+  };
+}

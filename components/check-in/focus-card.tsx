@@ -1,0 +1,108 @@
+import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { IconAction } from "@/components/kit/buttons";
+import { Row } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
+import { Dot } from "@/components/kit/marks";
+import { Panel } from "@/components/kit/panel";
+import { PillChoice } from "@/components/kit/pills";
+import { UserText } from "@/components/kit/user-text";
+import { sayHowItWent } from "@/lib/journal/check-in/edits";
+import type { Focused } from "@/lib/journal/check-in/lookups";
+import { dayOf } from "@/lib/journal/dates";
+import { OUTCOMES } from "@/lib/journal/schema/assessments";
+import { openingOf } from "@/lib/journal/text/opening";
+import { dateText } from "@/lib/language/dates";
+import { hopeText, outcomeText } from "@/lib/language/focus";
+import { areaName } from "@/lib/language/names";
+import { GAPS } from "@/lib/look/scales";
+import { apply } from "@/lib/state/apply";
+import { useLatestAssessment } from "@/lib/state/assessment-lookups";
+import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
+
+import { type CheckInTab, FocusSteps } from "./focus-steps";
+
+interface FocusCardProps {
+  assessment: Focused;
+  /** Where its links open. Without it, the card has none. */
+  tab?: CheckInTab;
+  /** Asks how it went. */
+  looksBack?: boolean;
+}
+
+const LONG_WANT = 60;
+
+/** A focus with its steps to tick. It shows no score that was given, so it needs no Pro. */
+export function FocusCard({ assessment, tab, looksBack }: FocusCardProps): ReactElement {
+  const { id, focus } = assessment;
+  const { largeText } = useWindowShape();
+  const area = useJournal(({ lifeAreas }) => lifeAreas.find((each) => each.id === focus.areaId));
+  const isLatest = useLatestAssessment()?.id === id;
+  const today = useToday();
+  const want = openingOf(focus.want);
+  return (
+    <Panel featured style={styles.card}>
+      <Row>
+        <AppText kind="caps" level={2} fill>
+          {isLatest ? t`Your focus` : `${t`Your focus`} · ${dateText(dayOf(assessment), today)}`}
+        </AppText>
+        {tab && (
+          <IconAction
+            label={t`Edit focus`}
+            icon="pencil"
+            ink="quiet"
+            onPress={() => router.navigate(`/${tab}/focus/${id}`)}
+            style={styles.edit}
+          />
+        )}
+      </Row>
+      <Row wrap gap="none" style={styles.facts}>
+        {area && (
+          <Row style={styles.area}>
+            <Dot colour={area.color} />
+            <AppText kind="small">{areaName(area)}</AppText>
+          </Row>
+        )}
+        {focus.hopedScore !== undefined && (
+          <AppText kind="hint">{hopeText(focus.hopedScore)}</AppText>
+        )}
+      </Row>
+      {want ? (
+        <UserText kind={largeText || want.length > LONG_WANT ? "subheading" : "heading"}>
+          {want}
+        </UserText>
+      ) : null}
+      <FocusSteps assessment={assessment} tab={tab} />
+      {looksBack && <HowItWent assessment={assessment} />}
+    </Panel>
+  );
+}
+
+function HowItWent({ assessment: { id, focus } }: { assessment: Focused }): ReactElement {
+  return (
+    <>
+      <AppText aria-hidden style={styles.asks}>{t`How did it go?`}</AppText>
+      <PillChoice
+        label={t`How did it go?`}
+        options={OUTCOMES.map((value) => ({ value, label: outcomeText(value), doubleTap: "once" }))}
+        value={focus.outcome}
+        onChange={(picked) =>
+          apply(sayHowItWent, { id, outcome: picked === focus.outcome ? undefined : picked })
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAPS.tight },
+  edit: { margin: -GAPS.loose, marginLeft: 0 },
+  facts: { columnGap: GAPS.loose, marginVertical: 2 },
+  area: { maxWidth: "100%" },
+  asks: { marginVertical: GAPS.tight },
+});

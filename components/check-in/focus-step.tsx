@@ -1,0 +1,58 @@
+import { t } from "@lingui/core/macro";
+import { type ReactElement, useEffect, useState } from "react";
+
+import { AfterFirstFrame } from "@/components/kit/after-first-frame";
+import { AppText } from "@/components/kit/app-text";
+import { ActionButton } from "@/components/kit/buttons";
+import { ReminderSection } from "@/components/reminder/reminder-section";
+import { CAN_NOTIFY } from "@/lib/device/notifications";
+import type { Assessment } from "@/lib/journal/schema";
+import { uuid } from "@/lib/journal/schema/fields";
+import { deviceFact, readFact, storeFact } from "@/lib/state/device-facts";
+import { currentJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
+
+import { FocusFields } from "./focus-fields";
+import { type Course, StepPage } from "./step-page";
+import { useFocusForm } from "./use-focus-form";
+
+export function FocusStep(props: { course: Course; assessment: Assessment }): ReactElement {
+  const { course, assessment } = props;
+  const form = useFocusForm(assessment, course.place.reflectedId);
+  return (
+    <StepPage
+      course={course}
+      title={t`Your focus`}
+      wide
+      button={
+        <ActionButton
+          label={t`Done`}
+          disabled={!form.fits}
+          doubleTap="once"
+          onPress={async () => (await form.save()) && course.next()}
+        />
+      }
+    >
+      <AppText kind="headline" level={2} maxFontSizeMultiplier={1.4}>
+        {t`Where do you want your care to go this month?`}
+      </AppText>
+      <FocusFields form={form}>
+        <AfterFirstFrame>{CAN_NOTIFY && <ReminderOffer id={assessment.id} />}</AfterFirstFrame>
+      </FocusFields>
+    </StepPage>
+  );
+}
+
+/** The id of the first assessment whose check-in came this far. */
+const REMINDER_OFFERED = deviceFact("reminder-offered", uuid);
+
+function ReminderOffer({ id }: { id: string }): ReactElement | null {
+  const today = useToday();
+  const [isOffered] = useState(
+    () => !currentJournal().settings.reminderOn && (readFact(REMINDER_OFFERED) ?? id) === id,
+  );
+  useEffect(() => {
+    if (!readFact(REMINDER_OFFERED)) void storeFact(REMINDER_OFFERED, id);
+  }, [id]);
+  return isOffered ? <ReminderSection firstDay={Number(today.slice(8))} /> : null;
+}

@@ -1,0 +1,88 @@
+import { t } from "@lingui/core/macro";
+import type { ReactElement } from "react";
+
+import { LastWantedChange } from "@/components/reflection/last-wanted-change";
+import { ReflectionFields } from "@/components/reflection/reflection-fields";
+import { SaveReflection } from "@/components/reflection/save-reflection";
+import { lowestArea } from "@/lib/journal/assessment/suggestions";
+import { addReflection, reviseReflection } from "@/lib/journal/reflection/edits";
+import { formOf } from "@/lib/journal/reflection/form";
+import type { Slice } from "@/lib/journal/wheel/slices";
+import { areaName, isolated } from "@/lib/language/names";
+import { apply } from "@/lib/state/apply";
+import { holdsUnsaved, reflectionDraft } from "@/lib/state/check-in";
+import { useJournal } from "@/lib/state/journal-store";
+import { showMessage } from "@/lib/state/prompts";
+
+import { AreaHeading } from "./area-heading";
+import { type Course, StepPage } from "./step-page";
+
+interface ReflectionStepProps {
+  course: Course;
+  slices: readonly Slice[];
+}
+
+/** One area, never a run of forms. Coming back to one that was saved shows it, to be changed. */
+export function ReflectionStep({ course, slices }: ReflectionStepProps): ReactElement | null {
+  const { place, move } = course;
+  const { begunIds = [], savedIds } = place;
+  const area = slices.find(({ id }) => id === place.areaId) ?? lowestArea(slices);
+  const savedId = area && savedIds?.[area.id];
+  const saved = useJournal(({ reflections }) =>
+    savedId ? reflections.findLast(({ id }) => id === savedId) : undefined,
+  );
+  if (!area) return null;
+  const areaId = area.id;
+  const draftId = saved?.id ?? areaId;
+
+  const goOn = (id = draftId): void => {
+    const reflected = { reflectedId: areaId, savedIds: { ...savedIds, [areaId]: id } };
+    const savedArea = isolated(areaName(area));
+    const unsaved = slices.find(
+      (other) =>
+        other !== area &&
+        begunIds.includes(other.id) &&
+        holdsUnsaved(reflectionDraft(place, other.id)),
+    );
+    if (!unsaved) {
+      course.next(reflected);
+      return showMessage(t`Reflection saved: ${savedArea}`);
+    }
+    const begunArea = isolated(areaName(unsaved));
+    move({ ...reflected, areaId: unsaved.id });
+    showMessage(t`Reflection saved: ${savedArea}. You also began this one: ${begunArea}`);
+  };
+
+  return (
+    <StepPage
+      course={course}
+      button={
+        <SaveReflection
+          draftId={draftId}
+          save={(form) =>
+            saved
+              ? apply(reviseReflection, { id: saved.id, form })
+              : apply(addReflection, { areaId, form })
+          }
+          onSaved={({ id }) => goOn(id)}
+          onNext={course.total > 1 ? course.next : undefined}
+        />
+      }
+    >
+      <AreaHeading
+        area={area}
+        slices={slices}
+        kind="headline"
+        onChange={(id) => move({ areaId: id })}
+      />
+      {!saved && <LastWantedChange areaId={areaId} />}
+      <ReflectionFields
+        key={draftId}
+        draftId={draftId}
+        initial={saved && formOf(saved)}
+        score={area.score}
+        onChange={() => begunIds.includes(areaId) || move({ begunIds: [...begunIds, areaId] })}
+      />
+    </StepPage>
+  );
+}

@@ -1,0 +1,47 @@
+import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
+import { type ReactElement, useSyncExternalStore } from "react";
+
+import { AppText } from "@/components/kit/app-text";
+import { ActionButton, IconAction } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
+import { Panel } from "@/components/kit/panel";
+import { UserText } from "@/components/kit/user-text";
+import { shortLine } from "@/lib/journal/notes/short-line";
+import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
+import { type CheckInPlace, keepPlace, unsavedIn } from "@/lib/state/check-in";
+import { readDraft } from "@/lib/state/drafts/draft";
+import { watchJournalAndDrafts } from "@/lib/state/drafts/side-store";
+
+/** The way back into a check-in, with the start of any words that wait there. */
+export function ResumeCard({ place }: { place: CheckInPlace }): ReactElement {
+  const words = useSyncExternalStore(watchJournalAndDrafts, () => {
+    const draft = unsavedIn(place)?.draft;
+    return draft?.words(readDraft(draft)).trim();
+  });
+  return (
+    <Panel>
+      {words ? (
+        <Column gap="none">
+          <AppText kind="hint">{t`Begun earlier, and not saved yet.`}</AppText>
+          <UserText>{shortLine(words, TEXT_LIMITS.line)}</UserText>
+        </Column>
+      ) : null}
+      <Row>
+        <Column fill>
+          <ActionButton
+            label={t`Finish your check-in`}
+            tone="tinted"
+            onPress={() => router.navigate("/wheel/reflect")}
+          />
+        </Column>
+        <IconAction
+          label={t`Not now`}
+          icon="close"
+          doubleTap="once"
+          onPress={() => keepPlace(undefined)}
+        />
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,79 @@
+import { t } from "@lingui/core/macro";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SegmentBar } from "@/components/compass/segment-bar";
+import { ActionButton } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
+import { useKeyboardHeight } from "@/components/kit/keyboard";
+import { Page } from "@/components/kit/page";
+import { usePageColumn } from "@/components/kit/page-frame";
+import { moveFocusTo } from "@/lib/device/focus";
+import { GAPS } from "@/lib/look/scales";
+import type { CheckInPlace } from "@/lib/state/check-in";
+
+/** Where a step stands in its check-in, and the ways on from it. */
+export interface Course {
+  place: CheckInPlace;
+  /** From 1. */
+  number: number;
+  total: number;
+  move: (to: Partial<CheckInPlace>) => void;
+  next: (noting?: Partial<CheckInPlace>) => void;
+  back: () => void;
+  leave: () => void;
+}
+
+interface StepPageProps {
+  course: Course;
+  title?: string;
+  /** In place of a plain Next. */
+  button?: ReactNode;
+  wide?: boolean;
+  children: ReactNode;
+}
+
+export function StepPage({ course, title, button, wide, children }: StepPageProps): ReactElement {
+  const { place, number, total } = course;
+  const column = usePageColumn(wide);
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useKeyboardHeight() > 0 ? GAPS.row : Math.max(GAPS.loose, bottom);
+  const start = useRef<View>(null);
+  // The button that was pressed has gone, and a screen reader would be left nowhere.
+  useEffect(() => {
+    if (start.current) moveFocusTo(start.current);
+  }, []);
+  return (
+    <Page
+      title={title ?? t`Reflect`}
+      wide={wide}
+      topKey={place.areaId}
+      onBack={course.back}
+      action={<ActionButton label={t`Skip`} tone="plain" onPress={course.leave} />}
+      buttons={
+        <View style={[column, { paddingTop: GAPS.row, paddingBottom }]}>
+          {button ?? <ActionButton label={t`Next`} doubleTap="once" onPress={course.next} />}
+        </View>
+      }
+    >
+      <Column gap="inset">
+        {total > 1 && (
+          <View
+            ref={start}
+            accessible
+            role="group"
+            tabIndex={-1}
+            aria-label={t`Step ${number} of ${total}`}
+            style={{ outlineWidth: 0, outlineStyle: "solid" }}
+          >
+            <Row>
+              <SegmentBar done={number} total={total} />
+            </Row>
+          </View>
+        )}
+        {children}
+      </Column>
+    </Page>
+  );
+}

@@ -1,0 +1,75 @@
+import { activeAreas, areasInOrder } from "@/lib/journal/areas/lookups";
+import { mayOpenAssessment } from "@/lib/journal/assessment/lookups";
+import { lowestArea } from "@/lib/journal/assessment/suggestions";
+import { setFocus } from "@/lib/journal/check-in/edits";
+import {
+  focusFits,
+  type FocusForm,
+  focusFormOf,
+  statesFocus,
+  withSuggestions,
+} from "@/lib/journal/check-in/focus-form";
+import type { Assessment } from "@/lib/journal/schema";
+import { type Slice, slicesOf } from "@/lib/journal/wheel/slices";
+import { apply } from "@/lib/state/apply";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { readDraft } from "@/lib/state/drafts/draft";
+import { useDraft } from "@/lib/state/drafts/use-draft";
+import type { Draft } from "@/lib/state/drafts/versions";
+import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
+
+export interface OpenFocusForm {
+  draft: Draft<FocusForm>;
+  /** The areas to choose from, without scores if those may not be shown. */
+  slices: Slice[];
+  shown: FocusForm;
+  fits: boolean;
+  change: (patch: Partial<FocusForm>) => void;
+  /** False if it failed. A new form that says nothing saves nothing. */
+  save: () => Promise<boolean>;
+}
+
+/** A new focus starts on `firstAreaId`, or else on the lowest area. */
+export function useFocusForm(assessment: Assessment, firstAreaId?: string): OpenFocusForm {
+  const { id, focus } = assessment;
+  const today = useToday();
+  const scores = useJournal((journal) => mayOpenAssessment(journal, id, today))
+    ? assessment.scores
+    : undefined;
+  const active = useJournal(activeAreas);
+  const areas = useJournal((journal) => areasInOrder(journal.lifeAreas));
+  const reflections = useJournal((journal) => journal.reflections);
+  const slices = slicesOf(
+    areas.filter((area) => active.includes(area) || area.id === focus?.areaId),
+    scores,
+  );
+
+  const offered = (areaId?: string): string =>
+    (slices.find((slice) => slice.id === areaId) ?? lowestArea(slices))?.id ?? "";
+  const asShown = (form: FocusForm): FocusForm =>
+    withSuggestions(
+      { ...form, areaId: offered(form.areaId) },
+      { id, scores: scores ?? {} },
+      reflections,
+    );
+  const start = focus ? focusFormOf(focus) : { areaId: offered(firstAreaId), step: "" };
+  const draft = DRAFTS.focus(id);
+  const form = useDraft(draft, start);
+  const shown = asShown(form.value);
+  return {
+    draft,
+    slices,
+    shown,
+    fits: focusFits(shown),
+    change: (patch) => form.change({ ...(readDraft(draft) ?? start), ...patch }),
+    save: async () => {
+      const { saved } = await form.save(async (value) =>
+        (focus ? value !== start : statesFocus(asShown(value), asShown(start)))
+          ? apply(setFocus, { id, form: asShown(value) })
+          : { saved: true },
+      );
+      return saved;
+    },
+  };
+}
