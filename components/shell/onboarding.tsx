@@ -12,10 +12,9 @@ import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Tag } from "@/components/kit/marks";
 import { PageFrame, PageHeading } from "@/components/kit/page-frame";
 import { Scroller } from "@/components/kit/scroller";
-import { MiniWheel } from "@/components/wheel/mini-wheel";
+import { TrialWheel } from "@/components/onboarding/trial-wheel";
 import { announce } from "@/lib/device/announce";
 import { finishOnboarding } from "@/lib/journal/edits/settings";
-import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { notMedicalNotice } from "@/lib/language/notices";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
@@ -36,14 +35,9 @@ function wordedCards() {
   ] as const;
 }
 
-const EMBLEM = DEFAULT_AREAS.map((area, index) => ({
-  ...area,
-  score: [8, 6, 7, 9, 8, 6, 5, 7][index],
-}));
-
 export function Onboarding(): ReactElement {
   const styles = useStyles();
-  const { height, gutter, largeText } = useWindowShape();
+  const { columnWidth, height, gutter, largeText } = useWindowShape();
   const paddingBottom = useSafeAreaInsets().bottom + GAPS.section;
   const [index, setIndex] = useState(0);
   const cards = wordedCards();
@@ -91,7 +85,7 @@ export function Onboarding(): ReactElement {
               <Icon name={card.icon} ink="accent" size={size * 0.42} />
             </View>
           ) : (
-            <MiniWheel slices={EMBLEM} size={size} ghosts />
+            <TrialWheel size={Math.min(columnWidth, 420, Math.max(230, height * 0.42))} />
           )}
         </View>
         <Column gap="loose" style={styles.words}>

@@ -1,1 +1,1 @@
-export { WheelHome as default } from "@/components/wheel/wheel-home";
+export { HomePage as default } from "@/components/home/home-page";

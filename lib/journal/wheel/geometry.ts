@@ -109,12 +109,6 @@ export function figurePlace(
   return { ...wedgePoint(index, count, distance), inside };
 }
 
-/** How far down a corner of the wheel's square a block this wide can reach without meeting a name. */
-export function cornerDepth(size: number, width: number): number {
-  const half = size / 2;
-  return half - Math.sqrt(half ** 2 - Math.max(0, half - width) ** 2);
-}
-
 /** The wedge under a point, however far it is from the centre. */
 export function wedgeAt({ x, y }: Point, count: number): number {
   "worklet";

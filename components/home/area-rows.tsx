@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
 import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
@@ -17,24 +16,12 @@ export function openArea(id: string): void {
   router.navigate({ pathname: "/wheel/area/[id]", params: { id } });
 }
 
-/** About where the first row starts under the wheel, and the height of one. */
-const ROWS = { top: 660, height: 54 };
-
-export function AreaRows({ slices }: { slices: readonly Slice[] }): ReactElement {
-  const { largeText, hasColumns, height } = useWindowShape();
+export function AreaRows({ slices }: { slices: readonly Slice[] }): ReactElement[] {
+  const { largeText } = useWindowShape();
   const compared = slices.some((slice) => changeIn(slice) !== undefined);
-  const rows = slices.map((slice) => (
+  return slices.map((slice) => (
     <AreaRow key={slice.id} slice={slice} compared={compared} stacked={largeText} />
   ));
-  const inView = hasColumns
-    ? rows.length
-    : Math.max(0, Math.ceil((height - ROWS.top) / ROWS.height));
-  return (
-    <>
-      {rows.slice(0, inView)}
-      <AfterFirstFrame>{rows.slice(inView)}</AfterFirstFrame>
-    </>
-  );
 }
 
 interface AreaRowProps {

@@ -4,7 +4,6 @@ import { type ReactElement, useSyncExternalStore } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
-import { Column, Row } from "@/components/kit/flow";
 import { BLANK_DRAFT, isUnderWay } from "@/lib/journal/assessment/draft";
 import { dateText } from "@/lib/language/dates";
 import { DRAFTS } from "@/lib/state/draft-kinds";
@@ -12,48 +11,20 @@ import { readDraft } from "@/lib/state/drafts/draft";
 import { watchJournalAndDrafts } from "@/lib/state/drafts/side-store";
 import { useDraftPart } from "@/lib/state/drafts/use-draft";
 import { draftKeyOf, openVersion, storedDraftKeys } from "@/lib/state/drafts/versions";
-import { useAllows } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-export function WheelActions({ rated }: { rated: boolean }): ReactElement {
-  const historyLock = useAllows("history") ? undefined : "lock";
-  const compareLock = useAllows("compare") ? undefined : "lock";
-  return (
-    <Column>
-      <ActionButton
-        label={rated ? t`New assessment` : t`Rate my areas`}
-        onPress={() => router.navigate("/wheel/assess")}
-      />
-      <UnderWay />
-      <UnfinishedEarlier />
-      {rated && (
-        <Row wrap>
-          <ActionButton
-            label={t`History`}
-            tone="tinted"
-            icon={historyLock}
-            fill
-            onPress={() => router.navigate("/wheel/history")}
-          />
-          <ActionButton
-            label={t`Compare`}
-            tone="tinted"
-            icon={compareLock}
-            fill
-            onPress={() => router.navigate("/wheel/compare")}
-          />
-        </Row>
-      )}
-    </Column>
+/** The day on which an unfinished new assessment was begun, if there is one. */
+export function useBegunOn(): string | undefined {
+  const today = useToday();
+  const draft = DRAFTS.assessment();
+  return useDraftPart(draft, (value) =>
+    value && isUnderWay(value) ? (openVersion(draft)?.begunOn ?? today) : undefined,
   );
 }
 
-function UnderWay(): ReactElement | null {
+export function UnderWay(): ReactElement | null {
   const today = useToday();
-  const draft = DRAFTS.assessment();
-  const begunOn = useDraftPart(draft, (value) =>
-    value && isUnderWay(value) ? (openVersion(draft)?.begunOn ?? today) : undefined,
-  );
+  const begunOn = useBegunOn();
   if (!begunOn) return null;
   const date = dateText(begunOn, today);
   return (
@@ -66,7 +37,7 @@ function UnderWay(): ReactElement | null {
 }
 
 /** An earlier wheel's draft could otherwise be found only by picking its date again. */
-function UnfinishedEarlier(): ReactElement | null {
+export function UnfinishedEarlier(): ReactElement | null {
   const day = useSyncExternalStore(watchJournalAndDrafts, unfinishedDay);
   if (!day) return null;
   const date = dateText(day);

@@ -1,0 +1,49 @@
+import { t } from "@lingui/core/macro";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/kit/app-text";
+import { IconAction } from "@/components/kit/buttons";
+import { Column, Row } from "@/components/kit/flow";
+import { Panel } from "@/components/kit/panel";
+import { GAPS } from "@/lib/look/scales";
+
+interface OfferCardProps {
+  title: string;
+  text?: string;
+  onDismiss?: () => unknown;
+  /** Its buttons. */
+  children: ReactNode;
+}
+
+/** The frame of home's one offer. */
+export function OfferCard({ title, text, onDismiss, children }: OfferCardProps): ReactElement {
+  return (
+    <Panel style={styles.card}>
+      <Row align="top">
+        <Column gap="tight" fill>
+          <AppText kind="subheading" level={2}>
+            {title}
+          </AppText>
+          {text ? <AppText>{text}</AppText> : null}
+        </Column>
+        {onDismiss && (
+          <IconAction
+            label={t`Not now`}
+            icon="close"
+            ink="quiet"
+            doubleTap="once"
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
+        )}
+      </Row>
+      {children}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAPS.loose },
+  dismiss: { margin: -11, marginLeft: 0 },
+});
