@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { AppText, type AppTextProps } from "./app-text";
@@ -23,16 +23,23 @@ function passagesOf(text: string): Passage[] {
   return passages;
 }
 
+interface UserTextProps extends Omit<AppTextProps, "children"> {
+  children: string;
+  /** Styles parts of the text, as a search marks its matches. */
+  draw?: (text: string) => ReactNode;
+}
+
 /** Something that the user wrote, standing alone. Each paragraph takes its own direction. */
 export function UserText({
   children: text,
   kind = "words",
+  draw,
   ...props
-}: Omit<AppTextProps, "children"> & { children: string }): ReactElement {
+}: UserTextProps): ReactElement {
   if (!RIGHT_TO_LEFT.test(text))
     return (
       <AppText kind={kind} {...props}>
-        {text}
+        {draw?.(text) ?? text}
       </AppText>
     );
   const { fill, style, ...rest } = props;
@@ -48,7 +55,7 @@ export function UserText({
           style={[!rest.align && styles[passage.direction], BY_PARAGRAPH, style]}
           {...rest}
         >
-          {passage.text}
+          {draw?.(passage.text) ?? passage.text}
         </AppText>
       ))}
     </View>

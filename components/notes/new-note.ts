@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 
 import { newId } from "@/lib/device/ids";
@@ -13,14 +14,15 @@ export function useNewNoteId(): string | undefined {
   return useDraftPart(DRAFTS.unsavedNote(), (id) => id);
 }
 
-/** Whether `startNote` would open words that are in no list. */
-export function useHasUnsavedNote(): boolean {
+/** It says so when it would open words that are in no list. */
+export function useNewNoteAction(): { label: string; onPress: () => void } {
   const id = useNewNoteId() ?? "";
   const typed = useDraftPart(DRAFTS.note(id), (text) => hasText(text));
-  return useJournal(({ notes }) => typed && !noteById(notes, id));
+  const hasUnsaved = useJournal(({ notes }) => typed && !noteById(notes, id));
+  return { label: hasUnsaved ? t`Open unsaved note` : t`New note`, onPress: startNote };
 }
 
-export function startNote(): void {
+function startNote(): void {
   const waiting = readDraft(DRAFTS.unsavedNote());
   const id = waiting && !noteById(currentJournal().notes, waiting) ? waiting : newId();
   writeDraft(DRAFTS.unsavedNote(), id);

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { GoalRow } from "@/components/compass/goal-row";
 import { type ListExtent, RecordList } from "@/components/kit/record-list";
-import { startNote, useHasUnsavedNote } from "@/components/notes/new-note";
+import { useNewNoteAction } from "@/components/notes/new-note";
 import { listDoneSteps, listGoals } from "@/lib/journal/compass/goal-lists";
 import { listNotes } from "@/lib/journal/notes/notes";
 import { reviewsInOrder } from "@/lib/journal/reviews/reviews";
@@ -60,7 +60,7 @@ export function RecentSteps({ whole }: ListExtent): ReactElement {
 
 export function Notes({ whole }: ListExtent): ReactElement {
   const notes = useJournal((journal) => journal.notes);
-  const hasUnsaved = useHasUnsavedNote();
+  const add = useNewNoteAction();
   return (
     <RecordList
       whole={whole}
@@ -69,7 +69,7 @@ export function Notes({ whole }: ListExtent): ReactElement {
       {...listNotes({ notes }, rowsFor(whole))}
       row={(note) => <NoteRow note={note} />}
       all="/summary/all/notes"
-      add={{ label: hasUnsaved ? t`Open unsaved note` : t`New note`, onPress: startNote }}
+      add={add}
     />
   );
 }

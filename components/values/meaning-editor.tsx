@@ -17,15 +17,15 @@ import { currentJournal, useJournal } from "@/lib/state/journal-store";
 import { celebrate } from "@/lib/state/prompts";
 
 import { MeaningInput } from "./meaning-input";
+import type { ValuePlace } from "./value-place";
 
-interface MeaningEditorProps {
-  id: string;
+interface MeaningEditorProps extends ValuePlace {
   rank: number;
   /** The field whose text was touched. */
   focus?: MeaningField;
 }
 
-export function MeaningEditor({ id, rank, focus }: MeaningEditorProps): ReactElement {
+export function MeaningEditor({ id, tab, rank, focus }: MeaningEditorProps): ReactElement {
   // A new function here would count as leaving, so it cannot be left to the compiler.
   useFocusEffect(useCallback(() => celebrateOnLeaving(id), [id]));
   const input = (field: MeaningField): ReactElement => (
@@ -35,7 +35,7 @@ export function MeaningEditor({ id, rank, focus }: MeaningEditorProps): ReactEle
     <>
       {input("meaning")}
       {input("inDailyLife")}
-      <NextValue id={id} />
+      <NextValue id={id} tab={tab} />
     </>
   );
 }
@@ -49,7 +49,7 @@ function celebrateOnLeaving(id: string): () => void {
   };
 }
 
-function NextValue({ id }: { id: string }): ReactElement {
+function NextValue({ id, tab }: ValuePlace): ReactElement {
   const next = useJournal((journal) => valueAfter(journal, id)?.valueId);
   return (
     <Row spread wrap>
@@ -58,7 +58,7 @@ function NextValue({ id }: { id: string }): ReactElement {
         <ActionButton
           label={t`Next value`}
           doubleTap="once"
-          onPress={() => router.replace(`/values/value/${next}?edit=1`)}
+          onPress={() => router.replace(`/${tab}/value/${next}?edit=1`)}
         />
       )}
     </Row>

@@ -15,9 +15,10 @@ import { useAllows, useJournal } from "@/lib/state/journal-store";
 import { AreaNames } from "./area-names";
 import { FirstFew } from "./first-few";
 import { useJournalList } from "./use-values";
+import type { ValuePlace } from "./value-place";
 
 /** Where a value meets the rest of the journal. A past value shows only the links that it has. */
-export function ValueLinks(props: { id: string; chosen: boolean }): ReactElement {
+export function ValueLinks(props: ValuePlace & { chosen: boolean }): ReactElement {
   return (
     <>
       <Goals {...props} />
@@ -26,7 +27,7 @@ export function ValueLinks(props: { id: string; chosen: boolean }): ReactElement
   );
 }
 
-function Goals({ id, chosen }: { id: string; chosen: boolean }): ReactElement | null {
+function Goals({ id, tab, chosen }: ValuePlace & { chosen: boolean }): ReactElement | null {
   const goals = useJournal((journal) => goalsServing(journal, id));
   if (goals.length === 0 && !chosen) return null;
   return (
@@ -38,7 +39,7 @@ function Goals({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
               key={goal.id}
               title={goal.title}
               hint={goalHint(goal)}
-              onPress={() => router.navigate(`/values/goal/${goal.id}`)}
+              onPress={() => router.navigate(`/${tab}/goal/${goal.id}`)}
             />
           )}
         </FirstFew>
@@ -46,7 +47,7 @@ function Goals({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
           <ListRow
             title={t`Add a goal`}
             hint={t`Something to do this year because of this value`}
-            onPress={() => router.navigate(`/values/new-goal?value=${id}`)}
+            onPress={() => router.navigate(`/${tab}/new-goal?value=${id}`)}
           />
         )}
       </Panel>
@@ -59,7 +60,7 @@ function goalHint({ horizon, status }: Goal): string {
   return status === "done" ? t`${horizon}-year goal · Done` : t`${horizon}-year goal · Archived`;
 }
 
-function Areas({ id, chosen }: { id: string; chosen: boolean }): ReactElement | null {
+function Areas({ id, tab, chosen }: ValuePlace & { chosen: boolean }): ReactElement | null {
   const supporting = useJournalList((journal) => areasMarked(journal, id, 1));
   const conflicting = useJournalList((journal) => areasMarked(journal, id, -1));
   const open = useAllows("matrix");
@@ -85,7 +86,7 @@ function Areas({ id, chosen }: { id: string; chosen: boolean }): ReactElement | 
             label={t`Mark its areas`}
             tone="tinted"
             icon={open ? undefined : "lock"}
-            onPress={() => router.navigate(`/values/matrix?value=${id}`)}
+            onPress={() => router.navigate(`/${tab}/matrix?value=${id}`)}
           />
         )}
       </Panel>

@@ -21,9 +21,14 @@ import { useToday } from "@/lib/state/surroundings";
 import { Excerpt } from "./excerpt";
 import { FirstFew } from "./first-few";
 import { useJournalInView } from "./use-values";
+import type { ValuePlace } from "./value-place";
 
 /** Dated lines on when a value showed. A past value shows only those that it has. */
-export function ValueMoments({ id, chosen }: { id: string; chosen: boolean }): ReactElement | null {
+export function ValueMoments({
+  id,
+  tab,
+  chosen,
+}: ValuePlace & { chosen: boolean }): ReactElement | null {
   const moments = useJournalInView((journal) => momentsOf(journal, id));
   const today = useToday();
   const [adding, setAdding] = useState(false);
@@ -49,7 +54,7 @@ export function ValueMoments({ id, chosen }: { id: string; chosen: boolean }): R
         {(moment) => (
           <Panel
             key={moment.id}
-            onPress={() => router.navigate(`/values/note/${moment.id}`)}
+            onPress={() => router.navigate(`/${tab}/note/${moment.id}`)}
             style={styles.moment}
           >
             <AppText kind="hint">{dateText(dayOf(moment), today)}</AppText>

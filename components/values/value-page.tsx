@@ -24,10 +24,15 @@ import { ValueHeading } from "./value-heading";
 import { ValueLinks } from "./value-links";
 import { ValueMoments } from "./value-moments";
 import { ValuePast } from "./value-past";
+import type { ValuePlace } from "./value-place";
 import { ValueReading } from "./value-reading";
 
+interface ValuePageProps extends ValuePlace {
+  edit: boolean;
+}
+
 /** A chosen value to read or to write about, or what is kept of one that was let go. */
-export function ValuePage({ id, edit }: { id: string; edit: boolean }): ReactElement {
+export function ValuePage({ id, tab, edit }: ValuePageProps): ReactElement {
   const value = useJournal((journal) => valueWithId(journal, id));
   const total = useJournal((journal) => chosenIds(journal).length);
   const rank = useJournal((journal) => chosenIds(journal).indexOf(id) + 1);
@@ -68,17 +73,17 @@ export function ValuePage({ id, edit }: { id: string; edit: boolean }): ReactEle
       ) : (
         <WordAndGloss value={value} />
       )}
-      {chosen && editing && <MeaningEditor id={id} rank={rank} focus={editing.focus} />}
+      {chosen && editing && <MeaningEditor id={id} tab={tab} rank={rank} focus={editing.focus} />}
       {!chosen && <ActionButton label={t`Choose again`} doubleTap="once" onPress={takeBack} />}
       {(!chosen || editing) && <ValuePast value={value} chosen={chosen} />}
       {!(chosen && editing) && (
         <>
           <LivedMonths id={id} chosen={chosen} />
-          <ValueMoments id={id} chosen={chosen} />
+          <ValueMoments id={id} tab={tab} chosen={chosen} />
         </>
       )}
       <AfterFirstFrame>
-        <ValueLinks id={id} chosen={chosen} />
+        <ValueLinks id={id} tab={tab} chosen={chosen} />
         {chosen && !editing && <ValuePast value={value} chosen />}
         {chosen ? (
           <ActionButton

@@ -8,6 +8,7 @@ import { Column, Row } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { ExportSummaryButton } from "@/components/pdf/export-summary-button";
+import { JournalLink, YearAgo } from "@/components/summary/journal-lead";
 import { SaveReviewButton } from "@/components/summary/save-review-button";
 import {
   ActiveGoals,
@@ -22,7 +23,11 @@ export default function SummaryRoute(): ReactElement {
   const yearIsOpen = useAllows("year");
   return (
     <Page>
-      <PageHeading title={t`Summary`} lead={t`Your progress, notes and saved reviews.`} />
+      <PageHeading title={t`Summary`} />
+      <Column>
+        <JournalLink />
+        <YearAgo />
+      </Column>
       <Column>
         <SaveReviewButton />
         <Row wrap>
@@ -37,8 +42,8 @@ export default function SummaryRoute(): ReactElement {
         </Row>
       </Column>
       <ActiveGoals />
-      <CompletedGoals />
       <AfterFirstFrame>
+        <CompletedGoals />
         <RecentSteps />
         <Notes />
         <Reviews />

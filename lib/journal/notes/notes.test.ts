@@ -14,14 +14,19 @@ test("a note has no record until it has words", () => {
   ]);
 });
 
-test("only a change to its text brings a note to the top", () => {
+test("notes keep the order of their stored days, whatever their instants or later edits", () => {
   const first = edited(NEW_JOURNAL, writeNote, { id, text: "First" }, "2026-01-01");
   const both = edited(first, writeNote, { id: testId(2), text: "Second" }, "2026-02-01");
   expect(edited(both, writeNote, { id, text: "First" }).notes).toBe(both.notes);
   expect(listNotes(edited(both, writeNote, { id, text: "First!" })).items).toMatchObject([
-    { text: "First!", createdAt: "2026-01-01T12:00:00.000Z" },
     { text: "Second" },
+    { text: "First!", createdAt: "2026-01-01T12:00:00.000Z" },
   ]);
+  const flownWest = [
+    { text: "Auckland", createdAt: "2026-12-31T12:00:00Z", localDate: "2027-01-01" },
+    { text: "Honolulu", createdAt: "2026-12-31T23:00:00Z", localDate: "2026-12-31" },
+  ].map((note, at) => ({ ...note, id: testId(at), updatedAt: note.createdAt }));
+  expect(listNotes({ notes: flownWest }, 1).items).toMatchObject([{ text: "Auckland" }]);
 });
 
 test("a note keeps the day on which it was begun, and a moment its value", () => {

@@ -1,6 +1,6 @@
-import { compareInstants } from "../dates";
+import { dayNumber, dayOf, inDateOrder } from "../dates";
 import { type Edit, NO_CHANGE, patchRecord, withoutRecord } from "../edits/edit";
-import { type Listing, listing } from "../listing";
+import type { Listing } from "../listing";
 import type { Journal, Note } from "../schema";
 import { hasText } from "../schema/fields";
 
@@ -32,18 +32,17 @@ export const deleteNote: Edit<string> = ({ notes }, id) => ({
 
 const DAY_MS = 86_400_000;
 
-/** The one last written in comes first. */
+/** Newest first, by the day on which each was begun. Writing in one again does not move it. */
 export function listNotes({ notes }: Pick<Journal, "notes">, most = Infinity): Listing<Note> {
   const contenders = notes.length > most ? withoutPlainlyOlder(notes, notes.slice(-most)) : notes;
-  const { items } = listing(contenders, (a, b) => compareInstants(a.updatedAt, b.updatedAt), most);
-  return { items, total: notes.length };
+  return { items: inDateOrder(contenders).reverse().slice(0, most), total: notes.length };
 }
 
-/** Compares as text, which is far quicker than as instants. A day's margin covers any offset. */
+/** Compares as text, which is far quicker than finding each day. The margin covers any offset. */
 function withoutPlainlyOlder(notes: readonly Note[], than: readonly Note[]): Note[] {
-  const oldest = Math.min(...than.map(({ updatedAt }) => Date.parse(updatedAt)));
-  const from = new Date(oldest - DAY_MS).toISOString().slice(0, 10);
-  return notes.filter((note) => note.updatedAt >= from);
+  const oldest = Math.min(...than.map((note) => dayNumber(dayOf(note))));
+  const from = new Date((oldest - 2) * DAY_MS).toISOString().slice(0, 10);
+  return notes.filter((note) => (note.localDate ?? note.createdAt) >= from);
 }
 
 /** Whether it was written in again a day or more after it was begun. */

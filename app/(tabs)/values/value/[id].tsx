@@ -5,5 +5,5 @@ import { ValuePage } from "@/components/values/value-page";
 
 export default function ValueRoute(): ReactElement {
   const { id, edit } = useLocalSearchParams<{ id: string; edit?: string }>();
-  return <ValuePage key={id} id={id} edit={edit !== undefined} />;
+  return <ValuePage key={id} id={id} tab="values" edit={edit !== undefined} />;
 }

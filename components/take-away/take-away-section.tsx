@@ -1,0 +1,35 @@
+import { t } from "@lingui/core/macro";
+import type { ReactElement } from "react";
+
+import { BackupStatus } from "@/components/backup/backup-status";
+import { AppText } from "@/components/kit/app-text";
+import { Icon } from "@/components/kit/icon";
+import { ListRow } from "@/components/kit/list-row";
+import { Panel, Section } from "@/components/kit/panel";
+import { useAllows } from "@/lib/state/journal-store";
+import { exportEverythingAsText, exportScoresAsTable } from "@/lib/state/take-away";
+
+export function TakeAwaySection(): ReactElement {
+  const hasHistory = useAllows("history");
+  return (
+    <Section title={t`Take it with you`}>
+      <Panel rows>
+        <ListRow
+          title={t`Everything as text`}
+          aria-label={t`Everything as text`}
+          hint={t`All that you wrote, for any editor`}
+          onPress={exportEverythingAsText}
+        />
+        <ListRow
+          title={t`Scores as a table`}
+          aria-label={t`Scores as a table`}
+          hint={t`Every assessment, for a spreadsheet`}
+          after={hasHistory ? undefined : <Icon name="lock" ink="quiet" size={16} />}
+          onPress={exportScoresAsTable}
+        />
+      </Panel>
+      <BackupStatus at="takeAway" />
+      <AppText kind="hint">{t`These files are not encrypted, and can't be imported.`}</AppText>
+    </Section>
+  );
+}

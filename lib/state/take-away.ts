@@ -1,0 +1,56 @@
+import { t } from "@lingui/core/macro";
+
+import { handOverFile } from "@/lib/device/files";
+import { everythingAsText } from "@/lib/documents/everything-text";
+import { scoresAsTable } from "@/lib/documents/scores-table";
+import { localDateAt } from "@/lib/journal/dates";
+import type { Journal } from "@/lib/journal/schema";
+import { collectionsText } from "@/lib/language/collections";
+import { nameList } from "@/lib/language/names";
+
+import { exporting } from "./backup-export";
+import { showNotice } from "./backup-status";
+import { unfinishedDrafts } from "./drafts/upkeep";
+import { requirePro } from "./pro-gate";
+import { onceAllIsSaved } from "./saved-journal";
+import { incompleteCollections } from "./session";
+
+interface Format {
+  name: (today: string) => string;
+  type: string;
+  write: (journal: Journal, today: string) => string;
+}
+
+function takeAway({ name, type, write }: Format): Promise<void> {
+  return exporting(async () => {
+    const { journal, incomplete } = await onceAllIsSaved(async (storage) => ({
+      journal: storage.journal,
+      incomplete: incompleteCollections(),
+    }));
+    const today = localDateAt(new Date());
+    const fileName = name(today);
+    await handOverFile(fileName, type, write(journal, today));
+
+    const parts = collectionsText(incomplete);
+    const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => t`“${title}”`))]);
+    showNotice({
+      title: incomplete.length > 0 ? t`Exported, but incomplete` : t`File exported`,
+      lines: [
+        t`Check that ${fileName} is where you want it.`,
+        incomplete.length > 0 &&
+          t`Keep your earlier backups, because part of your journal could not be read: ${parts}.`,
+        drafts !== "" && t`What you have not finished is not in the file: ${drafts}.`,
+      ],
+    });
+  }, "takeAway");
+}
+
+export function exportEverythingAsText(): Promise<void> {
+  const name = (today: string): string => `wheel-life-journal-${today}.md`;
+  return takeAway({ name, type: "text/markdown", write: everythingAsText });
+}
+
+export async function exportScoresAsTable(): Promise<void> {
+  const name = (today: string): string => `wheel-life-scores-${today}.csv`;
+  if (await requirePro("history")) await takeAway({ name, type: "text/csv", write: scoresAsTable });
+}
