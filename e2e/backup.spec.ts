@@ -32,7 +32,7 @@ test("acceptance check 10: a download restores every record in a cleared browser
 }) => {
   await app.open({ journal: withPro(threeYears()), path: "/more" });
   const file = await download(app);
-  await expect(app.text("Last exported 6 Jan 2027")).toBeVisible();
+  await expect(app.text("Export started 6 Jan 2027")).toBeVisible();
 
   await app.open();
   await app.press("Next");

@@ -9,14 +9,24 @@ import { Panel } from "@/components/kit/panel";
 import { Busy } from "@/components/kit/progress";
 import { GAPS } from "@/lib/look/scales";
 import { REPLACE_PROMPT } from "@/lib/state/backup-import";
-import { noticeText, showNotice, useBackupStatus } from "@/lib/state/backup-status";
+import {
+  noticeText,
+  showNotice,
+  type StatusPlace,
+  useBackupStatus,
+} from "@/lib/state/backup-status";
 import { usePrompts } from "@/lib/state/prompts";
 
+interface BackupStatusProps {
+  inSheet?: boolean;
+  at?: StatusPlace;
+}
+
 /** What is under way, or what came of it. While the import sheet is open, only it says so. */
-export function BackupStatus({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
-  const { busy, notice } = useBackupStatus();
+export function BackupStatus({ inSheet = false, at }: BackupStatusProps): ReactElement | null {
+  const { busy, notice, place } = useBackupStatus();
   const sheetIsOpen = usePrompts(REPLACE_PROMPT.current) !== undefined;
-  if (inSheet !== sheetIsOpen) return null;
+  if (inSheet !== sheetIsOpen || at !== place) return null;
   if (busy) return <Busy label={busy} />;
   if (!notice) return null;
   return (

@@ -6,7 +6,6 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
-import { exportCopy } from "@/lib/state/backup-export";
 import { type Offer, useBackupStatus } from "@/lib/state/backup-status";
 import { acceptOffer, closeOffer } from "@/lib/state/safety-copy-restore";
 
@@ -37,7 +36,7 @@ export function RestoreOffer({ offer }: { offer: Offer }): ReactElement {
           {t`The copy stays under More until you restore or discard it.`}
         </AppText>
       </Column>
-      <ExportButton label={t`Export this copy`} tone="plain" onPress={() => exportCopy(copy)} />
+      <ExportButton label={t`Export this copy`} tone="plain" copy={copy} />
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import type { ChosenFile } from "@/lib/documents/backup-reader";
 
 import { CACHE_FOLDERS, emptiedCacheFolder, removeIfPossible } from "./cache";
 import { shareFromOutbox } from "./outbox";
+import { withSystemScreen } from "./system-screen";
 
 type Reader<Result> = (file: ChosenFile) => Promise<Result>;
 
@@ -26,7 +27,9 @@ export async function withChosenFile<Result>(read: Reader<Result>): Promise<Resu
   // Any type, since Android greys out JSON files under a JSON filter. No copy, since the picker
   // would make one before the size is known, in a folder that Android's Expo Go cannot read.
   const options = { type: "*/*", copyToCacheDirectory: false };
-  const { assets } = await getDocumentAsync(options).finally(() => (picking = false));
+  const { assets } = await withSystemScreen(() => getDocumentAsync(options)).finally(
+    () => (picking = false),
+  );
   if (!assets?.[0]) return undefined;
   const chosen = new File(assets[0].uri);
   return Platform.OS === "ios" ? readSystemCopy(chosen, read) : readOriginal(chosen, read);

@@ -2,6 +2,7 @@ import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { CACHE_FOLDERS, emptiedCacheFolder } from "./cache";
+import { withSystemScreen } from "./system-screen";
 
 /**
  * Android's receiver may read a file after the sheet has closed. So exports take turns in this many
@@ -22,5 +23,5 @@ export async function shareFromOutbox(
   const file = new File(emptiedCacheFolder(CACHE_FOLDERS.outbox, String(shares % TRAYS)), name);
   fill(file);
   shares++;
-  await shareAsync(file.uri, { mimeType });
+  await withSystemScreen(() => shareAsync(file.uri, { mimeType }));
 }

@@ -1,11 +1,13 @@
 import { File } from "expo-file-system";
-import { printToFileAsync } from "expo-print";
+import { printAsync, printToFileAsync } from "expo-print";
 import { Platform } from "react-native";
 
 import { PAGE_MARGIN, pageHtml, type PdfDocument } from "@/lib/documents/pdf/page";
+import { isRecord } from "@/lib/journal/schema/fields";
 
 import { removeIfPossible } from "./cache";
 import { shareFromOutbox } from "./outbox";
+import { withSystemScreen } from "./system-screen";
 
 /** A4, in points. */
 const PAPER = { width: 595, height: 842 };
@@ -27,4 +29,13 @@ export async function printDocument(document: PdfDocument): Promise<void> {
   await shareFromOutbox(`${document.name}.pdf`, "application/pdf", (file) =>
     file.write(base64, { encoding: "base64" }),
   );
+}
+
+/** Opens the system's print dialog, so that the app leaves no file of it. */
+export async function printOnPaper(document: PdfDocument): Promise<void> {
+  const page = { html: pageHtml(document), margins: MARGINS };
+  await withSystemScreen(() => printAsync(page)).catch((error: unknown) => {
+    // iOS rejects when the dialog is cancelled.
+    if (!isRecord(error) || error.code !== "ERR_PRINT_INCOMPLETE") throw error;
+  });
 }

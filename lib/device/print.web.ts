@@ -27,3 +27,7 @@ export async function printDocument(printed: PdfDocument): Promise<void> {
     document.title = title;
   }
 }
+
+export function printOnPaper(printed: PdfDocument): Promise<void> {
+  return printDocument(printed);
+}

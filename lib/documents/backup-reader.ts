@@ -17,6 +17,13 @@ import type { FileRefusal } from "@/lib/journal/schema/file-refusal";
 
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./backup";
 import { excessOf, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";
+import {
+  ENCRYPTED_FORMAT,
+  type EncryptedBackup,
+  LARGEST_ENCRYPTED_BYTES,
+  looksEncrypted,
+  readEncrypted,
+} from "./encrypted-backup";
 
 export interface Backup {
   /** Never has Pro, whatever the file says. */
@@ -112,19 +119,17 @@ function parse(bytes: Uint8Array): { json: unknown } | FileRefusal {
   }
 }
 
-/** Judges a file by its content alone. */
-export function readBackup(bytes: Uint8Array): Backup | FileRefusal {
-  const parsed = parse(bytes);
-  if ("cause" in parsed) return parsed;
-  if (!isRecord(parsed.json) || parsed.json.format !== BACKUP_FORMAT) return { cause: "foreign" };
-  const { version, revision, exportedAt, incomplete, data } = parsed.json;
+function readPlain(json: unknown, size: number): Backup | FileRefusal {
+  if (size > LARGEST_BACKUP_BYTES) return { cause: "fileTooLarge" };
+  if (!isRecord(json) || json.format !== BACKUP_FORMAT) return { cause: "foreign" };
+  const { version, revision, exportedAt, incomplete, data } = json;
   if (typeof version === "number" && version > BACKUP_VERSION) return { cause: "newer" };
   if (version !== BACKUP_VERSION) return { cause: "noVersion" };
   if (!v.is(timestamp, exportedAt)) return { cause: "noDate" };
   const read = readBackupData(data, revision);
   if ("cause" in read) return read;
   // Written out again, a number such as 1e20 is five times as long.
-  if (!surelyFits(2 * bytes.length) && excessOf(read.journal) > 0) {
+  if (!surelyFits(2 * size) && excessOf(read.journal) > 0) {
     return { cause: "journalTooLarge" };
   }
   const named: unknown[] = Array.isArray(incomplete) ? incomplete : [];
@@ -135,8 +140,23 @@ export function readBackup(bytes: Uint8Array): Backup | FileRefusal {
   };
 }
 
-/** A file that is too large is refused before any of it is read. */
-export async function readBackupFile(file: ChosenFile): Promise<Backup | FileRefusal> {
-  if (file.size > LARGEST_BACKUP_BYTES) return { cause: "fileTooLarge" };
-  return readBackup(await file.bytes());
+/** A plain backup, such as the one inside an encrypted file. */
+export function readBackup(bytes: Uint8Array): Backup | FileRefusal {
+  const parsed = parse(bytes);
+  return "cause" in parsed ? parsed : readPlain(parsed.json, bytes.length);
+}
+
+/** Judges a file by its content alone. One too large for either format is refused unread. */
+export async function readBackupFile(
+  file: ChosenFile,
+): Promise<Backup | EncryptedBackup | FileRefusal> {
+  const { size } = file;
+  if (size > LARGEST_ENCRYPTED_BYTES) return { cause: "fileTooLarge" };
+  const bytes = await file.bytes();
+  if (size > LARGEST_BACKUP_BYTES && !looksEncrypted(bytes)) return { cause: "fileTooLarge" };
+  const parsed = parse(bytes);
+  if ("cause" in parsed) return parsed;
+  const { json } = parsed;
+  const isEncrypted = isRecord(json) && json.format === ENCRYPTED_FORMAT;
+  return isEncrypted ? readEncrypted(json) : readPlain(json, bytes.length);
 }

@@ -162,7 +162,7 @@ describe("reading", () => {
 
   test("a file over 50 MB is refused before it is read", async () => {
     const bytes = jest.fn(async () => Buffer.from(CLEAN));
-    expect(await readBackupFile({ size: 50_000_001, bytes })).toEqual({
+    expect(await readBackupFile({ size: 66_667_669, bytes })).toEqual({
       cause: "fileTooLarge",
     });
     expect(bytes).not.toHaveBeenCalled();

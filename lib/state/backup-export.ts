@@ -5,39 +5,41 @@ import { fittedBackup, type Gaps, setAsideText } from "@/lib/documents/backup";
 import type { Backup } from "@/lib/documents/backup-reader";
 import { localDateAt, type Moment, momentAt } from "@/lib/journal/dates";
 import type { Journal } from "@/lib/journal/schema";
-import { LARGEST_JOURNAL_MB as megabytes, plainDate } from "@/lib/journal/schema/fields";
+import { LARGEST_JOURNAL_MB as megabytes } from "@/lib/journal/schema/fields";
 import { collectionsText } from "@/lib/language/collections";
 import { nameList } from "@/lib/language/names";
 
-import { showNotice, whileBusy } from "./backup-status";
-import { deviceFact, storeFact } from "./device-facts";
+import { KEY_CHECK, LAST_EXPORT } from "./backup-facts";
+import { countCheckInsFrom } from "./backup-offer";
+import { showNotice, type StatusPlace, whileBusy } from "./backup-status";
+import { readFact, storeFact } from "./device-facts";
 import { unfinishedDrafts } from "./drafts/upkeep";
 import { finishLaunch } from "./launch";
+import { askForKey, encrypted, workingKey } from "./recovery-key";
 import { onceAllIsSaved } from "./saved-journal";
 import { incompleteCollections, inTurn } from "./session";
 
-/** The day on which this journal was last exported from this device. */
-export const LAST_EXPORT = deviceFact("last-export", plainDate);
-
-async function exporting(work: () => Promise<void>): Promise<void> {
-  await whileBusy(t`Exporting…`, work).catch(() =>
+export async function exporting(work: () => Promise<void>, place?: StatusPlace): Promise<void> {
+  const showFailure = (): void =>
     showNotice({
       title: t`Couldn't export`,
       lines: [t`Check that this device has free space, then try again.`],
-    }),
-  );
+    });
+  // The crash screen can show before the journal has been read.
+  await whileBusy(t`Exporting…`, () => finishLaunch().then(work).catch(showFailure), place);
 }
 
 /** Sharing cannot tell a save from a cancel, so no notice says "saved". */
 async function handOver(
+  key: string | undefined,
   journal: Journal,
   { at, localDate }: Moment,
   gaps: Gaps,
   omissions: readonly (string | false)[] = [],
 ): Promise<void> {
-  const fileName = `wheel-life-backup-${localDate}.json`;
+  const fileName = `wheel-life-backup-${localDate}${key ? "-encrypted" : ""}.json`;
   const { text, leftOut } = fittedBackup(journal, at, gaps);
-  await handOverFile(fileName, "application/json", text);
+  await handOverFile(fileName, "application/json", key ? await encrypted(text, key) : text);
 
   const isIncomplete = gaps.incomplete.length > 0;
   const overflows = leftOut !== "";
@@ -63,29 +65,51 @@ function unreadSetAsideText(): string {
   return t`Storage could not be read in full, so the file may lack damaged text that was set aside.`;
 }
 
-export function exportBackup(): Promise<void> {
+async function handOverJournal(key?: string): Promise<void> {
+  const { journal, texts, whole, incomplete } = await onceAllIsSaved(async (storage) => ({
+    journal: storage.journal,
+    incomplete: incompleteCollections(),
+    ...(await storage.setAside.read()),
+  }));
+  const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => t`“${title}”`))]);
+  const now = momentAt(new Date());
+  await handOver(key, journal, now, { incomplete, setAside: texts }, [
+    !whole && unreadSetAsideText(),
+    drafts !== "" && t`What you have not finished is not in the file: ${drafts}.`,
+  ]);
+  await storeFact(LAST_EXPORT, now.localDate);
+  await countCheckInsFrom(() => journal.assessments.length);
+}
+
+function handOverEither(copy: Backup | undefined, key?: string): Promise<void> {
+  if (!copy) return handOverJournal(key);
+  const taken = momentAt(new Date(copy.exportedAt));
+  return handOver(key, copy.journal, taken, { incomplete: [], setAside: [] });
+}
+
+/**
+ * Exports the journal, or a safety copy that storage will not take back. Once a key is set up, the
+ * file is never left plain for want of it.
+ */
+export function exportBackup(copy?: Backup): Promise<void> {
   return exporting(async () => {
-    // The crash screen can show before the journal has been read.
-    await finishLaunch();
-    const { journal, texts, whole, incomplete } = await onceAllIsSaved(async (storage) => ({
-      journal: storage.journal,
-      incomplete: incompleteCollections(),
-      ...(await storage.setAside.read()),
-    }));
-    const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => t`“${title}”`))]);
-    const now = momentAt(new Date());
-    await handOver(journal, now, { incomplete, setAside: texts }, [
-      !whole && unreadSetAsideText(),
-      drafts !== "" && t`What you have not finished is not in the file: ${drafts}.`,
-    ]);
-    await storeFact(LAST_EXPORT, now.localDate);
+    const key = await workingKey().catch(() => undefined);
+    if (key || !readFact(KEY_CHECK)) return handOverEither(copy, key);
+    showNotice({
+      title: t`Couldn't export`,
+      lines: [t`This phone needs your recovery key. Enter it under Keep it safe.`],
+    });
   });
 }
 
-/** The way out for a safety copy when storage will not take it back. */
-export function exportCopy({ journal, exportedAt }: Backup): Promise<void> {
-  const taken = momentAt(new Date(exportedAt));
-  return exporting(() => handOver(journal, taken, { incomplete: [], setAside: [] }));
+export function exportPlainBackup(copy?: Backup): Promise<void> {
+  return exporting(() => handOverEither(copy));
+}
+
+/** For a browser, which keeps no key. */
+export async function exportWithTypedKey(): Promise<void> {
+  const key = await askForKey({ purpose: "export" });
+  if (key) await exporting(() => handOverJournal(key));
 }
 
 export function exportSetAside(): Promise<void> {

@@ -1,16 +1,19 @@
 import { t } from "@lingui/core/macro";
 
-import { withChosenFile } from "@/lib/device/files";
-import { type Backup, readBackupFile } from "@/lib/documents/backup-reader";
+import type { Backup } from "@/lib/documents/backup-reader";
 import { fileRefusalText } from "@/lib/language/backup-refusals";
 
-import { LAST_EXPORT } from "./backup-export";
+import { backUpIfDue, noteReplacement } from "./automatic-backups";
+import { LAST_EXPORT } from "./backup-facts";
+import { countCheckInsFrom } from "./backup-offer";
+import { openChosenBackup, openFoundBackup, type Opening } from "./backup-opening";
 import { showNotice, whileBusy } from "./backup-status";
 import { storeFact } from "./device-facts";
 import { saveAllNow } from "./drafts/saving";
 import { clearDrafts } from "./drafts/upkeep";
 import { retryUnreadable } from "./launch";
 import { ask, createPrompt, dismissMessage, showMessage } from "./prompts";
+import { adoptKey } from "./recovery-key";
 import { restoreRemedy } from "./save-failure";
 import { inTurn, queueReplacement } from "./session";
 
@@ -56,7 +59,9 @@ async function replace({ backup: { journal }, kind }: Replacement): Promise<bool
     await inTurn(({ setAside }) => setAside.trim(journal)).catch(() => undefined);
   } else {
     await Promise.all([clearDrafts(), storeFact(LAST_EXPORT, undefined), removeSetAside()]);
+    await countCheckInsFrom(() => journal.assessments.length);
   }
+  await noteReplacement();
   return true;
 }
 
@@ -71,29 +76,32 @@ export async function askAndReplace(replacement: Replacement): Promise<boolean> 
   return sure && replaceNow(replacement);
 }
 
-async function chooseBackup(): Promise<Backup | undefined> {
-  try {
-    const read = await withChosenFile((file) =>
-      whileBusy(t`Reading the file…`, () => readBackupFile(file)),
-    );
-    if (!read || !("cause" in read)) return read;
-    const lines = [fileRefusalText(read), t`Nothing was changed.`];
-    showNotice({ title: t`Not a valid backup`, lines });
-  } catch {
+async function importFrom(open: () => Promise<Opening>): Promise<boolean> {
+  // "Backup imported." from last time would pass for this one's result.
+  dismissMessage();
+  const opened = await open().catch(() =>
     showNotice({
       title: t`Couldn't open that file`,
       lines: [t`If it is kept online, download it to this device, then try again.`],
-    });
+    }),
+  );
+  if (!opened) return false;
+  if ("cause" in opened) {
+    const lines = [fileRefusalText(opened), t`Nothing was changed.`];
+    showNotice({ title: t`Not a valid backup`, lines });
+    return false;
   }
-  return undefined;
+  if (!(await askAndReplace({ backup: opened.backup, kind: "file" }))) return false;
+  showMessage(t`Backup imported.`);
+  if (opened.key) void adoptKey(opened.key).then(backUpIfDue);
+  return true;
 }
 
 /** From the file picker to the new journal. True if the journal was replaced. */
-export async function importBackup(): Promise<boolean> {
-  // "Backup imported." from last time would pass for this one's result.
-  dismissMessage();
-  const backup = await chooseBackup();
-  const replaced = backup !== undefined && (await askAndReplace({ backup, kind: "file" }));
-  if (replaced) showMessage(t`Backup imported.`);
-  return replaced;
+export function importBackup(): Promise<boolean> {
+  return importFrom(openChosenBackup);
+}
+
+export function importFoundBackup(): Promise<boolean> {
+  return importFrom(openFoundBackup);
 }

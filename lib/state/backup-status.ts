@@ -22,11 +22,15 @@ export interface Offer {
   allLost: boolean;
 }
 
+export type StatusPlace = "takeAway";
+
 interface BackupStatus {
   /** What is under way, in words. */
   busy?: string;
   /** What came of the last attempt. It stays until it is dismissed, since a cause takes reading. */
   notice?: Notice;
+  /** Where those two show, if not beside the backup's own buttons. */
+  place?: StatusPlace;
   offer?: Offer;
   /** The newest copy of each series that the journal has left. Only the user removes these. */
   keptCopies?: readonly Copy[];
@@ -42,7 +46,7 @@ export function noticeText({ lines }: Notice): string {
 }
 
 export function showNotice(notice: Notice | undefined): void {
-  useBackupStatus.setState({ notice });
+  useBackupStatus.setState(({ busy, place }) => ({ notice, place: busy ? place : undefined }));
   if (notice) announce(`${notice.title}. ${noticeText(notice)}`);
 }
 
@@ -50,9 +54,10 @@ export function showNotice(notice: Notice | undefined): void {
 export async function whileBusy<Result>(
   label: string,
   work: () => Result | Promise<Result>,
+  place?: StatusPlace,
 ): Promise<Result | undefined> {
   if (useBackupStatus.getState().busy) return undefined;
-  useBackupStatus.setState({ busy: label, notice: undefined });
+  useBackupStatus.setState({ busy: label, notice: undefined, place });
   announce(label);
   try {
     await nextFrameDrawn();

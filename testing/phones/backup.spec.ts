@@ -24,7 +24,7 @@ test("an import asks first, offers an export, and forgets that export once it is
   phone.storage.capacity = Buffer.byteLength([...phone.storage.values.values()].join("")) + 5000;
   await phone.press("Replace");
   expect(phone.text("Couldn't restore")).toBeShown();
-  expect(phone.text("Last exported 6 Jan 2027")).toBeShown();
+  expect(phone.text("Export started 6 Jan 2027")).toBeShown();
   expect(await storedJournal(phone)).toEqual(before);
 
   phone.storage.capacity = Infinity;
@@ -34,7 +34,7 @@ test("an import asks first, offers an export, and forgets that export once it is
   expect(phone.testId("confetti")).not.toBeShown();
   expect(await storedJournal(phone)).toEqual(withPro(JSON.parse(OTHER.toString()).data, false));
   await phone.launch("/more");
-  expect(phone.text("Not exported yet")).toBeShown();
+  expect(phone.text("No backup made here yet")).toBeShown();
 });
 
 test("an import names an unfinished reflection, leads back to it, and clears it last", async ({
@@ -81,7 +81,7 @@ test("a file over the limit is refused unread, and no picked file is left behind
 }) => {
   await phone.open({ journal: JOURNAL, path: "/more" });
   const before = phone.storage.entries;
-  await importFile(phone, new Uint8Array(50_000_001));
+  await importFile(phone, new Uint8Array(66_667_669));
   expect(phone.text(/over 50 MB/)).toBeShown();
   expect([phone.files.reads, phone.storage.entries]).toEqual([0, before]);
   expect([...phone.files.files.keys()].filter((uri) => uri.startsWith("file:"))).toEqual([]);
@@ -123,7 +123,7 @@ test("a failed export says so, and a later launch clears what exports left behin
   phone.files.writeFault = "full";
   await phone.press("Export backup");
   expect(phone.text("Couldn't export")).toBeShown();
-  expect(phone.text("Not exported yet")).toBeShown();
+  expect(phone.text("No backup made here yet")).toBeShown();
 
   for (const folder of ["Print", "DocumentPicker", "safety-copies"]) {
     phone.files.put(`file:///cache/${folder}/file`, "text");

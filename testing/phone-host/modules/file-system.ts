@@ -14,7 +14,19 @@ export function librariesCache({ os, settings }: Device): string {
   return settings.expoGo && os === "android" ? EXPO_GO_CACHE : CACHE;
 }
 
-const keyOf = (uri: string): string => decodeURIComponent(uri).replace(/\/$/, "");
+const TREE = "content://com.android.externalstorage.documents/tree/primary%3A";
+
+/** The folder that the user picks next on Android. Nothing means that they cancel. */
+export const folderPickerOf = keptOnDevice((): { next?: string } => ({ next: "Documents" }));
+
+/** What lies in a picked folder is kept as "sdcard/Documents/name". */
+function keyOf(uri: string): string {
+  const path = decodeURIComponent(uri).replace(/\/$/, "");
+  if (!uri.startsWith(TREE)) return path;
+  // Android ignores a name that is merely joined on to a folder's address.
+  const [folder = "", kind, document = ""] = uri.slice(TREE.length).split("/");
+  return `sdcard/${decodeURIComponent(kind === "document" ? document : folder).replace("primary:", "")}`;
+}
 
 /** The file's key in `device.files`. Throws if the app may not touch it. */
 export function permitted(uri: string): string {
@@ -65,6 +77,7 @@ export const fileSystem: StandIn = ({ device }) => {
     }
 
     write(content: string | Uint8Array, options?: { encoding?: BufferEncoding }): void {
+      if (this.uri.startsWith(TREE) && !this.exists) throw new Error("Use Directory.createFile");
       const bytes = typeof content === "string" ? Buffer.from(content, options?.encoding) : content;
       disk.write(permitted(this.uri), bytes);
     }
@@ -75,6 +88,10 @@ export const fileSystem: StandIn = ({ device }) => {
 
     async bytes(): Promise<Uint8Array> {
       return read(this);
+    }
+
+    async text(): Promise<string> {
+      return read(this).toString();
     }
 
     async copy(target: Entry): Promise<void> {
@@ -100,6 +117,18 @@ export const fileSystem: StandIn = ({ device }) => {
       makeFolder(permitted(this.uri), intermediates);
     }
 
+    /** As Android's own provider does, which renames a file whose name is taken. */
+    createFile(name: string): { uri: string } {
+      const folder = keyOf(this.uri);
+      let path = `${folder}/${name}`;
+      while (disk.files.has(path)) path = path.replace(/\.json$/, " (1).json");
+      if (!this.exists) throw new Error("The file could not be created");
+      disk.put(path, "");
+      return {
+        uri: `${this.uri}document/${encodeURIComponent(path.replace("sdcard/", "primary:"))}`,
+      };
+    }
+
     listAsRecords(): object[] {
       if (!this.exists) throw new Error(`No folder at ${this.uri}`);
       return [...disk.folders, ...disk.files.keys()]
@@ -113,6 +142,12 @@ export const fileSystem: StandIn = ({ device }) => {
       FileSystem: {
         FileSystemFile,
         FileSystemDirectory,
+        async pickDirectoryAsync() {
+          const { next } = folderPickerOf(device);
+          if (!next) throw Object.assign(new Error("Cancelled"), { code: "ERR_PICKER_CANCELLED" });
+          disk.folders.add(`sdcard/${next}`);
+          return { uri: `${TREE}${encodeURIComponent(next)}/` };
+        },
         FileSystemUploadTask: class {},
         FileSystemDownloadTask: class {},
         cacheDirectory: `${CACHE}/`,

@@ -8,7 +8,7 @@ import { librariesCache, permitted } from "./file-system";
 export const USERS_OWN_FILE = "content://documents/picked";
 
 /** `rendersNothing` is the one failure on iOS that resolves, with an error in place of the file. */
-export const printerOf = keptOnDevice(() => ({ rendersNothing: false }));
+export const printerOf = keptOnDevice(() => ({ rendersNothing: false, isCancelled: false }));
 
 /** The share sheet, the file picker and the printer. */
 export const fileTransfers: StandIn = ({ device }) => {
@@ -39,6 +39,12 @@ export const fileTransfers: StandIn = ({ device }) => {
           files.put(uri, JSON.stringify(options));
           const base64 = options.base64 ? files.read(uri).toString("base64") : undefined;
           return { uri, base64, numberOfPages: 1 };
+        },
+        async print() {
+          if (os === "android" || !printerOf(device).isCancelled) return;
+          throw Object.assign(new Error("Printing did not complete"), {
+            code: "ERR_PRINT_INCOMPLETE",
+          });
         },
         Orientation: { portrait: "portrait", landscape: "landscape" },
       },

@@ -3,6 +3,8 @@ import { animation } from "./animation";
 import { asyncStorage } from "./async-storage";
 import { authentication } from "./authentication";
 import { billing } from "./billing";
+import { clipboard } from "./clipboard";
+import { crypto } from "./crypto";
 import { datePicker } from "./date-picker";
 import { expoCore } from "./expo-core";
 import { feedback } from "./feedback";
@@ -14,12 +16,15 @@ import { privacyGuard } from "./privacy-guard";
 import { reactNative } from "./react-native";
 import { secureStore } from "./secure-store";
 import { settings } from "./settings";
+import { svg } from "./svg";
 
 export const STAND_INS: StandIn[] = [
   animation,
   asyncStorage,
   authentication,
   billing,
+  clipboard,
+  crypto,
   datePicker,
   expoCore,
   feedback,
@@ -31,4 +36,5 @@ export const STAND_INS: StandIn[] = [
   reactNative,
   secureStore,
   settings,
+  svg,
 ];

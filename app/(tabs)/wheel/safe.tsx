@@ -1,0 +1,1 @@
+export { SafePage as default } from "@/components/safe/safe-page";

@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+
+import { KeySheet } from "@/components/recovery-key/key-sheet";
+import { REPLACE_PROMPT } from "@/lib/state/backup-import";
+import { usePrompts } from "@/lib/state/prompts";
+import { KEY_PROMPT } from "@/lib/state/recovery-key";
+
+import { ReplaceSheet } from "./replace-sheet";
+
+/** These stand outside the screens, because an import from onboarding outlives them. */
+export function BackupSheets(): ReactElement | undefined {
+  const replacement = usePrompts(REPLACE_PROMPT.current);
+  const request = usePrompts(KEY_PROMPT.current);
+  if (request) return <KeySheet request={request} />;
+  return replacement && <ReplaceSheet {...replacement} />;
+}

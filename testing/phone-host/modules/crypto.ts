@@ -1,0 +1,66 @@
+import { createCipheriv, createDecipheriv, createHash, randomBytes } from "node:crypto";
+
+import { nativeModule } from "../native-calls";
+import type { StandIn } from "../stand-in";
+
+type Binary = string | Uint8Array;
+
+function bytesOf(input: Binary): Uint8Array {
+  return typeof input === "string" ? Buffer.from(input, "base64") : input;
+}
+
+export const crypto: StandIn = (app) => {
+  class EncryptionKey {
+    constructor(readonly secret: Buffer) {}
+
+    async encoded(encoding: "hex"): Promise<string> {
+      return this.secret.toString(encoding);
+    }
+  }
+
+  class SealedData {
+    constructor(readonly content: Buffer) {
+      if (content.length < 28) throw new Error("Invalid SealedData config");
+    }
+
+    async combined(encoding: "base64"): Promise<string> {
+      return this.content.toString(encoding);
+    }
+  }
+
+  const classes = { EncryptionKey, SealedData };
+  // Native code makes these objects, so it is here that their methods are opened to faults.
+  const shared = nativeModule(app, "ExpoCryptoAES", classes) as typeof classes;
+  const keyMakers = {
+    generate: async (bits: number) => new shared.EncryptionKey(randomBytes(bits / 8)),
+    import: async (text: string, encoding: "hex") =>
+      new shared.EncryptionKey(Buffer.from(text, encoding)),
+  };
+  const fromParts = (nonce: Binary, rest: Binary): SealedData =>
+    new shared.SealedData(Buffer.concat([bytesOf(nonce), bytesOf(rest)]));
+  Object.assign(EncryptionKey, nativeModule(app, "EncryptionKey", keyMakers));
+  Object.assign(SealedData, nativeModule(app, "SealedData", { fromParts }));
+
+  return {
+    expo: {
+      ExpoCrypto: {
+        digestStringAsync: async (algorithm: string, text: string) =>
+          createHash(algorithm).update(text).digest("hex"),
+      },
+      ExpoCryptoAES: {
+        ...classes,
+        async encryptAsync(plain: Binary, { secret }: EncryptionKey) {
+          const nonce = randomBytes(12);
+          const cipher = createCipheriv("aes-128-gcm", secret, nonce);
+          const parts = [nonce, cipher.update(bytesOf(plain)), cipher.final(), cipher.getAuthTag()];
+          return new shared.SealedData(Buffer.concat(parts));
+        },
+        async decryptAsync({ content }: SealedData, { secret }: EncryptionKey) {
+          const cipher = createDecipheriv("aes-128-gcm", secret, content.subarray(0, 12));
+          cipher.setAuthTag(content.subarray(-16));
+          return Buffer.concat([cipher.update(content.subarray(12, -16)), cipher.final()]);
+        },
+      },
+    },
+  };
+};
