@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { BehindLock } from "@/components/kit/behind-lock";
 import { PromptLayer } from "@/components/kit/prompt-layer";
 import { TapShield } from "@/components/kit/tap-shield";
 import { JournalGate } from "@/components/shell/journal-gate";
@@ -16,13 +17,15 @@ export default function AppFrame(): ReactElement | null {
   if (!useLaunch()) return null;
   return (
     <ThemedApp>
-      <StorageNotice>
-        <JournalGate>
-          <ScreenStack />
-        </JournalGate>
-      </StorageNotice>
-      <PromptLayer />
-      <TapShield />
+      <BehindLock>
+        <StorageNotice>
+          <JournalGate>
+            <ScreenStack />
+          </JournalGate>
+        </StorageNotice>
+        <PromptLayer />
+        <TapShield />
+      </BehindLock>
     </ThemedApp>
   );
 }

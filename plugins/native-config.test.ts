@@ -186,6 +186,12 @@ describe("iOS", () => {
     );
   });
 
+  test("the folder of automatic backups shows in Files", () => {
+    for (const key of ["UIFileSharingEnabled", "LSSupportsOpeningDocumentsInPlace"]) {
+      expect(textOf("ios/WheelLife/Info.plist")).toContain(`<key>${key}</key><true/>`);
+    }
+  });
+
   test("the privacy manifest is in the app, and declares no tracking and no collected data", () => {
     const manifest = textOf("ios/WheelLife/PrivacyInfo.xcprivacy");
     expect(manifest).toContain("<key>NSPrivacyCollectedDataTypes</key><array/>");

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from "react";
 import { useColorScheme } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
+import { BehindLock } from "@/components/kit/behind-lock";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { LookProvider } from "@/components/kit/look";
@@ -27,22 +28,24 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   }, []);
   return (
     <LookProvider look={look}>
-      <Page>
-        <PageHeading
-          title={t`Something went wrong`}
-          lead={t`Wheel Life couldn't show that screen. What you saved is still on this device, and you can export it from here.`}
-        />
-        <Column gap="loose">
-          <BackupStatus />
-          <ExportButton />
-          <ActionButton label={t`Try again`} tone="outline" onPress={retry} />
-        </Column>
-        <Section title={t`What happened`}>
-          <AppText kind="figureSmall" ink="soft" selectable>
-            {String(error).slice(0, 400)}
-          </AppText>
-        </Section>
-      </Page>
+      <BehindLock>
+        <Page>
+          <PageHeading
+            title={t`Something went wrong`}
+            lead={t`Wheel Life couldn't show that screen. What you saved is still on this device, and you can export it from here.`}
+          />
+          <Column gap="loose">
+            <BackupStatus />
+            <ExportButton />
+            <ActionButton label={t`Try again`} tone="outline" onPress={retry} />
+          </Column>
+          <Section title={t`What happened`}>
+            <AppText kind="figureSmall" ink="soft" selectable>
+              {String(error).slice(0, 400)}
+            </AppText>
+          </Section>
+        </Page>
+      </BehindLock>
     </LookProvider>
   );
 }

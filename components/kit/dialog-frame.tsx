@@ -1,10 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { announce } from "@/lib/device/announce";
+import { isLocked } from "@/lib/device/lock-status";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 
+import { BehindLock } from "./behind-lock";
 import { useKeyboardTop } from "./keyboard";
 import { themedStyles } from "./look";
 import { noteTouch, TapShield, useShieldOnOpenAndClose } from "./tap-shield";
@@ -65,13 +67,13 @@ export function DialogFrame({
     <Modal
       visible={visible}
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={() => (isLocked() ? BackHandler.exitApp() : onClose())}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
     >
-      {content}
+      <BehindLock inDialog>{content}</BehindLock>
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { Snackbar } from "react-native-paper";
 
 import { announce } from "@/lib/device/announce";
+import { useIsLocked } from "@/lib/device/lock-status";
 import { CORNERS } from "@/lib/look/scales";
 import { dismissMessage, type Message, usePrompts } from "@/lib/state/prompts";
 
@@ -26,7 +27,7 @@ export function MessageBar({
 }: {
   message: Message;
   inSheet: boolean;
-}): ReactElement {
+}): ReactElement | null {
   const { id, text, action } = message;
   const styles = useStyles();
   const { gutter } = useWindowShape();
@@ -36,6 +37,8 @@ export function MessageBar({
     announce(text);
     return () => end(id);
   }, [id, text]);
+  // Its time starts afresh once it can be read.
+  if (useIsLocked()) return null;
   return (
     <Snackbar
       visible

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 
+import { useIsLocked } from "@/lib/device/lock-status";
 import { localDateAt } from "@/lib/journal/dates";
 import { dateText, timeText } from "@/lib/language/dates";
 import { currentRegion } from "@/lib/language/region";
@@ -45,6 +46,7 @@ export function WhenField({
   const styles = useStyles();
   const look = useLook();
   const today = useToday();
+  const locked = useIsLocked();
   const [open, setOpen] = useState(false);
   useDismissal(() => setOpen(false), { open });
   const isDate = mode === "date";
@@ -77,7 +79,7 @@ export function WhenField({
         </Column>
       )}
       <DateTimePickerModal
-        isVisible={open}
+        isVisible={open && !locked}
         mode={mode}
         date={dayjs(start).toDate()}
         minimumDate={min ? dayjs(min).toDate() : undefined}

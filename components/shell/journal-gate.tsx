@@ -1,14 +1,14 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 
-import { ReplaceSheet } from "@/components/backup/replace-sheet";
+import { BackupSheets } from "@/components/backup/backup-sheets";
+import { FoundBackup } from "@/components/backup/found-backup";
 import { RestoreOffer } from "@/components/backup/restore-offer";
 import { ActionButton } from "@/components/kit/buttons";
 import { InLanguage } from "@/components/kit/in-language";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { reclaimJournal } from "@/lib/device/sole-window";
-import { REPLACE_PROMPT } from "@/lib/state/backup-import";
 import { useBackupStatus } from "@/lib/state/backup-status";
 import { useJournal, useJournalStore } from "@/lib/state/journal-store";
 import { usePrompts } from "@/lib/state/prompts";
@@ -20,12 +20,12 @@ import { useServices } from "./use-services";
 export function JournalGate({ children }: { children: ReactNode }): ReactElement {
   const page = usePageInFront();
   const isOpen = useJournalStore(({ phase }) => phase === "open");
-  const replacement = usePrompts(REPLACE_PROMPT.current);
+  const isWaiting = usePrompts(({ waiting }) => waiting.length > 0);
   return (
     <>
       {page ? <InLanguage>{page}</InLanguage> : children}
       {isOpen && !page && <Services />}
-      {isOpen && replacement && <ReplaceSheet {...replacement} />}
+      {isOpen && isWaiting && <BackupSheets />}
     </>
   );
 }
@@ -37,7 +37,11 @@ function usePageInFront(): ReactElement | undefined {
   if (phase === "elsewhere") return <OpenElsewhere />;
   if (phase === "tooNew") return <UpdateNeeded />;
   if (offer) return <RestoreOffer offer={offer} />;
-  return onboarded ? undefined : <Onboarding />;
+  return onboarded ? undefined : (
+    <FoundBackup>
+      <Onboarding />
+    </FoundBackup>
+  );
 }
 
 function Services(): null {

@@ -9,6 +9,7 @@ import { useEffect } from "react";
 import { Platform } from "react-native";
 
 import { nextFrameDrawn } from "@/lib/device/frames";
+import { startLock, useAppLock } from "@/lib/state/app-lock";
 import { useJournalStore } from "@/lib/state/journal-store";
 import { followLanguage, useLanguageKey } from "@/lib/state/language";
 import { finishLaunch, startLaunch } from "@/lib/state/launch";
@@ -31,10 +32,13 @@ export function useLaunch(): boolean {
   // A browser sets the text again when a font arrives. A phone does not, so it waits.
   const fontsReady = fontsLoaded || fontError !== null || Platform.OS === "web";
   const worded = useLanguageKey() !== undefined;
-  const ready = useJournalStore((state) => state.phase !== "opening") && fontsReady && worded;
+  const lockIsKnown = useAppLock(({ setting }) => setting !== undefined);
+  const hasRecords = useJournalStore((state) => state.phase !== "opening");
+  const ready = hasRecords && fontsReady && worded && lockIsKnown;
   const wheelFirst = HOME_PATHS.includes(usePathname());
 
   useEffect(() => void startLaunch({ wheelFirst }), [wheelFirst]);
+  useEffect(() => void startLock(), []);
   useEffect(watchSurroundings, []);
   useEffect(followLanguage, []);
   useEffect(() => {

@@ -1,5 +1,10 @@
 import { t } from "@lingui/core/macro";
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
+import {
+  authenticateAsync,
+  cancelAuthenticate,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+} from "expo-local-authentication";
 import { Platform } from "react-native";
 
 import { withSystemScreen } from "./system-screen";
@@ -10,15 +15,23 @@ const CANCELS = ["user_cancel", "system_cancel", "app_cancel"];
 /** On iOS, "not_enrolled" is about biometrics only. */
 const NO_SCREEN_LOCK = Platform.OS === "ios" ? "passcode_not_set" : "not_enrolled";
 
-let asking = false;
+/** By now a prompt is up and takes every touch, if it is coming at all. */
+const OPENING_MS = 2000;
+
+let open: { since: number; check: Promise<OwnerCheck> } | undefined;
 
 /** Asks for the owner's face, fingerprint or passcode, under this title. Never rejects. */
 export async function confirmOwner(title: string): Promise<OwnerCheck> {
-  // A second prompt would end the first on iOS, so a double tap counts as a cancel.
-  if (asking) return "cancelled";
-  asking = true;
-  const check = await ask(title).catch((): OwnerCheck => "failed");
-  asking = false;
+  // Android can drop a prompt that is asked for as the app leaves, and the library then waits for ever.
+  if (open && Platform.OS === "android" && performance.now() - open.since > OPENING_MS) {
+    await Promise.all([cancelAuthenticate(), open.check]).catch(() => undefined);
+  }
+  // The second half of a double tap.
+  if (open) return "cancelled";
+  const check = ask(title)
+    .catch((): OwnerCheck => "failed")
+    .finally(() => (open = undefined));
+  open = { since: performance.now(), check };
   return check;
 }
 

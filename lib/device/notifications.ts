@@ -20,6 +20,9 @@ import { Linking, Platform } from "react-native";
 
 import type { MonthlyTime } from "@/lib/journal/reminder/timing";
 
+import { whenUnlocked } from "./lock-status";
+import { withSystemScreen } from "./system-screen";
+
 export const CAN_NOTIFY: boolean = true;
 
 /** Names the request and its Android channel. Scheduling under a used name replaces the request. */
@@ -45,7 +48,9 @@ export async function mayNotify({ prompt }: { prompt: boolean }): Promise<boolea
   const permission = await getPermissionsAsync();
   if (permits(permission)) return true;
   // Android says "denied" of a user who was never asked, so only `canAskAgain` tells.
-  return prompt && permission.canAskAgain && permits(await requestPermissionsAsync());
+  return (
+    prompt && permission.canAskAgain && permits(await withSystemScreen(requestPermissionsAsync))
+  );
 }
 
 export interface ScheduledReminder {
@@ -86,7 +91,7 @@ export function watchReminderTaps(listener: () => void): () => void {
   const handle = (response: NotificationResponse | null): void => {
     if (response?.notification.request.identifier !== REMINDER) return;
     clearLastNotificationResponse();
-    listener();
+    whenUnlocked(listener);
   };
   const watch = addNotificationResponseReceivedListener(handle);
   handle(getLastNotificationResponse());

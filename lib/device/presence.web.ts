@@ -14,3 +14,7 @@ export function watchBackground(listener: () => void): () => void {
     if (!inForeground) listener();
   });
 }
+
+export function watchAppPlace(listener: (place: "active" | "background") => void): () => void {
+  return watchPresence((inForeground) => listener(inForeground ? "active" : "background"));
+}

@@ -4,6 +4,7 @@ import { create } from "zustand";
 import { proStore } from "@/lib/device/billing/choose-store";
 import { isConnected } from "@/lib/device/connection";
 import { watchPresence } from "@/lib/device/presence";
+import { withSystemScreen } from "@/lib/device/system-screen";
 import { localDateAt } from "@/lib/journal/dates";
 import { recordEntitlement } from "@/lib/journal/edits/settings";
 import {
@@ -81,7 +82,7 @@ async function request(occasion: "buy" | "restore"): Promise<void> {
   const notes = readNotes();
   // Stored first, because the system may end the app while the store's sheet is up.
   if (occasion === "buy") await keepNotes({ ...notes, begun: true });
-  const reply = await proStore()[occasion]().catch(unreachable);
+  const reply = await withSystemScreen(() => proStore()[occasion]()).catch(unreachable);
   await recordAnswer(occasion, reply, notes);
   usePurchase.setState({ reply });
 }

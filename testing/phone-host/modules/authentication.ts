@@ -51,6 +51,7 @@ export const authentication: StandIn = (app) => {
     expo: {
       ExpoLocalAuthentication: {
         getEnrolledLevelAsync: async () => LEVELS[lock.kind],
+        cancelAuthenticate: isIos ? undefined : async () => lock.finish?.("user_cancel"),
         async authenticateAsync({ disableDeviceFallback = false }) {
           const answer = await answerTo(disableDeviceFallback);
           return answer === "success" ? { success: true } : { success: false, error: answer };
