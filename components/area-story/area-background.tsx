@@ -1,19 +1,25 @@
 import { t } from "@lingui/core/macro";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { DraftNotice } from "@/components/kit/draft-notice";
-import { Column } from "@/components/kit/flow";
+import { Column, Row } from "@/components/kit/flow";
+import { Icon } from "@/components/kit/icon";
 import { ListRow } from "@/components/kit/list-row";
 import { Panel, Section } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
+import { UserText } from "@/components/kit/user-text";
 import { answersBehind } from "@/lib/journal/assessment/answers";
 import { describeTen } from "@/lib/journal/reflection/edits";
+import type { LifeArea } from "@/lib/journal/schema";
+import { openingOf } from "@/lib/journal/text/opening";
 import { answerWords, statementsIn } from "@/lib/language/statements";
 import { apply } from "@/lib/state/apply";
 import { useLatestAssessment } from "@/lib/state/assessment-lookups";
 import { DRAFTS } from "@/lib/state/draft-kinds";
+import { readDraft } from "@/lib/state/drafts/draft";
 import { useAutosave } from "@/lib/state/drafts/use-draft";
+import { offeredVersions } from "@/lib/state/drafts/versions";
 import { useJournal } from "@/lib/state/journal-store";
 
 /** The answers behind the latest score, when it came from questions. */
@@ -38,7 +44,35 @@ export function AreaAnswers({ areaId }: { areaId: string }): ReactElement | null
   );
 }
 
-export function AreaVision({ areaId }: { areaId: string }): ReactElement {
+/** The area's 10, to read. A touch brings the field, as does a draft of it that is not saved. */
+export function AreaVision({ area }: { area: LifeArea }): ReactElement {
+  const draft = DRAFTS.vision(area.id);
+  const [touched, setTouched] = useState(false);
+  const [hadDraft] = useState(
+    () => readDraft(draft) !== undefined || offeredVersions(draft).length > 0,
+  );
+  if (touched || hadDraft) return <VisionField areaId={area.id} autoFocus={touched} />;
+  const vision = area.vision?.trim();
+  return (
+    <Panel featured={Boolean(vision)} accessibilityHint={t`Edit`} onPress={() => setTouched(true)}>
+      <Row>
+        <Column gap="none" fill>
+          <AppText kind={vision ? "hint" : "body"}>{t`What a 10 looks like for me`}</AppText>
+          {vision ? <UserText>{openingOf(vision)}</UserText> : null}
+        </Column>
+        <Icon name={vision ? "pencil" : "plus"} ink="quiet" size={18} />
+      </Row>
+    </Panel>
+  );
+}
+
+export function VisionField({
+  areaId,
+  autoFocus,
+}: {
+  areaId: string;
+  autoFocus?: boolean;
+}): ReactElement {
   const draft = DRAFTS.vision(areaId);
   const vision = useAutosave(draft, (text) => apply(describeTen, { areaId, vision: text }));
   return (
@@ -48,6 +82,7 @@ export function AreaVision({ areaId }: { areaId: string }): ReactElement {
         placeholder={t`Optional. Saved as you type, and shown when you rate.`}
         multiline
         lines={2}
+        autoFocus={autoFocus}
         {...vision}
       />
       <DraftNotice draft={draft} />

@@ -1,74 +1,180 @@
-import { t } from "@lingui/core/macro";
-import type { ReactElement } from "react";
+import { plural, t } from "@lingui/core/macro";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
 
 import { AreaGoals, type InAreaTab } from "@/components/compass/area-goals";
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
-import { Column } from "@/components/kit/flow";
+import { ActionButton } from "@/components/kit/buttons";
+import { DraftNotice } from "@/components/kit/draft-notice";
+import { Column, SideBySide } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { MissingPage } from "@/components/kit/missing-page";
-import { ListPage } from "@/components/kit/page";
-import { Section } from "@/components/kit/panel";
+import { Page } from "@/components/kit/page";
+import { type FrameProps, goBack } from "@/components/kit/page-frame";
+import { Panel, Section } from "@/components/kit/panel";
 import { LastWantedChange } from "@/components/reflection/last-wanted-change";
 import { ReflectionFields } from "@/components/reflection/reflection-fields";
 import { SaveReflection } from "@/components/reflection/save-reflection";
+import { FirstFew } from "@/components/values/first-few";
+import { areaEntries, type AreaEntry } from "@/lib/journal/history/area-story";
 import { addReflection } from "@/lib/journal/reflection/edits";
-import { reflectionsByArea } from "@/lib/journal/reflection/lookups";
+import type { LifeArea } from "@/lib/journal/schema";
 import { areaName } from "@/lib/language/names";
 import { apply } from "@/lib/state/apply";
 import { useLatestAssessment } from "@/lib/state/assessment-lookups";
+import { DRAFTS } from "@/lib/state/draft-kinds";
+import { useDraftPart } from "@/lib/state/drafts/use-draft";
+import { isUnsaved } from "@/lib/state/drafts/versions";
 import { useJournal } from "@/lib/state/journal-store";
 import { showMessage } from "@/lib/state/prompts";
+import { useToday } from "@/lib/state/surroundings";
 
-import { AreaAnswers, AreaVision } from "./area-background";
+import { AreaAnswers, AreaVision, VisionField } from "./area-background";
 import { AreaScore } from "./area-score";
-import { PastReflection } from "./past-reflection";
+import { AreaTrend } from "./area-trend";
+import { StoryEntry } from "./story-entry";
 
-export function AreaPage({ id, tab }: InAreaTab & { id: string }): ReactElement {
-  const { largeText } = useWindowShape();
+interface AreaProps extends InAreaTab {
+  area: LifeArea;
+}
+
+/** The area that the link names: its story, or the form if there is none or the link says `write`. */
+export function AreaPage({ tab }: InAreaTab): ReactElement {
+  const { id, write } = useLocalSearchParams<{ id: string; write?: string }>();
   const area = useJournal(({ lifeAreas }) => lifeAreas.find((each) => each.id === id));
-  const score = useLatestAssessment()?.scores[id];
-  const reflections = useJournal((journal) => reflectionsByArea(journal.reflections).get(id));
+  const assessments = useJournal((journal) => journal.assessments);
+  const reflections = useJournal((journal) => journal.reflections);
   if (!area) return <MissingPage title={t`This area isn't here`} home="/wheel" />;
+  if (write) return <WritingPage area={area} onSaved={() => goBack(`/${tab}/area/${id}`)} />;
 
+  const entries = areaEntries({ assessments, reflections }, id);
+  if (entries.length > 0) return <StoryPage area={area} tab={tab} entries={entries} />;
   return (
-    <ListPage
-      title={largeText ? t`Area` : areaName(area)}
+    <WritingPage area={area}>
+      <AfterFirstFrame>
+        <VisionField areaId={id} />
+        <AreaTrend area={area} entries={entries} />
+        <AreaAnswers areaId={id} />
+        <AreaGoals areaId={id} tab={tab} />
+      </AfterFirstFrame>
+    </WritingPage>
+  );
+}
+
+function StoryPage({ area, tab, entries }: AreaProps & { entries: AreaEntry[] }): ReactElement {
+  const { id } = area;
+  const draft = DRAFTS.reflection(id);
+  const isBegun = useDraftPart(draft, (form) => form !== undefined && isUnsaved(draft, form));
+  const reflect = (): void => router.push(`/${tab}/area/${id}?write=1`);
+  const reflections = entries.filter(({ reflection }) => reflection).length;
+  const today = useToday();
+  return (
+    <NamedPage
+      area={area}
+      wide
+      action={<ActionButton label={t`Reflect`} doubleTap="once" onPress={reflect} />}
+    >
+      <SideBySide
+        first={
+          <>
+            {isBegun && (
+              <Panel>
+                <DraftNotice draft={draft} />
+                <ActionButton
+                  label={t`Finish your reflection`}
+                  tone="tinted"
+                  doubleTap="once"
+                  onPress={reflect}
+                />
+              </Panel>
+            )}
+            <AreaTrend area={area} entries={entries} withScore />
+            <AreaVision area={area} />
+          </>
+        }
+        second={
+          <>
+            <Section
+              title={t`In your words`}
+              aside={
+                reflections > 0 &&
+                plural(reflections, { one: "# reflection", other: "# reflections" })
+              }
+            >
+              <Column gap="inset">
+                <FirstFew items={entries} more={t`Show more`}>
+                  {(entry, at) => (
+                    <StoryEntry
+                      key={entry.id}
+                      {...{ entry, area, tab }}
+                      startsOpen={at === 0 && entry.day === today}
+                    />
+                  )}
+                </FirstFew>
+              </Column>
+            </Section>
+            <AfterFirstFrame>
+              <AreaGoals areaId={id} tab={tab} />
+              <AreaAnswers areaId={id} />
+            </AfterFirstFrame>
+          </>
+        }
+      />
+    </NamedPage>
+  );
+}
+
+interface WritingPageProps {
+  area: LifeArea;
+  onSaved?: () => void;
+  /** Under the form. */
+  children?: ReactNode;
+}
+
+function WritingPage({ area, onSaved, children }: WritingPageProps): ReactElement {
+  const { id } = area;
+  const score = useLatestAssessment()?.scores[id];
+  const saved = (): void => {
+    onSaved?.();
+    showMessage(t`Reflection saved.`);
+  };
+  return (
+    <NamedPage
+      area={area}
       action={
         <SaveReflection
           draftId={id}
           save={(form) => apply(addReflection, { areaId: id, form })}
-          onSaved={() => showMessage(t`Saved with your reflections, below.`)}
+          onSaved={saved}
         />
       }
-      data={reflections?.toReversed()}
-      keyExtractor={(reflection) => reflection.id}
-      renderItem={({ item }) => <PastReflection reflection={item} tab={tab} />}
-      initialNumToRender={1}
-      empty={<AppText>{t`What you save above is kept here, with its date.`}</AppText>}
     >
-      <Column gap="none">
-        {/* The bar has no room for a whole name in large text. */}
-        {largeText && (
-          <AppText kind="heading" level={2} maxFontSizeMultiplier={1.4}>
-            {areaName(area)}
-          </AppText>
-        )}
-        <AreaScore area={area} />
-      </Column>
-      <AreaAnswers areaId={id} />
-      <AreaVision areaId={id} />
       <Column gap="inset">
-        <AppText kind="heading" level={2}>
-          {t`New reflection`}{" "}
-        </AppText>
+        <AreaScore area={area} />
         <LastWantedChange areaId={id} />
         <ReflectionFields draftId={id} score={score} />
       </Column>
-      <AfterFirstFrame>
-        <AreaGoals areaId={id} tab={tab} />
-      </AfterFirstFrame>
-      <Section title={t`Your reflections`} aside={reflections && String(reflections.length)} />
-    </ListPage>
+      {children}
+    </NamedPage>
+  );
+}
+
+/** The bar has no room for a whole name in large text, so then the name stands under it. */
+function NamedPage({
+  area,
+  children,
+  ...frame
+}: FrameProps & { area: LifeArea; children: ReactNode }): ReactElement {
+  const { largeText } = useWindowShape();
+  return (
+    <Page title={largeText ? t`Area` : areaName(area)} {...frame}>
+      {largeText && (
+        <AppText kind="heading" level={2} maxFontSizeMultiplier={1.4}>
+          {areaName(area)}
+        </AppText>
+      )}
+      {children}
+    </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
@@ -15,8 +15,14 @@ import { scoreBand } from "@/lib/language/statements";
 import { useLatestWheel } from "@/lib/state/assessment-lookups";
 import { useToday } from "@/lib/state/surroundings";
 
+interface AreaScoreProps {
+  area: Pick<LifeArea, "id" | "color">;
+  /** In place of the small wheel. */
+  children?: ReactNode;
+}
+
 /** An area's latest score, beside its place on the wheel. */
-export function AreaScore({ area }: { area: Pick<LifeArea, "id" | "color"> }): ReactElement {
+export function AreaScore({ area, children }: AreaScoreProps): ReactElement {
   const today = useToday();
   const { largeText } = useWindowShape();
   const { latest, previous, slices } = useLatestWheel();
@@ -28,11 +34,12 @@ export function AreaScore({ area }: { area: Pick<LifeArea, "id" | "color"> }): R
       : t`You can reflect without a score.`;
   const shown = scoreText(score);
   const figure = score === undefined ? t`Not rated` : t`${{ score: shown }} out of 10`;
+  const Parts = largeText ? Column : Row;
   return (
-    <Row gap="inset">
+    <Parts>
       <Column
         gap="none"
-        fill
+        fill={!largeText}
         accessible
         role="group"
         aria-label={[figure, change === undefined ? [] : changeWords(change), caption]
@@ -55,7 +62,8 @@ export function AreaScore({ area }: { area: Pick<LifeArea, "id" | "color"> }): R
         </Row>
         <AppText>{caption}</AppText>
       </Column>
-      {!largeText && (
+      {children}
+      {!children && !largeText && (
         <MiniWheel
           slices={slices.map((slice) => (slice.id === area.id ? slice : { ...slice, score: 0 }))}
           size={68}
@@ -63,6 +71,6 @@ export function AreaScore({ area }: { area: Pick<LifeArea, "id" | "color"> }): R
           focusId={area.id}
         />
       )}
-    </Row>
+    </Parts>
   );
 }

@@ -17,6 +17,7 @@ import { methodNote, rowLabel, storyCounts } from "@/lib/language/compare";
 import { scoreText } from "@/lib/language/figures";
 import { areaName } from "@/lib/language/names";
 import { GAPS } from "@/lib/look/scales";
+import { useWordsHidden } from "@/lib/state/hidden-words";
 import { useJournal } from "@/lib/state/journal-store";
 
 import { StoryExcerpt, WholeStory } from "./change-story";
@@ -68,6 +69,7 @@ function ChangeRow({ row, pair, story, featured }: ChangeRowProps): ReactElement
   const { largeText, columnWidth } = useWindowShape();
   const stacked = largeText || columnWidth < 320;
   const [open, setOpen] = useState(false);
+  const hidden = useWordsHidden();
   const contents = storyCounts(story);
   const figures = (
     <Row wrap>
@@ -102,10 +104,14 @@ function ChangeRow({ row, pair, story, featured }: ChangeRowProps): ReactElement
       </Tap>
       {open && (
         <Column gap="inset" style={styles.body}>
-          <WholeStory pair={pair} story={story} />
+          {hidden ? (
+            <AppText>{t`Your words are hidden.`}</AppText>
+          ) : (
+            <WholeStory key={pair.earlier.id + pair.later.id} pair={pair} story={story} />
+          )}
         </Column>
       )}
-      {featured && !open && (
+      {featured && !open && !hidden && (
         // A larger target for a finger. Screen readers and keys have the row above.
         <Pressable
           accessible={false}

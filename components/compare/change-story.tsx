@@ -8,6 +8,7 @@ import { Icon } from "@/components/kit/icon";
 import { useWindowShape } from "@/components/kit/look";
 import { OwnWords } from "@/components/kit/own-words";
 import { UserText } from "@/components/kit/user-text";
+import { FirstFew } from "@/components/values/first-few";
 import { type Pair, SIDES } from "@/lib/journal/compare/pairs";
 import {
   type ChangeStory,
@@ -59,14 +60,16 @@ export function WholeStory({ pair, story }: { pair: Pair; story: ChangeStory }):
             <Column key={side}>
               <SideName side={side} date={assessmentDate(pair[side])} />
               {story[side].length === 0 && <AppText>{t`Nothing written about this area.`}</AppText>}
-              {story[side].map((reflection) => (
-                <Words key={reflection.id} reflection={reflection} assessedOn={pair[side].day} />
-              ))}
+              <FirstFew items={story[side]} more={t`Show more`}>
+                {(reflection) => (
+                  <Words key={reflection.id} reflection={reflection} assessedOn={pair[side].day} />
+                )}
+              </FirstFew>
             </Column>
           ))}
         </TwoSides>
       )}
-      <StepsBetween key={pair.earlier.id + pair.later.id} steps={story.steps} />
+      <StepsBetween steps={story.steps} />
     </>
   );
 }

@@ -10,6 +10,8 @@ import { useWindowShape } from "@/components/kit/look";
 import { ChangePill } from "@/components/kit/marks";
 import { Page } from "@/components/kit/page";
 import { useSpokenChanges } from "@/components/kit/use-spoken-changes";
+import { HideWordsSwitch } from "@/components/share/hide-words-switch";
+import { ShareComparisonButton } from "@/components/share/share-comparison";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { type Comparison, comparisonOf, methodsDiffer } from "@/lib/journal/compare/comparison";
 import { type Pair, pairFor, type PairRequest, requestFault } from "@/lib/journal/compare/pairs";
@@ -50,7 +52,16 @@ export function ComparePage({ tab, request, onRequest }: ComparePageProps): Reac
   const rated = comparison.rows.map(({ area }) => area);
   const fault = requestFault(pair, request);
   return (
-    <Page title={t`Compare`} wide>
+    <Page
+      title={t`Compare`}
+      wide
+      action={
+        <Row gap="tight">
+          <HideWordsSwitch />
+          <ShareComparisonButton pair={pair} comparison={comparison} />
+        </Row>
+      }
+    >
       <SideBySide
         first={
           <Column>

@@ -10,7 +10,7 @@ import { GoalRow } from "./goal-row";
 
 /** The tabs in which an area's page opens. */
 export interface InAreaTab {
-  tab: "wheel" | "more";
+  tab: "wheel" | "summary" | "more";
 }
 
 export function AreaGoals({ areaId, tab }: InAreaTab & { areaId: string }): ReactElement {

@@ -7,6 +7,7 @@ import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
+import { UserText } from "@/components/kit/user-text";
 import { isAhead } from "@/lib/journal/assessment/lookups";
 import { type DatedAssessment, wheelAsRated } from "@/lib/journal/history/assessments";
 import { assessmentDate } from "@/lib/language/history";
@@ -57,6 +58,7 @@ export function AssessmentRow({
           onPress={() => offerToDelete(assessment.id)}
         />
       </Row>
+      {assessment.line ? <UserText style={styles.line}>{assessment.line}</UserText> : null}
       {withScores && <ScoreList slices={wheelAsRated(areas, assessment)} />}
     </Panel>
   );
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
     gap: GAPS.loose,
     paddingVertical: GAPS.row,
   },
+  line: { paddingBottom: GAPS.row },
   alone: { flexBasis: "100%" },
 });

@@ -58,11 +58,11 @@ const useStyles = themedStyles((look) => ({
   label: {
     position: "absolute",
     width: LABEL.width,
-    fontFamily: FACES.figure,
+    fontFamily: FACES.strong,
     fontSize: 11,
     lineHeight: LABEL.height,
     textAlign: "center",
     color: look.quiet,
   },
-  score: { width: 15, textAlign: "right" },
+  score: { width: 15, fontFamily: FACES.figure, textAlign: "right" },
 }));

@@ -10,7 +10,7 @@ import { PillChoice } from "@/components/kit/pills";
 import { canCompare } from "@/lib/journal/compare/pairs";
 import { datedAssessments, upToLatest } from "@/lib/journal/history/assessments";
 import { earlierWheelDay } from "@/lib/journal/history/earlier-wheel";
-import { MOST_ON_ONE_CHART, openingRange, RANGES, withinRange } from "@/lib/journal/history/ranges";
+import { openingRange, RANGES, withinRange } from "@/lib/journal/history/ranges";
 import { rangeName } from "@/lib/language/history";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
@@ -26,7 +26,7 @@ export function HistoryPage(): ReactElement {
   const assessments = datedAssessments(stored);
   const charted = upToLatest(stored, today);
   const [months, setMonths] = useState(() => openingRange(charted));
-  const [chosenView, setView] = useState<"together" | "apart" | "list">();
+  const [view, setView] = useState<"apart" | "together" | "list">("apart");
   const [picked, setPicked] = useState<readonly string[]>([]);
   const fill = !useWindowShape().hasRail;
   if (assessments.length === 0) {
@@ -40,16 +40,9 @@ export function HistoryPage(): ReactElement {
   }
 
   const inRange = withinRange(charted, months);
-  const crowded = inRange.length > MOST_ON_ONE_CHART && picked.length === 0;
-  const view = chosenView ?? (crowded ? "apart" : "together");
-  const pick = (areaIds: readonly string[]): void => {
-    // Clearing the last pick must not take away the chart that it was made on.
-    if (inRange.length > MOST_ON_ONE_CHART) setView("together");
-    setPicked(areaIds);
-  };
   const views = [
-    { value: "together", label: t`One chart` },
     { value: "apart", label: t`Area by area` },
+    { value: "together", label: t`One chart` },
     { value: "list", label: t`List` },
   ] as const;
   return (
@@ -90,7 +83,7 @@ export function HistoryPage(): ReactElement {
             assessments={inRange}
             apart={view === "apart"}
             picked={picked}
-            onPick={pick}
+            onPick={setPicked}
           />
         )}
       </Column>

@@ -18,7 +18,7 @@ import { ScoreLabel } from "./chart-marks";
 export const PLOT_MARGIN = { left: 24, right: 8 };
 
 const FULL = { height: 240, inset: 10, rules: [0, 2, 4, 6, 8, 10] };
-const STRIP = { height: 42, inset: 5, rules: [0, 10] };
+const STRIP = { height: 50, inset: 6, rules: [0, 10] };
 /** Each line sits this much below the one before, or equal scores would hide one another. */
 const NUDGE = 0.55;
 
@@ -42,7 +42,7 @@ export const LinePlot = memo(function LinePlot(props: LinePlotProps): ReactEleme
   const chosen = lines.filter(({ area }) => picked?.includes(area.id));
   const shown = chosen.length > 0 ? chosen : lines;
   const roomy = width / axis.xs.length > 12;
-  const radius = !roomy ? 0.5 : strip ? 2 : 3;
+  const radius = strip ? Math.min(2, width / axis.xs.length / 6) : roomy ? 3 : 0.5;
   const stroke = {
     strokeWidth: roomy && shown.length < 5 ? 2 : 1.4,
     strokeLinejoin: "round",

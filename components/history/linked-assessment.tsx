@@ -14,10 +14,9 @@ import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
 import { type HomeTab, offerToDelete } from "./assessment-actions";
-import { HistoryGate } from "./history-gate";
-import { SavedAssessmentPage } from "./saved-assessment-page";
+import { SavedAssessmentPage, WordsOnlyPage } from "./saved-assessment-page";
 
-/** The assessment that the link names. Only the latest is free. */
+/** The assessment that the link names. Only the latest's scores are free. */
 export function LinkedAssessment({ tab }: { tab: HomeTab }): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const today = useToday();
@@ -35,14 +34,9 @@ export function LinkedAssessment({ tab }: { tab: HomeTab }): ReactElement {
       setDeleted(stored);
       goBack();
     });
-  const page = <SavedAssessmentPage assessment={assessment} tab={tab} onDelete={remove} />;
-  if (mayOpen) return page;
+  if (mayOpen) return <SavedAssessmentPage assessment={assessment} tab={tab} onDelete={remove} />;
   if (isAhead(assessment, today)) return <DateOnlyPage assessment={assessment} onDelete={remove} />;
-  return (
-    <HistoryGate feature="history" title={t`History`}>
-      {page}
-    </HistoryGate>
-  );
+  return <WordsOnlyPage assessment={assessment} tab={tab} />;
 }
 
 function DateOnlyPage(props: {

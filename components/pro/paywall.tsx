@@ -1,27 +1,21 @@
 import { plural, t } from "@lingui/core/macro";
 import { useIsFocused } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { Column, Row, SideBySide } from "@/components/kit/flow";
+import { Column, SideBySide } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
 import { ListRow } from "@/components/kit/list-row";
-import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
 import { Panel, Section } from "@/components/kit/panel";
-import { MiniWheel } from "@/components/wheel/mini-wheel";
-import { activeAreas } from "@/lib/journal/areas/lookups";
 import { PRO_FEATURES, type ProFeature } from "@/lib/journal/pro/plans";
-import { slicesOf } from "@/lib/journal/wheel/slices";
 import { proFeatureWords } from "@/lib/language/pro";
-import { GAPS } from "@/lib/look/scales";
-import { useLatestAssessment } from "@/lib/state/assessment-lookups";
 import { useJournal } from "@/lib/state/journal-store";
 import { paywallClosed } from "@/lib/state/pro-gate";
 import { usePurchase } from "@/lib/state/purchase";
 
+import { ProExample } from "./pro-example";
 import { ProOffer } from "./pro-offer";
 
 /** These are worth as much as there is to look back on, so the paywall says how much that is. */
@@ -75,10 +69,8 @@ export function Paywall({ feature }: { feature?: ProFeature }): ReactElement {
 }
 
 function Opening({ feature, owned }: { feature?: ProFeature; owned: boolean }): ReactElement {
-  const areas = useJournal(activeAreas);
-  const latest = useLatestAssessment();
   const saved = useJournal(({ assessments }) => assessments.length);
-  const { largeText, columnWidth } = useWindowShape();
+  const shown = feature ?? "history";
   const { headline, detail } = owned
     ? { headline: t`Pro is yours`, detail: t`Everything below is unlocked on this device.` }
     : feature
@@ -88,42 +80,34 @@ function Opening({ feature, owned }: { feature?: ProFeature; owned: boolean }): 
           detail: t`See what has changed over the months, and shape the wheel to your life.`,
         };
   return (
-    <Panel featured>
-      <Row gap="inset">
-        <Column gap="tight" fill>
-          {feature && (
-            <AppText kind="caps" ink="accent">
-              {proFeatureWords(feature).name}
-            </AppText>
-          )}
-          <AppText kind="headline" level={2} maxFontSizeMultiplier={1.5}>
-            {headline}
+    <Column gap="loose">
+      <Column gap="tight">
+        {feature && (
+          <AppText kind="caps" ink="accent">
+            {proFeatureWords(feature).name}
           </AppText>
-        </Column>
-        {!largeText && (
-          <MiniWheel
-            slices={slicesOf(areas, latest?.scores)}
-            size={columnWidth < 320 ? 64 : 88}
-            ghosts
-          />
         )}
-      </Row>
-      <AppText>{detail}</AppText>
-      {feature && LOOKING_BACK.includes(feature) && (
-        <AppText>
-          {plural(saved, {
-            one: "You have # assessment so far.",
-            other: "You have # assessments so far.",
-          })}
+        <AppText kind="headline" level={2} maxFontSizeMultiplier={1.5}>
+          {headline}
         </AppText>
-      )}
+        <AppText>{detail}</AppText>
+      </Column>
       {!owned && (
-        <AppText kind="small" style={styles.terms}>
-          {t`One purchase, yours to keep. No subscription.`}
-        </AppText>
+        <>
+          <ProExample feature={shown} />
+          <Column gap="none">
+            {saved > 0 && LOOKING_BACK.includes(shown) && (
+              <AppText kind="subheading">
+                {plural(saved, {
+                  one: "# check-in of yours is waiting.",
+                  other: "# of your check-ins are waiting.",
+                })}
+              </AppText>
+            )}
+            <AppText>{t`One purchase, yours to keep. No subscription.`}</AppText>
+          </Column>
+        </>
       )}
-    </Panel>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ terms: { marginTop: GAPS.tight } });

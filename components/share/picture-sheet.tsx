@@ -12,7 +12,7 @@ import { PictureView } from "./picture-view";
 
 /** About what the sheet takes round the picture, and the widths between which it reads well. */
 const AROUND = { width: 50, height: 260 };
-const WIDTH = { least: 250, most: 440 };
+const WIDTH = { least: 200, most: 440 };
 
 interface PictureSheetProps {
   title: string;

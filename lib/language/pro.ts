@@ -12,7 +12,7 @@ export function proFeatureWords(
       return {
         name: t`Wheel history and charts`,
         headline: t`See how each area has moved`,
-        detail: t`Every assessment, with a line for each area.`,
+        detail: t`Every assessment, each area over time, and your scores as a table.`,
       };
     case "compare":
       return {
@@ -24,7 +24,7 @@ export function proFeatureWords(
       return {
         name: t`Year in review`,
         headline: t`Look back on your year`,
-        detail: t`Each area's average, and the steps you took.`,
+        detail: t`Its turning points in your own words, and each area's average.`,
       };
     case "areas":
       return {

@@ -13,6 +13,8 @@ const FREE = { ...NEW_JOURNAL, assessments };
 test("History reads a touched date, and its list compares, deletes and adds", async ({ phone }) => {
   await phone.open({ journal: withPro(FREE), path: "/wheel/history" });
   const chart = phone.role("img", /^Chart: /);
+  expect(chart.names()).toEqual(["Chart: Health 3 points", "Chart: Career 3 points"]);
+  await phone.role("radio", "One chart").tap();
   expect(chart.name()).toBe("Chart: Health 3 points, Career 3 points");
   expect(phone.button(/^5 Mar 2099.*Dated ahead$/)).toBeShown();
   await chart.drag({ x: 0.8, y: 0.5 }, { x: 0.3, y: 0.55 });

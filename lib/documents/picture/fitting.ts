@@ -48,8 +48,18 @@ export function fitted(
   return { text: `${startWithin(text, width - least, least).trim()}…`, size: least, whole: false };
 }
 
-/** Breaks at spaces, or anywhere in a script that has none. */
+/** As few lines as fit, of about one length, so that no word is left alone on the last. */
 export function wrapped(text: string, width: number, size: number): string[] {
+  const lines = filledLines(text, width, size);
+  if (lines.length < 2 || width < 2 * size) return lines;
+  const tighter = filledLines(text, width - size, size);
+  // The same words on as many lines: no word was broken to even them out.
+  const isAsGood = tighter.length === lines.length && tighter.join(" ") === lines.join(" ");
+  return isAsGood ? wrapped(text, width - size, size) : lines;
+}
+
+/** Breaks at spaces, or anywhere in a script that has none. */
+function filledLines(text: string, width: number, size: number): string[] {
   const lines: string[] = [];
   let rest = oneLine(text);
   while (rest) {

@@ -27,14 +27,14 @@ export function wheelPicture(
   const wheel = fullSizeWheel(slices, WHEEL_CENTRE, look);
   const names = rimNames(wheel);
   const average = averageText(figuresOf(slices)?.average);
-  const caption = `${dateText(day)} · ${t`Average ${average}`}`;
+  const caption = `${dateText(day, day)} · ${t`Average ${average}`}`;
   const key = areaKey(slices, look, 28, ({ score }) => [
     { text: figureOrDash(score), fill: look.strong, inset: 0 },
   ]);
   const words = paragraph(line, { face: "heading", size: 18, fill: look.strong });
   return {
     name: `wheel-life-${day}`,
-    label: [caption, describeWheel(slices), line].filter(Boolean).join(". "),
+    label: [dateText(day), describeWheel(slices), line].filter(Boolean).join(". "),
     ...framed(look, asHeading(monthAndYear(day)), caption, [
       { height: WHEEL_SIZE, marks: [...wheelShapes(wheel), ...names, ...wedgeFigures(wheel)] },
       ...(line ? [space(8), words, space(10)] : []),
@@ -63,7 +63,7 @@ export function comparisonPicture(look: Look, pair: Pair, { rows }: Comparison):
     ...framed(look, t`What changed`, caption, [
       { height: WHEEL_SIZE, marks: [...wheelShapes(wheel), ...rimNames(wheel)] },
       space(4),
-      paragraph(summary, { face: "heading", size: 15, fill: look.strong }),
+      paragraph(summary, { face: "heading", size: 14, fill: look.strong }),
       space(12),
       key,
     ]),

@@ -10,7 +10,7 @@ import type { Slice } from "@/lib/journal/wheel/slices";
 import { FIGURE_SIZE, figureOn } from "@/lib/journal/wheel/wedge-figure";
 import { wedgeShapes } from "@/lib/journal/wheel/wedge-shapes";
 import { figureOrDash } from "@/lib/language/figures";
-import { areaName } from "@/lib/language/names";
+import { areaName, isolated } from "@/lib/language/names";
 import { inkOn, tinted } from "@/lib/look/colour";
 import type { Look } from "@/lib/look/look";
 
@@ -63,7 +63,14 @@ export function rimNames(wheel: PlacedWheel): (TextMark & { whole: boolean })[] 
     const { x, y, width, degrees } = namePlace(index, slices.length, radius);
     const place = { x: centre.x + x, y: centre.y + y, degrees };
     const name = fitted(areaName(slice), width, width < 100 ? 10.5 : 12, 9);
-    return { ...place, ...name, face: "strong", fill: look.soft, align: "center" };
+    return {
+      ...place,
+      ...name,
+      text: isolated(name.text),
+      face: "strong",
+      fill: look.soft,
+      align: "center",
+    };
   });
 }
 

@@ -4,8 +4,8 @@ import { monthsBefore } from "./months";
 /** In months. */
 export const RANGES = [6, 12, 36, Infinity] as const;
 
-/** Past this many assessments, a phone's width cannot keep every area's line clear on one chart. */
-export const MOST_ON_ONE_CHART = 18;
+/** Past this many assessments, a phone's width cannot keep each one's point clear of the next. */
+const MOST_AT_FIRST = 18;
 
 /** Counted back from the latest assessment and not from today, so that a range is never empty. */
 export function withinRange(
@@ -18,10 +18,19 @@ export function withinRange(
   return assessments.filter(({ day }) => day >= start);
 }
 
-/** The longest range that is clear on one chart. */
+/** The longest range in which every point is clear. */
 export function openingRange(assessments: readonly DatedAssessment[]): number {
   const clear = RANGES.findLast(
-    (months) => withinRange(assessments, months).length <= MOST_ON_ONE_CHART,
+    (months) => withinRange(assessments, months).length <= MOST_AT_FIRST,
   );
   return clear ?? RANGES[0];
+}
+
+/** From the first assessment that rates an area to the last. */
+export function ratedSpan(
+  assessments: readonly DatedAssessment[],
+  areaId: string,
+): readonly DatedAssessment[] {
+  const rates = ({ scores }: DatedAssessment): boolean => areaId in scores;
+  return assessments.slice(assessments.findIndex(rates), assessments.findLastIndex(rates) + 1);
 }

@@ -1,12 +1,12 @@
 import { dayNumber } from "../dates";
 import { linePaths, markerShape } from "./lines";
 import { firstDayOfMonth, monthNumber } from "./months";
-import { type Tick, timeAxis } from "./time-axis";
+import { type Tick, type TimeAxis, timeAxis } from "./time-axis";
 import type { Point } from "../wheel/geometry";
 
 // One geometry for an area's trend, on the screen and on paper.
 
-export interface TrendPoint {
+interface TrendPoint {
   day: string;
   /** Without one the area was not rated, and the line breaks. */
   score?: number;
@@ -26,9 +26,7 @@ export interface Trend {
 
 type Badge = Point & Required<TrendPoint>;
 
-export interface TrendLayout extends Record<"rules" | "wash" | "line" | "dots" | "rings", string> {
-  /** Where each point stands across. */
-  xs: number[];
+interface TrendLayout extends Record<"rules" | "wash" | "line" | "dots" | "rings", string> {
   /** Marked points with room for their score. The others are `rings`. */
   badges: Badge[];
   ticks: Tick[];
@@ -55,12 +53,14 @@ export function trendLayout(trend: Trend): TrendLayout {
   const badges: Badge[] = [];
   let rings = "";
   for (const point of [...new Set(marked)].flatMap((day) => rated.get(day) ?? [])) {
-    const isClear = badges.every(({ x, y }) => Math.hypot(x - point.x, y - point.y) >= 2 * EDGE);
+    const isClear = badges.every(
+      ({ x, y }) => Math.hypot(x - point.x, y - point.y) >= 2 * BADGE_RADIUS,
+    );
     if (isClear) badges.push(point);
     else rings += `M${point.x.toFixed(1)} ${point.y.toFixed(1)}${markerShape(0, 4)}`;
   }
   const rules = [0, 5, 10].map((score) => `M0,${yOf(score)}H${width}`).join("");
-  return { rules, wash: washUnder(line, yOf(0)), line, dots, rings, xs, badges, ticks };
+  return { rules, wash: washUnder(line, yOf(0)), line, dots, rings, badges, ticks };
 }
 
 /** Closes each unbroken run of the line down to the floor. */
@@ -69,7 +69,7 @@ function washUnder(line: string, floor: number): string {
 }
 
 /** Spans whole months, and names each at its middle while they are few. */
-function monthAxis({ points, width, from, to }: Trend): { xs: number[]; ticks: Tick[] } {
+export function monthAxis({ points, width, from, to }: Omit<Trend, "marked" | "height">): TimeAxis {
   const [first, last] = [from ?? points[0]?.day, to ?? points.at(-1)?.day];
   if (!first || !last) return { xs: [], ticks: [] };
   const [start, end] = [monthNumber(first), monthNumber(last) + 1];
@@ -78,8 +78,11 @@ function monthAxis({ points, width, from, to }: Trend): { xs: number[]; ticks: T
   const perDay = (width - 2 * EDGE) / (dayNumber(closing) - origin);
   const xOf = (day: string): number => EDGE + (dayNumber(day) - origin) * perDay;
   const xs = points.map(({ day }) => xOf(day));
-  if (end - start > NAMED_MONTHS)
-    return { xs, ticks: timeAxis([opening, closing], EDGE, width - EDGE).ticks };
+  if (end - start > NAMED_MONTHS) {
+    const { ticks } = timeAxis([opening, closing], EDGE, width - EDGE);
+    const years = ticks.filter(({ marks }) => marks === "year");
+    return { xs, ticks: years.length > 1 ? years : ticks };
+  }
 
   const marks = width / (end - start) < ROOM_FOR_A_NAME ? "initial" : "month";
   const ticks = Array.from({ length: end - start }, (_, at): Tick => {

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { AreaPage } from "@/components/area-story/area-page";
 
 export default function AreaRoute(): ReactElement {
-  return <AreaPage tab="wheel" id={useLocalSearchParams<{ id: string }>().id} />;
+  return <AreaPage tab="wheel" />;
 }
