@@ -21,7 +21,7 @@ const EXPECTED: Record<string, ExpectedYear> = JSON.parse(
 
 for (const timezoneId of ["America/Los_Angeles", "Asia/Tokyo"]) {
   test.describe(timezoneId, () => {
-    test.use({ timezoneId });
+    test.use({ timezoneId, viewport: { width: 1024, height: 768 } });
 
     test("every expected figure is on the screen", async ({ app, page }) => {
       await app.open({ journal: withPro(threeYears()), path: "/summary" });
@@ -67,10 +67,12 @@ test("a long journal: any year, a month's wheel, every step, and the closing pro
   await page.getByRole("dialog").getByRole("radio", { name: "2019" }).click();
   await expect(app.text("2019 in your own words")).toBeVisible();
 
+  await app.press("What you set out to do");
   const goals = page.getByRole("heading", { level: 3 });
-  await expect(goals).toHaveCount(6);
-  await app.press("Show all goals and steps");
+  await expect(goals).toHaveCount(3);
+  await app.press("Show more goals");
   await expect(goals.nth(6)).toBeVisible();
+  await app.press("Close");
   await app.press(/^March: /);
   await app.expectAccessible();
   await app.press("Close");
@@ -105,7 +107,7 @@ test("one assessment in a year under way claims no movement", async ({ app, page
   await expect(app.text("1 assessment so far, on 2 Jan.")).toBeVisible();
   await expect(app.text("All areas are equal, at 5.0")).toBeVisible();
   await expect(app.text("2027 in your own words")).toBeVisible();
-  await expect(app.text("What moved most")).toHaveCount(0);
+  await expect(page.getByLabel(/^(Largest|The way back)/)).toHaveCount(0);
   await expect(page.getByLabel(/: still to come$/)).toHaveCount(11);
 });
 

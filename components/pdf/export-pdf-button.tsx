@@ -1,27 +1,27 @@
 import { t } from "@lingui/core/macro";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
 import { useAllows } from "@/lib/state/journal-store";
-import { usePdfExport } from "@/lib/state/pdf";
+import { requirePro } from "@/lib/state/pro-gate";
+
+import { PdfSheet, type PdfSheetProps } from "./pdf-sheet";
 
 export function ExportPdfButton({
-  onExport,
   fill,
-}: {
-  onExport: () => unknown;
-  fill?: boolean;
-}): ReactElement {
-  const busy = usePdfExport((state) => state.busy);
+  ...sheet
+}: Omit<PdfSheetProps, "onClose"> & { fill?: boolean }): ReactElement {
+  const [choosing, setChoosing] = useState(false);
   return (
-    <ActionButton
-      tone="tinted"
-      label={busy ? t`Exporting…` : t`Export PDF`}
-      icon={useAllows("pdf") ? undefined : "lock"}
-      fill={fill}
-      disabled={busy}
-      doubleTap="once"
-      onPress={onExport}
-    />
+    <>
+      <ActionButton
+        tone="tinted"
+        label={t`Export PDF`}
+        icon={useAllows("pdf") ? undefined : "lock"}
+        fill={fill}
+        onPress={async () => setChoosing(await requirePro("pdf"))}
+      />
+      {choosing && <PdfSheet {...sheet} onClose={() => setChoosing(false)} />}
+    </>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 
-import { exportSummaryPdf } from "@/lib/state/pdf";
+import { summaryOutline } from "@/lib/documents/pdf/summary-document";
 
 import { ExportPdfButton } from "./export-pdf-button";
 
 export function ExportSummaryButton(): ReactElement {
-  return <ExportPdfButton fill onExport={() => exportSummaryPdf()} />;
+  // Called late, so that Summary opens without loading the documents.
+  return <ExportPdfButton fill outlineOf={(journal, today) => summaryOutline(journal, today)} />;
 }

@@ -18,9 +18,11 @@ import { reviewContents, type ReviewWheel } from "@/lib/journal/reviews/contents
 import { deleteReview } from "@/lib/journal/reviews/reviews";
 import type { Review } from "@/lib/journal/schema";
 import { hasText } from "@/lib/journal/schema/fields";
+import { hopedWheel } from "@/lib/journal/year/wheels";
 import { dateText } from "@/lib/language/dates";
 import {
   closingCaveat,
+  hopesHeading,
   labelledAnswers,
   reviewCounts,
   reviewGoalText,
@@ -42,6 +44,7 @@ async function offerToDeleteReview(id: string): Promise<void> {
 export function ReviewPage({ review }: { review: Review }): ReactElement {
   const journal = useJournal((whole) => whole);
   const { wheel, goals, values } = reviewContents(journal, review, useToday());
+  const hopes = hopedWheel(journal.lifeAreas, review);
   const caveat = closingCaveat(review);
   const ofYear = review.frozen?.covers === "year";
   return (
@@ -75,6 +78,13 @@ export function ReviewPage({ review }: { review: Review }): ReactElement {
         )}
       </Column>
       <KeptWheel wheel={wheel} />
+      {review.yearEnd && hopes.length > 0 && (
+        <Section title={hopesHeading(review.yearEnd.year + 1)}>
+          <Panel rows>
+            <ScoreList slices={hopes} />
+          </Panel>
+        </Section>
+      )}
       {values.length > 0 && (
         <Section title={t`Values`}>
           <Panel>

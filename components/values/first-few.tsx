@@ -6,15 +6,21 @@ interface FirstFewProps<Item> {
   items: readonly Item[];
   /** The name of the button that shows more. */
   more: string;
+  /** How many show at first. */
+  few?: number;
   children: (item: Item, at: number) => ReactNode;
 }
 
-const AT_FIRST = 3;
 const EACH_TIME = 20;
 
 /** The start of a list that grows with the years. */
-export function FirstFew<Item>({ items, more, children }: FirstFewProps<Item>): ReactElement {
-  const [shown, setShown] = useState(AT_FIRST);
+export function FirstFew<Item>({
+  items,
+  more,
+  few = 3,
+  children,
+}: FirstFewProps<Item>): ReactElement {
+  const [shown, setShown] = useState(few);
   return (
     <>
       {items.slice(0, shown).map(children)}

@@ -6,48 +6,50 @@ import Svg, { Path, Rect } from "react-native-svg";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
 import { themedStyles, useWindowShape } from "@/components/kit/look";
-import { ChangePill, Dot } from "@/components/kit/marks";
-import { Section } from "@/components/kit/panel";
+import { Dot } from "@/components/kit/marks";
 import type { AreaYear, YearFigures } from "@/lib/journal/year/figures";
 import { TREND_SIZE, trendPaths } from "@/lib/journal/year/trend-geometry";
-import { averageText } from "@/lib/language/figures";
+import { averageText, figureOrDash } from "@/lib/language/figures";
 import { areaName } from "@/lib/language/names";
-import { areaSentence, baselineText, timesRatedText } from "@/lib/language/year";
+import { areaSentence, timesRatedText } from "@/lib/language/year";
 import { GAPS } from "@/lib/look/scales";
-import { useToday } from "@/lib/state/surroundings";
 
-/** Each area's trend through the months, its average, and its change from the year before. */
+/**
+ * Each area's trend through the months, and its average. The year before's stands beside it, since a
+ * signed difference would seem to contradict a rise or dip within the year.
+ */
 export function AreaAverages({ figures }: { figures: YearFigures }): ReactElement {
-  const baseline = baselineText(figures, useToday());
+  const styles = useStyles();
+  const { year, areas } = figures;
+  const compared = areas.some(({ before }) => before !== undefined);
+  const column = useFigureColumn();
   return (
-    <Section
-      title={t`Area by area`}
-      aside={
-        baseline && (
-          <AppText kind="small" ink="soft">
-            {baseline}
-          </AppText>
-        )
-      }
-    >
-      <View>
-        {figures.areas.map((row) => (
-          <AreaRow
-            key={row.area.id}
-            row={row}
-            figures={figures}
-            compared={baseline !== undefined}
-          />
-        ))}
-      </View>
-    </Section>
+    <View>
+      <Row style={styles.head}>
+        <AppText kind="caps" level={2} fill>{t`Each area's average`}</AppText>
+        {compared &&
+          [year - 1, year].map((each) => (
+            <AppText key={each} kind="hint" align="right" aria-hidden style={column}>
+              {each}
+            </AppText>
+          ))}
+      </Row>
+      {areas.map((row) => (
+        <AreaRow key={row.area.id} row={row} figures={figures} compared={compared} />
+      ))}
+    </View>
   );
+}
+
+function useFigureColumn(): { minWidth: number } {
+  return { minWidth: 39 * Math.min(2, useWindowShape().textScale) };
 }
 
 function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean }): ReactElement {
   const { row, figures, compared } = props;
   const styles = useStyles();
   const { largeText } = useWindowShape();
+  const column = useFigureColumn();
   const timesRated = timesRatedText(row, figures);
   return (
     <Row
@@ -65,14 +67,14 @@ function AreaRow(props: { row: AreaYear; figures: YearFigures; compared: boolean
         </Column>
       </Row>
       {figures.months > 1 && <TrendLine row={row} hasGaps={figures.months < 12} />}
-      <AppText kind="figure" align="right" style={styles.average}>
+      {compared && (
+        <AppText kind="figureSmall" ink="quiet" align="right" style={column}>
+          {figureOrDash(row.before, averageText)}
+        </AppText>
+      )}
+      <AppText kind="figure" align="right" style={column}>
         {averageText(row.average)}
       </AppText>
-      {compared && (
-        <View style={styles.change}>
-          {row.change !== undefined && <ChangePill change={row.change} show={averageText} />}
-        </View>
-      )}
     </Row>
   );
 }
@@ -114,12 +116,12 @@ const useStyles = themedStyles((look) => ({
   row: {
     minHeight: 46,
     alignContent: "center",
+    justifyContent: "flex-end",
     paddingVertical: GAPS.tight,
     borderTopWidth: 1,
     borderColor: look.hairline,
   },
   name: { flex: 1 },
   ownLine: { width: "100%" },
-  average: { minWidth: 39 },
-  change: { minWidth: 44, alignItems: "flex-end" },
+  head: { paddingBottom: GAPS.row },
 }));

@@ -7,83 +7,26 @@ import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { DraftNotice } from "@/components/kit/draft-notice";
 import { Column } from "@/components/kit/flow";
-import { OwnWords } from "@/components/kit/own-words";
-import { Panel, Section } from "@/components/kit/panel";
+import { Panel } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
 import { yearOf } from "@/lib/journal/dates";
-import type { Review } from "@/lib/journal/schema";
-import {
-  type AnswersState,
-  answersState,
-  CLOSING_PROMPTS,
-  closeYear,
-  closingAnswers,
-  closingReview,
-} from "@/lib/journal/year/close-year";
-import { answersHeading, labelledAnswers, promptHint, promptLabel } from "@/lib/language/reviews";
+import { type AnswersState, CLOSING_PROMPTS } from "@/lib/journal/year/close-year";
+import { promptHint, promptLabel } from "@/lib/language/reviews";
 import { GAPS } from "@/lib/look/scales";
-import { apply } from "@/lib/state/apply";
 import { DRAFTS } from "@/lib/state/draft-kinds";
-import { useDraft } from "@/lib/state/drafts/use-draft";
-import { useJournal } from "@/lib/state/journal-store";
-import { showMessage } from "@/lib/state/prompts";
 import { useToday } from "@/lib/state/surroundings";
 
-function useClosingReview(year: number): Review | undefined {
-  return useJournal((journal) => closingReview(journal.reviews, year));
-}
+import { useClosing } from "./use-closing";
 
-export function LastYearsAnswers({ year }: { year: number }): ReactElement | null {
-  const answers = labelledAnswers(useClosingReview(year - 1));
-  if (answers.length === 0) return null;
-  return (
-    <Section title={answersHeading(year - 1)}>
-      <Panel featured style={styles.card}>
-        {answers.map((answer) => (
-          <OwnWords key={answer.label} {...answer} />
-        ))}
-      </Panel>
-    </Section>
-  );
-}
-
+/** The closing questions as a card of the year's page. */
 export function ClosingPrompts({ year }: { year: number }): ReactElement {
-  const review = useClosingReview(year);
-  const underWay = yearOf(useToday()) === year;
-  const draft = DRAFTS.yearEnd(year);
-  const { value: answers, change, save } = useDraft(draft, closingAnswers(review));
-  const state = answersState(answers, closingAnswers(review));
-  const hint = review ? closedHint(state) : openHint(state, underWay);
-  const nextYear = year + 1;
-  const saveAnswers = async (): Promise<void> => {
-    const { saved } = await save((typed) => apply(closeYear, { ...typed, year }));
-    if (saved) showMessage(t`Your ${year} review is saved.`);
-  };
+  const { review, state, save } = useClosing(year);
   return (
     <Panel style={styles.card}>
-      <Column gap="tight">
-        <AppText kind="heading" level={2}>{t`${year} in your own words`}</AppText>
-        <AppText>{t`Answer any or all. They are kept with your reviews, and shown again when you look back on ${nextYear}.`}</AppText>
-      </Column>
-      <DraftNotice draft={draft} />
-      {CLOSING_PROMPTS.map((prompt) => (
-        <TextField
-          key={prompt}
-          label={promptLabel(prompt)}
-          placeholder={promptHint(prompt)}
-          multiline
-          lines={2}
-          value={answers[prompt]}
-          onChangeText={(text) => change({ ...answers, [prompt]: text })}
-        />
-      ))}
+      <ClosingFields year={year} />
       <Column>
-        <ActionButton label={t`Save review`} disabled={state !== "changed"} onPress={saveAnswers} />
-        {hint ? (
-          <AppText kind="hint" align="center">
-            {hint}
-          </AppText>
-        ) : null}
+        <ActionButton label={t`Save review`} disabled={state !== "changed"} onPress={save} />
+        <ClosingHint year={year} />
         {review && (
           <ActionButton
             label={t`Open this review`}
@@ -94,6 +37,43 @@ export function ClosingPrompts({ year }: { year: number }): ReactElement {
       </Column>
     </Panel>
   );
+}
+
+export function ClosingFields({ year }: { year: number }): ReactElement {
+  const { answers, change } = useClosing(year);
+  const nextYear = year + 1;
+  return (
+    <>
+      <Column gap="tight">
+        <AppText kind="heading" level={2}>{t`${year} in your own words`}</AppText>
+        <AppText>{t`Answer any or all. They are kept with your reviews, and shown again when you look back on ${nextYear}.`}</AppText>
+      </Column>
+      <DraftNotice draft={DRAFTS.yearEnd(year)} />
+      {CLOSING_PROMPTS.map((prompt) => (
+        <TextField
+          key={prompt}
+          label={promptLabel(prompt)}
+          placeholder={promptHint(prompt)}
+          multiline
+          lines={2}
+          value={answers[prompt]}
+          onChangeText={(text) => change(() => ({ [prompt]: text }))}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Says whether the answers are saved, and what saving does. */
+export function ClosingHint({ year }: { year: number }): ReactElement | null {
+  const { review, state } = useClosing(year);
+  const underWay = yearOf(useToday()) === year;
+  const hint = review ? closedHint(state) : openHint(state, underWay);
+  return hint ? (
+    <AppText kind="hint" align="center">
+      {hint}
+    </AppText>
+  ) : null;
 }
 
 function openHint(state: AnswersState, underWay: boolean): string | undefined {
@@ -108,7 +88,7 @@ function closedHint(state: AnswersState): string {
     return t`A review needs one answer. To remove this one, open it and delete it.`;
   return state === "saved"
     ? t`Saved with your reviews in Summary.`
-    : t`Kept as a draft until you save it. Only the review's words will change.`;
+    : t`Kept as a draft until you save it. The review's figures stay as they are.`;
 }
 
 const styles = StyleSheet.create({ card: { gap: GAPS.inset } });

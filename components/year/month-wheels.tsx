@@ -9,6 +9,7 @@ import { Icon } from "@/components/kit/icon";
 import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Section } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
+import { SharePosterButton } from "@/components/share/share-poster";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { dayToAddIn } from "@/lib/journal/history/earlier-wheel";
 import { monthNumber } from "@/lib/journal/history/months";
@@ -29,7 +30,7 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
   const hasGap = months.some((month) => (dayToAdd(month, today) ?? today) < today);
   const shown = months.find(({ month, assessments }) => month === opened && assessments.length > 0);
   return (
-    <Section title={t`Month by month`}>
+    <Section title={t`Month by month`} aside={<SharePosterButton year={figures.year} compact />}>
       <Row wrap gap="none" align="top">
         {months.map((month) => (
           <MonthCell key={month.month} month={month} onOpen={() => setOpened(month.month)} />
@@ -41,7 +42,11 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
   );
 }
 
-function dayToAdd({ assessments, firstDay }: MonthFigures, today: string): string | undefined {
+/** The day on which an empty month would take a wheel, unless it is still to come. */
+export function dayToAdd(
+  { assessments, firstDay }: MonthFigures,
+  today: string,
+): string | undefined {
   return assessments.length === 0 ? dayToAddIn(monthNumber(firstDay), today) : undefined;
 }
 

@@ -1,55 +1,36 @@
 import { t } from "@lingui/core/macro";
-import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
-import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
 import { Panel, Section } from "@/components/kit/panel";
-import { type GoalYear, goalsThatMovedIn } from "@/lib/journal/year/goals";
+import { UserText } from "@/components/kit/user-text";
+import { FirstFew } from "@/components/values/first-few";
+import type { GoalYear } from "@/lib/journal/year/goals";
 import { dayText } from "@/lib/language/year";
 import { goalYearTitle, yearProgressText } from "@/lib/language/year-story";
 
-import { CardGrid } from "./card-grid";
-import { useYearSource } from "./use-year-source";
-
-/** How much of a busy year shows before "Show all". */
-const FIRST = { goals: 6, steps: 6 };
-
 /** Goals met and steps done, by name. */
-export function YearGoals({ year }: { year: number }): ReactElement | null {
-  const [whole, setWhole] = useState(false);
-  const goalYears = goalsThatMovedIn(useYearSource(), year);
-  if (goalYears.length === 0) return null;
-  const long =
-    goalYears.length > FIRST.goals || goalYears.some(({ steps }) => steps.length > FIRST.steps);
+export function YearGoals({ goals }: { goals: readonly GoalYear[] }): ReactElement | null {
+  if (goals.length === 0) return null;
   return (
     <Section title={t`Goals and steps`}>
-      <CardGrid>
-        {(whole ? goalYears : goalYears.slice(0, FIRST.goals)).map((goalYear) => (
-          <GoalCard key={goalYear.goal?.id ?? "none"} goalYear={goalYear} whole={whole} />
-        ))}
-      </CardGrid>
-      {long && !whole && (
-        <ActionButton
-          tone="outline"
-          label={t`Show all goals and steps`}
-          onPress={() => setWhole(true)}
-        />
-      )}
+      <FirstFew items={goals} more={t`Show more goals`}>
+        {(goalYear) => <GoalCard key={goalYear.goal?.id ?? "none"} goalYear={goalYear} />}
+      </FirstFew>
     </Section>
   );
 }
 
-function GoalCard({ goalYear, whole }: { goalYear: GoalYear; whole: boolean }): ReactElement {
+function GoalCard({ goalYear }: { goalYear: GoalYear }): ReactElement {
   const met = goalYear.metOn !== undefined;
   return (
-    <Panel featured={met} style={styles.card}>
+    <Panel featured={met}>
       <Column gap="none">
-        <AppText kind="subheading" level={3}>
+        <UserText kind="subheading" level={3}>
           {goalYearTitle(goalYear)}
-        </AppText>
+        </UserText>
         <Row gap="tight">
           {met && <Icon name="check" ink="accent" size={14} />}
           <AppText kind="small" ink={met ? "accent" : "quiet"}>
@@ -57,14 +38,16 @@ function GoalCard({ goalYear, whole }: { goalYear: GoalYear; whole: boolean }): 
           </AppText>
         </Row>
       </Column>
-      {(whole ? goalYear.steps : goalYear.steps.slice(0, FIRST.steps)).map(({ item, day }) => (
-        <Row key={item.id} align="baseline" accessible>
-          <AppText fill>{item.text}</AppText>
-          <AppText kind="hint">{dayText(day)}</AppText>
-        </Row>
-      ))}
+      <FirstFew items={goalYear.steps} more={t`Show more`}>
+        {({ item, day }) => (
+          <Row key={item.id} align="baseline" accessible>
+            <UserText kind="body" fill>
+              {item.text}
+            </UserText>
+            <AppText kind="hint">{dayText(day)}</AppText>
+          </Row>
+        )}
+      </FirstFew>
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });

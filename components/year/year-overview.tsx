@@ -20,42 +20,45 @@ import { coverageSentence, headlineFigures, bestAndWeakest } from "@/lib/languag
 import { GAPS } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
 
-const LARGEST_WHEEL = 420;
+const WHEEL_SIZE = 320;
 /** The longest name that reads well on a card of half the width. */
 const SHORT_NAME = 18;
 
-/** The year at a glance: its average wheel, its totals, and its best and weakest areas. */
+/** The year's totals, and its best and weakest areas. A wide window has room for its average wheel. */
 export function YearOverview({ figures }: { figures: YearFigures }): ReactElement {
-  const today = useToday();
-  const size = Math.min(useWindowShape().columnWidth, LARGEST_WHEEL);
-  const coverage = coverageSentence(figures, today);
+  const { hasColumns } = useWindowShape();
   const rated = figures.areas.length > 0;
   return (
     <Column gap="loose">
-      {rated ? (
-        <Column gap="tight">
-          <AppText>{coverage}</AppText>
-          <LifeWheel slices={averageWheel(figures)} size={size} figures show={averageText} />
-        </Column>
-      ) : (
-        <EmptyState title={coverage} message={t`A year's wheel is the average of its assessments.`}>
-          {figures.year === yearOf(today) && (
-            <ActionButton
-              label={t`Rate my areas`}
-              onPress={() => router.push("/wheel/assess", { withAnchor: true })}
-            />
-          )}
-          {figures.year < yearOf(today) && (
-            <EarlierWheelButton
-              tab="summary"
-              day={dayToAddIn(monthNumber(`${figures.year}-12-01`), today)}
-            />
-          )}
-        </EmptyState>
-      )}
       <Totals figures={figures} />
       {rated && <BestAndWeakest figures={figures} />}
+      {rated && hasColumns && (
+        <LifeWheel slices={averageWheel(figures)} size={WHEEL_SIZE} figures show={averageText} />
+      )}
     </Column>
+  );
+}
+
+export function UnratedYear({ figures }: { figures: YearFigures }): ReactElement {
+  const today = useToday();
+  return (
+    <EmptyState
+      title={coverageSentence(figures, today)}
+      message={t`Two assessments are enough to see what a year changed.`}
+    >
+      {figures.year === yearOf(today) && (
+        <ActionButton
+          label={t`Rate my areas`}
+          onPress={() => router.push("/wheel/assess", { withAnchor: true })}
+        />
+      )}
+      {figures.year < yearOf(today) && (
+        <EarlierWheelButton
+          tab="summary"
+          day={dayToAddIn(monthNumber(`${figures.year}-12-01`), today)}
+        />
+      )}
+    </EmptyState>
   );
 }
 

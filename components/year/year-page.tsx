@@ -2,20 +2,26 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
-import { Column, SideBySide } from "@/components/kit/flow";
+import { AppText } from "@/components/kit/app-text";
+import { Column, Row, SideBySide } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
 import { ExportPdfButton } from "@/components/pdf/export-pdf-button";
-import { openingYear } from "@/lib/journal/year/by-year";
-import { yearFigures } from "@/lib/journal/year/figures";
-import { exportYearPdf } from "@/lib/state/pdf";
+import { HideWordsSwitch } from "@/components/share/hide-words-switch";
+import { yearOutline } from "@/lib/documents/pdf/year-document";
+import { coverageSentence, howFiguresAreMade } from "@/lib/language/year";
 import { useToday } from "@/lib/state/surroundings";
 
 import { AreaAverages } from "./area-averages";
-import { useYearSource } from "./use-year-source";
+import { ChapterLinks, PlayButton } from "./chapter-links";
+import { ClosingPrompts } from "./closing-prompts";
+import { HopesBeside, LastYearsAnswers } from "./last-year";
+import { MonthWheels } from "./month-wheels";
+import { TurningPoints } from "./turning-points";
+import { useYearStory } from "./use-year-story";
 import { YearChoice } from "./year-choice";
-import { YearOverview } from "./year-overview";
-import { YearStory } from "./year-story";
+import { YearGoals } from "./year-goals";
+import { UnratedYear, YearOverview } from "./year-overview";
 
 interface YearPageProps {
   /** The year in the link, as written there. */
@@ -23,27 +29,46 @@ interface YearPageProps {
   onChoose: (year: number) => void;
 }
 
+/** The turning points, and then the figures. A part with nothing to tell is left out. */
 export function YearPage({ asked, onChoose }: YearPageProps): ReactElement {
-  const source = useYearSource();
-  const year = openingYear(source, useToday(), asked);
-  const figures = yearFigures(source, year);
+  const story = useYearStory(asked);
+  const today = useToday();
+  const { year, figures, wordsHidden } = story;
+  const rated = figures.areas.length > 0;
   // With large text the bar has room for its title only.
-  const { largeText } = useWindowShape();
-  const exportButton = <ExportPdfButton onExport={() => exportYearPdf(year)} />;
+  const { largeText, hasRail } = useWindowShape();
+  const exportButton = (
+    <ExportPdfButton
+      outlineOf={() => yearOutline(story, today)}
+      note={wordsHidden ? t`Your words are hidden, so the PDF leaves them out.` : undefined}
+    />
+  );
   const overview = <YearOverview figures={figures} />;
   return (
     <Page title={t`Year in review`} wide action={!largeText && exportButton}>
       {largeText && exportButton}
-      <Column>
+      <Column gap="loose">
         <YearChoice year={year} onChoose={onChoose} />
-        {figures.areas.length > 0 ? (
+        <Row>
+          <AppText fill>{rated ? coverageSentence(figures, today) : ""}</AppText>
+          <HideWordsSwitch />
+          {rated && hasRail && <PlayButton year={year} />}
+        </Row>
+        {rated ? !hasRail && <PlayButton year={year} /> : <UnratedYear figures={figures} />}
+        <TurningPoints story={story} />
+      </Column>
+      <AfterFirstFrame key={year}>
+        {rated ? (
           <SideBySide first={overview} second={<AreaAverages figures={figures} />} />
         ) : (
           overview
         )}
-      </Column>
-      <AfterFirstFrame key={year}>
-        <YearStory figures={figures} />
+        {rated ? <MonthWheels figures={figures} /> : <YearGoals goals={story.goals} />}
+        <HopesBeside story={story} />
+        <ChapterLinks story={story} />
+        <LastYearsAnswers story={story} />
+        {story.begun && !wordsHidden && <ClosingPrompts year={year} />}
+        {rated && <AppText kind="hint">{howFiguresAreMade()}</AppText>}
       </AfterFirstFrame>
     </Page>
   );

@@ -1,58 +1,160 @@
 import { plural, t } from "@lingui/core/macro";
 
 import { dayOf } from "@/lib/journal/dates";
-import type { Reflection } from "@/lib/journal/schema";
-import { hasText } from "@/lib/journal/schema/fields";
+import { CLOSEST } from "@/lib/journal/values/lived";
+import type { Slice } from "@/lib/journal/wheel/slices";
+import type { PageId } from "@/lib/journal/year/chapters";
+import type { NamedFeeling } from "@/lib/journal/year/feelings";
+import type { YearFigures } from "@/lib/journal/year/figures";
 import type { GoalYear } from "@/lib/journal/year/goals";
-import type { Move } from "@/lib/journal/year/moves";
-import type { ValueChange } from "@/lib/journal/year/value-changes";
+import type { ToldMonth } from "@/lib/journal/year/month-words";
+import type { FocusYear } from "@/lib/journal/year/story";
+import type { ValueYear } from "@/lib/journal/year/value-years";
 
-import { scoreText } from "./figures";
+import { monthName } from "./dates";
+import { averageText, scoreText } from "./figures";
+import { areaName, asHeading, isolated, nameList } from "./names";
+import { bodySpotName } from "./reflection";
 import { dayText } from "./year";
 
-// What the screen and the PDF say of what moved in a year: its areas, goals and values.
+// What the chapters and the PDF say of a year. Each sentence follows from its figures.
 
-export function moveTitle({ change }: Move, moves: readonly Move[]): string {
-  const shared = moves.filter((move) => move.change === change).length > 1;
-  if (change > 0) return shared ? t`Joint largest rise` : t`Largest rise`;
-  return shared ? t`Joint largest dip` : t`Largest dip`;
+export function chapterTitle(page: PageId, year: number): string {
+  switch (page) {
+    case "wheel":
+      return t`${year} in review`;
+    case "months":
+      return t`Month by month`;
+    case "wayBack":
+    case "rise":
+    case "dip":
+      return t`Turning points`;
+    case "intentions":
+      return t`What you set out to do`;
+    case "values":
+      return t`Your values`;
+    case "feelings":
+      return t`How it felt`;
+    case "closing":
+      return t`Closing ${year}`;
+  }
 }
 
-export function moveSentence({ first, last, methodsDiffer }: Move): string {
-  const [firstScore, firstDate] = [scoreText(first.score), dayText(first.day)];
-  const [lastScore, lastDate] = [scoreText(last.score), dayText(last.day)];
-  const move = t`From ${firstScore} (${firstDate}) to ${lastScore} (${lastDate}).`;
-  if (!methodsDiffer) return move;
-  return [move, t`One was rated with sliders and the other by questions.`].join(" ");
+/** The key to a wheel that has the first month's scores laid over it. */
+export function firstMonthKey(first: number): string {
+  const month = monthName(first);
+  return t({ message: `Dashed: ${month}`, comment: "The key to a wheel's dashed arcs" });
 }
 
-/** Says so when there is no rise, or no dip, to name. */
-export function missingMoveSentence(moves: readonly Move[]): string | undefined {
-  const rose = moves.some(({ change }) => change > 0);
-  const dipped = moves.some(({ change }) => change < 0);
-  if (rose) return dipped ? undefined : t`No area's last score is lower than its first.`;
-  return dipped
-    ? t`No area's last score is higher than its first.`
-    : t`No area's last score is different from its first.`;
+export function hopesKey(): string {
+  return t`Dashed: what you hoped for. Filled: your last scores.`;
 }
 
-/** The parts of a reflection that have words in them, each labelled with its day. */
-export function reflectionParts(reflection: Reflection): { label: string; text: string }[] {
-  const date = dayText(dayOf(reflection));
+/** "Hoped for 8 · Last score: 6". */
+export function hopeBesideText({ earlier, score }: Slice): string {
+  const last = scoreText(score);
+  const came = score === undefined ? t`Not rated` : t`Last score: ${last}`;
+  return `${hopedText(earlier)} · ${came}`;
+}
+
+function hopedText(hoped?: number): string {
+  const score = scoreText(hoped);
+  return t`Hoped for ${score}`;
+}
+
+/** For a year whose areas changed. */
+export function partYearSentence({ areas, assessments }: YearFigures): string | undefined {
+  const names = areas
+    .filter(({ scores }) => scores.length < assessments.length)
+    .map(({ area }) => isolated(areaName(area)));
+  const list = nameList(names);
+  return list ? t`Rated for part of the year: ${list}.` : undefined;
+}
+
+export function dotted(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** "March", or where its words are not its line, "March · Health · Going well". */
+export function monthLabel({ month, words }: ToldMonth): string {
+  const sources = {
+    line: undefined,
+    goingWell: t`Going well`,
+    toChange: t`Want to change`,
+    focus: t`Focus`,
+    note: t`Note`,
+  };
+  const area = words?.area && isolated(areaName(words.area));
+  return dotted(asHeading(monthName(month)), area, words && sources[words.source]);
+}
+
+export function wordlessMonthText(month: ToldMonth): string {
+  const average = averageText(month.average);
+  return month.average === undefined ? t`Not rated` : t`Average ${average}`;
+}
+
+export function focusLabel({ day, area }: FocusYear): string {
+  return dotted(dayText(day), isolated(areaName(area)));
+}
+
+export function focusStepText(focus: FocusYear): string | undefined {
+  if (!focus.step) return undefined;
+  const step = isolated(focus.step.text);
+  return focus.step.done ? t`Step done: ${step}` : t`Step: ${step}`;
+}
+
+/** "Was 4 · Hoped for 6 · Next score: 5". */
+export function focusScores(focus: FocusYear): string {
+  const [score, next] = [scoreText(focus.score), scoreText(focus.nextScore)];
+  return dotted(
+    focus.score !== undefined && t`Was ${score}`,
+    focus.hopedScore !== undefined && hopedText(focus.hopedScore),
+    focus.nextScore !== undefined && t`Next score: ${next}`,
+  );
+}
+
+/** "Taken up on 3 Mar · Let go on 9 Oct · Reworded". */
+export function valueChangeText({ turns, earlierMeaning }: ValueYear): string {
+  const changes = turns.map(({ turn, day }) => {
+    const date = dayText(day);
+    return turn === "takenUp" ? t`Taken up on ${date}` : t`Let go on ${date}`;
+  });
+  const reworded = t({ message: "Reworded", comment: "A value whose meaning was written anew" });
+  return dotted(...changes, earlierMeaning && reworded);
+}
+
+export function livedText(closeness: number): string {
+  const average = averageText(closeness);
+  return t`How closely you lived it: ${average} of ${CLOSEST} on average`;
+}
+
+export function valueMeanings(told: ValueYear): { label: string; text: string }[] {
+  const { earlierMeaning, meaning } = told;
+  if (!meaning) return [];
+  if (!earlierMeaning) return [{ label: t`In your words`, text: meaning }];
   return [
-    { label: `${date} · ${t`Going well`}`, text: reflection.goingWell },
-    { label: `${date} · ${t`Want to change`}`, text: reflection.toChange },
-  ].filter(({ text }) => hasText(text));
+    { label: t`Earlier`, text: earlierMeaning },
+    { label: t`Later`, text: meaning },
+  ];
 }
 
-/** "Taken up on 3 Mar · Let go on 9 Oct". */
-export function valueChangeText({ turns }: ValueChange): string {
-  return turns
-    .map(({ turn, day }) => {
-      const date = dayText(day);
-      return turn === "takenUp" ? t`Taken up on ${date}` : t`Let go on ${date}`;
-    })
-    .join(" · ");
+export function momentLabel(moment: ValueYear["moments"][number]): string {
+  return dotted(t`A moment`, dayText(dayOf(moment)));
+}
+
+export function timesNamedText({ count }: NamedFeeling): string {
+  return plural(count, { 1: "Named once", one: "Named # time", other: "Named # times" });
+}
+
+const MOST_AREAS = 3;
+
+/** "Chest 4 · Throat 1", and the areas in which it was named most. */
+export function feelingPlaces({ spots, areas }: NamedFeeling): string[] {
+  const inBody = spots.map(({ spot, count }) => `${isolated(bodySpotName(spot))}\u00a0${count}`);
+  const rest = areas.length - MOST_AREAS;
+  const names = areas.slice(0, MOST_AREAS).map((area) => isolated(areaName(area)));
+  if (rest > 0) names.push(plural(rest, { one: "# other", other: "# others" }));
+  return [dotted(...inBody), nameList(names)].filter(Boolean);
 }
 
 export function goalYearTitle({ goal }: GoalYear): string {
@@ -62,10 +164,8 @@ export function goalYearTitle({ goal }: GoalYear): string {
 /** What one year did for a goal: "Met on 3 Mar · 4 steps done". */
 export function yearProgressText(steps: number, metOn?: string): string {
   const date = metOn && dayText(metOn);
-  return [
+  return dotted(
     date && t({ message: `Met on ${date}`, comment: "A goal that was reached" }),
     steps > 0 && plural(steps, { one: "# step done", other: "# steps done" }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }

@@ -5,7 +5,7 @@ import type { LifeArea } from "@/lib/journal/schema";
 import type { AreaYear, MonthFigures, YearFigures } from "@/lib/journal/year/figures";
 
 import { dateText, monthName } from "./dates";
-import { averageText } from "./figures";
+import { averageText, type FigureText, scoreText } from "./figures";
 import { areaName, asHeading, isolated } from "./names";
 
 // What the screen and the PDF say of a year's figures. Each sentence claims only what they show.
@@ -91,13 +91,6 @@ export function bestAndWeakest(figures: YearFigures): Finding[] {
   return [{ label: t`No best or weakest`, text, spoken: text, caveats: [] }];
 }
 
-/** Names what the areas' changes are measured against, if any has one. */
-export function baselineText({ year, areas }: YearFigures, today: string): string | undefined {
-  if (areas.every(({ change }) => change === undefined)) return undefined;
-  const lastYear = year - 1;
-  return year === yearOf(today) ? t`so far, against ${lastYear}` : t`against ${lastYear}`;
-}
-
 /** Said only of an area that missed some of the year's assessments. */
 export function timesRatedText(
   { scores }: AreaYear,
@@ -133,4 +126,9 @@ export function monthSentence(figures: MonthFigures, ahead = false): string {
     one: `${month}: # assessment, average ${average}`,
     other: `${month}: # assessments, average ${average}`,
   });
+}
+
+/** A month's wheel holds scores, or with several assessments, averages. */
+export function monthFigureText({ assessments }: MonthFigures): FigureText {
+  return assessments.length > 1 ? averageText : scoreText;
 }

@@ -33,6 +33,7 @@ export const FORMS: Form[] = [
   { name: "a note", route: "/summary/note/[id]" },
   { name: "a review", route: "/summary", through: ["Save review"] },
   { name: "a year's closing form", route: "/summary/year?year=2026" },
+  { name: "the closing chapter", route: "/summary/chapters?year=2026&page=closing" },
   { name: "a recovery key", route: "/more/safe", through: [/^Recovery key/, "Next"] },
   { name: "an area's name", route: "/more/areas", through: [/^Spirit/] },
 ];

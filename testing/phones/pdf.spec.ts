@@ -4,10 +4,12 @@ import { expect, test } from "@/testing/phone-host/test";
 
 const journal = withPro(threeYears());
 
-test("a double tap shares the year once, under its own name and with one set of margins", async ({
+test("a double tap shares the chosen sections once, under its own name and with one set of margins", async ({
   phone,
 }) => {
   await phone.open({ journal, path: "/summary/year?year=2025" });
+  await phone.press("Export PDF");
+  await phone.role("checkbox", "How it felt").tap();
   await phone.button("Export PDF").doubleTap();
 
   expect(phone.files.shared).toMatchObject([
@@ -15,6 +17,9 @@ test("a double tap shares the year once, under its own name and with one set of 
   ]);
   const { html, margins, textZoom } = JSON.parse(phone.files.shared[0].bytes.toString());
   expect(html).toContain("10 assessments in 9 months.");
+  expect(html).toContain("Turning points");
+  expect(html).not.toContain("How it felt");
+  expect(phone.text("What to include")).not.toBeShown();
   const cssMargin = Number(/@page { margin: (\d+)pt/.exec(html)[1]);
   expect([margins?.top, cssMargin]).toEqual(phone.os === "ios" ? [44, 0] : [undefined, 44]);
   expect(textZoom).toBe(phone.os === "ios" ? undefined : 100);
@@ -25,6 +30,7 @@ test("a print that fails without rejecting is reported, and the next one works",
   phone,
 }) => {
   await phone.open({ journal, path: "/summary" });
+  await phone.press("Export PDF");
   printerOf(phone).rendersNothing = true;
   await phone.press("Export PDF");
   expect(phone.text(/^Couldn't export the PDF/)).toBeShown();

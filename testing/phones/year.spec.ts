@@ -14,9 +14,11 @@ test("the year opens from Summary, tells its story, and another can be chosen", 
   });
   await phone.press("Year in review");
   expect(phone.text("14 assessments in 12 months.")).toBeShown();
-  expect(phone.label(/^Largest dip: Family & Friends, down 6/)).toBeShown();
-  expect(phone.label(/^Joint largest rise: /).count()).toBe(2);
+  expect(phone.label(/^The way back: /).names()).toEqual(["?"]);
+  expect(phone.label(/^Largest (rise|dip): /).names()).toEqual(["?"]);
+  await phone.press("What you set out to do");
   expect(phone.text("Met on 20 Jul · 6 steps done")).toBeShown();
+  await phone.back();
 
   await phone.role("radio", "2025").tap();
   expect(phone.label("Weakest area: Relationships, Environment")).toBeShown();

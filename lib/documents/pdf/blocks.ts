@@ -24,8 +24,17 @@ export function section(title: string, entries: readonly Markup[]): Markup {
   return markup`${entries.map((content, at) => entry(content, at === 0 ? heading : undefined))}`;
 }
 
-export function hint(text: Content): Markup {
-  return markup`<p class="hint">${text}</p>`;
+/** Entries two abreast. A page may end between any two rows. */
+export function inPairs(entries: readonly Markup[]): Markup[] {
+  return entries.flatMap((first, at) =>
+    at % 2 === 0
+      ? markup`<div class="pair"><div>${first}</div><div>${entries[at + 1]}</div></div>`
+      : [],
+  );
+}
+
+export function hint(text: Content): Content {
+  return text && markup`<p class="hint">${text}</p>`;
 }
 
 /** Which app made the document, and when. */

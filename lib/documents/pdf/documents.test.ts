@@ -2,14 +2,17 @@ import fc from "fast-check";
 
 import type { Journal } from "@/lib/journal/schema";
 import { closeYear } from "@/lib/journal/year/close-year";
+import { yearStory } from "@/lib/journal/year/story";
 import { currentRegion, setRegion } from "@/lib/language/region";
 import { edited, NEW_JOURNAL, threeYears, withPro } from "@/testing/journals";
+import { sampleJournal } from "@/testing/sample";
 
 import { section } from "./blocks";
 import { markup } from "./markup";
+import { documentFrom } from "./outline";
 import { pageHtml } from "./page";
-import { summaryDocument } from "./summary-document";
-import { yearDocument } from "./year-document";
+import { summaryOutline } from "./summary-document";
+import { yearOutline } from "./year-document";
 
 const TODAY = "2027-01-06";
 const sample = threeYears();
@@ -21,6 +24,13 @@ const JOURNAL = edited(
   closeYear,
   { year: 2026, keep: "Sunday walks", letGo: "", focus: "Sleep" },
 );
+
+const WRITTEN_LIFE = sampleJournal(TODAY);
+
+const summaryDocument = (journal: Journal, today: string) =>
+  documentFrom(summaryOutline(journal, today));
+const yearDocument = (journal: Journal, year: number, today: string, wordsHidden = false) =>
+  documentFrom(yearOutline(yearStory(journal, year, today, wordsHidden), today));
 
 const headings = (html: string) => [...html.matchAll(/<h2>(.*?)<\/h2>/g)].map(([, text]) => text);
 const textOf = (html: string) =>
@@ -53,19 +63,22 @@ test("the year has its figures and its story", () => {
   expect(name).toBe("wheel-life-2026-in-review");
   expect(headings(body.html)).toEqual([
     "Month by month",
-    "What moved most",
+    "Turning points",
     "Goals and steps",
-    "Values taken up and let go",
-    "Closing 2026, you wrote",
+    "Your values",
+    "How it felt",
+    "Closing 2026",
+    "The year in figures",
   ]);
   const text = textOf(body.html);
   expect(text).toContain("14 assessments in 12 months.");
-  expect(text).toContain("against 2025 Health 4.4 −0.5 Career 8.5 −0.8");
+  expect(text).toContain("2025 2026 Health 4.9 4.4 Career 9.3 8.5");
   expect(text).toContain(
     "Average 5.6 Steps done 17 Goals met 2 Best area Personal Growth Weakest area Environment",
   );
   expect(headings(yearDocument(JOURNAL, 2027, TODAY).body.html)).toEqual([
-    "Closing 2026, you wrote",
+    "Closing 2027",
+    "The year in figures",
   ]);
 });
 
@@ -79,7 +92,24 @@ test("a printed wheel has the areas that were rated, active or not, each with it
   const { html } = summaryDocument({ ...JOURNAL, assessments }, TODAY).body;
   expect(figures(html)).toEqual(["0", "7.5"]);
   expect(textOf(html)).toContain("out of 10 Health 0 Making things 7.5 My values");
-  expect(figures(yearDocument(JOURNAL, 2026, TODAY).body.html).slice(0, 2)).toEqual(["4.4", "8.5"]);
+  const ofYear = figures(yearDocument(JOURNAL, 2026, TODAY).body.html);
+  expect(ofYear.slice(0, 10).join(" ")).toBe("3 10 8 5 3 10 9 3 7 –");
+  expect(ofYear.slice(-10, -8)).toEqual(["4.4", "8.5"]);
+});
+
+test("a section that is left out takes its words with it, and nothing else", () => {
+  const outlines = [
+    summaryOutline(WRITTEN_LIFE, TODAY),
+    yearOutline(yearStory(WRITTEN_LIFE, 2026, TODAY), TODAY),
+  ];
+  expect(outlines.map(({ sections }) => sections.length)).toEqual([5, 9]);
+  for (const outline of outlines) {
+    const whole = documentFrom(outline).body.html;
+    for (const { title, write } of outline.sections) {
+      const [before, after] = whole.split(write().html);
+      expect(documentFrom(outline, [title]).body.html).toBe(before + after);
+    }
+  }
 });
 
 test("closing an old year does not make it the summary's latest review", () => {
@@ -103,8 +133,7 @@ test("an empty journal gets no empty headings", () => {
     summaryDocument(NEW_JOURNAL, TODAY),
     yearDocument(NEW_JOURNAL, 2026, TODAY),
   ];
-  expect(headings(summary.body.html + year.body.html)).toEqual([]);
-  expect(summary.body.html).toContain("No assessments, values, goals or reviews yet.");
+  expect(headings(summary.body.html + year.body.html)).toEqual(["The year in figures"]);
   expect(year.body.html).toContain("No assessments in 2026.");
 });
 
@@ -118,16 +147,30 @@ test("a short entry stays on one page with its heading, and a long one may run o
 });
 
 const WRITTEN =
-  /^(name|word|title|text|meaning|inDailyLife|goingWell|toChange|comment|keep|letGo|focus)$/;
+  /^(word|title|text|meaning|inDailyLife|goingWell|toChange|feeling|line|want|comment|keep|letGo|focus)$/;
+
+function saying(words: string, names = false): Journal {
+  const isWritten = (key: string) => WRITTEN.test(key) || (names && key === "name");
+  const journal = edited(WRITTEN_LIFE, closeYear, { year: 2026, keep: "x", letGo: "", focus: "" });
+  return JSON.parse(
+    JSON.stringify(journal, (key, value) =>
+      typeof value === "string" && isWritten(key) ? words : value,
+    ),
+  );
+}
 
 function pagesSaying(words: string): string[] {
-  const journal: Journal = JSON.parse(
-    JSON.stringify(JOURNAL, (key, value) => (WRITTEN.test(key) ? words : value)),
-  );
+  const journal = saying(words, true);
   return [summaryDocument(journal, TODAY), yearDocument(journal, 2026, TODAY)].map((each) =>
     pageHtml(each),
   );
 }
+
+test("with words hidden, the year prints nothing that the user wrote", () => {
+  const { html } = yearDocument(saying("private"), 2026, TODAY, true).body;
+  expect(html).not.toContain("private");
+  expect(html).toContain("Relationships went down to 4, and came back to 9.");
+});
 
 test("whatever the user wrote stays text, and adds no tag or attribute", () => {
   const tags = (html: string) => html.replace(/ class="entry[^"]*"/g, "").match(/<[^>]*>/g);

@@ -12,10 +12,13 @@ export interface PdfDocument {
 /** In points. */
 export const PAGE_MARGIN = 44;
 
+/** In CSS pixels: about half of a page. */
+export const CHART_WIDTH = 320;
+
 /** Paper is white whatever the app's theme is. */
 export const PAPER_LOOK = lookFor("dawn", "light");
 
-const { strong, soft, quiet, accent, gain, dip, hairline } = PAPER_LOOK;
+const { strong, soft, quiet, accent, hairline } = PAPER_LOOK;
 
 // System fonts, since they cover every script and the app's own may miss the print.
 const STYLES = markup`
@@ -24,6 +27,7 @@ body { font: 10.5pt/1.45 system-ui, sans-serif; color: ${strong}; overflow-wrap:
 h1 { font-size: 24pt; line-height: 1.2; color: ${accent} }
 h2 { margin: 20pt 0 8pt; padding-bottom: 3pt; border-bottom: 0.75pt solid ${hairline}; font-size: 14pt }
 h3 { font-size: 11.5pt }
+h3.large { font-size: 15pt; line-height: 1.3; color: ${accent} }
 h2, h3, .passage .hint { break-after: avoid }
 h3, .words { unicode-bidi: plaintext; text-align: start }
 table { width: 100%; border-collapse: collapse }
@@ -35,19 +39,30 @@ svg { vertical-align: middle }
 .lead { color: ${soft} }
 .hint { font-size: 8.5pt; color: ${quiet} }
 .words { white-space: pre-wrap }
-.passage { margin-top: 4pt }
+.passage { margin-top: 6pt }
+.hint + .passage { margin-top: 0 }
+.passage .words { font: 11.5pt/1.4 Georgia, serif }
+.hint b { margin-right: 4pt; color: ${strong} }
 .figure { font-family: ui-monospace, Menlo, monospace; white-space: nowrap }
 td.figure, td.mark { width: 1%; text-align: right; white-space: nowrap }
 .steps td { padding-top: 1pt; padding-bottom: 1pt; vertical-align: baseline }
 .areas tr { border-bottom: 0.5pt solid ${hairline} }
-.gain { color: ${gain} }
-.dip { color: ${dip} }
 .beside { display: flex; align-items: center; margin-top: 8pt }
 .beside > div:last-child { flex: 1; min-width: 0; margin-left: 14pt }
 .facts { display: flex; margin-top: 10pt }
 .facts > div { flex: 1; min-width: 0; padding-right: 8pt }
 .facts .figure { font-size: 16pt }
-.month { display: inline-block; width: 16.6%; margin-bottom: 8pt; text-align: center }
+.cover { display: flex; flex-direction: column; align-items: center; text-align: center }
+.cover h1 { font-size: 34pt; letter-spacing: -0.5pt }
+.pair { display: flex; justify-content: space-between }
+.pair > div { width: 48% }
+.pictured { display: flex; align-items: center }
+.pictured.top { align-items: flex-start; margin-bottom: 20pt }
+.pictured > :first-child { flex: none }
+.pictured > :last-child { flex: 1; min-width: 0; margin-left: 12pt }
+.turn { padding-top: 8pt }
+.chart { width: ${CHART_WIDTH}px }
+.barred { padding-left: 8pt; border-left: 2pt solid }
 .wheel { position: relative; flex: none }
 .wheel .figure { position: absolute; top: 0; left: 0 }
 .wheel span { position: absolute; overflow: hidden; font-size: 10px; line-height: 16px; text-align: center; text-overflow: ellipsis; white-space: nowrap; color: ${soft} }

@@ -9,26 +9,21 @@ import { latestReview } from "@/lib/journal/reviews/reviews";
 import type { Goal, Journal } from "@/lib/journal/schema";
 import { type RankedValue, chosenInOrder } from "@/lib/journal/values/lookups";
 import { dateText } from "@/lib/language/dates";
-import { scoreText } from "@/lib/language/figures";
 import { progressText } from "@/lib/language/goals";
 import { closingCaveat, labelledAnswers, reviewCounts, reviewTitle } from "@/lib/language/reviews";
 import { valueWord } from "@/lib/language/value-words";
 
-import { hint, imprint, passage, section, stepTable } from "./blocks";
+import { hint, imprint, passage, stepTable } from "./blocks";
 import { type Markup, markup } from "./markup";
-import type { PdfDocument } from "./page";
-import { nameWithDot, wheelWithRows } from "./pictures";
+import { type PdfOutline, type PdfSection, sectionOf } from "./outline";
+import { nameWithDot, scoreRows, wheelWithRows } from "./pictures";
 
 function latestWheel(journal: Journal, today: string): Markup[] {
   const assessment = latestAssessment(journal, today);
   if (!assessment) return [];
   const slices = wheelAsRated(areasInOrder(journal.lifeAreas), assessment);
-  const rows = slices.map(
-    (slice) =>
-      markup`<tr><th>${nameWithDot(slice)}</th><td class="figure">${scoreText(slice.score)}</td></tr>`,
-  );
   const date = dateText(dayOf(assessment));
-  return [wheelWithRows(slices, rows, hint(t`Rated on ${date}, out of 10`))];
+  return [wheelWithRows(slices, scoreRows(slices), hint(t`Rated on ${date}, out of 10`))];
 }
 
 function valueEntry({ value, meaning, inDailyLife }: RankedValue): Markup {
@@ -74,22 +69,24 @@ function latestReviewEntry({ reviews }: Journal, today: string): Markup[] {
 }
 
 /** The latest wheel, chosen values with their meanings, goals with their steps, the latest review. */
-export function summaryDocument(journal: Journal, today: string): PdfDocument {
-  const goals = (status: Goal["status"]): Markup[] =>
-    journal.goals.filter((goal) => goal.status === status).map((goal) => goalEntry(goal, journal));
-  const sections = [
-    section(t`My wheel`, latestWheel(journal, today)),
-    section(t`My values`, chosenInOrder(journal).map(valueEntry)),
-    section(t`Active goals`, goals("active")),
-    section(t`Latest review`, latestReviewEntry(journal, today)),
-    // Last and newest first, since this is the one part that grows over the years.
-    section(t`Completed goals`, goals("done").reverse()),
-  ];
-  const empty = sections.every(({ html }) => html === "");
+export function summaryOutline(journal: Journal, today: string): PdfOutline {
+  const goalSection = (title: string, goals: readonly Goal[]): PdfSection[] =>
+    sectionOf(title, goals.length, () => goals.map((goal) => goalEntry(goal, journal)));
+  const withStatus = (status: Goal["status"]): Goal[] =>
+    journal.goals.filter((goal) => goal.status === status);
+  const values = chosenInOrder(journal);
   return {
     name: `wheel-life-summary-${today}`,
-    body: markup`<h1>${t`Summary`}</h1><p class="lead">${imprint(today)}</p>${
-      empty ? markup`<p>${t`No assessments, values, goals or reviews yet.`}</p>` : sections
-    }`,
+    opening: markup`<h1>${t`Summary`}</h1><p class="lead">${imprint(today)}</p>`,
+    sections: [
+      ...sectionOf(t`My wheel`, journal.assessments.length, () => latestWheel(journal, today)),
+      ...sectionOf(t`My values`, values.length, () => values.map(valueEntry)),
+      ...goalSection(t`Active goals`, withStatus("active")),
+      ...sectionOf(t`Latest review`, journal.reviews.length, () =>
+        latestReviewEntry(journal, today),
+      ),
+      // Last and newest first, since this is the one part that grows over the years.
+      ...goalSection(t`Completed goals`, withStatus("done").reverse()),
+    ],
   };
 }

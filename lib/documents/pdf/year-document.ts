@@ -1,66 +1,68 @@
 import { t } from "@lingui/core/macro";
-import { clsx } from "clsx";
 
-import type { Journal } from "@/lib/journal/schema";
-import { yearSourceOn } from "@/lib/journal/year/by-year";
-import { closingReview } from "@/lib/journal/year/close-year";
+import type { Review } from "@/lib/journal/schema";
+import type { PageId } from "@/lib/journal/year/chapters";
+import { averageWheel, type YearFigures } from "@/lib/journal/year/figures";
+import { monthsToTell } from "@/lib/journal/year/month-words";
+import type { YearStory } from "@/lib/journal/year/story";
+import { wheelFrames } from "@/lib/journal/year/wheels";
+import { monthName } from "@/lib/language/dates";
+import { averageText, figureOrDash } from "@/lib/language/figures";
+import { asHeading } from "@/lib/language/names";
+import { answersHeading, hopesHeading, labelledAnswers } from "@/lib/language/reviews";
+import { steadySentence } from "@/lib/language/turning-points";
 import {
-  averageWheel,
-  monthFigures,
-  type YearFigures,
-  yearFigures,
-} from "@/lib/journal/year/figures";
-import { type GoalYear, goalsThatMovedIn } from "@/lib/journal/year/goals";
-import { largestMoves, wordsAbout } from "@/lib/journal/year/moves";
-import { type ValueChange, valueChangesIn } from "@/lib/journal/year/value-changes";
-import { shortMonthName } from "@/lib/language/dates";
-import { averageText, changeText, type FigureText } from "@/lib/language/figures";
-import { answersHeading, labelledAnswers } from "@/lib/language/reviews";
-import { valueWord } from "@/lib/language/value-words";
-import {
-  baselineText,
   bestAndWeakest,
   coverageSentence,
-  dayText,
   headlineFigures,
   howFiguresAreMade,
+  monthFigureText,
   timesRatedText,
 } from "@/lib/language/year";
-import {
-  goalYearTitle,
-  missingMoveSentence,
-  moveSentence,
-  moveTitle,
-  reflectionParts,
-  valueChangeText,
-  yearProgressText,
-} from "@/lib/language/year-story";
+import { chapterTitle, dotted, firstMonthKey, partYearSentence } from "@/lib/language/year-story";
 
-import { hint, imprint, passage, section, stepTable } from "./blocks";
+import { hint, imprint, inPairs, passage } from "./blocks";
+import { trendLine } from "./charts";
 import { type Markup, markup } from "./markup";
-import type { PdfDocument } from "./page";
-import { nameWithDot, trendLine, wheelShapes, wheelWithRows } from "./pictures";
+import { type PdfOutline, type PdfSection, sectionOf } from "./outline";
+import { namedWheel, nameWithDot, scoreRows, wheelWithRows } from "./pictures";
+import {
+  feelingEntry,
+  focusEntry,
+  goalEntry,
+  hopesEntry,
+  monthEntry,
+  turnEntries,
+  valueEntry,
+} from "./year-entries";
 
-function signed(change: number, show?: FigureText): Markup {
-  return markup`<span class="${clsx("figure", change > 0 ? "gain" : "dip")}">${changeText(change, show)}</span>`;
+const COVER_WHEEL = 380;
+
+/** The last month's wheel, with the first month's laid over it. */
+function cover(figures: YearFigures): Markup {
+  const frames = wheelFrames(figures);
+  const [first, last] = [frames[0], frames.at(-1)];
+  if (!first || !last) return markup``;
+  const key = dotted(
+    asHeading(monthName(last.month)),
+    first !== last && firstMonthKey(first.month),
+  );
+  return markup`<div class="cover whole">${namedWheel(last.slices, COVER_WHEEL, monthFigureText(last))}${hint(dotted(key, partYearSentence(figures)))}</div>`;
 }
 
-function areaAverages(figures: YearFigures, today: string): Markup {
-  const rows = figures.areas.map((row) => {
-    const timesRated = timesRatedText(row, figures);
-    const cells = [
-      figures.months > 1 && trendLine(row.monthly, row.area.color),
-      averageText(row.average),
-      row.change !== undefined && signed(row.change, averageText),
-    ].map((cell) => markup`<td class="figure">${cell}</td>`);
-    return markup`<tr><th>${nameWithDot(row.area)}${timesRated && hint(timesRated)}</th>${cells}</tr>`;
+function areaAverages(figures: YearFigures): Markup {
+  const { year, areas } = figures;
+  const compared = areas.some(({ before }) => before !== undefined);
+  const rows = areas.map((row) => {
+    const trend = figures.months > 1 && trendLine(row.monthly, row.area.color);
+    const before = compared && figureOrDash(row.before, averageText);
+    return markup`<tr><th>${nameWithDot(row.area)}${hint(timesRatedText(row, figures))}</th><td class="figure">${trend}</td><td class="figure hint">${before}</td><td class="figure">${averageText(row.average)}</td></tr>`;
   });
-  const baseline = baselineText(figures, today);
-  const caption = hint([t`Each area's average`, baseline && ` · ${baseline}`]);
-  return wheelWithRows(averageWheel(figures), rows, caption, averageText);
+  const years = markup`<tr class="hint"><th colspan="2">${t`Each area's average`}</th><td class="mark">${compared && year - 1}</td><td class="mark">${year}</td></tr>`;
+  return wheelWithRows(averageWheel(figures), [years, ...rows], undefined, averageText);
 }
 
-function facts(figures: YearFigures): Markup {
+function figuresEntry(figures: YearFigures): Markup {
   const totals = headlineFigures(figures).map(
     ({ label, value }) => markup`<div>${hint(label)}<p class="figure">${value}</p></div>`,
   );
@@ -68,64 +70,49 @@ function facts(figures: YearFigures): Markup {
     ({ label, text, caveats }) =>
       markup`<div>${hint(label)}<h3>${text}</h3>${caveats.map(hint)}</div>`,
   );
-  return markup`<div class="facts whole">${totals}</div><div class="facts whole">${ends}</div>`;
+  const averages = figures.areas.length > 0 && [areaAverages(figures), hint(howFiguresAreMade())];
+  return markup`<div class="whole"><div class="facts">${totals}</div><div class="facts">${ends}</div>${averages}</div>`;
 }
 
-function monthWheels(figures: YearFigures): Markup {
-  return markup`${monthFigures(figures).map(({ month, slices, average }) => {
-    const rated = average !== undefined;
-    const caption = hint([shortMonthName(month), rated && `: ${averageText(average)}`]);
-    return markup`<div class="month">${wheelShapes(slices, 76)}${caption}</div>`;
-  })}`;
+function answersEntry(year: number, review?: Review): Markup[] {
+  const answers = labelledAnswers(review).map(passage);
+  return answers.length > 0 ? [markup`<h3>${answersHeading(year)}</h3>${answers}`] : [];
 }
 
-function moveEntries(journal: Journal, figures: YearFigures): Markup[] {
-  const moves = largestMoves(figures, journal.questionAnswers);
-  const entries = moves.map((move) => {
-    const words = wordsAbout(journal.reflections, move.area.id, figures.year).flatMap(
-      reflectionParts,
-    );
-    return markup`${hint(moveTitle(move, moves))}<h3>${nameWithDot(move.area)} ${signed(move.change)}</h3><p class="lead">${moveSentence(move)}</p>${words.map(passage)}`;
-  });
-  const missing = missingMoveSentence(moves);
-  return missing ? [...entries, markup`<p class="lead">${missing}</p>`] : entries;
-}
-
-function goalEntry(goalYear: GoalYear): Markup {
-  const steps = goalYear.steps.map(({ item, day }) => ({
-    text: item.text,
-    done: true,
-    day: dayText(day),
-  }));
-  return markup`<h3>${goalYearTitle(goalYear)}</h3>${hint(yearProgressText(steps.length, goalYear.metOn))}${stepTable(steps)}`;
-}
-
-function valueEntry(change: ValueChange): Markup {
-  return markup`<h3>${valueWord(change.value)}</h3>${hint(valueChangeText(change))}${passage({ text: change.meaning })}`;
-}
-
-function closingEntries(journal: Journal, year: number): Markup[] {
-  const answers = labelledAnswers(closingReview(journal.reviews, year));
-  return answers.map((answer) => markup`${passage(answer)}`);
-}
-
-/** The year in review, with the same figures and sentences as its screen. */
-export function yearDocument(journal: Journal, year: number, today: string): PdfDocument {
-  const figures = yearFigures(yearSourceOn(journal, today), year);
-  const rated = figures.areas.length > 0;
-  const parts = [
-    markup`<h1>${t`${year} in review`}</h1><p class="lead">${coverageSentence(figures, today)}</p>`,
-    rated && areaAverages(figures, today),
-    facts(figures),
-    rated && section(t`Month by month`, [monthWheels(figures)]),
-    rated &&
-      figures.assessments.length > 1 &&
-      section(t`What moved most`, moveEntries(journal, figures)),
-    section(t`Goals and steps`, goalsThatMovedIn(journal, year).map(goalEntry)),
-    section(t`Values taken up and let go`, valueChangesIn(journal, year).map(valueEntry)),
-    section(answersHeading(year - 1), closingEntries(journal, year - 1)),
-    section(answersHeading(year), closingEntries(journal, year)),
-    markup`<footer class="whole">${rated && hint(howFiguresAreMade())}${hint(imprint(today))}</footer>`,
+function closingEntries({ year, lastReview, hopes, review, nextHopes }: YearStory): Markup[] {
+  const next = markup`<h3>${hopesHeading(year + 1)}</h3>`;
+  return [
+    ...answersEntry(year - 1, lastReview),
+    ...(hopes.length > 0 ? [hopesEntry(hopesHeading(year), hopes)] : []),
+    ...answersEntry(year, review),
+    ...(nextHopes.length > 0 ? [wheelWithRows(nextHopes, scoreRows(nextHopes), next)] : []),
   ];
-  return { name: `wheel-life-${year}-in-review`, body: markup`${parts}` };
+}
+
+/** The year's chapters in their order, and then its figures. */
+export function yearOutline(story: YearStory, today: string): PdfOutline {
+  const { year, figures, focuses, goals, values, feelings } = story;
+  const months = monthsToTell(story.months, today);
+  const titled = (page: PageId, count: number, write: () => Markup[]): PdfSection[] =>
+    sectionOf(chapterTitle(page, year), count, write);
+  const turns = [...story.turns.values()];
+  const steady = steadySentence(story);
+  const held = steady ? [markup`<p class="lead">${steady}</p>`] : [];
+  const closing = closingEntries(story);
+  return {
+    name: `wheel-life-${year}-in-review`,
+    opening: markup`<div class="cover"><h1>${chapterTitle("wheel", year)}</h1><p class="lead">${coverageSentence(figures, today)}</p></div>`,
+    sections: [
+      ...(figures.areas.length > 0 ? [{ title: t`My wheel`, write: () => cover(figures) }] : []),
+      ...titled("months", months.length, () => inPairs(months.map(monthEntry))),
+      ...titled("wayBack", turns.length, () => [...turns.flatMap(turnEntries), ...held]),
+      ...titled("intentions", focuses.length, () => inPairs(focuses.map(focusEntry))),
+      ...sectionOf(t`Goals and steps`, goals.length, () => inPairs(goals.map(goalEntry))),
+      ...titled("values", values.length, () => values.map(valueEntry)),
+      ...titled("feelings", feelings.length, () => inPairs(feelings.map(feelingEntry))),
+      ...titled("closing", closing.length, () => closing),
+      ...sectionOf(t`The year in figures`, 1, () => [figuresEntry(figures)]),
+    ],
+    ending: markup`<footer class="whole">${hint(imprint(today))}</footer>`,
+  };
 }

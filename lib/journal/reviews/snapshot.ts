@@ -7,7 +7,7 @@ import type { Assessment, Goal, Journal, Review } from "../schema";
 import { chosenInOrder } from "../values/lookups";
 import { assessmentsIn, stepsDoneIn, yearSourceOn } from "../year/by-year";
 import { goalsThatMovedIn } from "../year/goals";
-import { type ValueInYear, valuesAtEndOf } from "../year/value-changes";
+import { type ValueInYear, valuesAtEndOf } from "../year/value-years";
 
 /** The two forms in which a review keeps the journal: links, and frozen copies. */
 export type Snapshot = Required<Pick<Review, "snapshot" | "frozen">>;

@@ -174,3 +174,13 @@ test("closing needs Pro, and an answer that is new and fits", () => {
     "tooLong",
   ]);
 });
+
+test("a hoped-for wheel alone closes a year, and can be changed or taken away", () => {
+  const [{ id }] = JOURNAL.lifeAreas;
+  const hoping = { keep: "", letGo: "", focus: "", hoped: { [id]: 8 } };
+  const closed = edited(JOURNAL, closeYear, { ...hoping, year: 2026 });
+  expect(closingReview(closed.reviews, 2026).yearEnd.hoped).toEqual({ [id]: 8 });
+  expect(answersState(hoping, hoping)).toBe("saved");
+  expect(answersState({ ...hoping, hoped: { [id]: 0 } }, hoping)).toBe("changed");
+  expect(closing(closed, 2026).yearEnd.hoped).toBeUndefined();
+});

@@ -20,7 +20,8 @@ export interface AreaYear {
   /** Oldest first, and never empty. */
   scores: readonly DatedScore[];
   average: number;
-  /** Against the year before, if the area was rated then. */
+  /** The average of the year before, if the area was rated then, and the change from it. */
+  before?: number;
   change?: number;
   /** The average of each month from January, with gaps where the area was not rated. */
   monthly: readonly (number | undefined)[];
@@ -65,6 +66,7 @@ export function yearFigures(source: YearSource, year: number): YearFigures {
       area,
       scores,
       average,
+      before,
       change: before === undefined ? undefined : scoreChange(before, average),
       monthly: MONTHS.map((month) => meanOf(byMonth.get(month))),
     };

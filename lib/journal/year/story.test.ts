@@ -1,148 +1,237 @@
-import { baselineText, bestAndWeakest, coverageSentence } from "@/lib/language/year";
-import { missingMoveSentence, moveSentence, valueChangeText } from "@/lib/language/year-story";
-import { assessmentOn, edited, NEW_JOURNAL, testId, threeYears, withPro } from "@/testing/journals";
+import {
+  methodsCaveat,
+  steadySentence,
+  turnHeadline,
+  turnPassages,
+} from "@/lib/language/turning-points";
+import {
+  feelingPlaces,
+  focusScores,
+  hopeBesideText,
+  monthLabel,
+  partYearSentence,
+  valueChangeText,
+} from "@/lib/language/year-story";
+import { assessmentOn, edited, NEW_JOURNAL, testId, withPro } from "@/testing/journals";
 
-import type { Assessment, Journal } from "../schema";
-import { openingYear, yearSourceOn, yearsToOffer } from "./by-year";
+import type { Journal, Reflection } from "../schema";
+import { chaptersOf, pageToShow } from "./chapters";
 import { closeYear } from "./close-year";
-import { monthFigures, yearFigures } from "./figures";
-import { largestMoves, wordsAbout } from "./moves";
-import { valueChangesIn } from "./value-changes";
+import { monthsToTell } from "./month-words";
+import { yearStory } from "./story";
+import { wheelFrames } from "./wheels";
 
 const TODAY = "2027-01-06";
-const ANSWERS = { year: 2026, keep: " Walks ", letGo: "", focus: "Sleep" };
-const holding = (...assessments: Assessment[]): Journal => withPro({ ...NEW_JOURNAL, assessments });
-const figuresOf = (...assessments: Assessment[]) => yearFigures(holding(...assessments), 2026);
+const [health, career, finances] = NEW_JOURNAL.lifeAreas.map(({ id }) => id);
 
-describe("the year that opens", () => {
-  const both = holding(assessmentOn("2026-05-01", [5]), assessmentOn("2027-01-02", [5]));
-  const skipped = holding(assessmentOn("2024-05-01", [5]), assessmentOn("2027-01-02", [5]));
-
-  test.each([
-    ["last year in January", both, "2027-01-31", undefined, 2026],
-    ["the latest from February", both, "2027-02-01", undefined, 2027],
-    ["the latest in January when last year is empty", skipped, TODAY, undefined, 2027],
-    ["the latest after a long pause", both, "2030-06-01", undefined, 2027],
-    ["never one that has not begun", both, "2026-06-01", undefined, 2026],
-    ["this year in a new journal", NEW_JOURNAL, TODAY, undefined, 2027],
-    ["the one in the link", both, TODAY, "2019", 2019],
-    ["the usual one for a broken link", both, TODAY, "20x6", 2026],
-  ])("is %s", (_, journal, today, asked, year) => {
-    expect(openingYear(journal, today, asked)).toBe(year);
-  });
-
-  test("the year after a closed one is offered once it has begun", () => {
-    const journal = holding(assessmentOn("2026-05-01", [5]));
-    const closed = edited(journal, closeYear, ANSWERS, "2026-12-30");
-    expect(yearsToOffer(journal, 2026, TODAY)).toEqual([2026]);
-    expect(yearsToOffer(closed, 2026, "2026-12-31")).toEqual([2026]);
-    expect(yearsToOffer(closed, 2019, TODAY)).toEqual([2019, 2026, 2027]);
-  });
+/** One assessment a month from January, on the 5th. */
+const monthly = (...wheels: (number | undefined)[][]) =>
+  wheels.map((scores, at) => assessmentOn(`2026-${String(at + 1).padStart(2, "0")}-05`, scores));
+const storyOf = (parts: Partial<Journal>, year = 2026) =>
+  yearStory({ ...NEW_JOURNAL, ...parts }, year, TODAY);
+const on = (localDate: string) => ({
+  id: localDate,
+  localDate,
+  createdAt: `${localDate}T12:00:00Z`,
+});
+const reflection = (day: string, parts: Partial<Reflection>): Reflection => ({
+  ...on(day),
+  ...{ areaId: health, goingWell: "", toChange: "", feeling: "", bodySpots: [], intensity: 3 },
+  ...parts,
 });
 
-describe("sentences claim no more than the data shows", () => {
-  const march = assessmentOn("2026-03-02", [5, 5, 5]);
-  const april = assessmentOn("2026-04-09", [7, 5, 5]);
+describe("a year reads truthfully", () => {
+  const read = (...wheels: (number | undefined)[][]) => {
+    const story = storyOf({ assessments: monthly(...wheels) });
+    const headlines = [...story.turns.values()].flat().map(({ lead }) => turnHeadline(lead));
+    const sentences = [...headlines, steadySentence(story), partYearSentence(story.figures)];
+    return [chaptersOf(story).flat().join(" "), ...sentences.filter(Boolean)];
+  };
 
-  test("about how much was rated", () => {
-    expect(coverageSentence(figuresOf(), TODAY)).toBe("No assessments in 2026.");
-    expect(coverageSentence(figuresOf(), "2025-06-01")).toBe("2026 has not begun.");
-    expect(coverageSentence(figuresOf(march), TODAY)).toBe(
-      "1 assessment, on 2 Mar. These are that day's scores.",
-    );
-    expect(coverageSentence(figuresOf(march, april), "2026-05-01")).toBe(
-      "2 assessments in 2 months so far.",
-    );
-  });
-
-  test("about ties", () => {
-    const texts = (...list: Assessment[]) =>
-      bestAndWeakest(figuresOf(...list)).map(({ text }) => text);
-    expect(texts(march, april)).toEqual(["Health", "Career, Finances"]);
-    expect(texts(march)).toEqual(["All areas are equal, at 5.0"]);
-    expect(texts(assessmentOn("2026-03-02", [5]))).toEqual(["Only one area was rated"]);
-    expect(texts()).toEqual([]);
-  });
-
-  test("about a best area that was rated only once", () => {
-    const [best, weakest] = bestAndWeakest(
-      figuresOf(march, assessmentOn("2026-04-09", [7, 5, 4, 10])),
-    );
-    expect(best).toMatchObject({
-      text: "Relationships",
-      caveats: ["Relationships: rated in 1 of 2 assessments"],
-    });
-    expect(weakest).toMatchObject({ text: "Finances", caveats: [] });
-  });
-
-  test("about the year before", () => {
-    const before = assessmentOn("2025-03-02", [4]);
-    expect(baselineText(figuresOf(march), TODAY)).toBeUndefined();
-    expect(baselineText(figuresOf(before, march), TODAY)).toBe("against 2025");
-    expect(baselineText(figuresOf(before, march), "2026-05-01")).toBe("so far, against 2025");
-  });
-
-  test("about what moved", () => {
-    const moves = largestMoves(figuresOf(march, { ...april, mode: "questions" }), []);
-    expect(moves.map(moveSentence)).toEqual([
-      "From 5 (2 Mar) to 7 (9 Apr). One was rated with sliders and the other by questions.",
+  test("with no assessment, one or two", () => {
+    expect(read()).toEqual(["closing"]);
+    expect(read([5, 5])).toEqual(["wheel closing"]);
+    expect(read([5, 5], [7, 4])).toEqual([
+      "wheel rise dip closing",
+      "Health rose from 5 to 7.",
+      "Career went from 5 to 4.",
     ]);
-    expect(missingMoveSentence(moves)).toBe("No area's last score is lower than its first.");
-    expect(missingMoveSentence([])).toBe("No area's last score is different from its first.");
+  });
+
+  test("when it was flat", () => {
+    expect(read([5, 8.3], [5, 8.3], [5, 8.3])).toEqual([
+      "wheel months closing",
+      "Every score held steady.",
+    ]);
+  });
+
+  test("when it only got worse", () => {
+    expect(read([8, 6], [3, 6])).toEqual([
+      "wheel dip closing",
+      "Health went from 8 to 3.",
+      "Held steady: Career.",
+    ]);
+    expect(read([8, 6], [3, 5])).toContain("The scores went down, and you kept checking in.");
+  });
+
+  test("when its areas changed", () => {
+    const wheels = [
+      [5, 9],
+      [6, undefined, 2],
+    ];
+    expect(read(...wheels)).toEqual([
+      "wheel rise closing",
+      "Health rose from 5 to 6.",
+      "Rated for part of the year: Career and Finances.",
+    ]);
+    const [, last] = wheelFrames(storyOf({ assessments: monthly(...wheels) }).figures);
+    expect(last.slices.map(({ earlier, score }) => [earlier, score])).toEqual([
+      [5, 6],
+      [9, undefined],
+      [undefined, 2],
+    ]);
+  });
+
+  test("when its scores were given in two ways", () => {
+    const [first, second] = monthly([5], [7.5]);
+    const { turns } = storyOf({ assessments: [first, { ...second, mode: "questions" }] });
+    expect(methodsCaveat(turns.get("rise")[0])).toMatch(/sliders.*questions/);
   });
 });
 
-test("an assessment dated ahead counts in no year, and a month's wheel has only what it rated", () => {
-  const journal = holding(
-    assessmentOn("2026-03-02", [0]),
-    assessmentOn("2026-04-02", [4, 5]),
-    assessmentOn("2026-11-02", [10, 10]),
+describe("a turning point's words", () => {
+  // Career has the rise and the dip, which leaves Health its way back alone.
+  const assessments = monthly([8, 0], [8, 10], [4, 0], [6, 0], [9, 0]);
+  const words = (...reflections: Reflection[]) =>
+    turnPassages(storyOf({ assessments, reflections }).turns.get("wayBack")[0]).map(
+      ({ text }) => text,
+    );
+  const both = (day: string) =>
+    reflection(day, { goingWell: `well ${day}`, toChange: `change ${day}` });
+
+  test("are those nearest the low and then the return", () => {
+    const days = ["2026-05-20", "2026-01-05", "2026-03-08", "2026-04-05", "2026-03-01"];
+    const others = [
+      reflection("2026-03-05", { goingWell: " " }),
+      { ...both("2026-05-05"), areaId: career },
+    ];
+    expect(words(...days.map(both), ...others)).toEqual(["change 2026-03-08", "well 2026-05-20"]);
+  });
+
+  test("are the year's own, take whichever half was written, and never show twice", () => {
+    expect(words(both("2025-12-31"), both("2027-01-01"))).toEqual([]);
+    expect(words(reflection("2026-03-05", { goingWell: "Friends" }))).toEqual(["Friends"]);
+  });
+});
+
+test("a month has its line, or else other words from it, and many empty months are not listed", () => {
+  const [january, february, march] = monthly([5], [5], [5]);
+  const { months } = storyOf({
+    assessments: [
+      { ...january, line: "Snow" },
+      february,
+      { ...march, focus: { areaId: career, want: "Rest" } },
+    ],
+    reflections: ["2026-01-09", "2026-02-09"].map((day) => reflection(day, { toChange: "Sleep" })),
+    notes: [{ ...on("2026-07-01"), text: "The sea" }],
+  });
+  expect(monthsToTell(months, TODAY).map((month) => [monthLabel(month), month.words.text])).toEqual(
+    [
+      ["January", "Snow"],
+      ["February · Health · Want to change", "Sleep"],
+      ["March · Career · Focus", "Rest"],
+      ["July · Note", "The sea"],
+    ],
   );
-  const figures = yearFigures(yearSourceOn(journal, "2026-05-01"), 2026);
-  expect(figures.average).toBe(3);
-  expect(monthFigures(figures)[2].slices).toMatchObject([{ name: "Health", score: 0 }]);
+  expect(monthsToTell(months, "2026-08-10")).toHaveLength(7);
 });
 
-test("an area's words are the first and last that the year has", () => {
-  const [model] = threeYears().reflections;
-  const reflections = [
-    ["2026-09-01", "last"],
-    ["2025-12-31", "too early"],
-    ["2026-02-01", "first"],
-    ["2026-05-01", "between"],
-    ["2026-12-01", " "],
-  ].map(([localDate, goingWell]) => ({ ...model, localDate, goingWell, toChange: "" }));
-  const words = (year: number) =>
-    wordsAbout(reflections, model.areaId, year).map(({ goingWell }) => goingWell);
-  expect([words(2024), words(2025), words(2026)]).toEqual([[], ["too early"], ["first", "last"]]);
+test("a focus stands beside the next score of its area, and one whose area is gone is skipped", () => {
+  const [first, second, third] = monthly([4], [undefined, 5], [5]);
+  const { focuses } = storyOf({
+    assessments: [
+      { ...first, focus: { areaId: health, want: "Walk", hopedScore: 6 } },
+      { ...second, focus: { areaId: testId(9), want: "Lost" } },
+      { ...third, focus: { areaId: health, want: "Swim" } },
+    ],
+  });
+  expect(focuses.map(focusScores)).toEqual(["Was 4 · Hoped for 6 · Next score: 5", "Was 5"]);
 });
 
-test("a value that came or went shows what it meant by the end of that year", () => {
+test("a value shows how it was lived, reworded, taken up and let go in that year alone", () => {
+  const [rest, courage] = [testId(1), testId(2)];
   const journal = {
     values: [
       {
-        id: testId(1),
-        word: "Rest",
-        custom: false,
+        ...{ id: rest, word: "Rest", custom: false },
         pastMeanings: [{ meaning: "Naps", inDailyLife: "", writtenOn: "2025-03-04" }],
         spells: [{ chosenOn: "2025-03-03", letGoOn: "2025-10-09" }, { chosenOn: "2027-01-02" }],
       },
-      { id: testId(2), word: "Courage", custom: false, spells: [{ letGoOn: "2025-01-05" }] },
+      { id: courage, word: "Courage", custom: false },
     ],
     chosenValues: [
-      { valueId: testId(1), rank: 1, meaning: "Stopping", inDailyLife: "", writtenOn: TODAY },
+      { valueId: rest, rank: 1, meaning: "Stopping", inDailyLife: "", writtenOn: TODAY },
     ],
+    assessments: monthly([5], [5]).map((each, at) => ({
+      ...each,
+      lived: { [courage]: 2 + 3 * at },
+    })),
+    notes: [{ ...on("2026-07-01"), text: "I asked", valueId: courage }],
   };
   const told = (year: number) =>
-    valueChangesIn(journal, year).map((change) => [
-      change.value.word,
-      valueChangeText(change),
-      change.meaning,
+    storyOf(journal, year).values.map((each) => [
+      valueChangeText(each),
+      each.earlierMeaning,
+      each.meaning,
     ]);
-  expect(told(2025)).toEqual([
-    ["Courage", "Let go on 5 Jan", undefined],
-    ["Rest", "Taken up on 3 Mar · Let go on 9 Oct", "Naps"],
+  expect(told(2024)).toEqual([]);
+  expect(told(2025)).toEqual([["Taken up on 3 Mar · Let go on 9 Oct", undefined, "Naps"]]);
+  expect(told(2027)).toEqual([["Taken up on 2 Jan · Reworded", "Naps", "Stopping"]]);
+  expect(storyOf(journal).values).toMatchObject([
+    { value: { id: courage }, lived: { average: 3.5 }, moments: [{ text: "I asked" }] },
   ]);
-  expect(told(2026)).toEqual([]);
-  expect(told(2027)).toEqual([["Rest", "Taken up on 2 Jan", "Stopping"]]);
+});
+
+test("feelings are counted whatever their case, with where they were felt", () => {
+  const { feelings } = storyOf({
+    reflections: [
+      reflection("2026-01-01", { feeling: "Calm", bodySpots: ["none"] }),
+      reflection("2026-02-01", { feeling: "tense ", bodySpots: ["head", "chest"], areaId: career }),
+      reflection("2026-03-01", { feeling: "Tense", bodySpots: ["chest"] }),
+      reflection("2026-04-01", { checkInSkipped: true }),
+      reflection("2025-04-01", { feeling: "Calm" }),
+    ],
+  });
+  expect(feelings.map((each) => [each.feeling, each.count, ...feelingPlaces(each)])).toEqual([
+    ["Tense", 2, "Chest\u00a02 · Head\u00a01", "Career and Health"],
+    ["Calm", 1, "Health"],
+  ]);
+});
+
+test("the next year lays the hoped-for wheel over its last scores, even as areas change", () => {
+  const assessments = monthly([3, undefined, 4], [7]);
+  const answers = { year: 2025, keep: "", letGo: "", focus: "" };
+  const hoped = { [health]: 8, [career]: 6, [testId(9)]: 5 };
+  const journal = edited(withPro({ ...NEW_JOURNAL, assessments }), closeYear, {
+    ...answers,
+    hoped,
+  });
+  const [first, second, ...rest] = storyOf(journal).hopes;
+  expect([first, second].map(hopeBesideText)).toEqual([
+    "Hoped for 8 · Last score: 7",
+    "Hoped for 6 · Not rated",
+  ]);
+  expect(rest).toMatchObject([{ id: finances, score: 4, earlier: undefined }]);
+  expect(storyOf(journal, 2025)).toMatchObject({ hopes: [], looksAhead: false });
+});
+
+test("a link to a chapter that is left out opens the next", () => {
+  const asked = [undefined, "nonsense", "wayBack", "values"];
+  expect(asked.map((page) => pageToShow(["wheel", "dip", "closing"], page))).toEqual([
+    "wheel",
+    "wheel",
+    "dip",
+    "closing",
+  ]);
+  expect(chaptersOf(storyOf({}, 2030))).toEqual([]);
 });

@@ -1,0 +1,98 @@
+import { groupedBy } from "../collections";
+import { monthOf, yearOf } from "../dates";
+import { MONTHS, type YearFigures } from "./figures";
+import { firstDayOfMonth } from "../history/months";
+import type { Journal, Note, Value } from "../schema";
+import { hasText } from "../schema/fields";
+import type { LivedMonth } from "../values/lived";
+import { chosenInOrder } from "../values/lookups";
+import type { Wording } from "../values/meanings";
+import { meanScore } from "../wheel/scores";
+
+type ValueSource = Pick<Journal, "values" | "chosenValues">;
+
+export interface ValueInYear {
+  value: Value;
+  /** What it meant by the end of that year. */
+  meaning?: string;
+}
+
+export interface ValueYear extends ValueInYear {
+  /** Oldest first. */
+  turns: readonly { turn: "takenUp" | "letGo"; day: string }[];
+  /** What it meant at first, if the year reworded it. */
+  earlierMeaning?: string;
+  /** The mean of the year's answers on how closely it was lived, and each month's last. */
+  lived?: { average: number; months: LivedMonth[] };
+  moments: readonly Note[];
+}
+
+/** Those written by the end of the year, oldest first. */
+function wordingsBy(year: number, value: Value, { chosenValues }: ValueSource): Wording[] {
+  return [
+    ...(value.pastMeanings ?? []),
+    ...chosenValues.filter(({ valueId }) => valueId === value.id),
+  ].filter(({ meaning, writtenOn }) => hasText(meaning) && yearOf(writtenOn ?? "0") <= year);
+}
+
+function turnsIn(year: number, { spells = [] }: Value): ValueYear["turns"] {
+  return spells
+    .flatMap(({ chosenOn, letGoOn }) => [
+      { turn: "takenUp" as const, day: chosenOn },
+      { turn: "letGo" as const, day: letGoOn },
+    ])
+    .flatMap(({ turn, day }) => (day && yearOf(day) === year ? { turn, day } : []));
+}
+
+function livedIn({ year, assessments }: YearFigures, { id }: Value): ValueYear["lived"] {
+  const answered = assessments.filter(({ item }) => item.lived?.[id]);
+  const average = meanScore(answered.flatMap(({ item }) => item.lived?.[id] ?? []));
+  if (average === undefined) return undefined;
+  const byMonth = new Map(answered.map(({ item, day }) => [monthOf(day), item.lived?.[id]]));
+  const months = MONTHS.map((month) => ({
+    month: firstDayOfMonth(year * 12 + month - 1),
+    closeness: byMonth.get(month),
+  }));
+  return { average, months };
+}
+
+/**
+ * The values that a year has something to say of: the most closely lived first, and those let go
+ * last. `notes` are the year's own.
+ */
+export function valueYears(
+  source: ValueSource,
+  figures: YearFigures,
+  notes: readonly Note[],
+): ValueYear[] {
+  const { year } = figures;
+  const notesByValue = groupedBy(notes, ({ valueId }) => valueId);
+  const told = source.values.flatMap((value): ValueYear | [] => {
+    const wordings = wordingsBy(year, value, source);
+    const meaning = wordings.at(-1)?.meaning;
+    const first = wordings.findLast((each) => yearOf(each.writtenOn ?? "0") < year) ?? wordings[0];
+    const earlierMeaning = first?.meaning.trim() === meaning?.trim() ? undefined : first?.meaning;
+    const [turns, lived] = [turnsIn(year, value), livedIn(figures, value)];
+    const moments = notesByValue.get(value.id) ?? [];
+    const hasNews = lived || earlierMeaning || turns.length + moments.length > 0;
+    return hasNews ? { value, meaning, earlierMeaning, turns, lived, moments } : [];
+  });
+  const weight = ({ turns, lived }: ValueYear): number =>
+    turns.at(-1)?.turn === "letGo" ? -1 : (lived?.average ?? 0);
+  return told.sort((a, b) => weight(b) - weight(a));
+}
+
+/** The values held as a year ended. One that is chosen and has no dates is taken as held then. */
+export function valuesAtEndOf(source: ValueSource, year: number): ValueInYear[] {
+  const chosen = chosenInOrder(source).map(({ value }) => value);
+  const wasHeld = (value: Value): boolean =>
+    value.spells?.length
+      ? value.spells.some(
+          ({ chosenOn, letGoOn }) =>
+            (!chosenOn || yearOf(chosenOn) <= year) && (!letGoOn || yearOf(letGoOn) > year),
+        )
+      : chosen.includes(value);
+  return [...new Set([...chosen, ...source.values])]
+    .filter(wasHeld)
+    .map((value) => ({ value, meaning: wordingsBy(year, value, source).at(-1)?.meaning }));
+}
