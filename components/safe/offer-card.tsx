@@ -38,7 +38,6 @@ function LostPhoneQuestion(): ReactElement {
       text={t`There is no account, so only a backup can bring your journal back.`}
     >
       <Row wrap>
-        {" "}
         <ActionButton label={t`Keep an encrypted backup`} tone="tinted" fill onPress={keepBackup} />
         <ActionButton
           label={t`Keep it on this phone only`}

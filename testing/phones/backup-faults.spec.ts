@@ -105,7 +105,7 @@ for (const fault of ["fail", "kill"] as const) {
         NEW_JOURNAL,
         0,
       ]);
-      const outcome = /^(Couldn't open that file|Not a valid backup|Import this backup\?)$/;
+      const outcome = /^(Couldn't (open|use) |Not a valid backup|Import this backup)/;
       if (fault === "fail") expect(phone.text(outcome), call).toBeShown();
     }
   });

@@ -96,7 +96,7 @@ test("an export is encrypted as the docs say, and their lines of Node open it", 
     /```js\n(.*?)```/s.exec(readFileSync("docs/backups.md", "utf8"))?.[1] ?? "",
   );
   writeFileSync(from, file);
-  execFileSync(process.execPath, [script, from, to], { input: `${key}\n` });
+  execFileSync(process.execPath, [script, from, to], { input: `${key}\n`, stdio: "pipe" });
   const plain = JSON.parse(await exportFile(phone, "Export without encryption"));
   expect(plain.data.notes).toEqual(JOURNAL.notes);
   expect(JSON.parse(readFileSync(to, "utf8"))).toEqual({
