@@ -105,7 +105,7 @@ export function yearOutline(story: YearStory, today: string): PdfOutline {
     sections: [
       ...(figures.areas.length > 0 ? [{ title: t`My wheel`, write: () => cover(figures) }] : []),
       ...titled("months", months.length, () => inPairs(months.map(monthEntry))),
-      ...titled("wayBack", turns.length, () => [...turns.flatMap(turnEntries), ...held]),
+      ...titled("wayBack", turns.length, () => [...turnEntries(turns), ...held]),
       ...titled("intentions", focuses.length, () => inPairs(focuses.map(focusEntry))),
       ...sectionOf(t`Goals and steps`, goals.length, () => inPairs(goals.map(goalEntry))),
       ...titled("values", values.length, () => values.map(valueEntry)),
