@@ -1,7 +1,10 @@
 import type { KeyValueStore } from "@/lib/storage/keys";
 
-/** "fail" has no effect; "failLate" takes effect and still rejects, as on iOS; "kill" ends the app. */
-export type StorageFault = "fail" | "failLate" | "kill";
+/**
+ * "fail" has no effect, and "kill" ends the app. As on iOS, "failLate" takes effect and still
+ * rejects, and "forget" is a failed read after which a long value's key is gone.
+ */
+export type StorageFault = "fail" | "failLate" | "forget" | "kill";
 
 type Call = keyof KeyValueStore;
 
@@ -18,6 +21,8 @@ export class PhoneStorage implements KeyValueStore {
   /** Decides the fate of each call. `calls` counts from 1. */
   fault: (call: Call, key: string) => StorageFault | undefined = () => undefined;
   private killed = false;
+  /** These come back at the next launch, unless something is written first. */
+  private readonly forgotten = new Set<string>();
   private readonly sizes = new Map<string, number>();
 
   constructor(entries: Record<string, string> = {}) {
@@ -35,6 +40,7 @@ export class PhoneStorage implements KeyValueStore {
   /** The next launch: what was stored stays, and the faults and counts are gone. */
   restart(): this {
     this.killed = false;
+    this.forgotten.clear();
     this.fault = () => undefined;
     this.calls = this.writes = this.bytesWritten = 0;
     return this;
@@ -58,12 +64,20 @@ export class PhoneStorage implements KeyValueStore {
       this.killed = true;
       onKill?.();
     }
+    if (fault === "forget" && this.isLong(key)) this.forgotten.add(key);
     if (fault === "failLate") act();
     if (fault) throw new Error(`${name} failed`);
+    if (name === "setItem" || name === "removeItem")
+      this.forgotten.forEach((lost) => this.drop(lost));
     return act();
   }
 
+  private isLong(key: string): boolean {
+    return (this.values.get(key)?.length ?? 0) > IOS_INLINE_LENGTH;
+  }
+
   private drop(key: string): void {
+    this.forgotten.delete(key);
     this.values.delete(key);
     this.sizes.delete(key);
   }
@@ -72,7 +86,7 @@ export class PhoneStorage implements KeyValueStore {
     this.call("getItem", key, () => {
       if ((this.sizes.get(key) ?? 0) > READABLE_BYTES)
         throw new Error("Row too big to fit into CursorWindow");
-      return this.values.get(key) || null;
+      return (!this.forgotten.has(key) && this.values.get(key)) || null;
     });
 
   setItem = (key: string, value: string): Promise<void> => {
@@ -88,13 +102,15 @@ export class PhoneStorage implements KeyValueStore {
     };
     // iOS deletes a long value's file before it records a short one.
     const loseIfShrinking = (): void => {
-      const wasLong = (this.values.get(key)?.length ?? 0) > IOS_INLINE_LENGTH;
-      if (wasLong && value.length <= IOS_INLINE_LENGTH) this.drop(key);
+      if (this.isLong(key) && value.length <= IOS_INLINE_LENGTH) this.drop(key);
     };
     return this.call("setItem", key, write, loseIfShrinking);
   };
 
   removeItem = (key: string): Promise<void> => this.call("removeItem", key, () => this.drop(key));
 
-  getAllKeys = (): Promise<string[]> => this.call("getAllKeys", "", () => [...this.values.keys()]);
+  getAllKeys = (): Promise<string[]> =>
+    this.call("getAllKeys", "", () =>
+      [...this.values.keys()].filter((key) => !this.forgotten.has(key)),
+    );
 }

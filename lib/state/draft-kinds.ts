@@ -38,6 +38,7 @@ const assessment = (draft: Pick<Draft, "key" | "exists">, href: Href) =>
     schema: assessmentDraftSchema,
     words: () => "",
     isBegun: isUnderWay,
+    addsTo: "assessments",
     place: () => at(t`Assessment`, href),
   });
 
@@ -84,6 +85,7 @@ export const DRAFTS = {
   area: (id = "new") =>
     form({
       key: `draft:area:${id}`,
+      addsTo: "lifeAreas",
       schema: v.object({ name: v.string(), color: colour, general: v.optional(v.boolean()) }),
       words: ({ name }) => name,
       saved: ({ lifeAreas }) => {
@@ -104,6 +106,7 @@ export const DRAFTS = {
   reflection: (id: string) =>
     form({
       key: `draft:reflection:${id}`,
+      addsTo: "reflections",
       schema: reflectionFormSchema,
       words: ({ goingWell, toChange, feeling }) => [goingWell, toChange, feeling].join("\n"),
       isBegun: (fields) => !isBlank(fields),
@@ -133,6 +136,7 @@ export const DRAFTS = {
   moment: (valueId: string) =>
     text({
       key: `draft:moment:${valueId}`,
+      addsTo: "notes",
       exists: ({ values }) => !!byId(values, valueId),
       place: () => at(t`A moment`, `/values/value/${valueId}`),
     }),
@@ -149,6 +153,7 @@ export const DRAFTS = {
   newGoal: (id?: string) =>
     form({
       key: id ? `draft:new-goal:${id}` : "draft:new-goal",
+      addsTo: "goals",
       schema: goalFormSchema,
       words: ({ title }) => title,
       exists: (journal) => !id || !!goalSource(journal, id),
@@ -167,6 +172,7 @@ export const DRAFTS = {
   newStep: (goalId: string) =>
     text({
       key: `draft:new-step:${goalId}`,
+      addsTo: "steps",
       exists: ({ goals }) => !!byId(goals, goalId),
       place: () => at(t`New step`, `/compass/goal/${goalId}`),
     }),
@@ -181,6 +187,7 @@ export const DRAFTS = {
   anchor: (kind: string, id?: string) =>
     text({
       key: id ? `draft:anchor:${kind}:${id}` : `draft:anchor:${kind}`,
+      addsTo: "anchors",
       saved: ({ anchors }) => id && byId(anchors, id)?.text,
       exists: ({ anchors }) => !id || !!byId(anchors, id),
       place: () => at(t`Anchor`, `/compass/anchors/${kind}`),
@@ -188,6 +195,7 @@ export const DRAFTS = {
   affirmation: (id = "new") =>
     text({
       key: `draft:affirmation:${id}`,
+      addsTo: "affirmations",
       saved: ({ affirmations }) => byId(affirmations, id)?.text,
       exists: ({ affirmations }) => id === "new" || !!byId(affirmations, id),
       place: () => at(t`Affirmation`, "/values/affirmations"),
@@ -208,7 +216,8 @@ export const DRAFTS = {
       exists: ({ notes }) => !!byId(notes, id) || id === unsavedNoteId() || hasUnreadRecords(),
       place: () => at(t`Note`, `/summary/note/${id}`),
     }),
-  review: () => text({ key: "draft:review", place: () => at(t`Review`, "/summary") }),
+  review: () =>
+    text({ key: "draft:review", addsTo: "reviews", place: () => at(t`Review`, "/summary") }),
   yearEnd: (year: number | string) =>
     form({
       key: `draft:year-end:${year}`,

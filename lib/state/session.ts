@@ -8,7 +8,7 @@ import type { JournalStorage, Opened } from "@/lib/storage/journal-storage";
 import { affectedBy, NO_LOSSES } from "@/lib/storage/read-journal";
 import type { SideKey } from "@/lib/storage/side-records";
 
-import { writeToStorage } from "./drafts/side-store";
+import { sideRecords } from "./drafts/side-store";
 import { isLaunching, launched, useJournalStore } from "./journal-store";
 
 // Joins the stores to storage. Every write passes through here.
@@ -72,7 +72,7 @@ export async function queueReplacement(journal: Journal): Promise<Settled> {
 export function saveSideRecord(key: SideKey, value: unknown): Promise<void> {
   return inTurn(async ({ writable }) => {
     if (!writable) throw new Error("Saving is paused.");
-    await writeToStorage(key, value);
+    await sideRecords.write(key, value);
   });
 }
 

@@ -5,12 +5,17 @@ import { COLLECTION_NAMES, type CollectionName } from "@/lib/journal/schema";
 import {
   type Found,
   headKey,
+  IOS_INLINE_LENGTH,
   type KeyValueStore,
+  movedKey,
   parseJson,
   type Read,
   UNDO_MARKER,
   undoKey,
 } from "./keys";
+import type { StoredCollection } from "./read-collection";
+
+type Heads = ReadonlyMap<CollectionName, StoredCollection>;
 
 interface HeadChange {
   name: CollectionName;
@@ -45,9 +50,7 @@ export async function readMarker(
   return { marker, readFailed: text === undefined };
 }
 
-/** iOS deletes a long value's file before it records the short value that replaces it. */
 function crossesInlineLimit({ before, after }: HeadChange): boolean {
-  const IOS_INLINE_LENGTH = 1024;
   return (before?.length ?? 0) > IOS_INLINE_LENGTH !== after.length > IOS_INLINE_LENGTH;
 }
 
@@ -63,19 +66,18 @@ export class HeadWriter {
   /** A write made without the marker. Even one that rejects may have taken effect on iOS. */
   private doubted?: HeadChange;
   private copies = new Set<CollectionName>();
+  /** The collections whose heads are written to their moved keys. */
+  private moved = new Set<CollectionName>();
 
   constructor(private readonly store: KeyValueStore) {}
 
-  found(
-    marker: Marker | undefined,
-    heads: ReadonlyMap<CollectionName, { head: Found }>,
-    allKeys: readonly string[],
-  ): void {
+  found(marker: Marker | undefined, heads: Heads, allKeys: readonly string[]): void {
     const named = [...heads].filter(([name]) => marker && name in marker);
     this.marked = new Map(named.map(([name, { head }]) => [name, head]));
     this.markerAgrees = marker === undefined;
     this.doubted = undefined;
     this.copies = new Set(COLLECTION_NAMES.filter((name) => allKeys.includes(undoKey(name))));
+    this.moved = new Set(COLLECTION_NAMES.filter((name) => heads.get(name)?.moved));
   }
 
   /** Call `settle` before and after. */
@@ -93,6 +95,7 @@ export class HeadWriter {
     const during = new Map(this.marked);
     const committed = new Map(this.marked);
     for (const { name, before, after } of changes) {
+      if (before === undefined) this.moved.add(name);
       if (committed.delete(name)) continue;
       // A head that was never read cannot be copied, so it is the new one that goes aside.
       const aside = before === undefined ? after : before;
@@ -109,7 +112,7 @@ export class HeadWriter {
   }
 
   /** Takes back a change that failed, and brings the true heads back under their own keys. */
-  async settle(): Promise<void> {
+  async settle(heads: Heads): Promise<void> {
     if (this.doubted) await this.putHead(this.doubted.name, this.doubted.before ?? null);
     this.doubted = undefined;
     if (!this.markerAgrees) await this.storeMarker(this.marked);
@@ -130,10 +133,23 @@ export class HeadWriter {
       await this.store.removeItem(undoKey(name));
       this.copies.delete(name);
     }
+    for (const [name, stored] of heads) {
+      if (this.moved.has(name)) await this.moveBack(name, stored).catch(() => undefined);
+    }
+  }
+
+  private async moveBack(
+    name: CollectionName,
+    { head, partKeys }: StoredCollection,
+  ): Promise<void> {
+    if (!head || this.marked.has(name) || partKeys.includes(headKey(name))) return;
+    await this.store.setItem(headKey(name), head);
+    await this.store.removeItem(movedKey(name));
+    this.moved.delete(name);
   }
 
   private putHead(name: CollectionName, head: string | null): Promise<void> {
-    const key = headKey(name);
+    const key = this.moved.has(name) ? movedKey(name) : headKey(name);
     return head === null ? this.store.removeItem(key) : this.store.setItem(key, head);
   }
 

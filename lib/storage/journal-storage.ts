@@ -2,9 +2,9 @@ import { migrationFrom, REVISION } from "@/lib/journal/migrations";
 import { COLLECTION_NAMES, type CollectionName, type Journal } from "@/lib/journal/schema";
 
 import { HeadWriter } from "./head-writer";
-import { type KeyValueStore, partPrefix, storedParts } from "./keys";
+import { headKey, isStorageFull, type KeyValueStore, partPrefix, storedParts } from "./keys";
 import { Ledger } from "./ledger";
-import { pack } from "./parts";
+import { cutInPlace, pack } from "./parts";
 import {
   affectedBy,
   beginReading,
@@ -124,7 +124,7 @@ export class JournalStorage {
 
   /** Settles an unfinished change, clears what is left over and brings the ledger up to date. */
   private async tidy(): Promise<void> {
-    await this.heads.settle();
+    await this.heads.settle(this.stored);
     for (const key of this.unusedKeys) {
       await this.store.removeItem(key);
       this.unusedKeys.delete(key);
@@ -183,14 +183,31 @@ export class JournalStorage {
       );
       for (const { name, old, next } of packs) {
         for (const key of old.partKeys) this.unusedKeys.add(key);
-        for (const key of next.partKeys) this.unusedKeys.delete(key);
+        for (const key of [headKey(name), ...next.partKeys]) this.unusedKeys.delete(key);
         delete this.migrated[name];
       }
       this.stored = after;
       this.access = "open";
+    } catch (failure) {
+      const [only, ...others] = packs;
+      const mayCut = isStorageFull(failure) && only && others.length === 0;
+      if (!mayCut || !(await this.deleteInPlace(only.name, only.next.value))) throw failure;
     } finally {
       // The outcome is settled. What fails here is tried again before the next save.
       await this.tidy().catch(() => undefined);
     }
+  }
+
+  /** For when there is no room for a new part. False unless one write would do it. */
+  private async deleteInPlace(
+    name: CollectionName,
+    value: Journal[CollectionName],
+  ): Promise<boolean> {
+    const old = this.stored.get(name);
+    const cut = old && Array.isArray(value) && cutInPlace(value, old.parts);
+    if (!cut) return false;
+    await this.store.setItem(cut.key, cut.text);
+    this.stored.set(name, { ...old, value, parts: cut.parts, length: old.length - cut.freed });
+    return true;
   }
 }

@@ -23,6 +23,11 @@ export function headKey(name: CollectionName): string {
   return KEY_PREFIX + name;
 }
 
+/** While this key exists it holds the head, and the head's own key holds a list that went unread. */
+export function movedKey(name: CollectionName): string {
+  return `${KEY_PREFIX}moved:${name}`;
+}
+
 export function undoKey(name: CollectionName): string {
   return `${UNDO_MARKER}:${name}`;
 }
@@ -43,6 +48,9 @@ export function storedParts(name: CollectionName, allKeys: readonly string[]): s
   const parts = groupedBy(keys, (key) => key.slice(prefix.length).split(":")[0]);
   return [...parts.values()].map((slices) => slices.sort());
 }
+
+/** iOS keeps a longer value in a file, and deletes that before it records a short one in its place. */
+export const IOS_INLINE_LENGTH = 1024;
 
 /** UTF-16 units. At three bytes each this is still under 500 kB. */
 export const SLICE_LENGTH = 160_000;
@@ -66,4 +74,9 @@ export function parseJson(text: string): unknown {
   } catch {
     return undefined;
   }
+}
+
+/** By the words that SQLite, iOS and browsers use for it. */
+export function isStorageFull(failure: unknown): boolean {
+  return /full|quota|space/i.test(String(failure));
 }

@@ -133,9 +133,37 @@ describe("a failed read", () => {
 
   test("is still a failure when the next read gives null, as on iOS", async () => {
     const phone = holding(threeYears());
-    const { storage } = await launch(phone, failsToRead(HEAD));
-    await phone.restart().removeItem(HEAD);
+    const { storage } = await launch(phone, (_, key) => (key === HEAD ? "forget" : undefined));
+    phone.fault = () => undefined;
+    expect(await phone.getItem(HEAD)).toBeNull();
     expect((await storage.open()).losses.unreadable).toEqual(["notes"]);
+    expect((await launch(phone)).journal.notes).toHaveLength(74);
+  });
+
+  test("that iOS makes permanent once the user goes on is announced as a loss", async () => {
+    const phone = holding(threeYears());
+    const { storage } = await launch(phone, (_, key) => (key === HEAD ? "forget" : undefined));
+    storage.goOnWithoutUnreadable();
+    await storage.save({ notes: [note(20, "New")] });
+    const { journal, losses } = await launch(phone);
+    expect([journal.notes, losses.missing]).toEqual([[note(20, "New")], ["notes"]]);
+  });
+
+  test("of a plain list loses no record, however many launches go on without it", async () => {
+    const phone = holding(threeYears());
+    const added = [note(20, "New"), note(21, "Newer")];
+    for (const each of added) {
+      const { storage, journal } = await launch(phone, failsToRead(HEAD));
+      storage.goOnWithoutUnreadable();
+      await storage.save({ notes: [...journal.notes, each] });
+      expect(storage.unreadable).toEqual(["notes"]);
+    }
+    const { storage, journal, losses } = await launch(phone);
+    expect([journal.notes, losses]).toEqual([[...threeYears().notes, ...added], NO_LOSSES]);
+
+    await storage.save({ notes: journal.notes.slice(1) });
+    expect(JSON.parse(phone.entries[HEAD])).toEqual(journal.notes.slice(1));
+    expect(Object.keys(phone.entries).filter((key) => key.includes("notes"))).toEqual([HEAD]);
   });
 
   test("leaves the unread collection alone when the user goes on and saves others", async () => {

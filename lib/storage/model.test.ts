@@ -4,6 +4,7 @@ import { NEW_JOURNAL, storageEntries, testId } from "@/testing/journals";
 import { PhoneStorage } from "@/testing/phone-storage";
 
 import { JournalStorage } from "./journal-storage";
+import { headKey, movedKey } from "./keys";
 import { NO_LOSSES } from "./read-journal";
 
 // Random runs of launches, failed reads, saves, imports and kills. The model is one label for each
@@ -44,6 +45,7 @@ const UNREADABLE = {
   anchors: /life:anchors$/,
   "a part": /part:.*[05]$/,
   copies: /undo:/,
+  "moved heads": /moved:/,
   "the marker": /undo$/,
   "the list of keys": /^$/,
 };
@@ -165,7 +167,8 @@ test("whatever fails, the next launch finds the last save that succeeded, whole"
       await run.storage.finishOpening();
       await run.check();
       const { entries } = run.phone;
-      const pointedAt = (key) => entries["wheel-life:notes"].includes(key);
+      const heads = LISTS.map((name) => entries[movedKey(name)] ?? entries[headKey(name)]);
+      const pointedAt = (key) => heads.join().includes(key);
       expect(
         Object.keys(entries).filter((key) => /undo|part/.test(key) && !pointedAt(key)),
       ).toEqual([]);

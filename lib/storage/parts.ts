@@ -2,9 +2,9 @@ import * as v from "valibot";
 
 import { byteLength, jsonBytes } from "@/lib/documents/backup-size";
 
-import { SLICE_LENGTH, sliceKey, sliceText } from "./keys";
+import { IOS_INLINE_LENGTH, SLICE_LENGTH, sliceKey, sliceText } from "./keys";
 
-/** A run of records stored as one JSON list. Its keys are never written twice. */
+/** A run of records stored as one JSON list. Only `cutInPlace` writes to its key again. */
 export interface Part {
   /** More than one only when a single record is longer than a slice. */
   keys: readonly string[];
@@ -130,4 +130,22 @@ export function pack(collection: object, stored: readonly Part[], newKey: () => 
     bytes: parts.map(partBytes),
   });
   return { head, parts, length: sumOf(parts, ({ length }) => length), newValues };
+}
+
+/** The one write that turns `stored` into `records`, if all that changed is that one part lost some. */
+export function cutInPlace(
+  records: readonly unknown[],
+  stored: readonly Part[],
+): { key: string; text: string; parts: Part[]; freed: number } | undefined {
+  const kept = new Set(records);
+  const old = stored.find((part) => part.records.some((record) => !kept.has(record)));
+  const [key, ...furtherKeys] = old?.keys ?? [];
+  if (!old || !key || furtherKeys.length > 0) return undefined;
+  const left = old.records.filter((record) => kept.has(record));
+  const text = JSON.stringify(left).padEnd(Math.min(old.length, IOS_INLINE_LENGTH + 1));
+  const cut = { keys: old.keys, records: left, length: text.length };
+  const parts = stored.map((part) => (part === old ? cut : part));
+  const held = parts.flatMap((part) => part.records);
+  const agrees = held.length === records.length && held.every((each, at) => each === records[at]);
+  return agrees ? { key, text, parts, freed: old.length - text.length } : undefined;
 }

@@ -11,7 +11,7 @@ import { BLANK_JOURNAL } from "@/lib/journal/schema/blank";
 import type { AnyRecord } from "@/lib/journal/schema/checks";
 import { isRecord } from "@/lib/journal/schema/fields";
 
-import { type Found, parseJson, type Read, storedParts } from "./keys";
+import { type Found, headKey, movedKey, parseJson, type Read, storedParts } from "./keys";
 import { type Part, type SplitHead, splitHeadSchema } from "./parts";
 import { sift, type Sifted, withoutRepeats } from "./sift";
 
@@ -31,6 +31,8 @@ export interface StoredCollection {
   /** There was no head to go by, so `value` is whatever the stored parts hold. */
   recovered?: boolean;
   readFailed?: boolean;
+  /** As a launch found it: the head may not be written to its own key. */
+  moved?: boolean;
 }
 
 /** What a launch knows before it reads a collection. */
@@ -118,7 +120,11 @@ function lastChange({ sifted }: FoundPart): string {
 
 /** A kill can leave a part beside the one that replaced it, so the later of the two is preferred. */
 async function recover(name: ListName, head: Found, source: Source): Promise<StoredCollection> {
-  const groups = storedParts(name, source.allKeys ?? []);
+  const allKeys = source.allKeys ?? [];
+  const groups = storedParts(name, allKeys);
+  // An unread head with no parts is a plain list. It is kept as a part, so that no save replaces it.
+  const holdsList = allKeys.includes(movedKey(name)) || (head === undefined && groups.length === 0);
+  if (holdsList && allKeys.includes(headKey(name))) groups.unshift([headKey(name)]);
   const found = await Promise.all(groups.map((keys) => readPart(name, keys, source.read)));
   const latestFirst = found
     .map((part) => ({ part, at: lastChange(part) }))

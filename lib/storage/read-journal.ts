@@ -2,7 +2,7 @@ import { COLLECTION_NAMES, type CollectionName, type Journal } from "@/lib/journ
 import { BLANK_JOURNAL, withDefaultAreas } from "@/lib/journal/schema/blank";
 
 import { type Marker, readMarker } from "./head-writer";
-import { headKey, type KeyValueStore, type Read, undoKey } from "./keys";
+import { headKey, type KeyValueStore, movedKey, type Read, undoKey } from "./keys";
 import { Ledger } from "./ledger";
 import { readCollection, type StoredCollection } from "./read-collection";
 
@@ -48,12 +48,15 @@ export async function beginReading(
 
   const readOne = async (name: CollectionName): Promise<StoredCollection> => {
     const marked = marker?.[name];
-    const head = marked === false ? null : await read(marked ? undoKey(name) : headKey(name));
+    const isMoved = allKeys?.includes(movedKey(name)) ?? (await read(movedKey(name))) !== null;
+    const key = marked ? undoKey(name) : isMoved ? movedKey(name) : headKey(name);
+    const head = marked === false ? null : await read(key);
     const wasFilled = ledger.wasFilled(name) ?? (marked === false ? false : undefined);
     const stored = await readCollection(name, head, { read, allKeys, wasFilled });
     // Without the ledger, a key that vanished looks like one that was never written.
     const inDoubt = readFailed || (head === null && ledger.readFailed);
-    return { ...stored, readFailed: stored.readFailed || inDoubt };
+    const moved = isMoved || stored.partKeys.includes(headKey(name));
+    return { ...stored, moved, readFailed: stored.readFailed || inDoubt };
   };
   const known: Collections = new Map();
   const collections: Reading["collections"] = async (names) => {

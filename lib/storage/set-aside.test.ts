@@ -69,4 +69,19 @@ describe("with 20 kB free, deleting works", () => {
     await storage.save({ [name]: journal[name].slice(1) });
     expect((await launch(phone)).journal[name]).toEqual({ reflections, notes }[name].slice(1));
   });
+
+  test("in a split list, one record after another", async () => {
+    const phone = holding(NEW_JOURNAL);
+    const all = Array.from({ length: 14 }, (_, n) => note(n, `Note ${n}. ${"a".repeat(49_000)}`));
+    await (await launch(phone)).storage.save({ notes: all });
+    for (let left = all; left.length > 0;) {
+      phone.capacity = Buffer.byteLength(everything(phone)) + 20_000;
+      const { storage, journal } = await launch(phone);
+      expect(journal.notes).toEqual(left);
+      const at = Math.floor(left.length / 2);
+      await storage.save({ notes: journal.notes.toSpliced(at, 1) });
+      expect(everything(phone).includes(left[at].text)).toBe(false);
+      left = left.toSpliced(at, 1);
+    }
+  });
 });

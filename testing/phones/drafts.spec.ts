@@ -3,7 +3,7 @@ import fc from "fast-check";
 import type { Journal } from "@/lib/journal/schema";
 import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { GOAL_ID, stepId, withGoal } from "@/testing/goals";
-import { NEW_JOURNAL, testId } from "@/testing/journals";
+import { NEW_JOURNAL, testId, withPro } from "@/testing/journals";
 import type { Phone } from "@/testing/phone-host/phone";
 import { expect, test } from "@/testing/phone-host/test";
 
@@ -97,16 +97,29 @@ test.describe("when storage fails", () => {
     expect(phone.stored("notes")).toMatchObject([{ text: "one two" }]);
   });
 
-  test("a draft whose read fails once still opens", async ({ phone }) => {
-    await phone.open({ journal: NEW_JOURNAL, path: HEALTH });
-    await write(phone, "Going well", LONG);
-    phone.kill();
-    let reads = 0;
-    phone.storage.fault = (_call, key) =>
-      key.includes(":draft:") && !reads++ ? "fail" : undefined;
-    await phone.launch(HEALTH);
-    expect(phone.field("Going well").value()).toBe(LONG);
-  });
+  for (const [kind, text, fault] of [
+    ["a draft whose read fails once", LONG, "fail"],
+    ["a long draft that iOS forgets after one failed read", LONG, "forget"],
+    ["a short draft whose read fails once on iOS", "Sleep", "forget"],
+  ] as const) {
+    test(`${kind} still opens`, async ({ phone }) => {
+      await phone.open({ journal: NEW_JOURNAL, path: HEALTH });
+      await write(phone, "Going well", text);
+      phone.kill();
+      let reads = 0;
+      phone.storage.fault = (_call, key) =>
+        key.includes(":draft:") && !reads++ ? fault : undefined;
+      await phone.launch("/compass/new-goal");
+      await phone.role("textbox").nth(0).fill("Run");
+      await phone.goTo(HEALTH);
+      expect(phone.field("Going well").value()).toBe(text);
+
+      await phone.launch(HEALTH);
+      expect(phone.field("Going well").value()).toBe(text);
+      await phone.press("Save");
+      expect(draftKeys(phone)).toEqual(["wheel-life:draft:new-goal"]);
+    });
+  }
 
   test("typing over a draft that cannot be read keeps both", async ({ phone }) => {
     await phone.open({ journal: NEW_JOURNAL, path: HEALTH });
@@ -164,6 +177,44 @@ test.describe("when storage fails", () => {
     await phone.moveTo("background");
     await phone.launch(HEALTH);
     expect(phone.field("Going well").value()).toBe("Sleep");
+  });
+});
+
+test.describe("a kill while a new record is saved", () => {
+  const FORMS = [
+    ["goals", "/compass/new-goal", [], "Save"],
+    ["steps", GOAL, [], "Add step"],
+    ["reflections", HEALTH, [], "Save"],
+    ["anchors", "/compass", ["Add a place"], "Save"],
+    ["affirmations", "/more/affirmations", ["Add an affirmation"], "Save"],
+    ["lifeAreas", "/more/areas", ["Add area"], "Save"],
+    ["reviews", "/summary", ["Save review"], "Save"],
+  ] as const;
+
+  for (const [list, path, through, button] of FORMS) {
+    test(`leaves its words in ${list} or in the draft, never both`, async ({ phone }) => {
+      for (const [killedAt, keptIn] of [
+        [`setItem wheel-life:${list}`, ":draft:"],
+        ["removeItem wheel-life:draft:", `wheel-life:${list}`],
+      ] as const) {
+        await phone.open({ journal: withPro(withNote("one")), path });
+        for (const name of through) await phone.press(name);
+        const field = list === "reflections" ? phone.field("Going well") : phone.role("textbox");
+        await field.nth(0).fill("By the  river ");
+        phone.storage.fault = (call, key) =>
+          `${call} ${key}`.startsWith(killedAt) ? "kill" : undefined;
+        await phone.button(button).nth(0).tap();
+        await phone.launch();
+        const holders = [...phone.storage.values].filter(([, text]) => text.includes("river"));
+        expect(holders.map(([key]) => key)).toEqual([expect.stringContaining(keptIn)]);
+      }
+    });
+  }
+
+  test("never costs a draft the words that the journal lacks", async ({ phone }) => {
+    const storage = undated({ [`new-step:${GOAL_ID}`]: { value: "Buy socks", savingAt: 0 } });
+    await phone.open({ journal: withGoal(["Buy shoes"]), storage, path: GOAL });
+    expect(phone.role("textbox").value()).toBe("Buy socks");
   });
 });
 

@@ -203,6 +203,6 @@ test("the offer goes when a failed read succeeds after all, and no copy is set a
   phone.storage.restart();
   await phone.press("Try again");
   await phone.tab("More");
-  expect(phone.text("Not exported yet")).toBeShown();
+  expect(phone.text("No backup made here yet")).toBeShown();
   expect(phone.text(/^Safety copy from/)).not.toBeShown();
 });

@@ -1,14 +1,17 @@
 import type { Href } from "expo-router";
 
+import { putVersion } from "./draft";
 import { putSideRecord, saveAllNow, storeSideRecords } from "./saving";
-import { hasUnreadRecords, loadUnreadRecords } from "./side-store";
+import { hasUnreadRecords, loadUnreadRecords, useSideStore } from "./side-store";
 import {
   beingSaved,
+  type Draft,
   draftKeyOf,
   isUnsaved,
   offeredVersions,
   openVersion,
   storedDraftKeys,
+  type Version,
   versionsOf,
 } from "./versions";
 import { draftAt } from "../draft-kinds";
@@ -44,21 +47,35 @@ export async function clearDrafts(): Promise<void> {
   await storeSideRecords();
 }
 
+/** Whether a save that was cut short had added its record. No word goes that the journal lacks. */
+function wasAdded(draft: Draft, { value, savingAt }: Version): boolean {
+  if (!draft.addsTo || savingAt === undefined) return false;
+  const added = currentJournal()[draft.addsTo][savingAt];
+  const held = Object.values(added ?? {}).join();
+  return (
+    !!added &&
+    draft
+      .words(value)
+      .split(/\s+/)
+      .every((word) => held.includes(word))
+  );
+}
+
 /** Removes the drafts of records that are gone, and versions that a save has overtaken. */
 export function dropSpentDrafts(): void {
   // A record that could not be read has not been deleted.
   if (!mayWrite() || incompleteCollections().length > 0) return;
-  const spent = storedDraftKeys().filter((key) => {
+  const before = useSideStore.getState();
+  for (const key of storedDraftKeys()) {
     const draft = draftAt(draftKeyOf(key));
-    if (!draft || beingSaved.includes(key)) return false;
-    if (draft.exists?.(currentJournal()) === false) return true;
-    const isAt = (version?: { key: string }): boolean => version?.key === key;
-    return (
-      versionsOf(draft).some(isAt) && ![openVersion(draft), ...offeredVersions(draft)].some(isAt)
-    );
-  });
-  for (const key of spent) putSideRecord(key, undefined);
-  if (spent.length > 0) void storeSideRecords();
+    if (!draft || beingSaved.includes(key)) continue;
+    const version = versionsOf(draft).find((each) => each.key === key);
+    const isShown = [openVersion(draft), ...offeredVersions(draft)].includes(version);
+    const isSpent = version && (!isShown || wasAdded(draft, version));
+    if (isSpent || draft.exists?.(currentJournal()) === false) putSideRecord(key, undefined);
+    else if (version?.savingAt !== undefined) putVersion(version);
+  }
+  if (useSideStore.getState() !== before) void storeSideRecords();
 }
 
 async function catchUp(): Promise<void> {

@@ -2,7 +2,7 @@ import type { Href } from "expo-router";
 import * as v from "valibot";
 
 import { checksum } from "@/lib/documents/checksum";
-import type { Journal } from "@/lib/journal/schema";
+import type { Journal, ListName } from "@/lib/journal/schema";
 import { hasText, plainDate } from "@/lib/journal/schema/fields";
 import { type SideKey, UNLISTED } from "@/lib/storage/side-records";
 
@@ -19,6 +19,8 @@ export interface Draft<Value = unknown> {
   isBegun?(value: Value): boolean;
   /** What saving it would replace, in the draft's own shape. */
   saved?(journal: Journal): Value | undefined;
+  /** The list that gains a record when it is saved as something new. */
+  addsTo?: ListName;
   /** False once its record is gone, and then the draft goes too. */
   exists?(journal: Journal): boolean;
   /** What to call it, and where it can be finished. */
@@ -30,6 +32,8 @@ const storedSchema = v.object({
   begunOn: v.optional(plainDate),
   /** The fingerprint of what was saved when it began. */
   over: v.optional(v.string()),
+  /** The length of `addsTo` as a save began. A launch finds this only if that save was cut short. */
+  savingAt: v.optional(v.number()),
 });
 
 export interface Version<Value = unknown> extends v.InferOutput<typeof storedSchema> {
