@@ -7,6 +7,7 @@ import { layoutFaults } from "./layout-faults";
 /** Each kind of dialog, by the button that opens it. The feature specs hold them to axe. */
 const DIALOGS: [path: string, button: string | RegExp][] = [
   ["/wheel/compare", /^Later: /],
+  ["/wheel/compare", "Share the comparison"],
   ["/wheel/history", /^Delete /],
   ["/wheel/reflect", "Another area"],
   ["/summary", "Save review"],

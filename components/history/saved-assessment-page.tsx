@@ -13,12 +13,7 @@ import { ShareWheelButton } from "@/components/share/share-wheel";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { isAhead } from "@/lib/journal/assessment/lookups";
 import { canCompare } from "@/lib/journal/compare/pairs";
-import {
-  averageOf,
-  upToLatest,
-  wheelAsRated,
-  withoutScores,
-} from "@/lib/journal/history/assessments";
+import { averageOf, upToLatest, wheelAsRated } from "@/lib/journal/history/assessments";
 import { methodOf } from "@/lib/journal/history/methods";
 import { ageText } from "@/lib/language/dates";
 import { averageText } from "@/lib/language/figures";
@@ -108,7 +103,7 @@ export function WordsOnlyPage({ assessment, tab }: AssessmentProps): ReactElemen
   return (
     <Page title={assessmentDate(assessment)}>
       <MonthsLine line={assessment.line} />
-      <AssessmentWords assessment={withoutScores(assessment)} tab={tab} />
+      <AssessmentWords assessment={assessment} tab={tab} />
       <ProLock
         feature="history"
         title={t`An earlier wheel is part of Pro`}

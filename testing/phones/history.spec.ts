@@ -1,3 +1,4 @@
+import { inventJournal } from "@/testing/invent-journal";
 import { assessmentOn, NEW_JOURNAL, threeYears, withPro } from "@/testing/journals";
 import { expect, test } from "@/testing/phone-host/test";
 
@@ -70,4 +71,20 @@ test("without Pro, the latest is corrected and deleted, and one dated ahead show
   await phone.press("Delete assessment");
   await phone.press("Delete");
   expect(phone.stored("assessments")).toEqual(assessments.slice(0, 2));
+});
+
+test("charts several windows tall do not make the list under them draw every row", async ({
+  phone,
+}) => {
+  const journal = withPro(inventJournal("diligent", 10));
+  await phone.open({
+    journal,
+    path: "/wheel/history",
+    window: { width: 320, height: 440 },
+    fontScale: 2,
+  });
+  await phone.wait(5000);
+  const rows = phone.button(/^Delete /);
+  expect(rows).toBeShown();
+  expect(rows.count()).toBeLessThan(10);
 });

@@ -18,7 +18,8 @@ export const JOURNAL: Journal = {
 
 /** Every place where the user writes, as it opens in `JOURNAL`. */
 export const FORMS: Form[] = [
-  { name: "an area's page", route: "/wheel/area/[id]" },
+  { name: "an area's reflection", route: "/wheel/area/[id]", through: ["Reflect"] },
+  { name: "an area's 10", route: "/wheel/area/[id]", through: [/^What a 10 looks like/] },
   { name: "a new reflection", route: "/wheel/reflect" },
   { name: "an earlier reflection", route: "/wheel/reflection/[id]" },
   { name: "a value's meaning", route: "/values/value/[id]", through: ["Edit"] },

@@ -47,8 +47,3 @@ export function wheelAsRated(areas: readonly LifeArea[], { scores }: Assessment)
 export function averageOf(areas: readonly LifeArea[], { scores }: Assessment): number | undefined {
   return meanScore(areas.flatMap(({ id }) => scores[id] ?? []));
 }
-
-/** All of an older one that may show without Pro. A hoped-for score would hint at the one given. */
-export function withoutScores({ focus, ...rest }: DatedAssessment): DatedAssessment {
-  return { ...rest, scores: {}, focus: focus && { ...focus, hopedScore: undefined } };
-}
