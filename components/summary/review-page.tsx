@@ -22,13 +22,13 @@ import { hopedWheel } from "@/lib/journal/year/wheels";
 import { dateText } from "@/lib/language/dates";
 import {
   closingCaveat,
-  hopesHeading,
   labelledAnswers,
   reviewCounts,
   reviewGoalText,
   reviewTitle,
 } from "@/lib/language/reviews";
 import { valueWord } from "@/lib/language/value-words";
+import { hopesHeading } from "@/lib/language/year-story";
 import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
 import { askToDelete } from "@/lib/state/prompts";

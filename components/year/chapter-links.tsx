@@ -17,7 +17,7 @@ export function PlayButton({ year }: { year: number }): ReactElement {
 }
 
 /** What the page leaves to the chapters. */
-const FURTHER: readonly PageId[] = ["intentions", "values", "feelings", "closing"];
+const FURTHER: readonly PageId[] = ["intentions", "values", "feelings", "hopes"];
 
 export function ChapterLinks({ story }: { story: YearStory }): ReactElement | null {
   const pages = chaptersOf(story)

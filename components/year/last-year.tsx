@@ -10,8 +10,8 @@ import { Panel, Section } from "@/components/kit/panel";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import type { YearStory } from "@/lib/journal/year/story";
 import { areaName } from "@/lib/language/names";
-import { answersHeading, hopesHeading, labelledAnswers } from "@/lib/language/reviews";
-import { hopeBesideText, hopesKey } from "@/lib/language/year-story";
+import { answersHeading, labelledAnswers } from "@/lib/language/reviews";
+import { hopeBesideText, hopesHeading, hopesKey } from "@/lib/language/year-story";
 
 export function LastYearsAnswers({ story }: { story: YearStory }): ReactElement | null {
   const answers = labelledAnswers(story.lastReview);

@@ -46,10 +46,6 @@ export function answersHeading(year: number): string {
   return t`Closing ${year}, you wrote`;
 }
 
-export function hopesHeading(year: number): string {
-  return t`Your hopes for ${year}`;
-}
-
 /** A review's two counts. The steps say so when they are all time's, and not one year's. */
 export function reviewCounts({
   snapshot,

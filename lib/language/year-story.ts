@@ -35,9 +35,17 @@ export function chapterTitle(page: PageId, year: number): string {
       return t`Your values`;
     case "feelings":
       return t`How it felt`;
+    case "yearBefore":
+      return t`What you hoped for`;
     case "closing":
       return t`Closing ${year}`;
+    case "hopes":
+      return hopesHeading(year + 1);
   }
+}
+
+export function hopesHeading(year: number): string {
+  return t`Your hopes for ${year}`;
 }
 
 /** The key to a wheel that has the first month's scores laid over it. */

@@ -37,7 +37,9 @@ test("the year plays as seven chapters, and each page takes the screen reader", 
     "Chapter 4 of 7: What you set out to do",
     "Chapter 5 of 7: Your values",
     "Chapter 6 of 7: How it felt",
+    "Chapter 7 of 7: What you hoped for",
     "Chapter 7 of 7: Closing 2026",
+    "Chapter 7 of 7: Your hopes for 2027",
   ]);
   await phone.press("Done");
   expect(phone.role("tab", "Wheel")).toBeShown();
@@ -78,7 +80,8 @@ test("one switch hides every word on the page and in the chapters, after a resta
   expect(phone.field("What to keep")).not.toBeShown();
 
   await phone.press("Play your year");
-  expect(await readThrough(phone, showsWords)).toEqual(Array(7).fill(false));
+  expect(await readThrough(phone, showsWords)).toEqual(Array(8).fill(false));
+  await phone.press("Back");
   await phone.role("switch", "Hide words").tap();
   expect(showsWords()).toBe(true);
 });
@@ -87,14 +90,14 @@ test("a hoped-for wheel survives a kill, and next year lies over what came", asy
   const assessments = [assessmentOn("2026-12-05", [4, 5]), assessmentOn("2027-11-05", [7, 5])];
   await phone.open({
     journal: withPro({ ...NEW_JOURNAL, assessments }),
-    path: `${CHAPTERS}&page=closing`,
+    path: `${CHAPTERS}&page=hopes`,
   });
   await phone.label(/^Wheel: Health not rated/).tap({ at: { x: 0.625, y: 0.197 } });
   await phone.press("Sliders");
   await phone.label("Career").act("increment");
   await phone.moveTo("background");
 
-  await phone.launch(`${CHAPTERS}&page=closing`);
+  await phone.launch(`${CHAPTERS}&page=hopes`);
   expect(phone.label(/^Wheel: Health 8, Career 6, Finances not rated/)).toBeShown();
   await phone.button("Save review").doubleTap();
   expect(Object.values(phone.stored("reviews")[0].yearEnd.hoped)).toEqual([8, 6]);
@@ -104,8 +107,7 @@ test("a hoped-for wheel survives a kill, and next year lies over what came", asy
   await phone.field("What to keep").fill("Walks");
   await phone.press("Save review");
   await phone.set({ now: "2028-01-06T12:00:00Z" });
-  await phone.launch("/summary/year");
-  await phone.press("Closing 2027");
+  await phone.launch("/summary/chapters?page=yearBefore");
   expect(phone.text("Walks")).toBeShown();
   expect(phone.text("Hoped for 8 · Last score: 7")).toBeShown();
 });

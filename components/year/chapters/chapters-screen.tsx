@@ -15,8 +15,9 @@ import type { YearStory } from "@/lib/journal/year/story";
 import { GAPS } from "@/lib/look/scales";
 
 import { Arriving, ChapterProgress } from "./chapter-frame";
-import { ClosingChapter } from "./closing-chapter";
+import { ClosingChapter, YearBeforeChapter } from "./closing-chapter";
 import { FeelingsChapter } from "./feelings-chapter";
+import { HopesChapter } from "./hopes-chapter";
 import { IntentionsChapter } from "./intentions-chapter";
 import { MonthsChapter } from "./months-chapter";
 import { TurnChapter } from "./turn-chapter";
@@ -51,7 +52,11 @@ export function ChaptersScreen(link: { year?: string; page?: string }): ReactEle
       {next ? (
         <FooterButton label={t`Next`} onPress={() => setTurned({ to: next, from: 1 })} />
       ) : (
-        <LastButton year={story.year} onDone={close} />
+        <LastButton
+          year={story.year}
+          saves={page === "closing" || page === "hopes"}
+          onDone={close}
+        />
       )}
     </Row>
   );
@@ -90,16 +95,21 @@ function Chapter({ page, story }: { page: PageId; story: YearStory }): ReactElem
       return <ValuesChapter story={story} />;
     case "feelings":
       return <FeelingsChapter story={story} />;
+    case "yearBefore":
+      return <YearBeforeChapter story={story} />;
     case "closing":
       return <ClosingChapter story={story} />;
+    case "hopes":
+      return <HopesChapter story={story} />;
     default:
       return <TurnChapter story={story} kind={page} />;
   }
 }
 
-function LastButton({ year, onDone }: { year: number; onDone: () => void }): ReactElement {
+function LastButton(props: { year: number; saves: boolean; onDone: () => void }): ReactElement {
+  const { year, saves, onDone } = props;
   const { state, save } = useClosing(year);
-  if (state === "empty" || state === "saved")
+  if (!saves || state === "empty" || state === "saved")
     return <FooterButton label={t`Done`} onPress={onDone} />;
   return <FooterButton label={t`Save review`} disabled={state === "tooLong"} onPress={save} />;
 }

@@ -5,25 +5,28 @@ import type { YearStory } from "@/lib/journal/year/story";
 import { chapterTitle } from "@/lib/language/year-story";
 
 import { ChapterHeading } from "./chapter-heading";
-import { HopedWheel } from "./hoped-wheel";
 import { ClosingFields, ClosingHint } from "../closing-prompts";
 import { HopesBeside, LastYearsAnswers } from "../last-year";
 
-/** Last year's answers and hopes, and then this year's. */
-export function ClosingChapter({ story }: { story: YearStory }): ReactElement {
-  const { year, wordsHidden, looksAhead } = story;
+/** What closed the year before: its answers, and its hoped-for wheel over what came. */
+export function YearBeforeChapter({ story }: { story: YearStory }): ReactElement {
+  return (
+    <>
+      <ChapterHeading title={chapterTitle("yearBefore", story.year)} />
+      <LastYearsAnswers story={story} />
+      <HopesBeside story={story} withRows />
+    </>
+  );
+}
+
+export function ClosingChapter({ story: { year } }: { story: YearStory }): ReactElement {
   return (
     <>
       <ChapterHeading title={chapterTitle("closing", year)} />
-      <LastYearsAnswers story={story} />
-      <HopesBeside story={story} withRows />
-      {!wordsHidden && (
-        <Column gap="inset">
-          <ClosingFields year={year} />
-        </Column>
-      )}
-      {looksAhead && <HopedWheel figures={story.figures} />}
-      <ClosingHint year={year} />
+      <Column gap="inset">
+        <ClosingFields year={year} />
+        <ClosingHint year={year} />
+      </Column>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { wheelFrames } from "@/lib/journal/year/wheels";
 import { monthName } from "@/lib/language/dates";
 import { averageText, figureOrDash } from "@/lib/language/figures";
 import { asHeading } from "@/lib/language/names";
-import { answersHeading, hopesHeading, labelledAnswers } from "@/lib/language/reviews";
+import { answersHeading, labelledAnswers } from "@/lib/language/reviews";
 import { steadySentence } from "@/lib/language/turning-points";
 import {
   bestAndWeakest,
@@ -19,7 +19,13 @@ import {
   monthFigureText,
   timesRatedText,
 } from "@/lib/language/year";
-import { chapterTitle, dotted, firstMonthKey, partYearSentence } from "@/lib/language/year-story";
+import {
+  chapterTitle,
+  dotted,
+  firstMonthKey,
+  hopesHeading,
+  partYearSentence,
+} from "@/lib/language/year-story";
 
 import { hint, imprint, inPairs, passage } from "./blocks";
 import { trendLine } from "./charts";

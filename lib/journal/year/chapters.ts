@@ -1,3 +1,4 @@
+import { answeredPrompts } from "./close-year";
 import type { YearStory } from "./story";
 import { TURN_KINDS } from "./turning-points";
 
@@ -9,7 +10,7 @@ const CHAPTERS = [
   ["intentions"],
   ["values"],
   ["feelings"],
-  ["closing"],
+  ["yearBefore", "closing", "hopes"],
 ] as const;
 
 export type PageId = (typeof CHAPTERS)[number][number];
@@ -28,7 +29,9 @@ export function chaptersOf(story: YearStory): PageId[][] {
     intentions: story.focuses.length + figures.stepsDone + figures.goalsMet > 0,
     values: story.values.length > 0,
     feelings: story.feelings.length > 0,
-    closing: story.begun,
+    yearBefore: story.hopes.length + answeredPrompts(story.lastReview?.yearEnd).length > 0,
+    closing: story.begun && !story.wordsHidden,
+    hopes: story.begun && story.looksAhead,
   };
   return CHAPTERS.map((pages) => pages.filter((page) => told[page])).filter(({ length }) => length);
 }

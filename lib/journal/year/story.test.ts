@@ -49,10 +49,10 @@ describe("a year reads truthfully", () => {
   };
 
   test("with no assessment, one or two", () => {
-    expect(read()).toEqual(["closing"]);
-    expect(read([5, 5])).toEqual(["wheel closing"]);
+    expect(read()).toEqual(["closing hopes"]);
+    expect(read([5, 5])).toEqual(["wheel closing hopes"]);
     expect(read([5, 5], [7, 4])).toEqual([
-      "wheel rise dip closing",
+      "wheel rise dip closing hopes",
       "Health rose from 5 to 7.",
       "Career went from 5 to 4.",
     ]);
@@ -60,14 +60,14 @@ describe("a year reads truthfully", () => {
 
   test("when it was flat", () => {
     expect(read([5, 8.3], [5, 8.3], [5, 8.3])).toEqual([
-      "wheel months closing",
+      "wheel months closing hopes",
       "Every score held steady.",
     ]);
   });
 
   test("when it only got worse", () => {
     expect(read([8, 6], [3, 6])).toEqual([
-      "wheel dip closing",
+      "wheel dip closing hopes",
       "Health went from 8 to 3.",
       "Held steady: Career.",
     ]);
@@ -80,7 +80,7 @@ describe("a year reads truthfully", () => {
       [6, undefined, 2],
     ];
     expect(read(...wheels)).toEqual([
-      "wheel rise closing",
+      "wheel rise closing hopes",
       "Health rose from 5 to 6.",
       "Rated for part of the year: Career and Finances.",
     ]);

@@ -11,19 +11,20 @@ import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { activeAreas } from "@/lib/journal/areas/lookups";
 import { type Slice, slicesOf } from "@/lib/journal/wheel/slices";
-import type { YearFigures } from "@/lib/journal/year/figures";
+import type { YearStory } from "@/lib/journal/year/story";
 import { lastScores } from "@/lib/journal/year/wheels";
 import { figureOrDash, scoreText } from "@/lib/language/figures";
 import { areaName } from "@/lib/language/names";
-import { hopesHeading } from "@/lib/language/reviews";
+import { chapterTitle } from "@/lib/language/year-story";
 import { GAPS } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
 
+import { ChapterHeading } from "./chapter-heading";
+import { ClosingHint } from "../closing-prompts";
 import { useClosing } from "../use-closing";
 
 /** A wheel for the year after. Only the areas that are touched take a hope. */
-export function HopedWheel({ figures }: { figures: YearFigures }): ReactElement {
-  const { year } = figures;
+export function HopesChapter({ story: { year, figures } }: { story: YearStory }): ReactElement {
   const { answers, change } = useClosing(year);
   const [sliding, setSliding] = useState(false);
   const { pageWidth } = useWindowShape();
@@ -32,9 +33,7 @@ export function HopedWheel({ figures }: { figures: YearFigures }): ReactElement 
     change(({ hoped }) => ({ hoped: { ...hoped, [id]: Math.min(10, Math.max(0, score)) } }));
   return (
     <GestureHandlerRootView style={styles.parts}>
-      <AppText kind="heading" level={2}>
-        {hopesHeading(year + 1)}
-      </AppText>
+      <ChapterHeading title={chapterTitle("hopes", year)} />
       <AppText>{t`Touch any area where you hope it will be. It is a wish, not a promise.`}</AppText>
       <TouchWheel slices={slices} size={Math.min(pageWidth, 420)} scrolls onRate={hopeFor} />
       {figures.areas.length > 0 && (
@@ -61,6 +60,7 @@ export function HopedWheel({ figures }: { figures: YearFigures }): ReactElement 
         slices.map((slice) => (
           <HopeSlider key={slice.id} slice={slice} onChange={(score) => hopeFor(slice.id, score)} />
         ))}
+      <ClosingHint year={year} />
     </GestureHandlerRootView>
   );
 }
