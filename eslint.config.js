@@ -87,7 +87,6 @@ const UNTRANSLATED = {
   ],
   ignoreNames: [
     "CACHE_FOLDERS",
-    "STATEMENT_SETS",
     "d",
     "viewBox",
     "transform",
@@ -170,7 +169,7 @@ module.exports = defineConfig([
   },
   // These hold the English names that journals store. lib/language shows them.
   {
-    files: ["lib/content/{areas,languages,value-words}.ts"],
+    files: ["lib/content/{areas,languages,value-words}.ts", "lib/journal/assessment/answers.ts"],
     rules: { "lingui/no-unlocalized-strings": "off" },
   },
   { files: ["lib/device/connection.ts"], rules: { "no-restricted-imports": bannedImports() } },
