@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Text } from "react-native";
 
 import { themedStyles } from "@/components/kit/look";
-import type { Span } from "@/lib/journal/search/marks";
+import { type Span, withLongestMarks } from "@/lib/journal/search/marks";
 import { tinted } from "@/lib/look/colour";
 import { FACES } from "@/lib/look/type";
 
@@ -12,8 +12,7 @@ const MOST_MARKS = 4;
 /** Goes inside a text. A mark is bold too, for someone who cannot see its colour. */
 export function Marked({ spans }: { spans: readonly Span[] }): ReactNode {
   const { mark } = useStyles();
-  const rest = spans.slice(2 * MOST_MARKS).map(({ text }) => text);
-  const shown = spans.slice(0, 2 * MOST_MARKS).map(({ text, marked }, at) =>
+  return withLongestMarks(spans, MOST_MARKS).map(({ text, marked }, at) =>
     marked ? (
       <Text key={at} testID="match" style={mark}>
         {text}
@@ -22,7 +21,6 @@ export function Marked({ spans }: { spans: readonly Span[] }): ReactNode {
       text
     ),
   );
-  return [...shown, rest.join("")];
 }
 
 const useStyles = themedStyles((look) => ({

@@ -23,7 +23,7 @@ export function JournalLink(): ReactElement {
         title={t`Journal`}
         aria-label={t`Journal`}
         hint={t`Read and search all that you wrote`}
-        before={<Icon name="search" ink="accent" />}
+        after={<Icon name="search" ink="accent" />}
         onPress={() => router.navigate("/summary/journal")}
       />
     </Panel>

@@ -1,12 +1,15 @@
 /** Signs that mean something anywhere in a line, in CommonMark or its common extensions. */
-const INLINE = /[\\`*[<|~]|&(?=#?\w+;)|\$(?=[^]*\$)|_+/g;
+const INLINE = /[\\`*[<|~$]|&(?=#?\w+;)|_+/g;
 /** What makes a line a heading, a quotation, a list, a rule or part of a table. */
 const OPENER = /^(?:[#>=:]|[-+](?=[-\s:]|$))/gm;
 const NUMBERED = /^(\d+)([.)])(?=\s|$)/gm;
 const IN_WORD = /[\p{L}\p{N}]/u;
 
 function withoutMarkup(text: string): string {
+  // It takes two to make mathematics.
+  const lastDollar = text.lastIndexOf("$");
   return text.replace(INLINE, (sign, at: number) => {
+    if (at === lastDollar) return sign;
     if (!sign.startsWith("_")) return `\\${sign}`;
     const inWord = IN_WORD.test(text.charAt(at - 1)) && IN_WORD.test(text.charAt(at + sign.length));
     return inWord ? sign : "\\_".repeat(sign.length);

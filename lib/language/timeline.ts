@@ -10,6 +10,7 @@ import type { Entry, EntryGroup, EntryKind, Naming, Prompt } from "@/lib/journal
 import { anchorWords } from "./compass";
 import { monthAndYear } from "./dates";
 import { feelingWord } from "./feelings";
+import { outcomeText } from "./focus";
 import { areaName, asHeading } from "./names";
 import { bodySpotName } from "./reflection";
 import { valueWord } from "./value-words";
@@ -62,7 +63,8 @@ const GROUPS: Record<EntryGroup, MessageDescriptor> = {
   areas: msg`Life areas`,
 };
 
-export function kindName({ kind, closes: year }: Entry): string {
+export function kindName({ kind, closes: year, outcome }: Entry): string {
+  if (outcome) return `${i18n._(KINDS[kind])} · ${outcomeText(outcome)}`;
   return kind === "review" && year !== undefined ? t`Closing ${year}` : i18n._(KINDS[kind]);
 }
 

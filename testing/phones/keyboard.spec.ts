@@ -22,7 +22,12 @@ function expectCaretInView(field: Locator): void {
   expect(field.obstacle(lastLine), `The end of "${field.name()}"`).toBeUndefined();
 }
 
-for (const form of [...FORMS, { name: "the word search", route: "/values/choose" }]) {
+const SEARCHES = [
+  { name: "the word search", route: "/values/choose" },
+  { name: "the journal's search", route: "/summary/journal" },
+];
+
+for (const form of [...FORMS, ...SEARCHES]) {
   for (const [size, settings] of Object.entries(PHONES)) {
     test(`${form.name} stays usable with the keyboard up on ${size}`, async ({ phone }) => {
       await phone.install({ journal: JOURNAL, ...settings });

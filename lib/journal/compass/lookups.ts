@@ -42,15 +42,21 @@ export function compareDone(a: DoneDates, b: DoneDates): number {
   );
 }
 
+const lastStepDays = memoized((steps: Journal["steps"]) => {
+  const days = new Map<string, string>();
+  for (const step of steps) {
+    const day = step.done && doneDayOf(step);
+    if (day && day > (days.get(step.goalId) ?? "")) days.set(step.goalId, day);
+  }
+  return days;
+});
+
 /** The day a goal was met. A done goal with no date of its own takes its last step's. */
 export function goalMetOn(goal: Goal, steps: Journal["steps"]): string | undefined {
   if (goal.status === "active") return undefined;
   const own = doneDayOf(goal);
   if (own || goal.status !== "done") return own;
-  const days = (stepsByGoal(steps).get(goal.id) ?? []).flatMap((step) =>
-    step.done ? (doneDayOf(step) ?? []) : [],
-  );
-  return days.sort(compareText).at(-1);
+  return lastStepDays(steps).get(goal.id);
 }
 
 /** Whether a saved review froze this goal's title, which deleting the goal does not remove. */

@@ -1,6 +1,6 @@
 import { dayNumber, dayOf, inDateOrder } from "../dates";
 import { type Edit, NO_CHANGE, patchRecord, withoutRecord } from "../edits/edit";
-import type { Listing } from "../listing";
+import { type Listing, roughlyBetween } from "../listing";
 import type { Journal, Note } from "../schema";
 import { hasText } from "../schema/fields";
 
@@ -38,11 +38,8 @@ export function listNotes({ notes }: Pick<Journal, "notes">, most = Infinity): L
   return { items: inDateOrder(contenders).reverse().slice(0, most), total: notes.length };
 }
 
-/** Compares as text, which is far quicker than finding each day. The margin covers any offset. */
 function withoutPlainlyOlder(notes: readonly Note[], than: readonly Note[]): Note[] {
-  const oldest = Math.min(...than.map((note) => dayNumber(dayOf(note))));
-  const from = new Date((oldest - 2) * DAY_MS).toISOString().slice(0, 10);
-  return notes.filter((note) => (note.localDate ?? note.createdAt) >= from);
+  return roughlyBetween(notes, Math.min(...than.map((note) => dayNumber(dayOf(note)))));
 }
 
 /** Whether it was written in again a day or more after it was begun. */

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { markedSpans } from "./marks";
+import { markedSpans, withLongestMarks } from "./marks";
 import { passagesOf } from "./passages";
 import { foldText, searchTerms } from "../text/matching";
 
@@ -61,10 +61,20 @@ test("marking loses no text, and marks something exactly when a term occurs", ()
   );
 });
 
+test("of many marks the longest are kept", () => {
+  const spans = withLongestMarks(markedSpans("a banana, a cello", ["a", "cello"]), 2);
+  expect(spans).toEqual([
+    { text: "a", marked: true },
+    { text: " banana, a ", marked: false },
+    { text: "cello", marked: true },
+  ]);
+});
+
 test("terms that lie apart each get a passage, cut between words", () => {
   const rain = "It rained. ".repeat(40);
   expect(shown("cello", "Sleep", "I miss the cello.")).toEqual(["I miss the {cello}."]);
   expect(shown("miss cello", "I miss the cello.")).toEqual(["I {miss} the {cello}."]);
+  expect(shown("a z cello", "A day", "Zest", "Cello")).toEqual(["{A} d{a}y", "{Cello}"]);
   expect(shown("busker cello", `${rain}A busker. ${rain}A cello.`)).toEqual([
     expect.stringMatching(/^…(It|rained\.) .*A \{busker\}\. .* (It|rained)…$/),
     expect.stringMatching(/^….*A \{cello\}\.$/),

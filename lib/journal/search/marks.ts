@@ -77,3 +77,17 @@ export function markedSpans(text: string, terms: readonly string[]): Span[] {
   }
   return spans;
 }
+
+/** The same text with only so many marks, so that in "a cello" the word wins over the letter. */
+export function withLongestMarks(spans: readonly Span[], most: number): readonly Span[] {
+  const marks = spans.filter(({ marked }) => marked);
+  if (marks.length <= most) return spans;
+  const kept = marks.sort((a, b) => b.text.length - a.text.length).slice(0, most);
+  const merged: Span[] = [];
+  for (const span of spans) {
+    const [last, marked] = [merged.at(-1), kept.includes(span)];
+    if (last && !last.marked && !marked) last.text += span.text;
+    else merged.push({ text: span.text, marked });
+  }
+  return merged;
+}

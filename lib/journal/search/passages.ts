@@ -46,20 +46,23 @@ function passageAt(text: string, at: number, termLength = 0): string {
 
 /** What an entry shows in a list: the words round each term, or else how its texts begin. */
 export function passagesOf({ writings }: Entry, terms: readonly string[]): Writing[] {
-  const passages: Writing[] = [];
-  for (const { text: typed, prompt } of terms.length > 0 ? writings : []) {
-    const text = typed.trim();
-    let folded: string | undefined;
-    for (const term of terms) {
-      if (passages.length === MOST_PASSAGES) return passages;
-      if (passages.some((passage) => foldText(passage.text).includes(term))) continue;
-      const at = (folded ??= foldText(text)).indexOf(term);
-      if (at < 0) continue;
-      passages.push({ prompt, text: passageAt(text, writtenPlace(text, at), term.length) });
-    }
+  const texts = writings.map(({ text }) => text.trim());
+  const folded = terms.length > 0 ? texts.map(foldText) : [];
+  const passages: { writing: number; at: number; text: string }[] = [];
+  // A longer term says more about what is sought.
+  for (const term of [...terms].sort((a, b) => b.length - a.length)) {
+    if (passages.length === MOST_PASSAGES) break;
+    const writing = folded.findIndex((text) => text.includes(term));
+    const whole = texts[writing];
+    if (!whole || passages.some(({ text }) => foldText(text).includes(term))) continue;
+    const at = writtenPlace(whole, folded[writing]?.indexOf(term) ?? 0);
+    passages.push({ writing, at, text: passageAt(whole, at, term.length) });
   }
-  if (passages.length > 0) return passages;
-  return writings
-    .slice(0, MOST_PASSAGES)
-    .map(({ text, prompt }) => ({ prompt, text: passageAt(text.trim(), 0) }));
+  const shown =
+    passages.length > 0
+      ? passages.sort((a, b) => a.writing - b.writing || a.at - b.at)
+      : texts
+          .slice(0, MOST_PASSAGES)
+          .map((text, writing) => ({ writing, text: passageAt(text, 0) }));
+  return shown.map(({ writing, text }) => ({ prompt: writings[writing]?.prompt, text }));
 }

@@ -66,7 +66,9 @@ export function findEntries(
   }
 
   const isNarrowed = Boolean(group ?? areaId ?? year);
-  const sought = [...new Set(terms)].map((term) => ({ term, isNamed: inNames(term, naming) }));
+  const sought = [...new Set(terms)]
+    .sort((a, b) => b.length - a.length)
+    .map((term) => ({ term, isNamed: inNames(term, naming) }));
   const found: Entry[] = [];
   // A goal that was met is on the timeline twice, and is found once.
   const met = new Set<string>();

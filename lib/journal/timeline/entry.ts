@@ -1,3 +1,5 @@
+import type { Focus } from "../schema";
+
 /** The kinds of entry, under the names by which the journal is narrowed. */
 export const ENTRY_GROUPS = {
   checkIns: ["checkIn"],
@@ -51,6 +53,8 @@ export interface Entry {
   bodySpots?: readonly string[];
   /** The title of a step's goal. */
   goalTitle?: string;
+  /** How a focus went. */
+  outcome?: Focus["outcome"];
   /** The year that a review closes. */
   closes?: number;
 }

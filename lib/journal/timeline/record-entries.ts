@@ -32,10 +32,10 @@ export const assessmentEntries = memoized((assessment: Assessment): Entry[] => {
   const entries: Entry[] = [{ kind: "checkIn", home, day, at, writings: written(line, "line") }];
   if (!focus) return entries;
 
-  const { areaId, want, step } = focus;
+  const { areaId, want, step, outcome } = focus;
   const doneOn = step?.done ? doneDayOf(step) : undefined;
   const writings = written(want).concat(doneOn ? [] : written(step?.text, "smallStep"));
-  entries.push({ kind: "focus", home, day, at, areaId, writings });
+  entries.push({ kind: "focus", home, day, at, areaId, outcome, writings });
   if (step && doneOn) {
     const done = { day: doneOn, at: step.doneAt, writings: written(step.text) };
     entries.push({ kind: "focusStepDone", home, areaId, ...done });

@@ -1,4 +1,5 @@
 import { dayNumber } from "../dates";
+import { roughlyBetween } from "../listing";
 import type { Journal } from "../schema";
 import type { Entry } from "./entry";
 import { assessmentEntries, noteEntries, reflectionEntry, reviewEntry } from "./record-entries";
@@ -7,23 +8,14 @@ type Written = Pick<Journal, "assessments" | "reflections" | "notes" | "reviews"
 
 /** How far from a year ago is still "about" a year ago. */
 const MOST_DAYS_OFF = 45;
-/** The furthest that a timestamp's own date can lie from its day in the device's zone. */
-const ZONE_DAYS = 2;
-
-const dateOf = (day: number): string => new Date(day * 86_400_000).toISOString().slice(0, 10);
 
 function nearest(journal: Written, target: number, reach: number): Entry | undefined {
-  const from = dateOf(target - reach - ZONE_DAYS);
-  const until = dateOf(target + reach + ZONE_DAYS + 1);
-  const isNear = (record: { localDate?: string; createdAt: string }): boolean => {
-    const day = record.localDate ?? record.createdAt;
-    return day >= from && day < until;
-  };
+  const [first, last] = [target - reach, target + reach];
   return [
-    ...journal.assessments.filter(isNear).flatMap(assessmentEntries),
-    ...journal.notes.filter(isNear).flatMap(noteEntries),
-    ...journal.reflections.filter(isNear).map(reflectionEntry),
-    ...journal.reviews.filter(isNear).map(reviewEntry),
+    ...roughlyBetween(journal.assessments, first, last).flatMap(assessmentEntries),
+    ...roughlyBetween(journal.notes, first, last).flatMap(noteEntries),
+    ...roughlyBetween(journal.reflections, first, last).map(reflectionEntry),
+    ...roughlyBetween(journal.reviews, first, last).map(reviewEntry),
   ]
     .filter(({ kind, writings }) => writings.length > 0 && kind !== "focusStepDone")
     .map((entry) => ({ entry, off: Math.abs(dayNumber(entry.day ?? "") - target) }))
