@@ -80,6 +80,7 @@ function UnlockPage({ speaks }: { speaks: boolean }): ReactElement {
       </ScrollView>
       <ActionButton
         label={t({ message: "Unlock", context: "App lock" })}
+        overLock
         // Not awaited: a prompt that never answers must not disable the only way in.
         onPress={() => void unlock()}
       />

@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { isLocked } from "@/lib/device/lock-status";
+
 import { keyHandlers } from "./keys";
 import { shieldLastTouch } from "./tap-shield";
 
@@ -18,6 +20,8 @@ export interface TapProps extends Omit<PressableProps, "style" | "onPress"> {
    * once, or twice, and never reaches anything else.
    */
   doubleTap?: "once" | "twice";
+  /** Works while the app is locked. Others must not, since an attached keyboard can reach them. */
+  overLock?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -53,11 +57,15 @@ function press(
 export function Tap({
   onPress,
   doubleTap,
+  overLock,
   style,
   role = "button",
   ...rest
 }: TapProps): ReactElement {
-  const guarded = usePress(() => rest.disabled || onPress(), doubleTap);
+  const guarded = usePress(
+    () => rest.disabled || (isLocked() && !overLock) || onPress(),
+    doubleTap,
+  );
   return (
     <Pressable
       role={role}

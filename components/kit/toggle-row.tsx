@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 import { Switch } from "react-native-paper";
 
+import { isLocked } from "@/lib/device/lock-status";
+
 import { ListRow } from "./list-row";
 import { usePaperTheme } from "./paper-theme";
 
@@ -22,18 +24,19 @@ export function ToggleRow({
   onChange,
 }: ToggleRowProps): ReactElement {
   const theme = usePaperTheme();
+  const change = (wanted: boolean): void => void (isLocked() || onChange(wanted));
   const control = (
     <Switch
       theme={theme}
       // Not `aria-label`, which a phone's switch ignores.
       accessibilityLabel={label}
-      onValueChange={(value) => void onChange(value)}
+      onValueChange={change}
       value={value}
     />
   );
   // The whole row is the target for a thumb. A keyboard or a screen reader finds only the switch.
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => void onChange(!value)}>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => change(!value)}>
       <ListRow title={title} hint={hint} after={control} />
     </Pressable>
   );

@@ -1,6 +1,8 @@
 import { type RefObject, use, useEffect, useEffectEvent, useState } from "react";
 import { Platform, type TextInput, type TextInputProps } from "react-native";
 
+import { isLocked } from "@/lib/device/lock-status";
+
 import { RevealField } from "./keyboard";
 
 type FocusProps = Pick<TextInputProps, "autoFocus" | "onFocus" | "onBlur" | "onContentSizeChange">;
@@ -39,6 +41,7 @@ export function useFieldFocus(
       // A browser follows the caret by itself.
       onContentSizeChange: focused && Platform.OS !== "web" ? reveal : undefined,
       onFocus: (event) => {
+        if (isLocked()) return field.current?.blur();
         setFocused(true);
         reveal();
         onFocus?.(event);

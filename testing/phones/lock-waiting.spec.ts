@@ -73,6 +73,25 @@ test("a page keeps its typing and its place through the lock and Back", async ({
   expect(phone.field("Title").value()).toBe("Swim");
 });
 
+test("an attached keyboard can work nothing behind it", async ({ phone }) => {
+  await openAndLend(phone, 0, GOAL);
+  await typeInSheet(phone);
+  const [field, close] = [...phone.field("Step").views(), ...phone.button("Close").views()];
+  if (!field || !close) throw new Error("The sheet is not open.");
+  const enterOnClose = (): Promise<void> => {
+    phone.app.fabric.send(close, "topClick");
+    return phone.wait();
+  };
+  await leaveFor(phone, 1000);
+  phone.app.keyboard.focus(field);
+  await enterOnClose();
+  expectLocked(phone);
+  await unlock(phone);
+  expect(phone.field("Step").isFocused()).toBe(false);
+  await enterOnClose();
+  expect(phone.field("Step")).not.toBeShown();
+});
+
 test("a time picker does not stay over the lock", async ({ phone }) => {
   await openAndLend(phone, 0, { ...GOAL, path: "/more" });
   await phone.press(/^Time: /);
