@@ -31,7 +31,7 @@ export function TouchWheel({ slices, onRate, ...touch }: TouchWheelProps): React
   };
   return (
     <WheelTouches {...touch} count={slices.length} onTake={take}>
-      <LifeWheel slices={slices} size={touch.size} figures />
+      <LifeWheel slices={slices} size={touch.size} figures waiting />
     </WheelTouches>
   );
 }

@@ -9,6 +9,7 @@ import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import { Pill, PillChoice } from "@/components/kit/pills";
 import { Sheet } from "@/components/kit/sheet";
+import { announce } from "@/lib/device/announce";
 import { suggestedAreas, type Suggestion } from "@/lib/journal/assessment/suggestions";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { scoreText } from "@/lib/language/figures";
@@ -28,6 +29,7 @@ export function AreaHeading({ area, slices, kind, onChange }: AreaHeadingProps):
   const [picking, setPicking] = useState(false);
   const pick = (id: string): void => {
     setPicking(false);
+    announce(areaName(slices.find((slice) => slice.id === id) ?? area));
     onChange(id);
   };
   const score = scoreText(area.score);

@@ -5,7 +5,7 @@ import { Keyboard } from "react-native";
 
 import { goBack } from "@/components/kit/page-frame";
 import { type CheckInStep, checkInSteps } from "@/lib/journal/check-in/steps";
-import { useLatestWheel } from "@/lib/state/assessment-lookups";
+import { useLatestAssessment, useLatestWheel } from "@/lib/state/assessment-lookups";
 import {
   type CheckInPlace,
   endCheckIn,
@@ -22,6 +22,11 @@ import { type Course, StepPage } from "./step-page";
 
 /** The steps after Save. With no check-in under way, it is an area's reflection alone. */
 export function CheckInScreen(): ReactElement {
+  // A reminder can open the next assessment over a check-in that was left on screen.
+  return <CheckIn key={useLatestAssessment()?.id} />;
+}
+
+function CheckIn(): ReactElement {
   const course = useCourse();
   const { latest, slices } = useLatestWheel();
   const { step } = course.place;

@@ -8,14 +8,16 @@ import { IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
+import { OwnWords } from "@/components/kit/own-words";
 import { Panel } from "@/components/kit/panel";
 import { PillChoice } from "@/components/kit/pills";
 import { UserText } from "@/components/kit/user-text";
+import { mayOpenAssessment } from "@/lib/journal/assessment/lookups";
 import { sayHowItWent } from "@/lib/journal/check-in/edits";
 import type { Focused } from "@/lib/journal/check-in/lookups";
 import { dayOf } from "@/lib/journal/dates";
 import { OUTCOMES } from "@/lib/journal/schema/assessments";
-import { openingOf } from "@/lib/journal/text/opening";
+import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import { dateText } from "@/lib/language/dates";
 import { hopeText, outcomeText } from "@/lib/language/focus";
 import { areaName } from "@/lib/language/names";
@@ -35,16 +37,13 @@ interface FocusCardProps {
   looksBack?: boolean;
 }
 
-const LONG_WANT = 60;
-
-/** A focus with its steps to tick. It shows no score that was given, so it needs no Pro. */
+/** A focus with its steps to tick. Without Pro, an older one leaves out the hoped-for score. */
 export function FocusCard({ assessment, tab, looksBack }: FocusCardProps): ReactElement {
   const { id, focus } = assessment;
-  const { largeText } = useWindowShape();
   const area = useJournal(({ lifeAreas }) => lifeAreas.find((each) => each.id === focus.areaId));
   const isLatest = useLatestAssessment()?.id === id;
   const today = useToday();
-  const want = openingOf(focus.want);
+  const showsHope = useJournal((journal) => mayOpenAssessment(journal, id, today));
   return (
     <Panel featured style={styles.card}>
       <Row>
@@ -68,19 +67,24 @@ export function FocusCard({ assessment, tab, looksBack }: FocusCardProps): React
             <AppText kind="small">{areaName(area)}</AppText>
           </Row>
         )}
-        {focus.hopedScore !== undefined && (
+        {showsHope && focus.hopedScore !== undefined && (
           <AppText kind="hint">{hopeText(focus.hopedScore)}</AppText>
         )}
       </Row>
-      {want ? (
-        <UserText kind={largeText || want.length > LONG_WANT ? "subheading" : "heading"}>
-          {want}
-        </UserText>
-      ) : null}
+      <Want text={focus.want} />
       <FocusSteps assessment={assessment} tab={tab} />
       {looksBack && <HowItWent assessment={assessment} />}
     </Panel>
   );
+}
+
+const LONG_WANT = 60;
+
+function Want({ text }: { text: string }): ReactElement | null {
+  const { largeText } = useWindowShape();
+  if (text.length > TEXT_LIMITS.line) return <OwnWords text={text} />;
+  const kind = largeText || text.length > LONG_WANT ? "subheading" : "heading";
+  return text ? <UserText kind={kind}>{text}</UserText> : null;
 }
 
 function HowItWent({ assessment: { id, focus } }: { assessment: Focused }): ReactElement {

@@ -6,17 +6,16 @@ import { ScoreTrack } from "@/components/assessment/score-track";
 import { AppText } from "@/components/kit/app-text";
 import { DraftNotice } from "@/components/kit/draft-notice";
 import { Column, Row, SideBySide } from "@/components/kit/flow";
-import { useLook, useWindowShape } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/look";
 import { TextField } from "@/components/kit/text-field";
-import { LifeWheel } from "@/components/wheel/life-wheel";
 import { haptic } from "@/lib/device/haptics";
 import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { figureOrDash, scoreText } from "@/lib/language/figures";
-import { tinted } from "@/lib/look/colour";
 
 import { AreaHeading } from "./area-heading";
-import { WRAPPING_LINE } from "./line-field";
+import { AreaWheel } from "./area-wheel";
+import { ShortAnswer } from "./short-answer";
 import type { OpenFocusForm } from "./use-focus-form";
 
 interface FocusFieldsProps {
@@ -26,7 +25,7 @@ interface FocusFieldsProps {
 }
 
 export function FocusFields({ form, children }: FocusFieldsProps): ReactElement | null {
-  const { slices, change, draft } = form;
+  const { slices, showsScores, change, draft } = form;
   const { areaId, want = "", hopedScore, step } = form.shown;
   const area = slices.find(({ id }) => id === areaId);
   if (!area) return null;
@@ -37,7 +36,9 @@ export function FocusFields({ form, children }: FocusFieldsProps): ReactElement 
     <Column gap="loose">
       <DraftNotice draft={draft} />
       <AreaHeading area={area} slices={slices} kind="subheading" onChange={choose} />
-      <Hope area={area} hoped={hopedScore} onChange={(score) => change({ hopedScore: score })} />
+      {showsScores && (
+        <Hope area={area} hoped={hopedScore} onChange={(score) => change({ hopedScore: score })} />
+      )}
       <TextField
         label={t`What do you want?`}
         question={t`What do you want?`}
@@ -46,47 +47,20 @@ export function FocusFields({ form, children }: FocusFieldsProps): ReactElement 
         value={want}
         onChangeText={(text) => change({ want: text })}
       />
-      <TextField
-        label={t`One small step`}
+      <ShortAnswer
         question={t`One small step`}
         limit={TEXT_LIMITS.step}
-        {...WRAPPING_LINE}
         value={step}
         onChangeText={(text) => change({ step: text })}
       />
       {children}
     </Column>
   );
-  if (slices.every(({ score }) => score === undefined)) return fields;
+  if (!showsScores) return fields;
   return (
     <SideBySide
-      first={<HopeWheel slices={slices} areaId={areaId} hoped={hopedScore} onChoose={choose} />}
+      first={<AreaWheel slices={slices} areaId={areaId} hoped={hopedScore} onChoose={choose} />}
       second={fields}
-    />
-  );
-}
-
-interface HopeWheelProps {
-  slices: readonly Slice[];
-  areaId: string;
-  hoped?: number;
-  onChoose: (areaId: string) => void;
-}
-
-/** The other areas stand back, and a dashed arc marks the score that is hoped for. */
-function HopeWheel({ slices, areaId, hoped, onChoose }: HopeWheelProps): ReactElement {
-  const { ground } = useLook();
-  const { columnWidth, hasColumns, height } = useWindowShape();
-  return (
-    <LifeWheel
-      slices={slices.map((slice) =>
-        slice.id === areaId
-          ? { ...slice, earlier: hoped }
-          : { ...slice, color: tinted(ground, slice.color, 0.4) },
-      )}
-      size={Math.min(columnWidth, Math.max(240, Math.round(height * (hasColumns ? 0.6 : 0.3))))}
-      focusId={areaId}
-      onPressArea={onChoose}
     />
   );
 }

@@ -23,13 +23,12 @@ export function FocusStep(props: { course: Course; assessment: Assessment }): Re
     <StepPage
       course={course}
       title={t`Your focus`}
-      wide
       button={
         <ActionButton
           label={t`Done`}
           disabled={!form.fits}
           doubleTap="once"
-          onPress={async () => (await form.save()) && course.next()}
+          onPress={async () => (form.saysNothing || (await form.save())) && course.next()}
         />
       }
     >

@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, SideBySide } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { isHardMonth } from "@/lib/journal/check-in/lookups";
 import type { Assessment } from "@/lib/journal/schema";
 import type { Slice } from "@/lib/journal/wheel/slices";
 
+import { useWheelSize } from "./area-wheel";
 import { GentlePanel } from "./gentle-panel";
 import { LastTime } from "./last-time";
 import { LineField, useLineFits } from "./line-field";
@@ -22,12 +22,11 @@ interface LineStepProps {
 }
 
 export function LineStep({ course, assessment, slices }: LineStepProps): ReactElement {
-  const { columnWidth, hasColumns, height } = useWindowShape();
+  const size = useWheelSize(course.place.lastId ? 0.33 : 0.42);
   const fits = useLineFits(assessment.id);
   return (
     <StepPage
       course={course}
-      wide
       button={
         <ActionButton label={t`Next`} disabled={!fits} doubleTap="once" onPress={course.next} />
       }
@@ -36,10 +35,7 @@ export function LineStep({ course, assessment, slices }: LineStepProps): ReactEl
         first={
           <LifeWheel
             slices={slices.map((slice) => ({ ...slice, earlier: undefined }))}
-            size={Math.min(
-              columnWidth,
-              Math.max(260, Math.round(height * (hasColumns ? 0.7 : 0.38))),
-            )}
+            size={size}
             figures
             onPressArea={(areaId) => course.move({ step: "reflection", areaId })}
           />

@@ -2,14 +2,14 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
-import { Column } from "@/components/kit/flow";
+import { Column, SideBySide } from "@/components/kit/flow";
+import { OwnWords } from "@/components/kit/own-words";
 import { Panel } from "@/components/kit/panel";
 import { ScaleChoice } from "@/components/kit/pills";
 import { UserText } from "@/components/kit/user-text";
 import { haptic } from "@/lib/device/haptics";
 import { sayHowLived } from "@/lib/journal/check-in/edits";
 import type { Assessment, Value } from "@/lib/journal/schema";
-import { openingOf } from "@/lib/journal/text/opening";
 import { choiceOf, chosenInOrder } from "@/lib/journal/values/lookups";
 import { closenessWords } from "@/lib/language/check-in";
 import { valueWord } from "@/lib/language/value-words";
@@ -29,14 +29,22 @@ export function LivedValues({ assessment, kind }: LivedValuesProps): ReactElemen
   const values = [...new Set([...chosen, ...answered])];
   if (values.length === 0) return null;
   return (
-    <Column gap="loose">
-      <AppText kind={kind} level={2} maxFontSizeMultiplier={1.4}>
-        {t`How closely did you live your values?`}
-      </AppText>
-      {values.map((value) => (
-        <LivedValue key={value.id} id={id} value={value} closeness={lived[value.id]} />
-      ))}
-    </Column>
+    <SideBySide
+      first={
+        <AppText
+          kind={kind}
+          level={2}
+          maxFontSizeMultiplier={1.4}
+        >{t`How closely did you live your values?`}</AppText>
+      }
+      second={
+        <Column gap="loose">
+          {values.map((value) => (
+            <LivedValue key={value.id} id={id} value={value} closeness={lived[value.id]} />
+          ))}
+        </Column>
+      }
+    />
   );
 }
 
@@ -56,7 +64,7 @@ function LivedValue(props: { id: string; value: Value; closeness?: number }): Re
       <UserText kind="subheading" ink="accent" level={3}>
         {valueWord(value)}
       </UserText>
-      {meaning ? <UserText>{openingOf(meaning)}</UserText> : null}
+      {meaning ? <OwnWords text={meaning} /> : null}
       <ScaleChoice
         label={valueWord(value)}
         words={closenessWords()}

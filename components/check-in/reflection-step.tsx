@@ -1,9 +1,12 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
+import { SideBySide } from "@/components/kit/flow";
+import { useWindowShape } from "@/components/kit/look";
 import { LastWantedChange } from "@/components/reflection/last-wanted-change";
 import { ReflectionFields } from "@/components/reflection/reflection-fields";
 import { SaveReflection } from "@/components/reflection/save-reflection";
+import { announce } from "@/lib/device/announce";
 import { lowestArea } from "@/lib/journal/assessment/suggestions";
 import { addReflection, reviseReflection } from "@/lib/journal/reflection/edits";
 import { formOf } from "@/lib/journal/reflection/form";
@@ -15,6 +18,7 @@ import { useJournal } from "@/lib/state/journal-store";
 import { showMessage } from "@/lib/state/prompts";
 
 import { AreaHeading } from "./area-heading";
+import { AreaWheel } from "./area-wheel";
 import { type Course, StepPage } from "./step-page";
 
 interface ReflectionStepProps {
@@ -25,6 +29,7 @@ interface ReflectionStepProps {
 /** One area, never a run of forms. Coming back to one that was saved shows it, to be changed. */
 export function ReflectionStep({ course, slices }: ReflectionStepProps): ReactElement | null {
   const { place, move } = course;
+  const { hasColumns } = useWindowShape();
   const { begunIds = [], savedIds } = place;
   const area = slices.find(({ id }) => id === place.areaId) ?? lowestArea(slices);
   const savedId = area && savedIds?.[area.id];
@@ -35,6 +40,7 @@ export function ReflectionStep({ course, slices }: ReflectionStepProps): ReactEl
   const areaId = area.id;
   const draftId = saved?.id ?? areaId;
 
+  const open = (id: string): void => move({ areaId: id });
   const goOn = (id = draftId): void => {
     const reflected = { reflectedId: areaId, savedIds: { ...savedIds, [areaId]: id } };
     const savedArea = isolated(areaName(area));
@@ -46,7 +52,8 @@ export function ReflectionStep({ course, slices }: ReflectionStepProps): ReactEl
     );
     if (!unsaved) {
       course.next(reflected);
-      return showMessage(t`Reflection saved: ${savedArea}`);
+      // On the next step a message would take the room that its fields need over the keyboard.
+      return (course.total > 1 ? announce : showMessage)(t`Reflection saved: ${savedArea}`);
     }
     const begunArea = isolated(areaName(unsaved));
     move({ ...reflected, areaId: unsaved.id });
@@ -69,19 +76,23 @@ export function ReflectionStep({ course, slices }: ReflectionStepProps): ReactEl
         />
       }
     >
-      <AreaHeading
-        area={area}
-        slices={slices}
-        kind="headline"
-        onChange={(id) => move({ areaId: id })}
-      />
-      {!saved && <LastWantedChange areaId={areaId} />}
-      <ReflectionFields
-        key={draftId}
-        draftId={draftId}
-        initial={saved && formOf(saved)}
-        score={area.score}
-        onChange={() => begunIds.includes(areaId) || move({ begunIds: [...begunIds, areaId] })}
+      <SideBySide
+        first={
+          <>
+            <AreaHeading area={area} slices={slices} kind="headline" onChange={open} />
+            {!saved && <LastWantedChange areaId={areaId} />}
+            {hasColumns && <AreaWheel slices={slices} areaId={areaId} onChoose={open} />}
+          </>
+        }
+        second={
+          <ReflectionFields
+            key={draftId}
+            draftId={draftId}
+            initial={saved && formOf(saved)}
+            score={area.score}
+            onChange={() => begunIds.includes(areaId) || move({ begunIds: [...begunIds, areaId] })}
+          />
+        }
       />
     </StepPage>
   );

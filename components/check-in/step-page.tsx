@@ -1,12 +1,13 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SegmentBar } from "@/components/compass/segment-bar";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { useKeyboardHeight } from "@/components/kit/keyboard";
+import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
 import { usePageColumn } from "@/components/kit/page-frame";
 import { moveFocusTo } from "@/lib/device/focus";
@@ -30,13 +31,13 @@ interface StepPageProps {
   title?: string;
   /** In place of a plain Next. */
   button?: ReactNode;
-  wide?: boolean;
   children: ReactNode;
 }
 
-export function StepPage({ course, title, button, wide, children }: StepPageProps): ReactElement {
+export function StepPage({ course, title, button, children }: StepPageProps): ReactElement {
   const { place, number, total } = course;
-  const column = usePageColumn(wide);
+  const column = usePageColumn(true);
+  const { hasColumns, columnWidth, gutter } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = useKeyboardHeight() > 0 ? GAPS.row : Math.max(GAPS.loose, bottom);
   const start = useRef<View>(null);
@@ -47,12 +48,19 @@ export function StepPage({ course, title, button, wide, children }: StepPageProp
   return (
     <Page
       title={title ?? t`Reflect`}
-      wide={wide}
+      wide
       topKey={place.areaId}
       onBack={course.back}
       action={<ActionButton label={t`Skip`} tone="plain" onPress={course.leave} />}
       buttons={
-        <View style={[column, { paddingTop: GAPS.row, paddingBottom }]}>
+        <View
+          style={[
+            column,
+            styles.footer,
+            { paddingBottom },
+            hasColumns && { paddingLeft: columnWidth + 2 * gutter },
+          ]}
+        >
           {button ?? <ActionButton label={t`Next`} doubleTap="once" onPress={course.next} />}
         </View>
       }
@@ -65,7 +73,7 @@ export function StepPage({ course, title, button, wide, children }: StepPageProp
             role="group"
             tabIndex={-1}
             aria-label={t`Step ${number} of ${total}`}
-            style={{ outlineWidth: 0, outlineStyle: "solid" }}
+            style={styles.progress}
           >
             <Row>
               <SegmentBar done={number} total={total} />
@@ -77,3 +85,8 @@ export function StepPage({ course, title, button, wide, children }: StepPageProp
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: GAPS.row },
+  progress: { outlineWidth: 0, outlineStyle: "solid" },
+});

@@ -21,12 +21,15 @@ import { useToday } from "@/lib/state/surroundings";
 
 export interface OpenFocusForm {
   draft: Draft<FocusForm>;
-  /** The areas to choose from, without scores if those may not be shown. */
+  /** The areas to choose from. */
   slices: Slice[];
+  /** False for an older assessment without Pro. */
+  showsScores: boolean;
   shown: FocusForm;
+  /** A new form with no words, and no choice that the user made. */
+  saysNothing: boolean;
   fits: boolean;
   change: (patch: Partial<FocusForm>) => void;
-  /** False if it failed. A new form that says nothing saves nothing. */
   save: () => Promise<boolean>;
 }
 
@@ -34,9 +37,8 @@ export interface OpenFocusForm {
 export function useFocusForm(assessment: Assessment, firstAreaId?: string): OpenFocusForm {
   const { id, focus } = assessment;
   const today = useToday();
-  const scores = useJournal((journal) => mayOpenAssessment(journal, id, today))
-    ? assessment.scores
-    : undefined;
+  const showsScores = useJournal((journal) => mayOpenAssessment(journal, id, today));
+  const scores = showsScores ? assessment.scores : {};
   const active = useJournal(activeAreas);
   const areas = useJournal((journal) => areasInOrder(journal.lifeAreas));
   const reflections = useJournal((journal) => journal.reflections);
@@ -48,11 +50,7 @@ export function useFocusForm(assessment: Assessment, firstAreaId?: string): Open
   const offered = (areaId?: string): string =>
     (slices.find((slice) => slice.id === areaId) ?? lowestArea(slices))?.id ?? "";
   const asShown = (form: FocusForm): FocusForm =>
-    withSuggestions(
-      { ...form, areaId: offered(form.areaId) },
-      { id, scores: scores ?? {} },
-      reflections,
-    );
+    withSuggestions({ ...form, areaId: offered(form.areaId) }, { id, scores }, reflections);
   const start = focus ? focusFormOf(focus) : { areaId: offered(firstAreaId), step: "" };
   const draft = DRAFTS.focus(id);
   const form = useDraft(draft, start);
@@ -60,16 +58,12 @@ export function useFocusForm(assessment: Assessment, firstAreaId?: string): Open
   return {
     draft,
     slices,
+    showsScores,
     shown,
+    saysNothing: !focus && !statesFocus(shown, asShown(start)),
     fits: focusFits(shown),
     change: (patch) => form.change({ ...(readDraft(draft) ?? start), ...patch }),
-    save: async () => {
-      const { saved } = await form.save(async (value) =>
-        (focus ? value !== start : statesFocus(asShown(value), asShown(start)))
-          ? apply(setFocus, { id, form: asShown(value) })
-          : { saved: true },
-      );
-      return saved;
-    },
+    save: async () =>
+      (await form.save((value) => apply(setFocus, { id, form: asShown(value) }))).saved,
   };
 }

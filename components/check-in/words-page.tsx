@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { ActionButton } from "@/components/kit/buttons";
+import { SideBySide } from "@/components/kit/flow";
 import { Tag } from "@/components/kit/marks";
 import { Page } from "@/components/kit/page";
 import { goBack } from "@/components/kit/page-frame";
@@ -23,19 +24,24 @@ export function WordsPage({ assessment, tab }: CheckInPageProps): ReactElement {
   return (
     <Page
       title={t`Check-in`}
+      wide
       action={<ActionButton label={t`Done`} disabled={!fits} onPress={() => goBack(`/${tab}`)} />}
     >
       <Tag text={dateText(dayOf(assessment))} />
-      <LineField id={id} />
-      {hasFocus(assessment) ? (
-        <FocusCard assessment={assessment} tab={tab} looksBack />
-      ) : (
-        <ActionButton
-          label={t`Choose a focus`}
-          tone="tinted"
-          onPress={() => router.navigate(`/${tab}/focus/${id}`)}
-        />
-      )}
+      <SideBySide
+        first={<LineField id={id} />}
+        second={
+          hasFocus(assessment) ? (
+            <FocusCard assessment={assessment} tab={tab} looksBack />
+          ) : (
+            <ActionButton
+              label={t`Choose a focus`}
+              tone="tinted"
+              onPress={() => router.navigate(`/${tab}/focus/${id}`)}
+            />
+          )
+        }
+      />
       <AfterFirstFrame>
         <LivedValues assessment={assessment} kind="subheading" />
       </AfterFirstFrame>

@@ -11,13 +11,13 @@ import { Column } from "./flow";
 import { UserText } from "./user-text";
 
 /** Something the user wrote, under a small label. A long passage starts folded. */
-export function OwnWords({ label, text = "" }: { label: string; text?: string }): ReactElement {
+export function OwnWords({ label, text = "" }: { label?: string; text?: string }): ReactElement {
   const [unfolded, setUnfolded] = useState(false);
   const whole = text.trim();
   const opening = openingOf(whole);
   return (
     <Column gap="none">
-      <AppText kind="hint">{label}</AppText>
+      {label ? <AppText kind="hint">{label}</AppText> : null}
       {whole ? <UserText>{unfolded ? whole : opening}</UserText> : null}
       {opening !== whole && (
         <ActionButton

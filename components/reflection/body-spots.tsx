@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { Row } from "@/components/kit/flow";
+import { Column, Row } from "@/components/kit/flow";
 import { themedStyles, useLook, useWindowShape } from "@/components/kit/look";
 import { Section } from "@/components/kit/panel";
 import { Pill } from "@/components/kit/pills";
@@ -19,6 +19,9 @@ interface BodySpotsProps {
   onChange: (spots: string[]) => void;
 }
 
+/** In pairs, so that a chip which gains its tick sends no other to the next row. */
+const CHIP_ROWS = [0, 2, 4].map((at) => BODY_SPOTS.slice(at, at + 2));
+
 export function BodySpots({ spots, onChange }: BodySpotsProps): ReactElement {
   const styles = useStyles();
   const { largeText } = useWindowShape();
@@ -28,19 +31,24 @@ export function BodySpots({ spots, onChange }: BodySpotsProps): ReactElement {
   };
   return (
     <Section title={t`In your body`}>
-      <AppText>{t`Take a breath and think of this area. Where do you feel it?`}</AppText>
+      <AppText kind="hint">{t`Take a breath and think of this area. Where do you feel it?`}</AppText>
       <View style={[styles.parts, !largeText && styles.beside]}>
         <Outline spots={spots} onTouch={toggle} />
-        <Row wrap fill={!largeText}>
-          {BODY_SPOTS.map((spot) => (
-            <Pill
-              key={spot}
-              label={bodySpotName(spot)}
-              chosen={spots.includes(spot)}
-              onPress={() => toggle(spot)}
-            />
+        <Column style={styles.chips}>
+          {CHIP_ROWS.map((pair) => (
+            <Row key={pair[0]} wrap>
+              {pair.map((spot) => (
+                <Pill
+                  key={spot}
+                  label={bodySpotName(spot)}
+                  chosen={spots.includes(spot)}
+                  fill
+                  onPress={() => toggle(spot)}
+                />
+              ))}
+            </Row>
           ))}
-        </Row>
+        </Column>
       </View>
     </Section>
   );
@@ -97,6 +105,7 @@ function Outline(props: {
 const useStyles = themedStyles((look) => ({
   parts: { alignItems: "center", gap: GAPS.loose },
   beside: { flexDirection: "row" },
+  chips: { width: "100%", maxWidth: 320, flexShrink: 1 },
   place: {
     position: "absolute",
     width: TOUCH_SIZE,

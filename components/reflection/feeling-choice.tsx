@@ -6,8 +6,7 @@ import { Section } from "@/components/kit/panel";
 import { Pill } from "@/components/kit/pills";
 import { Sheet } from "@/components/kit/sheet";
 import { TextField } from "@/components/kit/text-field";
-import { FIRST_FEELINGS } from "@/lib/journal/reflection/form";
-import { feelingFamilies, feelingWord } from "@/lib/language/feelings";
+import { feelingFamilies, feelingWord, FIRST_FEELINGS } from "@/lib/language/feelings";
 
 interface FeelingChoiceProps {
   feeling: string;

@@ -1,10 +1,18 @@
 import { i18n, type MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 
-/** Each word is stored as its key here, whatever the language. */
-const FAMILIES: { name: MessageDescriptor; words: Record<string, MessageDescriptor> }[] = [
+interface Family {
+  name: MessageDescriptor;
+  /** How many of its words a form offers before "More words". */
+  upFront: number;
+  /** Each is stored as its key, whatever the language. */
+  words: Record<string, MessageDescriptor>;
+}
+
+const FAMILIES: Family[] = [
   {
     name: msg({ message: "Peace", context: "family of feelings" }),
+    upFront: 1,
     words: {
       Calm: msg({ message: "Calm", context: "feeling" }),
       Content: msg({ message: "Content", context: "feeling" }),
@@ -16,9 +24,10 @@ const FAMILIES: { name: MessageDescriptor; words: Record<string, MessageDescript
   },
   {
     name: msg({ message: "Joy", context: "family of feelings" }),
+    upFront: 1,
     words: {
-      Happy: msg({ message: "Happy", context: "feeling" }),
       Hopeful: msg({ message: "Hopeful", context: "feeling" }),
+      Happy: msg({ message: "Happy", context: "feeling" }),
       Proud: msg({ message: "Proud", context: "feeling" }),
       Excited: msg({ message: "Excited", context: "feeling" }),
       Playful: msg({ message: "Playful", context: "feeling" }),
@@ -27,6 +36,7 @@ const FAMILIES: { name: MessageDescriptor; words: Record<string, MessageDescript
   },
   {
     name: msg({ message: "Warmth", context: "family of feelings" }),
+    upFront: 0,
     words: {
       Grateful: msg({ message: "Grateful", context: "feeling" }),
       Loved: msg({ message: "Loved", context: "feeling" }),
@@ -38,6 +48,7 @@ const FAMILIES: { name: MessageDescriptor; words: Record<string, MessageDescript
   },
   {
     name: msg({ message: "Weariness", context: "family of feelings" }),
+    upFront: 1,
     words: {
       Tired: msg({ message: "Tired", context: "feeling" }),
       Drained: msg({ message: "Drained", context: "feeling" }),
@@ -49,6 +60,7 @@ const FAMILIES: { name: MessageDescriptor; words: Record<string, MessageDescript
   },
   {
     name: msg({ message: "Unease", context: "family of feelings" }),
+    upFront: 2,
     words: {
       Restless: msg({ message: "Restless", context: "feeling" }),
       Tense: msg({ message: "Tense", context: "feeling" }),
@@ -60,6 +72,7 @@ const FAMILIES: { name: MessageDescriptor; words: Record<string, MessageDescript
   },
   {
     name: msg({ message: "Sadness", context: "family of feelings" }),
+    upFront: 1,
     words: {
       Heavy: msg({ message: "Heavy", context: "feeling" }),
       Sad: msg({ message: "Sad", context: "feeling" }),
@@ -71,6 +84,7 @@ const FAMILIES: { name: MessageDescriptor; words: Record<string, MessageDescript
   },
   {
     name: msg({ message: "Anger", context: "family of feelings" }),
+    upFront: 0,
     words: {
       Irritated: msg({ message: "Irritated", context: "feeling" }),
       Frustrated: msg({ message: "Frustrated", context: "feeling" }),
@@ -83,6 +97,10 @@ const FAMILIES: { name: MessageDescriptor; words: Record<string, MessageDescript
 ];
 
 const FEELINGS = new Map(FAMILIES.flatMap(({ words }) => Object.entries(words)));
+
+export const FIRST_FEELINGS = FAMILIES.flatMap(({ words, upFront }) =>
+  Object.keys(words).slice(0, upFront),
+);
 
 /** The built-in feelings, by the English words that they are stored under. */
 export function feelingFamilies(): { name: string; feelings: string[] }[] {

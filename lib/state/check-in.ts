@@ -4,6 +4,7 @@ import { create } from "zustand";
 
 import { lastFocus } from "@/lib/journal/check-in/lookups";
 import { CHECK_IN_STEPS } from "@/lib/journal/check-in/steps";
+import { dayNumber, dayOf } from "@/lib/journal/dates";
 import { uuid } from "@/lib/journal/schema/fields";
 
 import { useLatestAssessment } from "./assessment-lookups";
@@ -14,6 +15,7 @@ import { saveAllNow } from "./drafts/saving";
 import { watchJournalAndDrafts } from "./drafts/side-store";
 import { type Draft, isUnsaved } from "./drafts/versions";
 import { currentJournal, isLaunching } from "./journal-store";
+import { useToday } from "./surroundings";
 
 const placeSchema = v.object({
   /** Missing for a reflection alone, which is what a link opens when no check-in is under way. */
@@ -88,12 +90,16 @@ export function unsavedIn(place: CheckInPlace): Part | undefined {
   return parts.find(({ draft }) => holdsUnsaved(draft));
 }
 
-/** The latest assessment's check-in, if it was broken off or left with something unsaved. */
+const OFFERED_FOR_DAYS = 7;
+
+/** The latest assessment's check-in, if it was broken off lately or holds something unsaved. */
 export function useUnfinishedCheckIn(): CheckInPlace | undefined {
-  const latestId = useLatestAssessment()?.id;
+  const latest = useLatestAssessment();
+  const today = useToday();
   return useSyncExternalStore(watchJournalAndDrafts, () => {
     const place = readFact(PLACE);
-    if (!place || place.assessmentId !== latestId) return undefined;
-    return !place.ended || (!isLaunching() && unsavedIn(place)) ? place : undefined;
+    if (!latest || place?.assessmentId !== latest.id) return undefined;
+    const isRecent = dayNumber(today) - dayNumber(dayOf(latest)) <= OFFERED_FOR_DAYS;
+    return (isRecent && !place.ended) || (!isLaunching() && unsavedIn(place)) ? place : undefined;
   });
 }

@@ -21,6 +21,8 @@ export const FORMS: Form[] = [
   { name: "an area's reflection", route: "/wheel/area/[id]", through: ["Reflect"] },
   { name: "an area's 10", route: "/wheel/area/[id]", through: [/^What a 10 looks like/] },
   { name: "a new reflection", route: "/wheel/reflect" },
+  { name: "the month in a line", route: "/wheel/check-in/[id]" },
+  { name: "a focus", route: "/wheel/focus/[id]" },
   { name: "an earlier reflection", route: "/wheel/reflection/[id]" },
   { name: "a value's meaning", route: "/values/value/[id]", through: ["Edit"] },
   { name: "an own word", route: "/values/choose", through: ["Edit Sisu"] },

@@ -23,9 +23,6 @@ export const BLANK_REFLECTION: ReflectionForm = {
 
 export const USUAL_INTENSITY = 3;
 
-/** The built-in feelings that a form offers before "More words". */
-export const FIRST_FEELINGS = ["Calm", "Hopeful", "Grateful", "Tired", "Restless", "Tense"];
-
 export function formOf(reflection: Reflection): ReflectionForm {
   const { goingWell, toChange, bodySpots, feeling, intensity, checkInSkipped } = reflection;
   return { goingWell, toChange, bodySpots, feeling, ...(!checkInSkipped && { intensity }) };
