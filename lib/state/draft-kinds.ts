@@ -7,7 +7,7 @@ import { focusFormOf, focusFormSchema } from "@/lib/journal/check-in/focus-form"
 import { memoized } from "@/lib/journal/collections";
 import { goalFormSchema } from "@/lib/journal/compass/goal-form";
 import { formOf, isBlank, reflectionFormSchema } from "@/lib/journal/reflection/form";
-import type { Journal } from "@/lib/journal/schema";
+import type { Journal, ListName } from "@/lib/journal/schema";
 import { colour, uuid } from "@/lib/journal/schema/fields";
 import { movesSchema } from "@/lib/journal/values/moves";
 import { closingFormSchema, closingReview } from "@/lib/journal/year/close-year";
@@ -27,14 +27,34 @@ function byId<Item extends { id: string }>(list: readonly Item[], id: string): I
   return list[index];
 }
 
+type ListWithIds = Exclude<ListName, "questionAnswers" | "chosenValues" | "matrixCells">;
+
+/** Ties a draft to the record with this id, unless it is for a new one. It replaces `part`. */
+function ofRecord<Name extends ListWithIds, Value = never>(
+  list: Name,
+  id = "new",
+  part?: (record: Journal[Name][number]) => Value | undefined,
+): Pick<Draft<Value>, "exists" | "saved"> {
+  const recordIn = (journal: Journal) => byId<Journal[Name][number]>(journal[list], id);
+  if (id === "new") return {};
+  return {
+    exists: (journal) => !!recordIn(journal),
+    saved: (journal) => {
+      const record = part && recordIn(journal);
+      return record && part?.(record);
+    },
+  };
+}
+
 const at = (title: string, href: Href): ReturnType<Draft["place"]> => ({ title, href });
 const form = <Value>(draft: Draft<Value>): Draft<Value> => draft;
 const text = (draft: Omit<Draft<string>, "schema" | "words">): Draft<string> =>
   form({ schema: v.string(), words: (typed) => typed, ...draft });
 
-const assessment = (draft: Pick<Draft, "key" | "exists">, href: Href) =>
+const assessment = (key: Draft["key"], href: Href, id?: string) =>
   form({
-    ...draft,
+    key,
+    ...ofRecord("assessments", id),
     schema: assessmentDraftSchema,
     words: () => "",
     isBegun: isUnderWay,
@@ -55,19 +75,15 @@ export const DRAFTS = {
   /** Today's, or a correction of the one with this id. */
   assessment: (id?: string) =>
     id
-      ? assessment(
-          { key: `draft:assessment:${id}`, exists: ({ assessments }) => !!byId(assessments, id) },
-          `/wheel/assess?edit=${id}`,
-        )
-      : assessment({ key: "draft:assessment" }, "/wheel/assess"),
+      ? assessment(`draft:assessment:${id}`, `/wheel/assess?edit=${id}`, id)
+      : assessment("draft:assessment", "/wheel/assess"),
   assessmentOn: (date: string) =>
-    assessment({ key: `draft:assessment-on:${date}` }, `/wheel/assess?date=${date}`),
+    assessment(`draft:assessment-on:${date}`, `/wheel/assess?date=${date}`),
   /** These two by their assessment's id. */
   line: (id: string) =>
     text({
       key: `draft:line:${id}`,
-      saved: ({ assessments }) => byId(assessments, id)?.line,
-      exists: ({ assessments }) => !!byId(assessments, id),
+      ...ofRecord("assessments", id, (saved) => saved.line),
       place: () => at(t`What do you notice?`, `/wheel/check-in/${id}`),
     }),
   focus: (id: string) =>
@@ -75,11 +91,7 @@ export const DRAFTS = {
       key: `draft:focus:${id}`,
       schema: focusFormSchema,
       words: ({ want, step }) => [want, step].join("\n"),
-      saved: ({ assessments }) => {
-        const focus = byId(assessments, id)?.focus;
-        return focus && focusFormOf(focus);
-      },
-      exists: ({ assessments }) => !!byId(assessments, id),
+      ...ofRecord("assessments", id, ({ focus }) => focus && focusFormOf(focus)),
       place: () => at(t`Your focus`, `/wheel/focus/${id}`),
     }),
   area: (id = "new") =>
@@ -88,18 +100,13 @@ export const DRAFTS = {
       addsTo: "lifeAreas",
       schema: v.object({ name: v.string(), color: colour, general: v.optional(v.boolean()) }),
       words: ({ name }) => name,
-      saved: ({ lifeAreas }) => {
-        const area = byId(lifeAreas, id);
-        return area && { name: areaName(area), color: area.color };
-      },
-      exists: ({ lifeAreas }) => id === "new" || !!byId(lifeAreas, id),
+      ...ofRecord("lifeAreas", id, (area) => ({ name: areaName(area), color: area.color })),
       place: () => at(t`Area`, "/more/areas"),
     }),
   vision: (id: string) =>
     text({
       key: `draft:vision:${id}`,
-      saved: ({ lifeAreas }) => byId(lifeAreas, id)?.vision,
-      exists: ({ lifeAreas }) => !!byId(lifeAreas, id),
+      ...ofRecord("lifeAreas", id, (saved) => saved.vision),
       place: () => at(t`What a 10 looks like for me`, `/wheel/area/${id}`),
     }),
   /** A new one by its area's id, or changes to a saved one by its own. */
@@ -110,13 +117,13 @@ export const DRAFTS = {
       schema: reflectionFormSchema,
       words: ({ goingWell, toChange, feeling }) => [goingWell, toChange, feeling].join("\n"),
       isBegun: (fields) => !isBlank(fields),
-      saved: ({ reflections }) => {
-        const reflection = byId(reflections, id);
-        return reflection && formOf(reflection);
-      },
+      ...ofRecord("reflections", id, formOf),
       exists: ({ lifeAreas, reflections }) => !!(byId(lifeAreas, id) ?? byId(reflections, id)),
       place: ({ lifeAreas }) =>
-        at(t`Reflection`, byId(lifeAreas, id) ? `/wheel/area/${id}` : `/wheel/reflection/${id}`),
+        at(
+          t`Reflection`,
+          byId(lifeAreas, id) ? `/wheel/area/${id}?write=1` : `/wheel/reflection/${id}`,
+        ),
     }),
 
   value: (id: string, field: "meaning" | "inDailyLife") =>
@@ -129,15 +136,14 @@ export const DRAFTS = {
   word: (id: string) =>
     text({
       key: `draft:word:${id}`,
-      saved: ({ values }) => byId(values, id)?.word,
-      exists: ({ values }) => !!byId(values, id),
+      ...ofRecord("values", id, (saved) => saved.word),
       place: () => at(t`Your own word`, "/values/choose"),
     }),
   moment: (valueId: string) =>
     text({
       key: `draft:moment:${valueId}`,
       addsTo: "notes",
-      exists: ({ values }) => !!byId(values, valueId),
+      ...ofRecord("values", valueId),
       place: () => at(t`A moment`, `/values/value/${valueId}`),
     }),
   helpMeChoose: () =>
@@ -165,22 +171,20 @@ export const DRAFTS = {
       key: `draft:goal:${id}`,
       schema: goalFormSchema,
       words: ({ title }) => title,
-      saved: ({ goals }) => v.parse(v.optional(goalFormSchema), byId(goals, id)),
-      exists: ({ goals }) => !!byId(goals, id),
+      ...ofRecord("goals", id, (goal) => v.parse(goalFormSchema, goal)),
       place: () => at(t`Goal`, `/compass/edit-goal/${id}`),
     }),
   newStep: (goalId: string) =>
     text({
       key: `draft:new-step:${goalId}`,
       addsTo: "steps",
-      exists: ({ goals }) => !!byId(goals, goalId),
+      ...ofRecord("goals", goalId),
       place: () => at(t`New step`, `/compass/goal/${goalId}`),
     }),
   step: (id: string) =>
     text({
       key: `draft:step:${id}`,
-      saved: ({ steps }) => byId(steps, id)?.text,
-      exists: ({ steps }) => !!byId(steps, id),
+      ...ofRecord("steps", id, (saved) => saved.text),
       place: ({ steps }) => at(t`Step`, `/compass/goal/${byId(steps, id)?.goalId}`),
     }),
   /** A new one of this kind, or changes to the one with this id. */
@@ -188,16 +192,14 @@ export const DRAFTS = {
     text({
       key: id ? `draft:anchor:${kind}:${id}` : `draft:anchor:${kind}`,
       addsTo: "anchors",
-      saved: ({ anchors }) => id && byId(anchors, id)?.text,
-      exists: ({ anchors }) => !id || !!byId(anchors, id),
+      ...ofRecord("anchors", id, (saved) => saved.text),
       place: () => at(t`Anchor`, `/compass/anchors/${kind}`),
     }),
   affirmation: (id = "new") =>
     text({
       key: `draft:affirmation:${id}`,
       addsTo: "affirmations",
-      saved: ({ affirmations }) => byId(affirmations, id)?.text,
-      exists: ({ affirmations }) => id === "new" || !!byId(affirmations, id),
+      ...ofRecord("affirmations", id, (saved) => saved.text),
       place: () => at(t`Affirmation`, "/values/affirmations"),
     }),
 

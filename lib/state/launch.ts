@@ -1,6 +1,7 @@
 import { sweepCache } from "@/lib/device/files";
 import { newId } from "@/lib/device/ids";
 import { keyValueStore } from "@/lib/device/key-value";
+import { isLaunchLinkPending } from "@/lib/device/launch-link";
 import { claimJournal } from "@/lib/device/sole-window";
 import { JournalStorage } from "@/lib/storage/journal-storage";
 import { affectedBy } from "@/lib/storage/read-journal";
@@ -34,7 +35,7 @@ export async function startLaunch({ wheelFirst }: { wheelFirst: boolean }): Prom
   claimJournal(() => useJournalStore.setState({ phase: "elsewhere", partial: undefined }));
   const storage = new JournalStorage(keyValueStore, newId);
   const [wheel] = await Promise.all([storage.openWheel(), loadSideRecords()]);
-  if (wheel && wheelFirst && isLaunching()) {
+  if (wheel && wheelFirst && !isLaunchLinkPending() && isLaunching()) {
     showWheelOnly(wheel);
     await restIsWanted;
   }

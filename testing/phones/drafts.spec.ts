@@ -10,7 +10,7 @@ import { expect, test } from "@/testing/phone-host/test";
 const NOTE_ID = testId(7);
 const NOTE = `/summary/note/${NOTE_ID}`;
 const GOAL = `/compass/goal/${GOAL_ID}`;
-const HEALTH = `/wheel/area/${DEFAULT_AREAS[0]?.id}`;
+const HEALTH = `/wheel/area/${DEFAULT_AREAS[0]?.id}?write=1`;
 const LONG = "word ".repeat(600);
 
 function withNote(text: string): Journal {

@@ -194,6 +194,16 @@ test("taking the offer brings a vanished list back, and keeps the drafts", async
   expect(JSON.stringify(phone.storage.entries)).toContain("Half a review");
 });
 
+for (const answers of [["Not now"], ["Restore this copy", "Replace"]]) {
+  test(`the link that opened the app is followed after "${answers[0]}"`, async ({ phone }) => {
+    await startWithCopy(phone);
+    await phone.storage.removeItem(REFLECTIONS);
+    await phone.launch(`/summary/note/${NOTE.id}`);
+    for (const name of answers) await phone.press(name);
+    expect(phone.field("Note").value()).toBe(NOTE.text);
+  });
+}
+
 test("the offer goes when a failed read succeeds after all, and no copy is set apart", async ({
   phone,
 }) => {

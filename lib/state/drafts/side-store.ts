@@ -19,6 +19,7 @@ export function hasUnreadRecords(): boolean {
 }
 
 export async function loadUnreadRecords(): Promise<void> {
+  if (!hasUnreadRecords()) return;
   const found = await sideRecords.read();
   const known = Object.entries(useSideStore.getState()).filter(([, value]) => value !== null);
   useSideStore.setState({ [UNLISTED]: undefined, ...found, ...Object.fromEntries(known) });

@@ -2,7 +2,7 @@ import type { Href } from "expo-router";
 
 import { putVersion } from "./draft";
 import { putSideRecord, saveAllNow, storeSideRecords } from "./saving";
-import { hasUnreadRecords, loadUnreadRecords, useSideStore } from "./side-store";
+import { loadUnreadRecords, useSideStore } from "./side-store";
 import {
   beingSaved,
   type Draft,
@@ -42,7 +42,7 @@ export function unfinishedDrafts(): UnfinishedDraft[] {
 
 /** For when the journal has been replaced. */
 export async function clearDrafts(): Promise<void> {
-  if (hasUnreadRecords()) await loadUnreadRecords();
+  await loadUnreadRecords();
   for (const key of storedDraftKeys()) putSideRecord(key, undefined);
   await storeSideRecords();
 }
@@ -79,7 +79,7 @@ export function dropSpentDrafts(): void {
 }
 
 async function catchUp(): Promise<void> {
-  if (hasUnreadRecords()) await loadUnreadRecords();
+  await loadUnreadRecords();
   dropSpentDrafts();
   await saveAllNow();
 }
