@@ -23,7 +23,14 @@ export function ClosingPrompts({ year }: { year: number }): ReactElement {
   const { review, state, save } = useClosing(year);
   return (
     <Panel style={styles.card}>
-      <ClosingFields year={year} />
+      <ClosingFields
+        year={year}
+        heading={(title) => (
+          <AppText kind="heading" level={2}>
+            {title}
+          </AppText>
+        )}
+      />
       <Column>
         <ActionButton label={t`Save review`} disabled={state !== "changed"} onPress={save} />
         <ClosingHint year={year} />
@@ -39,13 +46,19 @@ export function ClosingPrompts({ year }: { year: number }): ReactElement {
   );
 }
 
-export function ClosingFields({ year }: { year: number }): ReactElement {
+export function ClosingFields({
+  year,
+  heading,
+}: {
+  year: number;
+  heading: (title: string) => ReactElement;
+}): ReactElement {
   const { answers, change } = useClosing(year);
   const nextYear = year + 1;
   return (
     <>
       <Column gap="tight">
-        <AppText kind="heading" level={2}>{t`${year} in your own words`}</AppText>
+        {heading(t`${year} in your own words`)}
         <AppText>{t`Answer any or all. They are kept with your reviews, and shown again when you look back on ${nextYear}.`}</AppText>
       </Column>
       <DraftNotice draft={DRAFTS.yearEnd(year)} />

@@ -7,7 +7,13 @@ import { Column, Row } from "@/components/kit/flow";
 import { PillChoice } from "@/components/kit/pills";
 import type { TurnStory } from "@/lib/journal/year/turn-stories";
 import { areaName } from "@/lib/language/names";
-import { methodsCaveat, turnDays, turnLabel, turnLine } from "@/lib/language/turning-points";
+import {
+  describeScores,
+  methodsCaveat,
+  turnDays,
+  turnLabel,
+  turnLine,
+} from "@/lib/language/turning-points";
 
 /** Tells one of the areas that tie, and names them all as a choice beneath it. */
 export function TiedTurns(props: {
@@ -48,7 +54,10 @@ export function TiedTurns(props: {
 
 export function TurnChart(props: { told: TurnStory; width: number; height: number }): ReactElement {
   const { told, ...size } = props;
-  return <TrendChart {...told.trend} {...size} colour={told.lead.row.area.color} />;
+  const { row } = told.lead;
+  return (
+    <TrendChart {...told.trend} {...size} colour={row.area.color} label={describeScores(row)} />
+  );
 }
 
 /** The area's other turning points, which its chart marks too. */

@@ -52,6 +52,12 @@ export function turnLine(turn: Turn): string {
   return `${turnTitle(turn)}: ${turnScores(turn)}`;
 }
 
+/** "Chart: 5 Jan, 8; 7 Feb, 4". */
+export function describeScores({ scores }: Turn["row"]): string {
+  const lines = scores.map(({ day, score }) => `${dayText(day)}, ${scoreText(score)}`).join("; ");
+  return t`Chart: ${lines}`;
+}
+
 export function methodsCaveat({ methodsDiffer }: TurnStory): string | undefined {
   return methodsDiffer ? t`Rated partly with sliders, and partly by questions.` : undefined;
 }

@@ -38,7 +38,7 @@ test("the year plays as seven chapters, and each page takes the screen reader", 
     "Chapter 5 of 7: Your values",
     "Chapter 6 of 7: How it felt",
     "Chapter 7 of 7: What you hoped for",
-    "Chapter 7 of 7: Closing 2026",
+    "Chapter 7 of 7: 2026 in your own words",
     "Chapter 7 of 7: Your hopes for 2027",
   ]);
   await phone.press("Done");

@@ -15,8 +15,8 @@ test("the year opens from Summary, tells its story, and another can be chosen", 
   await phone.press("Year in review");
   expect(phone.text("14 assessments in 12 months.")).toBeShown();
   expect(phone.label(/^The way back: Spirit, 8 to 3 to 8/)).toBeShown();
-  expect(phone.label(/^Largest rise: /).count()).toBe(2);
-  expect(phone.label(/^Largest dip: Family & Friends, 9 to /)).toBeShown();
+  expect(phone.label(/^Largest rise: Fun & Recreation, 0 to 10/)).toBeShown();
+  expect(phone.label(/^Largest dip: Family & Friends, 9 to 1,/)).toBeShown();
   await phone.press("What you set out to do");
   expect(phone.text("Met on 20 Jul · 6 steps done")).toBeShown();
   await phone.back();

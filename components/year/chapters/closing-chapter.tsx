@@ -21,12 +21,9 @@ export function YearBeforeChapter({ story }: { story: YearStory }): ReactElement
 
 export function ClosingChapter({ story: { year } }: { story: YearStory }): ReactElement {
   return (
-    <>
-      <ChapterHeading title={chapterTitle("closing", year)} />
-      <Column gap="inset">
-        <ClosingFields year={year} />
-        <ClosingHint year={year} />
-      </Column>
-    </>
+    <Column gap="inset">
+      <ClosingFields year={year} heading={(title) => <ChapterHeading title={title} />} />
+      <ClosingHint year={year} />
+    </Column>
   );
 }

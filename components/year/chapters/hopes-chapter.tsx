@@ -70,7 +70,9 @@ function HopeSlider(props: { slice: Slice; onChange: (score: number) => void }):
   return (
     <Column gap="none">
       <Row spread aria-hidden>
-        <AppText kind="strong">{areaName(slice)}</AppText>
+        <AppText kind="strong" fill>
+          {areaName(slice)}
+        </AppText>
         <AppText kind="figure">{figureOrDash(slice.score)}</AppText>
       </Row>
       <ScoreTrack

@@ -46,8 +46,8 @@ function AreaTurn({ told }: { told: TurnStory }): ReactElement {
         <ChapterHeading above={turnTitle(lead)} title={turnHeadline(lead)} />
         <Column accessible role="group" aria-label={turnLabel(lead)}>
           <AppText kind="hint">{turnDays(lead)}</AppText>
-          <TurnChart told={told} width={pageWidth} height={180} />
         </Column>
+        <TurnChart told={told} width={pageWidth} height={180} />
         <TurnNotes told={told} />
       </Column>
       {turnPassages(told).map(({ id, ...passage }) => (

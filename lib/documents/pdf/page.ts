@@ -54,6 +54,7 @@ td.figure, td.mark { width: 1%; text-align: right; white-space: nowrap }
 .facts .figure { font-size: 16pt }
 .cover { display: flex; flex-direction: column; align-items: center; text-align: center }
 .cover h1 { font-size: 34pt; letter-spacing: -0.5pt }
+.cover .wheel { margin: 4pt 0 2pt }
 .pair { display: flex; justify-content: space-between }
 .pair > div { width: 48% }
 .pictured { display: flex; align-items: center }
