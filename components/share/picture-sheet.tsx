@@ -15,7 +15,6 @@ const AROUND = { width: 50, height: 260 };
 const WIDTH = { least: 200, most: 440 };
 
 interface PictureSheetProps {
-  title: string;
   picture: Picture;
   onClose: () => void;
   /** Choices about what the picture shows. */
@@ -23,18 +22,13 @@ interface PictureSheetProps {
 }
 
 /** Shows a picture just as it will go. */
-export function PictureSheet({
-  title,
-  picture,
-  onClose,
-  children,
-}: PictureSheetProps): ReactElement {
+export function PictureSheet({ picture, onClose, children }: PictureSheetProps): ReactElement {
   const view = useRef<Svg>(null);
   const { width, height } = useWindowShape();
   const wholeInView = ((height - AROUND.height) * PICTURE_WIDTH) / picture.height;
   return (
     <Sheet
-      title={title}
+      title={t({ message: "Preview", context: "noun: a picture before it is shared" })}
       onClose={onClose}
       action={
         <ActionButton

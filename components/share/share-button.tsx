@@ -4,29 +4,27 @@ import { type ReactElement, useState } from "react";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 
 export interface ShareSheetProps {
-  title: string;
   onClose: () => void;
 }
 
 interface ShareButtonProps {
-  /** Names both the button and the sheet that it opens. */
-  title: string;
+  label: string;
   /** The icon alone. */
   compact?: boolean;
   sheet: (props: ShareSheetProps) => ReactElement;
 }
 
-export function ShareButton({ title, compact, sheet }: ShareButtonProps): ReactElement {
+export function ShareButton({ label, compact, sheet }: ShareButtonProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const opener = { icon: "share", onPress: () => setOpen(true) } as const;
   return (
     <>
       {compact ? (
-        <IconAction label={title} ink="accent" {...opener} />
+        <IconAction label={label} ink="accent" {...opener} />
       ) : (
-        <ActionButton label={t`Share`} aria-label={title} tone="tinted" fill {...opener} />
+        <ActionButton label={t`Share`} aria-label={label} tone="tinted" fill {...opener} />
       )}
-      {isOpen && sheet({ title, onClose: () => setOpen(false) })}
+      {isOpen && sheet({ onClose: () => setOpen(false) })}
     </>
   );
 }

@@ -13,7 +13,7 @@ export function ShareComparisonButton(props: { pair: Pair; comparison: Compariso
   const look = useLook();
   return (
     <ShareButton
-      title={t`Share the comparison`}
+      label={t`Share the comparison`}
       compact
       sheet={(frame) => (
         <PictureSheet picture={comparisonPicture(look, props.pair, props.comparison)} {...frame} />

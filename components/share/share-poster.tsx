@@ -12,7 +12,7 @@ import { ShareButton, type ShareSheetProps } from "./share-button";
 export function SharePosterButton(props: { year: number; compact?: boolean }): ReactElement {
   return (
     <ShareButton
-      title={t`Share the year`}
+      label={t`Share the year`}
       compact={props.compact}
       sheet={(frame) => <PosterSheet year={props.year} {...frame} />}
     />

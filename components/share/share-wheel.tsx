@@ -19,7 +19,7 @@ export function ShareWheelButton(props: {
 }): ReactElement {
   return (
     <ShareButton
-      title={t`Share the wheel`}
+      label={t`Share the wheel`}
       compact={props.compact}
       sheet={(frame) => <WheelSheet assessment={props.assessment} {...frame} />}
     />
