@@ -10,6 +10,15 @@ function bytesOf(input: Binary): Uint8Array {
 }
 
 export const crypto: StandIn = (app) => {
+  /** A phone does this work on another thread, so it is no part of JavaScript's time. */
+  function offThread<Result>(work: () => Result): Result {
+    const before = process.cpuUsage();
+    const result = work();
+    const { user, system } = process.cpuUsage(before);
+    app.device.cpuTime.main -= (user + system) / 1000;
+    return result;
+  }
+
   class EncryptionKey {
     constructor(readonly secret: Buffer) {}
 
@@ -24,7 +33,7 @@ export const crypto: StandIn = (app) => {
     }
 
     async combined(encoding: "base64"): Promise<string> {
-      return this.content.toString(encoding);
+      return offThread(() => this.content.toString(encoding));
     }
   }
 
@@ -52,8 +61,14 @@ export const crypto: StandIn = (app) => {
         async encryptAsync(plain: Binary, { secret }: EncryptionKey) {
           const nonce = randomBytes(12);
           const cipher = createCipheriv("aes-128-gcm", secret, nonce);
-          const parts = [nonce, cipher.update(bytesOf(plain)), cipher.final(), cipher.getAuthTag()];
-          return new shared.SealedData(Buffer.concat(parts));
+          const encrypt = (): Buffer =>
+            Buffer.concat([
+              nonce,
+              cipher.update(bytesOf(plain)),
+              cipher.final(),
+              cipher.getAuthTag(),
+            ]);
+          return new shared.SealedData(offThread(encrypt));
         },
         async decryptAsync({ content }: SealedData, { secret }: EncryptionKey) {
           const cipher = createDecipheriv("aes-128-gcm", secret, content.subarray(0, 12));

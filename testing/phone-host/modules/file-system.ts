@@ -78,7 +78,10 @@ export const fileSystem: StandIn = ({ device }) => {
 
     write(content: string | Uint8Array, options?: { encoding?: BufferEncoding }): void {
       if (this.uri.startsWith(TREE) && !this.exists) throw new Error("Use Directory.createFile");
-      const bytes = typeof content === "string" ? Buffer.from(content, options?.encoding) : content;
+      const bytes =
+        typeof content === "string" && options?.encoding
+          ? Buffer.from(content, options.encoding)
+          : content;
       disk.write(permitted(this.uri), bytes);
     }
 
