@@ -14,7 +14,7 @@ export const QUIET_YEAR = `
 6 | Two Thursdays at the climbing wall. | Play the cello again, badly and often. | Restless | chest
 > Restring it on Saturday | happened
 
-66588756 | Dark mornings, and scales in the kitchen.
+66588756 | Dark mornings, and cello scales in the kitchen.
 2 | The rent is never late. | Open the statements on the day they come. | Tense | stomach
 > Read last month's, with tea | partly
 * Curiosity | Asked the man in the music shop how a bow is rehaired, and stayed an hour.
@@ -111,7 +111,7 @@ export const RISING_YEAR = `
 > Book the physio | happened
 
 68887667 | Slower, on purpose.
-6 | A jigsaw, of all things. | Have a day with nothing in it. | Calm | none
+6 | I got the cello out, for the first time in a year. | Have a day with nothing in it. | Calm | none
 > Keep the last Sunday empty | happened
 - The physio says I hold my breath when I type.
 
@@ -137,10 +137,11 @@ export const HARD_YEAR = `
 > No email from the ward | partly
 - Ward 6, visiting from two. Bring his glasses, the radio and the seed catalogue.
 
-34745324 | We have stopped talking, and I am too tired to mind.
+44745434 | We have stopped talking, and I am too tired to mind.
 3 | Neither of us has left the room for good. | Say how frightened I am, instead of "fine". | Heavy | chest
 0 | I told the GP the truth. | Take the two weeks that she offered. | Tired | head
 > Ask Sam for a walk, with no phones | happened
+- A string went on the cello in the night. I know how it feels.
 * Honesty | Sam asked if I was all right, and I said no.
 
 44656435 | Two weeks off. I mostly slept and cried, and it helped.
@@ -174,7 +175,7 @@ export const HARD_YEAR = `
 * Belonging | Sent the invitations before the flat was tidy.
 
 76698756 | A busy month, and this time I said so early.
-6 | I still left at five. | Do something that is only for fun. | Calm | shoulders
+6 | I still left at five, and passed a busker with a cello. | Do something that is only for fun. | Calm | shoulders
 3 | We are closer than before it all happened. | Keep the Sunday walk, whatever the weather. | Grateful | chest
 > Go back to the climbing wall | partly
 - Early signs: skipping lunch, saying "fine", not hearing the radio.

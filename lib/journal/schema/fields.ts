@@ -83,15 +83,28 @@ export function isRecord(input: unknown): input is Record<string, unknown> {
 
 export const uuid = textThat((text) => UUID.test(text), { code: "id" });
 
+type FigureSchema = v.CustomSchema<number, string>;
+
+/** The same few ids key every assessment, so each is matched once. */
+const soundKeys = new Set<string>();
+
 /** Valibot's `record` alone would pass a list, and passes over a key such as "constructor". */
-function isKeyedById(input: unknown): boolean {
-  return isRecord(input) && Object.keys(input).every((key) => UUID.test(key));
+function isKeyedById(input: unknown): input is Record<string, unknown> {
+  return (
+    isRecord(input) &&
+    Object.keys(input).every((key) => soundKeys.has(key) || (UUID.test(key) && soundKeys.add(key)))
+  );
 }
 
-export function byId(figure: v.GenericSchema<number>): v.GenericSchema<Record<string, number>> {
-  return v.pipe(
+/** A launch checks every assessment before it draws, so only a fault is gone through in detail. */
+export function byId(figure: FigureSchema): v.GenericSchema<Record<string, number>> {
+  const sound = v.custom<Record<string, number>>(() => true);
+  const inDetail = v.pipe(
     v.custom<Record<string, number>>(isKeyedById, coded({ code: "shape" })),
     v.record(v.string(), figure),
+  );
+  return v.lazy((input) =>
+    isKeyedById(input) && Object.values(input).every(figure.check) ? sound : inDetail,
   );
 }
 
@@ -117,8 +130,8 @@ export function requiredText(limit: number): TextSchema {
   });
 }
 
-export function wholeNumber(min: number, max = Infinity): v.GenericSchema<number> {
-  return v.custom<number>(
+export function wholeNumber(min: number, max = Infinity): FigureSchema {
+  return v.custom<number, string>(
     (input) => typeof input === "number" && Number.isInteger(input) && input >= min && input <= max,
     coded({ code: "wholeNumber", min, max }),
   );
@@ -126,7 +139,7 @@ export function wholeNumber(min: number, max = Infinity): v.GenericSchema<number
 
 export const prose = textUpTo(TEXT_LIMITS.prose);
 export const flag = v.boolean(coded({ code: "flag" }));
-export const score = v.custom<number>(
+export const score = v.custom<number, string>(
   (input) => typeof input === "number" && input >= 0 && input <= 10,
   coded({ code: "score" }),
 );
