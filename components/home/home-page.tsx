@@ -12,7 +12,6 @@ import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { presentFocus } from "@/lib/journal/check-in/lookups";
-import type { Invitation } from "@/lib/journal/home/offer";
 import { useLatestWheel } from "@/lib/state/assessment-lookups";
 import { useInvitation } from "@/lib/state/home";
 import { useJournal } from "@/lib/state/journal-store";

@@ -19,6 +19,8 @@ interface LifeWheelProps {
   show?: FigureText;
   /** The area whose ghost and name are brighter. */
   focusId?: string;
+  /** It is still being filled in, so a wedge with no score shows its ghost. */
+  waiting?: boolean;
   /** Hears a touch anywhere in a wedge's ghost or on its name, so a 0 can be opened too. */
   onPressArea?: (id: string) => void;
 }
@@ -27,7 +29,8 @@ interface LifeWheelProps {
 export function LifeWheel(props: LifeWheelProps): ReactElement {
   const { slices, size, figures, show, focusId, onPressArea } = props;
   const wheel = { count: slices.length, size };
-  const waiting = slices.every(({ score, earlier }) => (score ?? earlier) === undefined);
+  const waiting =
+    props.waiting ?? slices.every(({ score, earlier }) => (score ?? earlier) === undefined);
   return (
     <WheelSquare label={describeWheel(slices, show)} size={size}>
       <WheelArt slices={slices} size={size}>

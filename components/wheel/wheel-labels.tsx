@@ -34,8 +34,9 @@ export function RimName(props: WedgePlace & { name: string; focused: boolean }):
   );
 }
 
-const FIGURE = { width: 40, height: 18 };
+const FIGURE = { letter: 8, margin: 5, height: 18 };
 
+/** On its wedge it has the wedge's colour behind it, so that no dashed arc strikes it through. */
 export function WedgeFigure(
   props: WedgePlace & Pick<Slice, "color" | "score"> & { show?: FigureText },
 ): ReactElement {
@@ -45,12 +46,11 @@ export function WedgeFigure(
   const radius = radiusWithNames(size, count);
   const text = figureOrDash(score, show);
   const { x, y, inside } = figureOn({ index, count, radius, score }, text);
-  const box = { left: (size - FIGURE.width) / 2 + x, top: (size - FIGURE.height) / 2 + y };
+  const width = text.length * FIGURE.letter + FIGURE.margin;
+  const ink = inside ? { color: inkOn(color), backgroundColor: color } : { color: look.strong };
+  const box = { width, left: (size - width) / 2 + x, top: (size - FIGURE.height) / 2 + y };
   return (
-    <Text
-      allowFontScaling={false}
-      style={[styles.figure, { ...box, color: inside ? inkOn(color) : look.strong }]}
-    >
+    <Text allowFontScaling={false} style={[styles.figure, { ...box, ...ink }]}>
       {text}
     </Text>
   );
@@ -69,7 +69,8 @@ const useStyles = themedStyles((look) => ({
   focusedName: { color: look.strong },
   figure: {
     position: "absolute",
-    width: FIGURE.width,
+    borderRadius: FIGURE.height / 2,
+    overflow: "hidden",
     fontFamily: FACES.figure,
     fontSize: FIGURE_SIZE,
     lineHeight: FIGURE.height,
