@@ -35,7 +35,7 @@ function wheelOf(month: number, earlier?: number): Slice[] {
   }));
 }
 
-const midMonth = (month: number): string => `${firstDayOfMonth(2000 * 12 + month).slice(0, 8)}16`;
+const dayIn = (month: number): string => firstDayOfMonth(2000 * 12 + month);
 
 export function HistoryExample({ width }: ExampleProps): ReactElement | null {
   const area = wheelOf(11)[RELATIONSHIPS];
@@ -45,10 +45,10 @@ export function HistoryExample({ width }: ExampleProps): ReactElement | null {
       <NamedScore area={area} score={area.score} />
       <TrendChart
         points={EXAMPLE_MONTHS.map((scores, at) => ({
-          day: midMonth(at),
+          day: dayIn(at),
           score: Number(scores[RELATIONSHIPS]),
         }))}
-        marked={[0, 3, 11].map(midMonth)}
+        marked={[0, 3, 11].map(dayIn)}
         colour={area.color}
         width={width}
         height={124}

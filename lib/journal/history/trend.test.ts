@@ -6,7 +6,7 @@ import { HEALTH_ID, LATEST, LOW, reflectionWith, WAY_BACK } from "@/testing/way-
 import { areaEntries, pinnedDays } from "./area-story";
 import { datedAssessments } from "./assessments";
 import { ratedSpan } from "./ranges";
-import { BADGE_RADIUS, trendLayout } from "./trend";
+import { BADGE_RADIUS, monthAxis, trendLayout } from "./trend";
 
 const dayAt = (number: number): string => new Date(number * 86_400_000).toISOString().slice(0, 10);
 const score = fc.option(
@@ -101,4 +101,12 @@ test("a focus that repeats a reflection joins it, and the lowest point is the fi
     "2026-04-05",
     "2026-12-06",
   ]);
+});
+
+test("a month's only point stands over its name, and two in a month keep their days", () => {
+  const points = ["2026-03-31", "2026-04-03", "2026-05-02", "2026-05-30"].map((day) => ({ day }));
+  const { xs, ticks } = monthAxis({ points, width: 354 });
+  const [march, april, may] = ticks.map(({ x }) => x);
+  expect(xs.slice(0, 2)).toEqual([march, april]);
+  expect(xs.slice(2).map((x) => Math.sign(x - may))).toEqual([-1, 1]);
 });

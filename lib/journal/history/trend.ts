@@ -68,7 +68,7 @@ function washUnder(line: string, floor: number): string {
   return line.replace(/M(\S+)[^M]*/g, (run, left: string) => `${run}V${floor}H${left}z`);
 }
 
-/** Spans whole months, and names each at its middle while they are few. */
+/** Spans whole months. While they are few each is named, and its only point stands over the name. */
 export function monthAxis({ points, width, from, to }: Omit<Trend, "marked" | "height">): TimeAxis {
   const [first, last] = [from ?? points[0]?.day, to ?? points.at(-1)?.day];
   if (!first || !last) return { xs: [], ticks: [] };
@@ -89,5 +89,10 @@ export function monthAxis({ points, width, from, to }: Omit<Trend, "marked" | "h
     const day = firstDayOfMonth(start + at);
     return { x: xOf(day) + 15 * perDay, day, marks };
   });
-  return { xs, ticks };
+  const months = points.map(({ day }) => monthNumber(day) - start);
+  const overNames = months.map((month, at) => {
+    const isAlone = months[at - 1] !== month && months[at + 1] !== month;
+    return (isAlone ? ticks[month]?.x : undefined) ?? xs[at] ?? 0;
+  });
+  return { xs: overNames, ticks };
 }
