@@ -35,6 +35,9 @@ function wordedCards() {
   ] as const;
 }
 
+/** In a shorter window the first card may need scrolling. */
+const FITS_FROM_HEIGHT = 700;
+
 export function Onboarding(): ReactElement {
   const styles = useStyles();
   const { columnWidth, height, gutter, largeText } = useWindowShape();
@@ -85,7 +88,10 @@ export function Onboarding(): ReactElement {
               <Icon name={card.icon} ink="accent" size={size * 0.42} />
             </View>
           ) : (
-            <TrialWheel size={Math.min(columnWidth, 420, Math.max(230, height * 0.42))} />
+            <TrialWheel
+              size={Math.min(columnWidth, 420, Math.max(230, height * 0.42))}
+              scrolls={largeText || height < FITS_FROM_HEIGHT}
+            />
           )}
         </View>
         <Column gap="loose" style={styles.words}>
