@@ -22,7 +22,7 @@ const FIELDS: readonly (readonly [MessageDescriptor, ...keys: string[]])[] = [
   [msg({ message: "time changed", context: "field" }), "updatedAt", "ratedAt", "writtenAt"],
   [msg({ message: "when it was done", context: "field" }), "doneAt", "doneLocalDate", "doneBefore"],
   [msg({ message: "sliders or questions", context: "field" }), "mode"],
-  [msg({ message: "score", context: "field" }), "scores", "score", "hopedScore"],
+  [msg({ message: "score", context: "field" }), "scores", "score", "hopedScore", "hoped"],
   [msg({ message: "focus", context: "field" }), "focus"],
   [msg({ message: "values lived", context: "field" }), "lived"],
   [msg({ message: "answers", context: "field" }), "answers"],

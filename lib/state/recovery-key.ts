@@ -5,6 +5,7 @@ import { keyIdOf, newKey, seal } from "@/lib/device/cipher";
 import { readSecret, storeSecret } from "@/lib/device/secrets";
 import { encryptedText } from "@/lib/documents/encrypted-backup";
 import { localDateAt } from "@/lib/journal/dates";
+import { notConfirmedText } from "@/lib/language/lock";
 
 import { KEY_CHECK, NO_FOLDER, noteAutomatic } from "./backup-facts";
 import { readFact, storeFact } from "./device-facts";
@@ -76,7 +77,7 @@ export async function adoptKey(key: string): Promise<void> {
 
 async function isOwner(): Promise<boolean> {
   const check = await confirmOwner(t`Recovery key`);
-  if (check === "failed") showMessage(t`Your phone couldn't confirm that it's you. Try again.`);
+  if (check === "failed") showMessage(notConfirmedText());
   return check === "confirmed" || check === "noScreenLock";
 }
 

@@ -51,7 +51,7 @@ test("a file whose size is not given imports, and is refused unread if it is hug
 }) => {
   await phone.open({ journal: NEW_JOURNAL, path: "/more" });
   unsizedFilesOf(phone).add(USERS_OWN_FILE);
-  await pick(phone, new Uint8Array(53_000_000));
+  await pick(phone, new Uint8Array(67_000_000));
   expect(phone.text(/over 50\sMB/)).toBeShown();
   expect(phone.files.reads).toBe(0);
   expectOnlyTheOriginalLeft(phone);
