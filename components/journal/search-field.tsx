@@ -1,11 +1,12 @@
 import { t } from "@lingui/core/macro";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useRef } from "react";
 import { TextInput, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
 import { Icon } from "@/components/kit/icon";
 import { themedStyles, useLook } from "@/components/kit/look";
+import { useFieldFocus } from "@/components/kit/use-field-focus";
 import { useSpokenChanges } from "@/components/kit/use-spoken-changes";
 import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 import { TYPE } from "@/lib/look/type";
@@ -21,7 +22,7 @@ export function SearchField({ value, onChange, outcome }: SearchFieldProps): Rea
   const styles = useStyles();
   const look = useLook();
   const input = useRef<TextInput>(null);
-  const [focused, setFocused] = useState(false);
+  const [focused, focusProps] = useFieldFocus(input, { value });
   useSpokenChanges(outcome);
   const clear = (): void => {
     onChange("");
@@ -44,8 +45,7 @@ export function SearchField({ value, onChange, outcome }: SearchFieldProps): Rea
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        {...focusProps}
         style={styles.input}
       />
       <AppText

@@ -1,7 +1,9 @@
 import type { Journal } from "../schema";
 import { foldText } from "../text/matching";
 import { gatherEntries, type Stepwise } from "../timeline/entries";
-import type { Entry } from "../timeline/entry";
+import type { Entry, Naming } from "../timeline/entry";
+
+type Subjects = Record<keyof Naming, Set<string | undefined>>;
 
 /** A journal, ready to be searched as far as `texts` reaches. */
 export interface SearchIndex {
@@ -9,6 +11,8 @@ export interface SearchIndex {
   entries: readonly Entry[];
   /** The folded text of each of the first entries. */
   texts: readonly string[];
+  /** What those entries are about, as stored. */
+  subjects: Subjects;
   isReady: boolean;
 }
 
@@ -18,7 +22,7 @@ const BATCH = 100;
 
 const folded = new WeakMap<Entry, string>();
 
-function* foldInto(texts: string[], entries: readonly Entry[]): Stepwise<void> {
+function* foldInto(texts: string[], subjects: Subjects, entries: readonly Entry[]): Stepwise<void> {
   let effort = 0;
   for (const entry of entries) {
     let text = folded.get(entry);
@@ -28,6 +32,10 @@ function* foldInto(texts: string[], entries: readonly Entry[]): Stepwise<void> {
       effort += 1 + text.length / CHARACTERS_PER_ENTRY;
     }
     texts.push(text);
+    subjects.area.add(entry.areaId);
+    subjects.value.add(entry.valueId);
+    subjects.feeling.add(entry.feeling);
+    entry.bodySpots?.forEach((spot) => subjects.bodySpot.add(spot));
     if (effort < BATCH) continue;
     yield effort;
     effort = 0;
@@ -38,16 +46,22 @@ function* foldInto(texts: string[], entries: readonly Entry[]): Stepwise<void> {
 export function preparing(journal: Journal): (effort: number) => SearchIndex {
   let entries: Entry[] = [];
   const texts: string[] = [];
+  const subjects: Subjects = {
+    area: new Set(),
+    value: new Set(),
+    feeling: new Set(),
+    bodySpot: new Set(),
+  };
   const work = (function* (): Stepwise<void> {
     entries = (yield* gatherEntries(journal)).reverse();
-    yield* foldInto(texts, entries);
+    yield* foldInto(texts, subjects, entries);
   })();
   return (effort) => {
     for (let left = effort; left > 0;) {
       const step = work.next();
-      if (step.done) return { entries, texts, isReady: true };
+      if (step.done) return { entries, texts, subjects, isReady: true };
       left -= step.value;
     }
-    return { entries, texts: texts.slice(), isReady: false };
+    return { entries, texts: texts.slice(), subjects, isReady: false };
   };
 }

@@ -25,33 +25,28 @@ const OFF_TIMELINE = new Set<EntryKind>([
   "frozen",
 ]);
 
-/** Whether the term is in a name that the entry shows. Each name is looked at once. */
-function inNames(term: string, naming: Naming): (entry: Entry) => boolean {
-  const matcher = (nameOf: (stored: string) => string): ((stored: string) => boolean) => {
-    const answers = new Map<string, boolean>();
-    return (stored) => {
-      let answer = answers.get(stored);
-      if (answer === undefined) {
-        answer = foldText(nameOf(stored)).includes(term);
-        answers.set(stored, answer);
-      }
-      return answer;
-    };
-  };
-  const inArea = matcher(naming.area);
-  const inValue = matcher(naming.value);
-  const inFeeling = matcher(naming.feeling);
-  const inBodySpot = matcher(naming.bodySpot);
-  return ({ areaId, valueId, feeling, bodySpots }) =>
-    (areaId !== undefined && inArea(areaId)) ||
-    (valueId !== undefined && inValue(valueId)) ||
-    (feeling !== undefined && inFeeling(feeling)) ||
-    (bodySpots !== undefined && bodySpots.some(inBodySpot));
+/** Tells whether the term is in a name that an entry shows. Missing if it is in none at all. */
+function inNames(
+  term: string,
+  subjects: SearchIndex["subjects"],
+  naming: Naming,
+): ((entry: Entry) => boolean) | undefined {
+  const named = (kind: keyof Naming): Set<string | undefined> =>
+    new Set([...subjects[kind]].filter((key) => key && foldText(naming[kind](key)).includes(term)));
+  const [areas, values] = [named("area"), named("value")];
+  const [feelings, spots] = [named("feeling"), named("bodySpot")];
+  if (areas.size + values.size + feelings.size + spots.size === 0) return undefined;
+  const isNamedSpot = (spot: string): boolean => spots.has(spot);
+  return (entry) =>
+    areas.has(entry.areaId) ||
+    values.has(entry.valueId) ||
+    feelings.has(entry.feeling) ||
+    (spots.size > 0 && entry.bodySpots?.some(isNamedSpot) === true);
 }
 
 /** With no terms, the timeline. Otherwise the entries that hold every term, in a text or a name. */
 export function findEntries(
-  { entries, texts }: SearchIndex,
+  { entries, texts, subjects }: SearchIndex,
   terms: readonly string[],
   { group, areaId, year }: Narrowing,
   naming: Naming,
@@ -68,7 +63,7 @@ export function findEntries(
   const isNarrowed = Boolean(group ?? areaId ?? year);
   const sought = [...new Set(terms)]
     .sort((a, b) => b.length - a.length)
-    .map((term) => ({ term, isNamed: inNames(term, naming) }));
+    .map((term) => ({ term, isNamed: inNames(term, subjects, naming) }));
   const found: Entry[] = [];
   // A goal that was met is on the timeline twice, and is found once.
   const met = new Set<string>();
@@ -78,7 +73,7 @@ export function findEntries(
     let holds = !isNarrowed || fits(entry);
     for (let next = 0; holds && next < sought.length; next++) {
       const { term, isNamed } = sought[next] as (typeof sought)[number];
-      holds = (texts[at] as string).includes(term) || isNamed(entry);
+      holds = (texts[at] as string).includes(term) || isNamed?.(entry) === true;
     }
     if (!holds || (entry.kind === "goal" && met.has(entry.home))) continue;
     if (entry.kind === "goalMet") met.add(entry.home);
