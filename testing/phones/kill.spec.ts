@@ -2,7 +2,8 @@ import { expect, test } from "@/testing/phone-host/test";
 
 import { FORMS, JOURNAL, launchAt } from "./keyboard-forms";
 
-for (const form of FORMS) {
+// A recovery key is a secret, and must never be stored as a draft.
+for (const form of FORMS.filter(({ name }) => !name.includes("recovery key"))) {
   test(`${form.name} outlasts a kill while typing`, async ({ phone }) => {
     const field = phone.role("textbox").nth(0);
     await phone.install({ journal: JOURNAL });
