@@ -41,7 +41,7 @@ test("acceptance check 2: eight sliders are saved with confetti, and the wheel i
   await expect(wheel(page)).toHaveAccessibleName(
     "Wheel: Health 7, Career 6, Finances 0, Relationships 10, Family & Friends 9, Personal Growth 2, Fun & Recreation 3, Environment 5",
   );
-  await expect(app.text(/^6 Jan/)).toBeVisible();
+  await expect(app.button(/^6 Jan, Average /)).toBeVisible();
   await app.drag(await onWheel(page, 2, 7));
   await expect(page.getByRole("heading", { name: "Finances" })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
-import { router, usePathname } from "expo-router";
+import { router, useNavigation, usePathname } from "expo-router";
+import { StackActions } from "expo-router/react-navigation";
 import type { ReactElement, RefObject } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -32,12 +33,14 @@ export function FormFooter({
   const byQuestions = useFormPart(form, (draft) => draft.mode === "questions");
   const left = useFormPart(form, (draft) => areasLeft(draft, form.areas).length);
   const inWheelTab = usePathname().startsWith("/wheel");
+  const stack = useNavigation();
   const save = async (): Promise<void> => {
     const { id } = await saveForm(form);
     if (!id) return;
     if (form.kind !== "today" || form.existing) return goBack();
     beginCheckIn(id);
-    if (inWheelTab) return router.replace("/wheel/reflect");
+    // By name, since a link is first matched against every route.
+    if (inWheelTab) return stack.dispatch(StackActions.replace("reflect"));
     goBack();
     router.navigate("/wheel/reflect", { withAnchor: true });
   };

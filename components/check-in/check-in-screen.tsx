@@ -1,11 +1,10 @@
-import { router, useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { goBack } from "@/components/kit/page-frame";
 import { type CheckInStep, checkInSteps } from "@/lib/journal/check-in/steps";
-import { useLatestAssessment, useLatestWheel } from "@/lib/state/assessment-lookups";
+import { useLatestAssessment } from "@/lib/state/assessment-lookups";
 import {
   type CheckInPlace,
   endCheckIn,
@@ -28,10 +27,10 @@ export function CheckInScreen(): ReactElement {
 
 function CheckIn(): ReactElement {
   const course = useCourse();
-  const { latest, slices } = useLatestWheel();
+  const latest = useLatestAssessment();
   const { step } = course.place;
-  if (!latest || step === "reflection") return <ReflectionStep course={course} slices={slices} />;
-  if (step === "line") return <LineStep course={course} assessment={latest} slices={slices} />;
+  if (!latest || step === "reflection") return <ReflectionStep course={course} />;
+  if (step === "line") return <LineStep course={course} assessment={latest} />;
   if (step === "focus") return <FocusStep course={course} assessment={latest} />;
   return (
     <StepPage course={course}>
@@ -65,19 +64,13 @@ function useCourse(): Course {
     if (to) move({ ...noting, step: to });
     else atEnd();
   };
-  const back = (): void => turn(steps[at - 1], goBack);
-
-  const screen = useNavigation();
-  usePreventRemove(at > 0, ({ data: { action } }) =>
-    ["GO_BACK", "POP"].includes(action.type) ? back() : screen.dispatch(action),
-  );
   return {
     place: { ...place, step },
     number: at + 1,
     total: steps.length,
     move,
     next: (noting) => turn(steps[at + 1], leave, noting),
-    back,
+    back: () => turn(steps[at - 1], goBack),
     leave,
   };
 }

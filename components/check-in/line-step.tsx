@@ -5,9 +5,12 @@ import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, SideBySide } from "@/components/kit/flow";
 import { LifeWheel } from "@/components/wheel/life-wheel";
+import { activeAreas } from "@/lib/journal/areas/lookups";
 import { isHardMonth } from "@/lib/journal/check-in/lookups";
+import { dayOf } from "@/lib/journal/dates";
 import type { Assessment } from "@/lib/journal/schema";
-import type { Slice } from "@/lib/journal/wheel/slices";
+import { slicesOf } from "@/lib/journal/wheel/slices";
+import { useJournal } from "@/lib/state/journal-store";
 
 import { useWheelSize } from "./area-wheel";
 import { GentlePanel } from "./gentle-panel";
@@ -18,11 +21,9 @@ import { type Course, StepPage } from "./step-page";
 interface LineStepProps {
   course: Course;
   assessment: Assessment;
-  slices: readonly Slice[];
 }
 
-export function LineStep({ course, assessment, slices }: LineStepProps): ReactElement {
-  const size = useWheelSize(course.place.lastId ? 0.33 : 0.42);
+export function LineStep({ course, assessment }: LineStepProps): ReactElement {
   const fits = useLineFits(assessment.id);
   return (
     <StepPage
@@ -32,24 +33,34 @@ export function LineStep({ course, assessment, slices }: LineStepProps): ReactEl
       }
     >
       <SideBySide
-        first={
-          <LifeWheel
-            slices={slices.map((slice) => ({ ...slice, earlier: undefined }))}
-            size={size}
-            figures
-            onPressArea={(areaId) => course.move({ step: "reflection", areaId })}
-          />
-        }
+        first={<FinishedWheel course={course} scores={assessment.scores} />}
         second={
           <Column gap="inset">
             <LineField id={assessment.id} />
             {isHardMonth(assessment) && <GentlePanel />}
             <AfterFirstFrame>
-              <LastTime assessment={assessment} focusOf={course.place.lastId} />
+              <LastTime id={assessment.id} day={dayOf(assessment)} focusOf={course.place.lastId} />
             </AfterFirstFrame>
           </Column>
         }
       />
     </StepPage>
+  );
+}
+
+/** Takes only the scores, so that saving the line does not draw it again. */
+function FinishedWheel({
+  course,
+  scores,
+}: { course: Course } & Pick<Assessment, "scores">): ReactElement {
+  const areas = useJournal(activeAreas);
+  const size = useWheelSize(course.place.lastId ? 0.33 : 0.42);
+  return (
+    <LifeWheel
+      slices={slicesOf(areas, scores)}
+      size={size}
+      figures
+      onPressArea={(areaId) => course.move({ step: "reflection", areaId })}
+    />
   );
 }

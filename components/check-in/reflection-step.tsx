@@ -10,9 +10,9 @@ import { announce } from "@/lib/device/announce";
 import { lowestArea } from "@/lib/journal/assessment/suggestions";
 import { addReflection, reviseReflection } from "@/lib/journal/reflection/edits";
 import { formOf } from "@/lib/journal/reflection/form";
-import type { Slice } from "@/lib/journal/wheel/slices";
 import { areaName, isolated } from "@/lib/language/names";
 import { apply } from "@/lib/state/apply";
+import { useLatestWheel } from "@/lib/state/assessment-lookups";
 import { holdsUnsaved, reflectionDraft } from "@/lib/state/check-in";
 import { useJournal } from "@/lib/state/journal-store";
 import { showMessage } from "@/lib/state/prompts";
@@ -21,14 +21,10 @@ import { AreaHeading } from "./area-heading";
 import { AreaWheel } from "./area-wheel";
 import { type Course, StepPage } from "./step-page";
 
-interface ReflectionStepProps {
-  course: Course;
-  slices: readonly Slice[];
-}
-
 /** One area, never a run of forms. Coming back to one that was saved shows it, to be changed. */
-export function ReflectionStep({ course, slices }: ReflectionStepProps): ReactElement | null {
+export function ReflectionStep({ course }: { course: Course }): ReactElement | null {
   const { place, move } = course;
+  const { slices } = useLatestWheel();
   const { hasColumns } = useWindowShape();
   const { begunIds = [], savedIds } = place;
   const area = slices.find(({ id }) => id === place.areaId) ?? lowestArea(slices);

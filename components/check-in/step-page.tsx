@@ -1,4 +1,6 @@
 import { t } from "@lingui/core/macro";
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -65,6 +67,7 @@ export function StepPage({ course, title, button, children }: StepPageProps): Re
         </View>
       }
     >
+      {number > 1 && <StepsBack back={course.back} />}
       <Column gap="inset">
         {total > 1 && (
           <View
@@ -84,6 +87,15 @@ export function StepPage({ course, title, button, children }: StepPageProps): Re
       </Column>
     </Page>
   );
+}
+
+/** Makes the phone's own Back go a step back, and not leave the screen. */
+function StepsBack({ back }: Pick<Course, "back">): null {
+  const screen = useNavigation();
+  usePreventRemove(true, ({ data: { action } }) =>
+    ["GO_BACK", "POP"].includes(action.type) ? back() : screen.dispatch(action),
+  );
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -18,14 +18,13 @@ import { useCalmMotion } from "@/lib/state/surroundings";
 const HANDFULS = [
   { lift: 0.34, fall: 0.5, spin: 50 },
   { lift: 0.26, fall: 0.62, spin: -70 },
-  { lift: 0.3, fall: 0.42, spin: -25 },
   { lift: 0.22, fall: 0.56, spin: 95 },
 ].map((flight, handful) => ({
   ...flight,
   brightness: 1,
   // Spread by irrational steps, which looks random and is the same every time.
-  pieces: AREA_COLOURS.slice(0, 9).map(({ color }, at) => {
-    const index = at * 4 + handful;
+  pieces: AREA_COLOURS.slice(0, 12).map(({ color }, at) => {
+    const index = at * 3 + handful;
     const reach = 50 * Math.sqrt((index * 0.414) % 1);
     return {
       backgroundColor: color,

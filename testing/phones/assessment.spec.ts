@@ -11,6 +11,8 @@ test("a screen reader rates and saves, and is led to the lowest area", async ({ 
   await phone.role("slider", "Health").act("increment");
   await phone.role("slider", "Career").act("decrement");
   await phone.press("Save");
+  expect(phone.label("Step 1 of 3").hasReaderFocus()).toBe(true);
+  await phone.press("Next");
   expect(phone.role("heading", "Career")).toBeShown();
 
   await phone.launch();

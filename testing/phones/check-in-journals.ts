@@ -2,14 +2,14 @@ import type { Journal } from "@/lib/journal/schema";
 import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { assessmentOn, NEW_JOURNAL, testId } from "@/testing/journals";
 
-export const [{ id: HEALTH }, , { id: FINANCES }] = DEFAULT_AREAS;
+export const [HEALTH, CAREER = "", FINANCES] = DEFAULT_AREAS.map(({ id }) => id);
 export const REST = testId(1);
 
 export const DECEMBER = {
   ...assessmentOn("2026-12-05", [7, 6, 3, 8, 9, 7, 5, 6]),
   line: "Dark by four.",
   focus: {
-    areaId: DEFAULT_AREAS[1].id,
+    areaId: CAREER,
     want: "Learn something new",
     hopedScore: 8,
     step: { text: "Book a class", done: false },

@@ -3,16 +3,14 @@ import { assessmentOn, testId, withPro } from "@/testing/journals";
 import { ownPro } from "@/testing/phone-host/modules/billing";
 import { expect, test } from "@/testing/phone-host/test";
 
-import { DECEMBER, FINANCES, REST, SECOND_MONTH } from "./check-in-journals";
+import { CAREER, DECEMBER, FINANCES, REST, SECOND_MONTH } from "./check-in-journals";
 
 test("a focus made into a goal shows that goal's next step, until the goal is deleted", async ({
   phone,
 }) => {
   await phone.open({ journal: SECOND_MONTH });
   for (const button of ["Edit focus", "Make this a goal", "Save"]) await phone.press(button);
-  expect(phone.stored("goals")).toMatchObject([
-    { title: "Learn something new", areaId: DECEMBER.focus.areaId },
-  ]);
+  expect(phone.stored("goals")).toMatchObject([{ title: "Learn something new", areaId: CAREER }]);
   for (const step of ["Buy the book", "Read a page"]) {
     await phone.field("New step").fill(step);
     await phone.press("Add step");

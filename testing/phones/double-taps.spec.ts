@@ -50,6 +50,7 @@ test("Save leaves another area's unfinished reflection unsaved", async ({ phone 
   await phone.open({ journal: NEW_JOURNAL, path: "/wheel/assess" });
   await phone.button("Save").doubleTap();
   expect(phone.stored("assessments")).toHaveLength(1);
+  await phone.press("Next");
   await phone.field("Going well").fill("Half a thought");
   await phone.press("Another area");
   await phone.role("radio", /^Career/).tap();

@@ -42,11 +42,10 @@ test("Undo goes when the goal is archived", async ({ phone }) => {
 });
 
 test("a message shown on the way out belongs to the next screen, and passes", async ({ phone }) => {
-  await phone.open({ journal: NEW_JOURNAL, path: "/wheel/assess" });
-  await phone.press("Save");
+  await phone.open({ journal: NEW_JOURNAL, path: "/wheel/reflect" });
   await phone.field("Going well").fill("Sleep");
   await phone.press("Save");
-  expect(phone.button("New assessment")).toBeShown();
+  expect(phone.button("Rate my areas")).toBeShown();
   expect(phone.button("OK")).toBeShown();
   await phone.wait(6000);
   expect(phone.button("OK")).not.toBeShown();

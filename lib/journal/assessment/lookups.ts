@@ -5,8 +5,15 @@ import type { Assessment, Journal } from "../schema";
 
 type Assessments = Journal["assessments"];
 
-/** Oldest first. */
-export const assessmentsInOrder = memoized((list: Assessments) => inDateOrder(list));
+/** Oldest first. They are nearly always stored so, and every autosave of a line makes a new list. */
+export const assessmentsInOrder = memoized((list: Assessments) => {
+  let lastDay = "";
+  for (const { localDate = "" } of list) {
+    if (localDate <= lastDay) return inDateOrder(list);
+    lastDay = localDate;
+  }
+  return list.slice();
+});
 
 /** Dated by a clock that was wrong, then or now. Tomorrow counts as today, as after flying west. */
 export function isAhead(assessment: Assessment, today: string): boolean {

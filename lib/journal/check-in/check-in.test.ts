@@ -113,7 +113,7 @@ test("a step counts as done since last time only if it was ticked after that ass
     doneAt: `2027-${at}:00:00.000Z`,
     doneLocalDate: `2027-${at.slice(0, 5)}`,
   }));
-  const done = stepsDoneBetween(steps, JANUARY, assessmentOn("2027-02-06", [5]));
+  const done = stepsDoneBetween(steps, contextOn("2027-01-06").now, "2027-02-06");
   expect(done.map(({ text }) => text)).toEqual(["01-20T09", "01-06T18"]);
 });
 

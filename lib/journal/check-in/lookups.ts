@@ -1,6 +1,6 @@
 import { assessmentsInOrder, latestAssessment } from "../assessment/lookups";
 import { compareDone } from "../compass/lookups";
-import { compareInstants, dayNumber, dayOf, doneDayOf } from "../dates";
+import { compareInstants, dayNumber, dayOf, doneDayOf, type Moment } from "../dates";
 import type { Assessment, Focus, Journal, Step } from "../schema";
 import { meanScore } from "../wheel/scores";
 
@@ -46,17 +46,12 @@ export function lastFocus(journal: Assessments, id: string): Focused | undefined
   return focusStandingAt(journal, assessmentBefore(journal, id));
 }
 
-/** The goals' steps that were ticked after one assessment and by the day of another, newest first. */
-export function stepsDoneBetween(
-  steps: Journal["steps"],
-  earlier: Assessment,
-  later: Assessment,
-): Step[] {
-  const [from, to] = [dayOf(earlier), dayOf(later)];
+/** The goals' steps that were ticked after one moment and by the end of a day, newest first. */
+export function stepsDoneBetween(steps: Journal["steps"], since: Moment, lastDay: string): Step[] {
   const isBetween = (step: Step): boolean => {
     const day = step.done && doneDayOf(step);
-    if (!day || day < from || day > to) return false;
-    return day > from || compareInstants(step.doneAt ?? earlier.createdAt, earlier.createdAt) > 0;
+    if (!day || day < since.localDate || day > lastDay) return false;
+    return day > since.localDate || compareInstants(step.doneAt ?? since.at, since.at) > 0;
   };
   return steps.filter(isBetween).sort((a, b) => compareDone(b, a));
 }
