@@ -1,8 +1,8 @@
 import { assessmentsInOrder, assessmentsSoFar } from "../assessment/lookups";
 import { groupedBy, memoized } from "../collections";
 import { goalMetOn } from "../compass/lookups";
-import { dayOf, doneDayOf, monthOf, yearOf } from "../dates";
-import type { Assessment, Goal, Journal, Step } from "../schema";
+import { dayOf, doneDayOf, inDateOrder, monthOf, yearOf } from "../dates";
+import type { Assessment, Goal, Journal, Note, Reflection, Step } from "../schema";
 
 // Each collection is sorted into years once, so opening a year reads only that year's records.
 
@@ -36,6 +36,26 @@ const stepsByYear = memoized((steps: Journal["steps"]) => byYear(steps, tickedOn
 const goalsByYear = memoized((goals: Journal["goals"]) =>
   byYear(goals, (goal) => (goal.status === "active" ? undefined : doneDayOf(goal))),
 );
+
+/** Finds a year's records once, oldest first. These lists are the longest, so the pass only compares. */
+function yearFinder<Item extends Note | Reflection>(
+  records: readonly Item[],
+): (year: number) => Item[] {
+  const found = new Map<number, Item[]>();
+  return (year) => {
+    const [first, last] = [`${year}-01-01`, `${year}-12-31`];
+    const isInYear = (record: Item): boolean => {
+      const day = record.localDate ?? dayOf(record);
+      return day >= first && day <= last;
+    };
+    const own = found.get(year) ?? inDateOrder(records.filter(isInYear));
+    found.set(year, own);
+    return own;
+  };
+}
+
+export const reflectionsIn = memoized(yearFinder<Reflection>);
+export const notesIn = memoized(yearFinder<Note>);
 
 export type YearSource = Pick<Journal, "assessments" | "lifeAreas" | "goals" | "steps">;
 

@@ -1,6 +1,6 @@
-import { dayOf, inDateOrder, yearOf } from "../dates";
-import type { Assessment, Journal, LifeArea, Note, Reflection, Review } from "../schema";
-import { type YearSource, yearSourceOn } from "./by-year";
+import { yearOf } from "../dates";
+import type { Assessment, Journal, LifeArea, Review } from "../schema";
+import { notesIn, reflectionsIn, type YearSource, yearSourceOn } from "./by-year";
 import { closingReview } from "./close-year";
 import { feelingsNamed, type NamedFeeling } from "./feelings";
 import { monthFigures, type YearFigures, yearFigures } from "./figures";
@@ -52,11 +52,6 @@ type StorySource = YearSource &
     "questionAnswers" | "reflections" | "notes" | "values" | "chosenValues" | "reviews"
   >;
 
-function writtenIn<Item extends Note | Reflection>(records: readonly Item[], year: number): Item[] {
-  const start = `${year}-`;
-  return inDateOrder(records.filter((each) => dayOf(each).startsWith(start)));
-}
-
 function focusesOf(figures: YearFigures, lifeAreas: readonly LifeArea[]): FocusYear[] {
   return figures.assessments.flatMap(({ item: { id, focus, scores }, day }) => {
     const area = focus && lifeAreas.find((each) => each.id === focus.areaId);
@@ -99,9 +94,9 @@ export function yearStory(
       feelings: [],
     };
   }
-  const all = writtenIn(journal.reflections, year);
+  const all = reflectionsIn(journal.reflections)(year);
   const reflections = all.filter((each) => hasText(each.goingWell) || hasText(each.toChange));
-  const notes = writtenIn(journal.notes, year).filter(({ text }) => hasText(text));
+  const notes = notesIn(journal.notes)(year).filter(({ text }) => hasText(text));
   return {
     ...facts,
     months: monthsWithWords(figures, { reflections, notes, lifeAreas }),
