@@ -18,7 +18,7 @@ import { CORNERS, GAPS } from "@/lib/look/scales";
 export function ValuesExample(): ReactElement {
   const styles = useStyles();
   return (
-    <Row wrap gap="loose">
+    <Row wrap gap="tight">
       {EXAMPLE_VALUES.map((word, at) => (
         <Row key={word} gap="tight" style={styles.ranked}>
           <RankBadge rank={at + 1} />
@@ -98,7 +98,7 @@ export function GoalsExample(): ReactElement {
 }
 
 const useStyles = themedStyles((look) => ({
-  ranked: { minWidth: "30%" },
+  ranked: { minWidth: "48%" },
   value: { width: "28%" },
   tile: { overflow: "hidden", paddingVertical: GAPS.row, borderRadius: CORNERS.small },
   supports: { backgroundColor: tinted(look.card, look.gain, 0.12) },

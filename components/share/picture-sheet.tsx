@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import type Svg from "react-native-svg";
 
-import { ActionButton } from "@/components/kit/buttons";
+import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { useWindowShape } from "@/components/kit/look";
 import { Sheet } from "@/components/kit/sheet";
 import { type Picture, PICTURE_WIDTH } from "@/lib/documents/picture/marks";
@@ -24,14 +24,16 @@ interface PictureSheetProps {
 /** Shows a picture just as it will go. */
 export function PictureSheet({ picture, onClose, children }: PictureSheetProps): ReactElement {
   const view = useRef<Svg>(null);
-  const { width, height } = useWindowShape();
+  const { width, height, largeText } = useWindowShape();
+  const Action = largeText ? IconAction : ActionButton;
   const wholeInView = ((height - AROUND.height) * PICTURE_WIDTH) / picture.height;
   return (
     <Sheet
       title={t({ message: "Preview", context: "noun: a picture before it is shared" })}
       onClose={onClose}
       action={
-        <ActionButton
+        <Action
+          icon="share"
           label={t`Share`}
           doubleTap="once"
           onPress={() => view.current && sharePicture(picture, view.current)}

@@ -24,7 +24,7 @@ export interface Comparison {
 }
 
 /** The two means over the areas rated in both, or nothing when they share no area. */
-export function overallChange(
+function overallChange(
   before: Assessment,
   after: Assessment,
   areaIds: readonly string[] = Object.keys(before.scores),
