@@ -12,10 +12,12 @@ import { themedStyles } from "@/components/kit/look";
 import { goBack } from "@/components/kit/page-frame";
 import { moveFocusTo } from "@/lib/device/focus";
 import { areasLeft, draftScore, questionTurn } from "@/lib/journal/assessment/draft";
+import { assessmentById } from "@/lib/journal/check-in/lookups";
 import { areaName } from "@/lib/language/names";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { changeForm, type OpenForm, saveForm, useFormPart } from "@/lib/state/assessment";
 import { beginCheckIn } from "@/lib/state/check-in";
+import { currentJournal } from "@/lib/state/journal-store";
 
 interface FooterProps {
   form: OpenForm;
@@ -35,9 +37,11 @@ export function FormFooter({
   const inWheelTab = usePathname().startsWith("/wheel");
   const stack = useNavigation();
   const save = async (): Promise<void> => {
+    const before = currentJournal();
     const { id } = await saveForm(form);
     if (!id) return;
-    if (form.kind !== "today" || form.existing) return goBack();
+    // The form cannot say whether it replaced one, since the day may have changed under it.
+    if (form.kind !== "today" || assessmentById(before, id)) return goBack();
     beginCheckIn(id);
     // By name, since a link is first matched against every route.
     if (inWheelTab) return stack.dispatch(StackActions.replace("reflect"));
