@@ -197,7 +197,7 @@ class Journey {
     await this.expectOffer("year");
     await this.press("Year in review");
     await this.user.fill("One focus for next year", "Sleep before midnight");
-    await this.press("Save review");
+    await this.press("Save review", "Back");
     await this.user.tap("tab", "Wheel");
     await this.expectOffer(false);
   }
