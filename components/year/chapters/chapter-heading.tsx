@@ -54,6 +54,6 @@ export function ChapterHeading({ above, title, children }: ChapterHeadingProps):
 
 const styles = StyleSheet.create({
   // Display type is sized for one or two words.
-  sentence: { fontSize: 34, lineHeight: 40 },
+  sentence: { maxWidth: 520, fontSize: 34, lineHeight: 40 },
   title: { flex: 1, minWidth: 0, outlineWidth: 0, outlineStyle: "solid" },
 });
