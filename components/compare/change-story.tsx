@@ -3,12 +3,12 @@ import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
+import { FirstFew } from "@/components/kit/first-few";
 import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
 import { useWindowShape } from "@/components/kit/look";
 import { OwnWords } from "@/components/kit/own-words";
 import { UserText } from "@/components/kit/user-text";
-import { FirstFew } from "@/components/values/first-few";
 import { type Pair, SIDES } from "@/lib/journal/compare/pairs";
 import {
   type ChangeStory,

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
+import { FirstFew } from "@/components/kit/first-few";
 import { Column } from "@/components/kit/flow";
 import { ListRow } from "@/components/kit/list-row";
 import { Panel, Section } from "@/components/kit/panel";
@@ -13,7 +14,6 @@ import { areasMarked } from "@/lib/journal/values/matrix";
 import { useAllows, useJournal } from "@/lib/state/journal-store";
 
 import { AreaNames } from "./area-names";
-import { FirstFew } from "./first-few";
 import { useJournalList } from "./use-values";
 import type { ValuePlace } from "./value-place";
 

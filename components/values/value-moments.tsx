@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
+import { FirstFew } from "@/components/kit/first-few";
 import { Panel, Section } from "@/components/kit/panel";
 import { TextSheet } from "@/components/kit/text-sheet";
 import { newId } from "@/lib/device/ids";
@@ -19,7 +20,6 @@ import { DRAFTS } from "@/lib/state/draft-kinds";
 import { useToday } from "@/lib/state/surroundings";
 
 import { Excerpt } from "./excerpt";
-import { FirstFew } from "./first-few";
 import { useJournalInView } from "./use-values";
 import type { ValuePlace } from "./value-place";
 

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
+import { FirstFew } from "@/components/kit/first-few";
 import { Column, Row } from "@/components/kit/flow";
 import { Panel, Section } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
@@ -18,7 +19,6 @@ import { spellText } from "@/lib/language/values";
 import { GAPS } from "@/lib/look/scales";
 
 import { deleteEarlierWording } from "./delete-actions";
-import { FirstFew } from "./first-few";
 
 /** How a value was put in earlier sittings, and when it was chosen. */
 export function ValuePast({ value, chosen }: { value: Value; chosen: boolean }): ReactElement {

@@ -2,11 +2,11 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
+import { FirstFew } from "@/components/kit/first-few";
 import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
 import { Panel, Section } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
-import { FirstFew } from "@/components/values/first-few";
 import type { GoalYear } from "@/lib/journal/year/goals";
 import { dayText } from "@/lib/language/year";
 import { goalYearTitle, yearProgressText } from "@/lib/language/year-story";

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
+import { FirstFew } from "@/components/kit/first-few";
 import { Column, Row } from "@/components/kit/flow";
 import { NamedFigure } from "@/components/kit/marks";
 import { OwnWords } from "@/components/kit/own-words";
-import { FirstFew } from "@/components/values/first-few";
 import type { FocusYear, YearStory } from "@/lib/journal/year/story";
 import { outcomeText } from "@/lib/language/focus";
 import { chapterTitle, focusLabel, focusScores, focusStepText } from "@/lib/language/year-story";

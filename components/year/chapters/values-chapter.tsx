@@ -2,11 +2,11 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
+import { FirstFew } from "@/components/kit/first-few";
 import { Column } from "@/components/kit/flow";
 import { themedStyles } from "@/components/kit/look";
 import { OwnWords } from "@/components/kit/own-words";
 import { UserText } from "@/components/kit/user-text";
-import { FirstFew } from "@/components/values/first-few";
 import { LivedRings } from "@/components/values/lived-months";
 import type { YearStory } from "@/lib/journal/year/story";
 import type { ValueYear } from "@/lib/journal/year/value-years";
