@@ -36,7 +36,7 @@ export interface StoredCollection {
 }
 
 /** What a launch knows before it reads a collection. */
-export interface Source {
+export interface ReadContext {
   read: Read;
   allKeys: readonly string[] | undefined;
   /** Nothing if that is not known. */
@@ -119,7 +119,11 @@ function lastChange({ sifted }: FoundPart): string {
 }
 
 /** A kill can leave a part beside the one that replaced it, so the later of the two is preferred. */
-async function recover(name: ListName, head: Found, source: Source): Promise<StoredCollection> {
+async function recover(
+  name: ListName,
+  head: Found,
+  source: ReadContext,
+): Promise<StoredCollection> {
   const allKeys = source.allKeys ?? [];
   const groups = storedParts(name, allKeys);
   // An unread head with no parts is a plain list. It is kept as a part, so that no save replaces it.
@@ -144,7 +148,7 @@ async function recover(name: ListName, head: Found, source: Source): Promise<Sto
 export async function readCollection(
   name: CollectionName,
   head: Found,
-  source: Source,
+  source: ReadContext,
 ): Promise<StoredCollection> {
   if (head === null) {
     // Parts with no head are a loss, unless they are known to be from a first save that was killed.

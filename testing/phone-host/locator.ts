@@ -1,7 +1,7 @@
 import { FRAME_MS } from "./event-loop";
 import { obstacle } from "./input/finger";
 import { scrollIntoView } from "./input/scrolling";
-import type { Screen, TouchOptions } from "./screen";
+import type { TouchScreen, TouchOptions } from "./screen";
 import { hasState, nameOf } from "./views/accessibility";
 import { type Box, type Point, type Props, textOf, type View } from "./views/view";
 
@@ -20,7 +20,7 @@ export function matches(text: string | undefined, name?: Name): boolean {
 /** A way to find views, which looks afresh each time it is used. */
 export class Locator {
   constructor(
-    readonly screen: Screen,
+    readonly screen: TouchScreen,
     readonly description: string,
     readonly views: () => View[],
   ) {}

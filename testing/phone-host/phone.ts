@@ -7,7 +7,7 @@ import { linkTo } from "./modules/expo-core";
 import { uninstallSecrets } from "./modules/secure-store";
 import { announceSettings } from "./modules/settings";
 import { RunningApp } from "./running-app";
-import { Screen } from "./screen";
+import { TouchScreen } from "./screen";
 import type { LayOut } from "./views/layout";
 import { descendants, drawnChildren, isModal } from "./views/view";
 
@@ -23,7 +23,7 @@ export interface Installation extends Settings {
 const LAUNCH_MS = 1500;
 
 /** A phone that runs the app's real bundle. See docs/testing.md. */
-export class Phone extends Screen {
+export class Phone extends TouchScreen {
   private running?: RunningApp;
 
   constructor(

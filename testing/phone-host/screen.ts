@@ -29,7 +29,7 @@ const STRIDE = 6;
 const CONTROLS = /^(button|link|tab|radio|checkbox|switch|slider|textbox)$/;
 
 /** What a user can see and do on the phone's screen. */
-export abstract class Screen extends Device {
+export abstract class TouchScreen extends Device {
   abstract get app(): RunningApp;
 
   /** Runs the app for this long on the virtual clock, or until a condition holds. */

@@ -3,10 +3,10 @@ import type { Node } from "yoga-layout/load";
 import type { DeviceSettings } from "../device";
 import { type Box, isField, isModal, isSwitch, isText, textOf, type View } from "./view";
 
-export type Screen = Pick<DeviceSettings, "window" | "fontScale">;
+export type Viewport = Pick<DeviceSettings, "window" | "fontScale">;
 /** Each view's box within its parent, by tag. */
 export type Frames = Map<number, Box>;
-export type LayOut = (root: View, screen: Screen) => Frames | Promise<Frames>;
+export type LayOut = (root: View, screen: Viewport) => Frames | Promise<Frames>;
 
 /** Takes a number, or a percentage or a keyword where the style allows one. */
 type Setter = (node: Node, value: never) => void;
@@ -68,7 +68,7 @@ function textSize(view: View, room: number, fontScale: number): Pick<Box, "width
 }
 
 /** Lays views out with Yoga, as React Native does. */
-export async function loadLayout(): Promise<(root: View, screen: Screen) => Frames> {
+export async function loadLayout(): Promise<(root: View, screen: Viewport) => Frames> {
   const yoga = await (await import("yoga-layout/load")).loadYoga();
   const config = yoga.Config.create();
   config.setErrata(yoga.ERRATA_ALL);

@@ -1,4 +1,4 @@
-import type { Frames, LayOut, Screen } from "./layout";
+import type { Frames, LayOut, Viewport } from "./layout";
 import {
   type Box,
   contains,
@@ -24,7 +24,7 @@ export class ViewTree {
   private places?: Map<number, { view: View; parent?: View }>;
 
   constructor(
-    private readonly screen: Screen,
+    private readonly screen: Viewport,
     private readonly layOut: LayOut,
   ) {}
 
