@@ -43,6 +43,14 @@ test("with reduced motion the breath fades and does not move", async ({ app, pag
   await app.expectAccessible();
 });
 
+test("a small phone with 200% text shows the circle and the whole cue", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ journal: threeYears(), path: "/values/breathe", textScale: 2 });
+  await app.press("Start");
+  await expect(app.text(/^Saying the true thing kindly/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId("breath")).toBeInViewport({ ratio: 0.99 });
+});
+
 test("an affirmation is added, limited, edited, toggled and deleted", async ({ app, page }) => {
   await app.open({ journal: NEW_JOURNAL, path: "/more" });
   await app.press(/^Affirmations/);

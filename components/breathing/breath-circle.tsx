@@ -16,7 +16,7 @@ import { AppText } from "@/components/kit/app-text";
 import { themedStyles, useLook } from "@/components/kit/look";
 import { CYCLE_MS, PHASE_ENDS_MS } from "@/lib/journal/breathing/pacing";
 import { tinted } from "@/lib/look/colour";
-import { CORNERS, GAPS } from "@/lib/look/scales";
+import { CORNERS } from "@/lib/look/scales";
 import { useCalmMotion } from "@/lib/state/surroundings";
 
 interface BreathCircleProps {
@@ -46,18 +46,18 @@ export function BreathCircle({ size, word, origin, totalMs = 0 }: BreathCirclePr
   }, [elapsed, origin, totalMs]);
 
   return (
-    <View style={[styles.round, styles.whole, { width: size, height: size }]}>
+    <View style={[styles.whole, { width: size, height: size }]}>
       <Ring elapsed={elapsed} empty={0.72} full={1} testID="breath" />
       <Ring elapsed={elapsed} empty={0.61} full={0.75} />
-      <View style={[styles.round, styles.core]}>
-        <AppText
-          kind={size < 240 ? "subheading" : "heading"}
-          align="center"
-          maxFontSizeMultiplier={1.2}
-        >
-          {word}
-        </AppText>
-      </View>
+      <View style={styles.core} />
+      <AppText
+        kind={size < 240 ? "subheading" : "heading"}
+        align="center"
+        maxFontSizeMultiplier={1.2}
+        style={styles.word}
+      >
+        {word}
+      </AppText>
     </View>
   );
 }
@@ -99,13 +99,21 @@ function Ring({ elapsed, empty, full, testID }: RingProps): ReactElement {
 }
 
 const useStyles = themedStyles((look) => ({
-  round: { alignItems: "center", justifyContent: "center", borderRadius: CORNERS.pill },
-  whole: { alignSelf: "center", backgroundColor: tinted(look.ground, look.accent, 0.04) },
+  whole: {
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: CORNERS.pill,
+    backgroundColor: tinted(look.ground, look.accent, 0.04),
+  },
   ring: { position: "absolute", inset: 0 },
   core: {
+    position: "absolute",
     width: `${CORE * 100}%`,
     height: `${CORE * 100}%`,
-    padding: GAPS.tight,
+    borderRadius: CORNERS.pill,
     backgroundColor: tinted(look.ground, look.accent, look.mode === "dark" ? 0.36 : 0.28),
   },
+  // In a small circle a long word runs over the rings, and is not broken.
+  word: { maxWidth: "70%" },
 }));

@@ -30,6 +30,10 @@ const SHOWN_IDS = deviceFact("breathing-turn", v.array(uuid));
 
 /** In characters. A longer cue is set smaller, so that a small phone shows all of it. */
 const SHORT_CUE = 70;
+const CUE_KINDS = ["headline", "subheading", "strong"] as const;
+/** At the usual text size. With less room, the circle and the type shrink so that the cue fits. */
+const ROOMY_HEIGHT = 500;
+const SMALLEST_CIRCLE = 150;
 
 interface SessionProps {
   cycles: number;
@@ -39,7 +43,8 @@ interface SessionProps {
 
 export function BreathingSession({ cycles, withHaptics, onEnd }: SessionProps): ReactElement {
   const column = usePageColumn(false);
-  const { pageWidth, height } = useWindowShape();
+  const { pageWidth, height, textScale } = useWindowShape();
+  const isTight = height < ROOMY_HEIGHT * textScale;
   const paddingBottom = GAPS.inset + useSafeAreaInsets().bottom;
   const totalMs = cycles * CYCLE_MS;
   const { elapsed, origin, toggle } = useSessionClock(totalMs);
@@ -88,7 +93,7 @@ export function BreathingSession({ cycles, withHaptics, onEnd }: SessionProps): 
       </Row>
       <Scroller contentContainerStyle={[column, styles.content]}>
         <BreathCircle
-          size={Math.min(pageWidth, Math.max(190, height * 0.42))}
+          size={Math.min(pageWidth, Math.max(SMALLEST_CIRCLE, height * (isTight ? 0.26 : 0.42)))}
           word={still ?? phaseWord(phase)}
           origin={origin}
           totalMs={totalMs}
@@ -97,7 +102,7 @@ export function BreathingSession({ cycles, withHaptics, onEnd }: SessionProps): 
         <Column style={[styles.cue, { minHeight: height * 0.26 }]}>
           {caption ? <AppText align="center">{caption}</AppText> : null}
           <UserText
-            kind={text.length <= SHORT_CUE ? "headline" : "subheading"}
+            kind={CUE_KINDS[Number(isTight) + Number(text.length > SHORT_CUE)]}
             level={1}
             align="center"
           >

@@ -81,6 +81,7 @@ export async function tickNextStep(id: string, isLast: boolean): Promise<void> {
 }
 
 function NextStep({ step: { id, text }, isLast }: { step: Step; isLast: boolean }): ReactElement {
+  const { largeText } = useWindowShape();
   return (
     <Tap
       role="checkbox"
@@ -92,7 +93,9 @@ function NextStep({ step: { id, text }, isLast }: { step: Step; isLast: boolean 
     >
       <TickBox ticked={false} />
       <UserText fill>{text}</UserText>
-      <AppText kind="hint">{t({ message: "Next", context: "marks a goal's next step" })}</AppText>
+      {!largeText && (
+        <AppText kind="hint">{t({ message: "Next", context: "marks a goal's next step" })}</AppText>
+      )}
     </Tap>
   );
 }

@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
+import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
@@ -28,6 +29,7 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, terms, naming, colour }: EntryCardProps): ReactElement {
   const { day } = entry;
+  const { largeText } = useWindowShape();
   const passages = passagesOf(entry, terms).map(({ prompt, text }, at) => ({
     label: prompt ? promptName(prompt) : at === 0 && kindName(entry),
     // Paragraphs that may run opposite ways never share a line.
@@ -43,6 +45,7 @@ export function EntryCard({ entry, terms, naming, colour }: EntryCardProps): Rea
       <UserText draw={mark}>{text}</UserText>
     </Fragment>
   ));
+  const date = day && <AppText kind="hint">{dateText(day, day)}</AppText>;
   const spoken = passages.flatMap(({ label, text }, at) => [at > 0 && label, text]);
   return (
     <Panel
@@ -58,7 +61,7 @@ export function EntryCard({ entry, terms, naming, colour }: EntryCardProps): Rea
           {title}
           {names.length > 0 && mark(` · ${names.map(isolated).join(" · ")}`)}
         </AppText>
-        {day && <AppText kind="hint">{dateText(day, day)}</AppText>}
+        {!largeText && date}
       </View>
       {entry.kind === "checkIn" && terms.length === 0 ? (
         <CheckInWheel id={entry.home} line={words[0]} />
@@ -70,6 +73,7 @@ export function EntryCard({ entry, terms, naming, colour }: EntryCardProps): Rea
           {place}
         </UserText>
       )}
+      {largeText && date}
     </Panel>
   );
 }
