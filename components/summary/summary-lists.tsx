@@ -11,8 +11,8 @@ import { useJournal } from "@/lib/state/journal-store";
 
 import { DoneStepRow, NoteRow, ReviewRow } from "./summary-rows";
 
-/** How many rows to find: a section shows two, and so need not sort the rest. */
-const rowsFor = (whole?: boolean): number => (whole ? Infinity : 2);
+/** How many rows to find: a section shows three, and so need not sort the rest. */
+const rowsFor = (whole?: boolean): number => (whole ? Infinity : 3);
 
 export function ActiveGoals({ whole }: ListExtent): ReactElement {
   const goals = useJournal((journal) => journal.goals);
@@ -82,7 +82,6 @@ export function Reviews({ whole }: ListExtent): ReactElement {
       title={t`Reviews`}
       empty={t`A review keeps your wheel, goals and values as they are today.`}
       items={reviewsInOrder(reviews)}
-      few={rowsFor(whole)}
       row={(review) => <ReviewRow review={review} />}
       all="/summary/all/reviews"
     />

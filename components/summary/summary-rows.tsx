@@ -11,6 +11,7 @@ import { wasEditedLater } from "@/lib/journal/notes/notes";
 import { reviewWords } from "@/lib/journal/reviews/reviews";
 import type { Note, Review, Step } from "@/lib/journal/schema";
 import { dateText } from "@/lib/language/dates";
+import { isolated } from "@/lib/language/names";
 import { reviewTitle } from "@/lib/language/reviews";
 import { previewOf } from "@/lib/language/summary";
 import { useJournal } from "@/lib/state/journal-store";
@@ -61,7 +62,7 @@ export function DoneStepRow({ step }: { step: Step }): ReactElement {
   return (
     <ListRow
       title={step.text}
-      hint={goalById({ goals }, step.goalId)?.title}
+      hint={isolated(goalById({ goals }, step.goalId)?.title ?? "")}
       after={day ? <RowAside text={dateText(day, today)} /> : undefined}
       onPress={() => router.navigate(`/summary/goal/${step.goalId}`)}
     />
