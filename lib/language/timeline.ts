@@ -63,9 +63,13 @@ const GROUPS: Record<EntryGroup, MessageDescriptor> = {
   areas: msg`Life areas`,
 };
 
-export function kindName({ kind, closes: year, outcome }: Entry): string {
-  if (outcome) return `${i18n._(KINDS[kind])} · ${outcomeText(outcome)}`;
-  return kind === "review" && year !== undefined ? t`Closing ${year}` : i18n._(KINDS[kind]);
+export function kindName({ kind, closes: year, outcome, inDay }: Entry): string {
+  if (kind === "review" && year !== undefined) return t`Closing ${year}`;
+  const name = i18n._(KINDS[kind]);
+  if (outcome) return `${name} · ${outcomeText(outcome)}`;
+  if (!inDay) return name;
+  const { place: position, count: total } = inDay;
+  return [name, t`${position} of ${total}`].join(" · ");
 }
 
 export function promptName(prompt: Prompt): string {

@@ -53,6 +53,19 @@ test("an edit and a deletion show in the results at once", async ({ phone }) => 
   expect(phone.text("0 found")).toBeShown();
 });
 
+test("two reviews of one day can be told apart, until one is deleted", async ({ phone }) => {
+  await phone.open({ journal: NEW_JOURNAL, path: "/summary" });
+  for (const button of ["Save review", "Save", "Save review", "Save", "Journal"]) {
+    await phone.press(button);
+  }
+  expect(phone.text("Review · 2 of 2")).toBeShown();
+  await phone.press(/^Review · 1 of 2/);
+  expect(phone.text(/\(1 of 2\)$/)).toBeShown();
+  await phone.press("Delete review");
+  await phone.press("Delete");
+  expect(phone.text("Review")).toBeShown();
+});
+
 test("far down the timeline, an edit keeps the place and a search starts at the top", async ({
   phone,
 }) => {

@@ -18,6 +18,7 @@ import {
 } from "./record-entries";
 import { goalMetOn, stepsByGoal } from "../compass/lookups";
 import { compareInstants, inDateOrder } from "../dates";
+import { reviewPlaces } from "../reviews/reviews";
 import type { Journal } from "../schema";
 import { DEFAULT_AREAS } from "../schema/blank";
 import { hasText } from "../schema/fields";
@@ -42,6 +43,7 @@ function* inBatches<Item>(
 
 function* goalsAndSteps({ goals, steps }: Journal): Stepwise<Entry[]> {
   const unclaimed = new Map(stepsByGoal(steps));
+  yield steps.length;
   const entries = yield* inBatches(goals, (goal) => {
     const own = [goalEntry(goal), ...(unclaimed.get(goal.id) ?? []).map(stepEntryIn(goal))];
     unclaimed.delete(goal.id);
@@ -51,8 +53,16 @@ function* goalsAndSteps({ goals, steps }: Journal): Stepwise<Entry[]> {
   return entries.concat([...unclaimed.values()].flat().map((step) => stepEntry(step)));
 }
 
+function reviewEntries({ reviews }: Journal): Stepwise<Entry[]> {
+  const places = reviewPlaces(reviews);
+  return inBatches(reviews, (review) => {
+    const inDay = places.get(review);
+    return inDay ? { ...reviewEntry(review), inDay } : reviewEntry(review);
+  });
+}
+
 /** Words that are left only in a saved review, each under the first review that froze them. */
-function frozenEntries(journal: Journal): Entry[] {
+function* frozenEntries(journal: Journal): Stepwise<Entry[]> {
   const { lifeAreas, goals, values, chosenValues, reviews } = journal;
   const wordings = [...chosenValues, ...values.flatMap((value) => value.pastMeanings ?? [])];
   const known = new Set(
@@ -65,17 +75,19 @@ function frozenEntries(journal: Journal): Entry[] {
     ].map((text) => text.trim()),
   );
   const isNew = (text: string): boolean => known.size < known.add(text.trim()).size;
-  return inDateOrder(reviews.filter(({ frozen }) => frozen)).flatMap((review) => {
+  const entries: Entry[] = [];
+  for (const review of inDateOrder(reviews.filter(({ frozen }) => frozen))) {
     const { areas = [], goals: pursued = [], values: held = [] } = review.frozen ?? {};
-    const writings = [
+    const texts = [
       ...areas.map(({ name }) => name),
       ...pursued.map(({ title }) => title),
       ...held.flatMap(({ word, meaning }) => (builtInWord(word) ? meaning : [word, meaning])),
-    ]
-      .filter((text) => hasText(text) && isNew(text))
-      .map((text) => ({ text }));
-    return writings.length > 0 ? { ...reviewEntry(review), kind: "frozen", writings } : [];
-  });
+    ];
+    const writings = texts.filter((text) => isNew(text) && hasText(text)).map((text) => ({ text }));
+    if (writings.length > 0) entries.push({ ...reviewEntry(review), kind: "frozen", writings });
+    yield texts.length;
+  }
+  return entries;
 }
 
 /** One with no time of day closes its day. */
@@ -95,13 +107,17 @@ export function* gatherEntries(journal: Journal): Stepwise<Entry[]> {
     yield* inBatches(journal.reflections, reflectionEntry),
     yield* inBatches(journal.notes, noteEntries),
     yield* goalsAndSteps(journal),
-    yield* inBatches(journal.reviews, reviewEntry),
-    frozenEntries(journal),
+    yield* reviewEntries(journal),
+    yield* frozenEntries(journal),
   ];
+  const all = lists.flat();
+  yield all.length;
   // Days sort as plain text, which leaves only a few entries at a time to compare.
-  const byDay = groupedBy(lists.flat(), (entry) => entry.day ?? "");
-  yield byDay.size;
-  return yield* inBatches([...byDay.keys()].sort(), (day) => {
+  const byDay = groupedBy(all, (entry) => entry.day ?? "");
+  yield all.length;
+  const days = [...byDay.keys()].sort();
+  yield days.length;
+  return yield* inBatches(days, (day) => {
     const entries = byDay.get(day) ?? [];
     return day && entries.length > 1 ? entries.sort(byInstant) : entries;
   });

@@ -1,3 +1,4 @@
+import type { PlaceInDay } from "../history/same-day";
 import type { Focus } from "../schema";
 
 /** The kinds of entry, under the names by which the journal is narrowed. */
@@ -57,6 +58,8 @@ export interface Entry {
   outcome?: Focus["outcome"];
   /** The year that a review closes. */
   closes?: number;
+  /** Tells apart the reviews of one day. */
+  inDay?: PlaceInDay;
 }
 
 /** How the stored things that an entry is about read in the user's language. Empty if one is gone. */
