@@ -24,6 +24,7 @@ export function SearchField({ value, onChange, outcome }: SearchFieldProps): Rea
   const input = useRef<TextInput>(null);
   const [focused, focusProps] = useFieldFocus(input, { value });
   useSpokenChanges(outcome);
+  const label = t({ message: "Search", comment: "Names the journal's search field" });
   const clear = (): void => {
     onChange("");
     input.current?.focus();
@@ -33,8 +34,8 @@ export function SearchField({ value, onChange, outcome }: SearchFieldProps): Rea
       <Icon name="search" size={18} />
       <TextInput
         ref={input}
-        aria-label={t`Search`}
-        placeholder={t`Search`}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={look.quiet}
         cursorColor={look.accent}
         keyboardAppearance={look.mode}

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { AppText, type AppTextProps } from "./app-text";
+import { RIGHT_TO_LEFT } from "@/lib/language/names";
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+import { AppText, type AppTextProps } from "./app-text";
 
 interface Passage {
   text: string;

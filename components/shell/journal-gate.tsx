@@ -8,12 +8,12 @@ import { ActionButton } from "@/components/kit/buttons";
 import { InLanguage } from "@/components/kit/in-language";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
+import { Onboarding } from "@/components/onboarding/onboarding";
 import { reclaimJournal } from "@/lib/device/sole-window";
 import { useBackupStatus } from "@/lib/state/backup-status";
 import { useJournal, useJournalStore } from "@/lib/state/journal-store";
 import { usePrompts } from "@/lib/state/prompts";
 
-import { Onboarding } from "./onboarding";
 import { useServices } from "./use-services";
 
 /** Shows the journal's screens once nothing stands before them. The import sheet outlives both. */

@@ -25,7 +25,8 @@ async function save(comment: string): Promise<Outcome> {
   const text = wheelWillLock(currentJournal())
     ? t`Review saved. Its wheel will need Pro once you have a newer one.`
     : t`Review saved.`;
-  if (outcome.saved) showMessage(text, { label: t`Open`, onPress });
+  const label = t({ message: "Open", comment: "A button that opens the review just saved" });
+  if (outcome.saved) showMessage(text, { label, onPress });
   return outcome;
 }
 

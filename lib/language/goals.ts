@@ -34,7 +34,8 @@ export function targetText(targetDate: string, today: string): string {
   const distance = targetDistance(targetDate, today);
   if (distance.kind !== "near") {
     const date = dateText(targetDate, today);
-    return distance.kind === "past" ? t`You aimed for ${date}` : t`By ${date}`;
+    if (distance.kind === "past") return t`You aimed for ${date}`;
+    return t({ message: `By ${date}`, comment: "A goal's target date" });
   }
   const { days } = distance;
   if (days < 2) return days === 0 ? t`By today` : t`By tomorrow`;

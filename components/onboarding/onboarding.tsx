@@ -12,12 +12,13 @@ import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Tag } from "@/components/kit/marks";
 import { PageFrame, PageHeading } from "@/components/kit/page-frame";
 import { Scroller } from "@/components/kit/scroller";
-import { TrialWheel } from "@/components/onboarding/trial-wheel";
 import { announce } from "@/lib/device/announce";
 import { finishOnboarding } from "@/lib/journal/edits/settings";
 import { notMedicalNotice } from "@/lib/language/notices";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
+
+import { TrialWheel } from "./trial-wheel";
 
 function wordedCards() {
   return [
