@@ -28,17 +28,22 @@ export async function seal(text: string, key: string): Promise<string> {
   return (await aesEncryptAsync(new TextEncoder().encode(text), secret)).combined("base64");
 }
 
-/** Nothing if the key is wrong or the text has changed. */
-export async function unseal(sealed: string, key: string): Promise<Uint8Array | undefined> {
+async function decrypt(sealed: string, key: string): Promise<Uint8Array> {
   const secret = await AESEncryptionKey.import(key, "hex");
+  // Not `fromCombined`, which on Android takes no base64, whatever its type says.
+  const parts = AESSealedData.fromParts(sealed.slice(0, NONCE_LENGTH), sealed.slice(NONCE_LENGTH));
+  const bytes = await aesDecryptAsync(parts, secret);
+  // Before Android 10, zeros come back in the tag's place.
+  return bytes.subarray(0, parts.combinedSize - parts.ivSize - parts.tagSize);
+}
+
+/** Nothing if the key is wrong or the text has changed. Rejects if the device is at fault. */
+export async function unseal(sealed: string, key: string): Promise<Uint8Array | undefined> {
   try {
-    // Not `fromCombined`, which on Android takes no base64, whatever its type says.
-    const parts = AESSealedData.fromParts(
-      sealed.slice(0, NONCE_LENGTH),
-      sealed.slice(NONCE_LENGTH),
-    );
-    return await aesDecryptAsync(parts, secret);
+    return await decrypt(sealed, key);
   } catch {
-    return undefined;
+    // A bad text and a lack of memory fail alike, so a good text of this size is tried first.
+    await decrypt(await seal(" ".repeat((sealed.length * 3) / 4), key), key);
+    return decrypt(sealed, key).catch(() => undefined);
   }
 }

@@ -28,7 +28,12 @@ export const crypto: StandIn = (app) => {
   }
 
   class SealedData {
+    readonly ivSize = 12;
+    readonly tagSize = 16;
+    readonly combinedSize: number = 0;
+
     constructor(readonly content: Buffer) {
+      this.combinedSize = content.length;
       if (content.length < 28) throw new Error("Invalid SealedData config");
     }
 
@@ -73,7 +78,9 @@ export const crypto: StandIn = (app) => {
         async decryptAsync({ content }: SealedData, { secret }: EncryptionKey) {
           const cipher = createDecipheriv("aes-128-gcm", secret, content.subarray(0, 12));
           cipher.setAuthTag(content.subarray(-16));
-          return Buffer.concat([cipher.update(content.subarray(12, -16)), cipher.final()]);
+          // As before Android 10, whose cipher asks for more room than it fills.
+          const spare = Buffer.alloc(app.device.os === "android" ? 16 : 0);
+          return Buffer.concat([cipher.update(content.subarray(12, -16)), cipher.final(), spare]);
         },
       },
     },
