@@ -12,6 +12,8 @@ import { withSystemScreen } from "./system-screen";
 /** A4, in points. */
 const PAPER = { width: 595, height: 842 };
 const MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
+/** Android answers before its dialog is up, and the app lock would take the dialog for leaving. */
+const DIALOG_OPENS_MS = 600;
 
 /** Renders the document to a PDF with its own name, and opens the share sheet on it. */
 export async function printDocument(document: PdfDocument): Promise<void> {
@@ -34,7 +36,11 @@ export async function printDocument(document: PdfDocument): Promise<void> {
 /** Opens the system's print dialog, so that the app leaves no file of it. */
 export async function printOnPaper(document: PdfDocument): Promise<void> {
   const page = { html: pageHtml(document), margins: MARGINS };
-  await withSystemScreen(() => printAsync(page)).catch((error: unknown) => {
+  const show = async (): Promise<void> => {
+    await printAsync(page);
+    if (Platform.OS === "android") await new Promise((up) => setTimeout(up, DIALOG_OPENS_MS));
+  };
+  await withSystemScreen(show).catch((error: unknown) => {
     // iOS rejects when the dialog is cancelled.
     if (!isRecord(error) || error.code !== "ERR_PRINT_INCOMPLETE") throw error;
   });

@@ -4,6 +4,7 @@ import { expect, test } from "@/testing/phone-host/test";
 
 import { expectLocked, expectOpen, leaveFor, openAndLend, prompts, unlock } from "./lock-steps";
 import { hasPro } from "./purchase-store";
+import { backupsOn, confirmKey, JOURNAL } from "./recovery-steps";
 
 interface Visit {
   path: string;
@@ -67,4 +68,31 @@ test("leaving from a system screen still locks it, once, and its result is kept"
   await phone.wait(10_000);
   expectOpen(phone);
   expect([prompts(phone), hasPro(phone)]).toEqual([3, true]);
+});
+
+test("the print dialog and the folder picker do not lock it, and setting up goes on", async ({
+  phone,
+  os,
+}) => {
+  await openAndLend(phone, 0, { journal: JOURNAL, path: "/more/safe" });
+  const { app } = phone;
+  const leave = (): void => app.moveTo(os === "ios" ? "inactive" : "background");
+  phone.fault = ({ name }) => {
+    // Android's printer has answered by the time that its dialog is up.
+    if (name === "ExpoPrint.print") app.loop.later(leave, 200);
+    if (name === "FileSystem.pickDirectoryAsync") leave();
+    return undefined;
+  };
+  const visit = async (button: string): Promise<void> => {
+    await phone.press(button);
+    await phone.wait(30_000);
+    expect(app.state).not.toBe("active");
+    await phone.moveTo("active");
+    expectOpen(phone);
+  };
+  await phone.role("switch", "Automatic backup").tap();
+  await visit("Print");
+  await confirmKey(phone);
+  if (os === "android") await visit("Choose a folder");
+  expect([prompts(phone), backupsOn(phone).length]).toEqual([1, 1]);
 });
