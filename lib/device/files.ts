@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
 import type { ChosenFile } from "@/lib/documents/backup-reader";
@@ -8,7 +8,7 @@ import { CACHE_FOLDERS, emptiedCacheFolder, removeIfPossible } from "./cache";
 import { shareFromOutbox } from "./outbox";
 import { withSystemScreen } from "./system-screen";
 
-type Reader<Result> = (file: ChosenFile) => Promise<Result>;
+type Reader<Result> = (file: File) => Promise<Result>;
 
 /** iOS never shows a sheet that is asked for while the picker slides away, and tells of no end to that. */
 const PICKER_CLOSES_MS = 500;
@@ -20,7 +20,9 @@ export function handOverFile(name: string, type: string, text: string): Promise<
 }
 
 /** Has the user choose a file, and lends it to `read`. Nothing comes back if they cancel. */
-export async function withChosenFile<Result>(read: Reader<Result>): Promise<Result | undefined> {
+export async function withChosenFile<Result>(
+  read: (file: ChosenFile) => Promise<Result>,
+): Promise<Result | undefined> {
   // A second picker would throw, so a double tap counts as a cancel.
   if (picking) return undefined;
   picking = true;
@@ -32,7 +34,21 @@ export async function withChosenFile<Result>(read: Reader<Result>): Promise<Resu
   );
   if (!assets?.[0]) return undefined;
   const chosen = new File(assets[0].uri);
-  return Platform.OS === "ios" ? readSystemCopy(chosen, read) : readOriginal(chosen, read);
+  const lend: Reader<Result> = (file) =>
+    read({ size: file.size, bytes: () => file.bytes(), start: (count) => startOf(file, count) });
+  return Platform.OS === "ios" ? readSystemCopy(chosen, lend) : readOriginal(chosen, lend);
+}
+
+/** The whole file, from those of Android's providers that give no part of one. */
+async function startOf(file: File, count: number): Promise<Uint8Array> {
+  try {
+    const handle = file.open(FileMode.ReadOnly);
+    const start = handle.readBytes(count);
+    handle.close();
+    return start.length === count ? start : file.bytes();
+  } catch {
+    return file.bytes();
+  }
 }
 
 /** iOS hands over a copy, which is the app's to remove. */

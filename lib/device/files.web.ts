@@ -18,7 +18,9 @@ export async function withChosenFile<Result>(
   const { file, uri } = assets?.[0] ?? {};
   if (!file || !uri) return undefined;
   URL.revokeObjectURL(uri);
-  return read({ size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) });
+  const start = async (count: number): Promise<Uint8Array> =>
+    new Uint8Array(await file.slice(0, count).arrayBuffer());
+  return read({ size: file.size, bytes: () => start(file.size), start });
 }
 
 /** A browser keeps no copies of what it downloads or opens. */

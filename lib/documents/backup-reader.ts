@@ -20,6 +20,7 @@ import { excessOf, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";
 import {
   ENCRYPTED_FORMAT,
   type EncryptedBackup,
+  FRAME_BYTES,
   LARGEST_ENCRYPTED_BYTES,
   looksEncrypted,
   readEncrypted,
@@ -36,6 +37,8 @@ export interface Backup {
 export interface ChosenFile {
   size: number;
   bytes: () => Promise<Uint8Array>;
+  /** At least this many of its first bytes. */
+  start?: (count: number) => Promise<Uint8Array>;
 }
 
 /** A backup is seven levels deep. Far more would overflow the stack each time it was saved. */
@@ -146,14 +149,19 @@ export function readBackup(bytes: Uint8Array): Backup | FileRefusal {
   return "cause" in parsed ? parsed : readPlain(parsed.json, bytes.length);
 }
 
-/** Judges a file by its content alone. One too large for either format is refused unread. */
+async function isTooLarge(file: ChosenFile): Promise<boolean> {
+  const { size } = file;
+  if (size <= LARGEST_BACKUP_BYTES) return false;
+  if (size > LARGEST_ENCRYPTED_BYTES) return true;
+  return !looksEncrypted(await (file.start?.(FRAME_BYTES) ?? file.bytes()));
+}
+
+/** Judges a file by its content alone. One too large for its format is refused unread. */
 export async function readBackupFile(
   file: ChosenFile,
 ): Promise<Backup | EncryptedBackup | FileRefusal> {
-  const { size } = file;
-  if (size > LARGEST_ENCRYPTED_BYTES) return { cause: "fileTooLarge" };
+  if (await isTooLarge(file)) return { cause: "fileTooLarge" };
   const bytes = await file.bytes();
-  if (size > LARGEST_BACKUP_BYTES && !looksEncrypted(bytes)) return { cause: "fileTooLarge" };
   const parsed = parse(bytes);
   if ("cause" in parsed) return parsed;
   const { json } = parsed;

@@ -8,7 +8,7 @@ export const ENCRYPTED_FORMAT = "life-balance-backup-encrypted";
 const VERSION = 1;
 
 /** Room for the nonce, the tag and the fields around `sealed`. */
-const FRAME_BYTES = 1000;
+export const FRAME_BYTES = 1000;
 /** The limit is on the file inside, which base64 makes a third longer. */
 export const LARGEST_ENCRYPTED_BYTES = Math.ceil(LARGEST_BACKUP_BYTES / 3) * 4 + FRAME_BYTES;
 
@@ -22,11 +22,9 @@ export function encryptedText({ keyId, sealed }: EncryptedBackup): string {
   return `{"format":"${ENCRYPTED_FORMAT}","version":${VERSION},"keyId":"${keyId}","sealed":"${sealed}"}`;
 }
 
-/** Tells without decoding it all. Only `sealed` is long, so the format stands near one end. */
-export function looksEncrypted(bytes: Uint8Array): boolean {
-  return [bytes.subarray(0, FRAME_BYTES), bytes.subarray(-FRAME_BYTES)].some((end) =>
-    String.fromCharCode(...end).includes(ENCRYPTED_FORMAT),
-  );
+/** Tells by a file's start. The other fields are short, so `sealed` is there in any order. */
+export function looksEncrypted(start: Uint8Array): boolean {
+  return String.fromCharCode(...start.subarray(0, FRAME_BYTES)).includes('"sealed"');
 }
 
 export function readEncrypted(json: Record<string, unknown>): EncryptedBackup | FileRefusal {

@@ -62,6 +62,18 @@ test("a file whose size is not given imports, and is refused unread if it is hug
   expect(phone.stored("goals")).toEqual(threeYears().goals);
 });
 
+test("a plain file over 50 MB is refused by its start, or whole if no part can be had", async ({
+  phone,
+}) => {
+  await phone.open({ journal: NEW_JOURNAL, path: "/more" });
+  for (const reads of [0, 1]) {
+    await pick(phone, Buffer.alloc(50_000_001, BACKUP));
+    expect(phone.text(/over 50\sMB/)).toBeShown();
+    expect(phone.files.reads).toBe(reads);
+    phone.fail("FileSystemFile.open");
+  }
+});
+
 test("a file that cannot be read says so and stays, and a failed picker opens again", async ({
   phone,
 }) => {

@@ -1,6 +1,7 @@
 import { posix } from "node:path";
 
 import { type Device, keptOnDevice } from "../device";
+import { nativeModule } from "../native-calls";
 import type { StandIn } from "../stand-in";
 
 const CACHE = "file:///cache";
@@ -34,8 +35,19 @@ export function permitted(uri: string): string {
   return keyOf(uri);
 }
 
-export const fileSystem: StandIn = ({ device }) => {
+export const fileSystem: StandIn = (app) => {
+  const { device } = app;
   const disk = device.files;
+
+  /** Opens a property to faults. A phone that cannot tell does not throw, but says "none". */
+  function canTell(name: string): boolean {
+    const fault = !app.loop.stopped && device.fault({ name, args: [] });
+    if (fault === "kill") app.kill();
+    return !fault;
+  }
+
+  const isFile = ({ uri }: Entry) => !uri.startsWith(EXPO_GO_CACHE) && disk.files.has(keyOf(uri));
+  const isFolder = ({ uri }: Entry) => disk.folders.has(keyOf(uri));
 
   class Entry {
     constructor(public uri: string) {}
@@ -68,21 +80,27 @@ export const fileSystem: StandIn = ({ device }) => {
 
   class FileSystemFile extends Entry {
     get exists(): boolean {
-      return !this.uri.startsWith(EXPO_GO_CACHE) && disk.files.has(keyOf(this.uri));
+      return canTell("FileSystemFile.exists") && isFile(this);
     }
 
-    get size(): number {
-      const known = this.exists && !unsizedFilesOf(device).has(this.uri);
+    get size(): number | null {
+      if (!canTell("FileSystemFile.size")) return null;
+      const known = isFile(this) && !unsizedFilesOf(device).has(this.uri);
       return known ? disk.read(keyOf(this.uri)).length : 0;
     }
 
     write(content: string | Uint8Array, options?: { encoding?: BufferEncoding }): void {
-      if (this.uri.startsWith(TREE) && !this.exists) throw new Error("Use Directory.createFile");
+      if (this.uri.startsWith(TREE) && !isFile(this)) throw new Error("Use Directory.createFile");
       const bytes =
         typeof content === "string" && options?.encoding
           ? Buffer.from(content, options.encoding)
           : content;
       disk.write(permitted(this.uri), bytes);
+    }
+
+    open(): object {
+      const readBytes = (count: number) => disk.read(permitted(this.uri)).subarray(0, count);
+      return nativeModule(app, "FileSystemFileHandle", { readBytes, close() {} });
     }
 
     bytesSync(): Uint8Array {
@@ -112,11 +130,11 @@ export const fileSystem: StandIn = ({ device }) => {
 
   class FileSystemDirectory extends Entry {
     get exists(): boolean {
-      return disk.folders.has(keyOf(this.uri));
+      return canTell("FileSystemDirectory.exists") && isFolder(this);
     }
 
     create({ idempotent = false, intermediates = false } = {}): void {
-      if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
+      if (isFolder(this) && !idempotent) throw new Error(`${this.uri} already exists`);
       makeFolder(permitted(this.uri), intermediates);
     }
 
@@ -125,7 +143,7 @@ export const fileSystem: StandIn = ({ device }) => {
       const folder = keyOf(this.uri);
       let path = `${folder}/${name}`;
       while (disk.files.has(path)) path = path.replace(/\.json$/, " (1).json");
-      if (!this.exists) throw new Error("The file could not be created");
+      if (!isFolder(this)) throw new Error("The file could not be created");
       disk.put(path, "");
       return {
         uri: `${this.uri}document/${encodeURIComponent(path.replace("sdcard/", "primary:"))}`,
@@ -133,7 +151,7 @@ export const fileSystem: StandIn = ({ device }) => {
     }
 
     listAsRecords(): object[] {
-      if (!this.exists) throw new Error(`No folder at ${this.uri}`);
+      if (!isFolder(this)) throw new Error(`No folder at ${this.uri}`);
       return [...disk.folders, ...disk.files.keys()]
         .filter((uri) => posix.dirname(uri) === permitted(this.uri))
         .map((uri) => ({ uri, isDirectory: disk.folders.has(uri) }));
