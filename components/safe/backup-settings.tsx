@@ -22,7 +22,7 @@ import { useToday } from "@/lib/state/surroundings";
 
 /** Phones only. */
 export function BackupSettings(): ReactElement {
-  const { on = false, folder, last } = useFact(AUTOMATIC) ?? {};
+  const { on = false, folder, serial } = useFact(AUTOMATIC) ?? {};
   const toggle = usePress(on ? stopAutomaticBackups : startAutomaticBackups);
   const keyHint = useKeyHint();
   return (
@@ -47,9 +47,9 @@ export function BackupSettings(): ReactElement {
           onPress={() => openRecoveryKey().then(backUpIfDue)}
         />
       </Panel>
-      {(on || last) && (
+      {(on || serial !== undefined) && (
         <AppText kind="hint">
-          {t`The last three backups and twelve monthly ones are kept. They still hold what you have deleted since.`}
+          {t`The last three backups and twelve monthly ones are kept. So are some from before a big change, such as an import, until you delete those files. All still hold what you have deleted since.`}
         </AppText>
       )}
     </>

@@ -14,7 +14,7 @@ interface Standing {
 
 /** How safe the journal is, as far as the app knows. */
 export function useStanding(): Standing {
-  const { on, trouble, last, isBehind } = useFact(AUTOMATIC) ?? {};
+  const { on, trouble, last, serial, isBehind } = useFact(AUTOMATIC) ?? {};
   const lastExport = useFact(LAST_EXPORT);
   const checkIns = useJournal(({ assessments }) => assessments.length);
   const today = useToday();
@@ -36,7 +36,7 @@ export function useStanding(): Standing {
     };
   }
   return {
-    title: last ? t`Automatic backup is off` : t`No backup made here yet`,
+    title: serial && !on ? t`Automatic backup is off` : t`No backup made here yet`,
     detail: on
       ? t`The first is made once your journal has something in it.`
       : t`Without a backup, losing this device means losing your journal.`,

@@ -6,7 +6,7 @@ import { isRecord } from "@/lib/journal/schema/fields";
 
 import { withSystemScreen } from "./system-screen";
 
-type BackupFile = ChosenFile & Pick<File, "exists" | "write" | "text" | "delete">;
+type BackupFile = ChosenFile & Pick<File, "exists" | "write" | "text">;
 
 /** Where automatic backups go. Any call may throw. */
 export interface BackupFolder {
@@ -15,6 +15,8 @@ export interface BackupFolder {
   /** The address for a new file, which is never that of an existing one. */
   reserve(name: string): string;
   fileAt(address: string): BackupFile;
+  /** Also takes the name of a file that was reserved, and whose address was lost. */
+  remove(address: string): void;
 }
 
 /** The app's folder in Files. A file's address is its name, since an update moves the folder. */
@@ -22,6 +24,7 @@ const DOCUMENTS: BackupFolder = {
   names: () => Paths.document.list().map((entry) => entry.name),
   reserve: (name) => name,
   fileAt: (name) => new File(Paths.document, name),
+  remove: (name) => new File(Paths.document, name).delete(),
 };
 
 /** Nothing on Android if no folder was picked, or it is gone, or the app may no longer use it. */
@@ -34,6 +37,12 @@ export function openBackupFolder(picked?: string): BackupFolder | undefined {
     // Only the folder's provider can make a file. It chooses the address, and may change the name.
     reserve: (name) => folder.createFile(name, "application/json").uri,
     fileAt: (address) => new File(address),
+    remove(address) {
+      const file = address.startsWith("content:")
+        ? new File(address)
+        : folder.list().find((entry) => entry.name === address && entry.size === 0);
+      file?.delete();
+    },
   };
 }
 

@@ -39,9 +39,10 @@ async function backUpChanges({ onceADay }: { onceADay: boolean }): Promise<void>
   if (!readAutomatic().on) return;
   await saveAllNow();
   const today = localDateAt(new Date());
-  await changeAutomatic(({ isBehind, last }) =>
-    isBehind && !(onceADay && last?.day === today) ? { isDue: true } : {},
-  );
+  await changeAutomatic(({ isBehind, dailyOn }) => {
+    if (!isBehind || (onceADay && dailyOn === today)) return {};
+    return { isDue: true, dailyOn: onceADay ? today : dailyOn };
+  });
   await backUpIfDue();
 }
 

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 
 import { openBackupFolder, pickFolder } from "@/lib/device/backup-folder";
+import { localDateAt } from "@/lib/journal/dates";
 import { placeText } from "@/lib/language/backup-places";
 
 import { backUpIfDue, changeAutomatic } from "./automatic-backups";
@@ -30,7 +31,8 @@ function hasFolder(): boolean {
 /** Asks for whatever is lacking, and backs up. It mends a pause too. False if the user gives up. */
 export async function startAutomaticBackups(): Promise<boolean> {
   const isReady = (await ensureKey()) && (hasFolder() || (await chooseFolder()));
-  if (isReady) await changeAutomatic(() => ({ on: true, isBehind: true, isDue: true }));
+  const dailyOn = localDateAt(new Date());
+  if (isReady) await changeAutomatic(() => ({ on: true, isBehind: true, isDue: true, dailyOn }));
   await backUpIfDue();
   return isReady;
 }

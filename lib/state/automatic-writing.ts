@@ -29,7 +29,7 @@ export function filesBeforeLast({ files = [], last }: Automatic): NonNullable<Au
 
 function removeIfPossible(folder: BackupFolder, address: string | undefined): void {
   try {
-    if (address) folder.fileAt(address).delete();
+    if (address) folder.remove(address);
   } catch {
     // It has gone already, or else is only in the way: no reason to go without a backup.
   }
@@ -40,8 +40,10 @@ async function writeWhole(folder: BackupFolder, day: string, text: string): Prom
   const { serial: lastSerial = 0, unfinished } = readAutomatic();
   removeIfPossible(folder, unfinished);
   const serial = 1 + Math.max(lastSerial, backupsAmong(folder.names())[0]?.serial ?? 0);
-  const address = folder.reserve(automaticName(day, serial));
-  await noteAutomatic({ serial, unfinished: address });
+  const name = automaticName(day, serial);
+  await noteAutomatic({ serial, unfinished: name });
+  const address = folder.reserve(name);
+  await noteAutomatic({ unfinished: address });
   try {
     const file = folder.fileAt(address);
     file.write(text);

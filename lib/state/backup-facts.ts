@@ -26,12 +26,14 @@ const automatic = v.partial(
     serial: v.number(),
     /** What this install wrote there and may prune, oldest first. */
     files: v.array(v.object(written)),
-    /** The address of a file that has not been read back. */
+    /** A file that has not been read back: its name, and then its address. */
     unfinished: v.string(),
     /** The last success with this journal. */
     last: v.object({ ...written, series: v.string(), size: v.number() }),
     /** The journal has changed since then. */
     isBehind: v.boolean(),
+    /** The day whose one backup has been asked for. A check-in's does not count. */
+    dailyOn: plainDate,
     /** A backup is owed, until one succeeds. */
     isDue: v.boolean(),
     trouble: v.picklist(["key", "folder", "damaged", "failed"]),

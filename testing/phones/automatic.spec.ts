@@ -96,6 +96,12 @@ test("changes are backed up once a day, and the status says when some are waitin
   expect(phone.text("Automatic backup is off")).toBeShown();
   await liveThrough(phone, "2027-01-10");
   expect(backupsOn(phone)).toHaveLength(2);
+
+  await phone.launch("/more/safe");
+  await importFile(phone, lastBackup(phone));
+  await phone.press("Replace");
+  expect(phone.text("Automatic backup is off")).toBeShown();
+  expect(phone.text(/an import, until you delete those files/)).toBeShown();
 });
 
 test("a check-in is backed up as it ends, or at the next launch if it never does", async ({
@@ -111,6 +117,16 @@ test("a check-in is backed up as it ends, or at the next launch if it never does
   await phone.launch();
   expect(journalIn(lastBackup(phone), key).assessments).toHaveLength(3);
   expect(daysKept(phone)).toEqual(["2027-01-06", "2027-01-06", "2027-01-07"]);
+});
+
+test("what is written after a check-in is backed up on leaving, not a month later", async ({
+  phone,
+}) => {
+  const key = await openBackingUp(phone);
+  await rateOn(phone, "2027-02-06");
+  await phone.press("Skip");
+  await liveThrough(phone, "2027-02-06");
+  expect(journalIn(lastBackup(phone), key).notes[0].text).toBe("Written on 2027-02-06");
 });
 
 test("old backups are pruned, and never a file that this install did not write", async ({

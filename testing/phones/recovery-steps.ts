@@ -2,7 +2,6 @@ import { createDecipheriv } from "node:crypto";
 
 import type { Journal } from "@/lib/journal/schema";
 import { assessmentOn, NEW_JOURNAL, testId } from "@/testing/journals";
-import type { CallFault } from "@/testing/phone-host/device";
 import { clipboardOf } from "@/testing/phone-host/modules/clipboard";
 import { secretsOf } from "@/testing/phone-host/modules/secure-store";
 import type { Phone } from "@/testing/phone-host/phone";
@@ -89,44 +88,4 @@ export async function liveThrough(phone: Phone, ...days: string[]): Promise<void
     await writeOn(phone, day);
     await phone.moveTo("background");
   }
-}
-
-const BACKUP_CALLS =
-  /^(ExpoCrypto|EncryptionKey|SealedData|ExpoSecureStore|ExpoSharing|ExpoDocumentPicker|FileSystem)|AsyncStorage\.multiSet/;
-
-/** Gives the fault to the nth call that a backup depends on. Tells which that was, if any. */
-export async function withFault(
-  phone: Phone,
-  fault: CallFault,
-  nth: number,
-  act: () => Promise<unknown>,
-): Promise<string | undefined> {
-  let [calls, struck] = [0, undefined as string | undefined];
-  phone.fault = ({ name }) => {
-    if (!BACKUP_CALLS.test(name) || name.endsWith("validatePath") || calls++ !== nth)
-      return undefined;
-    struck = name;
-    return fault;
-  };
-  // After a fault the next step's button may not be there.
-  await act().catch((error) => (struck ? undefined : Promise.reject(error)));
-  phone.fault = () => undefined;
-  return struck;
-}
-
-/** Returns the way to put the phone's storage, files and secrets back as they are now. */
-export function rememberPhone(phone: Phone): () => void {
-  const { items } = secretsOf(phone);
-  const [entries, files, folders, secrets] = [
-    phone.storage.entries,
-    [...phone.files.files],
-    [...phone.files.folders],
-    [...items],
-  ];
-  return () => {
-    phone.kill();
-    phone.storage.reset(entries);
-    Object.assign(phone.files, { files: new Map(files), folders: new Set(folders), shared: [] });
-    secretsOf(phone).items = new Map(secrets);
-  };
 }
