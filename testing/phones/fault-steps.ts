@@ -18,6 +18,8 @@ export function rememberPhone(phone: Phone): () => void {
   const [secrets, copied] = [[...secretsOf(phone).items], clipboardOf(phone).text];
   return () => {
     phone.kill();
+    // Their arguments would keep every earlier launch in memory.
+    phone.calls.length = 0;
     phone.storage.reset(entries);
     Object.assign(phone.files, { files: new Map(files), folders: new Set(folders), shared: [] });
     secretsOf(phone).items = new Map(secrets);
@@ -48,7 +50,8 @@ export async function faultEachCall(phone: Phone, trial: Trial): Promise<number>
     states.set(stateOf(phone), { fault, putBack: rememberPhone(phone) });
 
   async function failCall(nth: number): Promise<string | undefined> {
-    const [earlier, chosen]: string[][] = [[], []];
+    const earlier: string[] = [];
+    const chosen: string[] = [];
     phone.fault = ({ name }) => {
       const isChosen = BACKUP_CALLS.test(name) && (trial.among?.(name, earlier) ?? true);
       earlier.push(name);
