@@ -40,12 +40,25 @@ const BARE_STRING = {
   selector: `${OUTSIDE_TEXT} > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])`,
   message: "A phone allows a string only inside Text, though a browser takes it.",
 };
-const UNBUNDLED = "metro.config.js leaves this out of the bundle.";
-const PRESETS = {
-  group: ["react-native-reanimated"],
-  importNamePattern: "^[A-Z].*(In|Out|Transition)",
-  message: UNBUNDLED,
+const UNBUNDLED = "metro/left-out.js may leave this out of the bundle.";
+/** All that the app imports from each library that a release holds only part of. */
+const BUNDLED = {
+  "expo-router": `Navigator Redirect router Stack TabRouter useFocusEffect useIsFocused
+    useLocalSearchParams useNavigation usePathname withLayoutContext`,
+  "expo-router/react-navigation":
+    "NavigationContext StackActions useNavigationBuilder usePreventRemove",
+  "react-native-gesture-handler": "Gesture GestureDetector GestureHandlerRootView",
+  "react-native-reanimated": `default cancelAnimation Easing interpolate ReduceMotion
+    useAnimatedStyle useSharedValue withTiming`,
+  "react-native-screens": "FullWindowOverlay Screen ScreenContainer",
+  "react-native-svg": "default Circle Defs G Path RadialGradient Rect Stop Svg Text TSpan",
 };
+const UNBUNDLED_USES = [
+  "JSXMemberExpression[object.name=Animated][property.name=/FlatList|ScrollView/]",
+  "JSXOpeningElement[name.name=Svg] > JSXAttribute[name.name=transform]",
+  "NewExpression[callee.name=/Stream$/]",
+  "CallExpression[callee.property.name=/^(stream|readableStream|writableStream)$/]",
+].map((selector) => ({ selector, message: UNBUNDLED }));
 
 const bannedImports = (...extra) => [
   "error",
@@ -58,15 +71,17 @@ const bannedImports = (...extra) => [
         importNames: ["Alert"],
         message: "Use `ask`: browsers show no Alert.",
       },
-      { name: "expo-router", importNames: ["Tabs", "ExperimentalStack"], message: UNBUNDLED },
-      {
-        name: "react-native-gesture-handler",
-        allowImportNames: ["Gesture", "GestureDetector", "GestureHandlerRootView"],
+      ...Object.entries(BUNDLED).map(([name, names]) => ({
+        name,
+        allowImportNames: names.split(/\s+/),
         allowTypeImports: true,
         message: UNBUNDLED,
-      },
+      })),
     ],
-    patterns: [PRESETS, ...extra],
+    patterns: [
+      { regex: "^(@lingui/message-utils|expo-router/(?!react-navigation$))", message: UNBUNDLED },
+      ...extra,
+    ],
   },
 ];
 const NETINFO = {
@@ -133,7 +148,7 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
       "import/no-restricted-paths": ["error", { zones }],
       "no-restricted-imports": bannedImports(NETINFO),
-      "no-restricted-syntax": ["error", BARE_STRING],
+      "no-restricted-syntax": ["error", BARE_STRING, ...UNBUNDLED_USES],
       "no-restricted-globals": ["error", ...NETWORK.map((name) => ({ name, message: OFFLINE }))],
       "no-restricted-properties": [
         "error",

@@ -5,6 +5,7 @@ const SCREEN = "components/kit/probe.ts";
 const RULE = "lib/journal/probe.ts";
 const NETWORK = /may use the network/;
 const HERMES = /Hermes lacks this/;
+const UNBUNDLED = /out of the bundle/;
 const ONE_WAY = /Imports run one way/;
 
 /** @type {[file: string, code: string, refusal: RegExp][]} */
@@ -17,7 +18,15 @@ const PROBES = [
   [SCREEN, "import { getExpoPushTokenAsync } from 'expo-notifications';", NETWORK],
   [SCREEN, "import NetInfo from '@react-native-community/netinfo';", /lib\/device\/connection/],
   [SCREEN, "import { Alert } from 'react-native';", /show no Alert/],
-  [SCREEN, "import { FadeIn } from 'react-native-reanimated';", /out of the bundle/],
+  [SCREEN, "import { FadeIn } from 'react-native-reanimated';", UNBUNDLED],
+  [SCREEN, "import { SvgXml } from 'react-native-svg';", UNBUNDLED],
+  [SCREEN, "import { Header } from 'expo-router/react-navigation';", UNBUNDLED],
+  [SCREEN, "import { NativeTabs } from 'expo-router/unstable-native-tabs';", UNBUNDLED],
+  [SCREEN, "import { compileMessage } from '@lingui/message-utils/compileMessage';", UNBUNDLED],
+  [SCREEN, "new ReadableStream();", UNBUNDLED],
+  [SCREEN, "file.writableStream();", UNBUNDLED],
+  [`${SCREEN}x`, "<Animated.ScrollView />;", UNBUNDLED],
+  [`${SCREEN}x`, "<Svg transform='scale(2)' />;", UNBUNDLED],
   [`${SCREEN}x`, "<>{' '}<View /></>;", /only inside Text/],
   [`${SCREEN}x`, "<View>Words</View>;", /only inside Text/],
   [RULE, "[].toSorted();", HERMES],

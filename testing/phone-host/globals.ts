@@ -4,12 +4,18 @@ import type { RunningApp } from "./running-app";
 type Callback = (...args: unknown[]) => void;
 
 const WARNING_LEVEL = 2;
+const STREAMS = ["ReadableStream", "TransformStream", "WritableStream"];
 /** The library says this to every app that loads it in Expo Go. */
 const EXPO_GO_NOTICE = "`expo-notifications` functionality is not fully supported in Expo Go";
 
 /** What Hermes and React Native's native side install before the bundle runs. */
 export function installGlobals(app: RunningApp): void {
   const { realm, loop, device } = app;
+  const leftOut = (name: string): void =>
+    app.report(`The app used ${name}, which metro/left-out.js leaves out.`);
+  for (const name of STREAMS) {
+    Object.defineProperty(realm, name, { configurable: true, get: () => leftOut(name) });
+  }
   setClock(realm, () => Math.floor(device.now));
   Object.assign(realm, {
     RN$Bridgeless: true,
@@ -44,8 +50,7 @@ export function installGlobals(app: RunningApp): void {
       {},
       {
         get(_, key) {
-          if (key === "__esModule") return;
-          app.report(`The app used ${String(key)}, which metro.config.js leaves out.`);
+          if (key !== "__esModule") leftOut(String(key));
         },
       },
     ),

@@ -33,6 +33,7 @@ const MISDEEDS: [code: string, report: string][] = [
   ["queueMicrotask(() => { throw Error('soon') })", "The app threw: Error: soon"],
   ["ErrorUtils.reportFatalError(Error('fatal'))", "The app threw: Error: fatal"],
   ["void Promise.reject(Error('dropped'))", "Unhandled rejection: Error: dropped"],
+  [swallowed("new ReadableStream()"), "The app used ReadableStream"],
   ["console.warn('careful')", "The app logged: careful"],
   ["console.error('wrong')", "The app logged: wrong"],
   [swallowed(`await fetch(${NOWHERE})`), "The app used the network"],
