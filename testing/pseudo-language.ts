@@ -17,7 +17,7 @@ function marked(text: string): string {
 }
 
 /** Longer by short words, which wrap as a translation's would. */
-function stretched(text: string): string {
+export function inPseudoLanguage(text: string): string {
   const extra = /[a-z]/i.test(text) ? Math.ceil(text.length * GROWTH) : 0;
   return marked(text).replace(/\s*$/, (end) => " ñöñé".repeat(extra).slice(0, extra) + end);
 }
@@ -27,7 +27,7 @@ type Token = string | [name: string, kind?: string, choices?: Record<string, Tok
 
 function translated(tokens: Token[]): Token[] {
   return tokens.map((token) => {
-    if (typeof token === "string") return stretched(token);
+    if (typeof token === "string") return inPseudoLanguage(token);
     const [name, kind, choices] = token;
     return typeof choices === "object" ? [name, kind, translatedAll(choices)] : token;
   });
