@@ -35,7 +35,6 @@ for (const expoGo of [false, true]) {
     test("a PDF is shared under its own name, and the printer's file goes", async ({ phone }) => {
       await phone.open({ journal: withPro(threeYears()), path: "/summary", expoGo });
       await phone.press("Export PDF");
-      await phone.press("Export PDF");
       const [pdf] = phone.files.shared;
       expect(pdf).toMatchObject({
         name: "wheel-life-summary-2027-01-06.pdf",
