@@ -53,9 +53,9 @@ export function LifeWheel(props: LifeWheelProps): ReactElement {
         />
       ))}
       {slices.map(
-        ({ id, color, score }, index) =>
+        ({ id, color, score, earlier }, index) =>
           (score === undefined ? !waiting : figures) && (
-            <WedgeFigure key={id} {...wheel} {...{ index, color, score, show }} />
+            <WedgeFigure key={id} {...wheel} {...{ index, color, score, earlier, show }} />
           ),
       )}
       {onPressArea && <WedgeTargets slices={slices} size={size} onPressArea={onPressArea} />}

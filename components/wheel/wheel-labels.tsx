@@ -38,14 +38,14 @@ const FIGURE = { letter: 8, margin: 5, height: 18 };
 
 /** On its wedge it has the wedge's colour behind it, so that no dashed arc strikes it through. */
 export function WedgeFigure(
-  props: WedgePlace & Pick<Slice, "color" | "score"> & { show?: FigureText },
+  props: WedgePlace & Pick<Slice, "color" | "score" | "earlier"> & { show?: FigureText },
 ): ReactElement {
-  const { index, count, size, color, score, show } = props;
+  const { index, count, size, color, score, earlier, show } = props;
   const styles = useStyles();
   const look = useLook();
   const radius = radiusWithNames(size, count);
   const text = figureOrDash(score, show);
-  const { x, y, inside } = figureOn({ index, count, radius, score }, text);
+  const { x, y, inside } = figureOn({ index, count, radius, score, earlier }, text);
   const width = text.length * FIGURE.letter + FIGURE.margin;
   const ink = inside ? { color: inkOn(color), backgroundColor: color } : { color: look.strong };
   const box = { width, left: (size - width) / 2 + x, top: (size - FIGURE.height) / 2 + y };

@@ -45,9 +45,12 @@ export function wheelShapes(slices: readonly Slice[], size: number, radius = siz
 
 function wedgeFigures(slices: readonly Slice[], size: number, show?: FigureText): Markup {
   const radius = radiusWithNames(size, slices.length);
-  const figures = slices.map(({ color, score }, index) => {
+  const figures = slices.map(({ color, score, earlier }, index) => {
     const text = figureOrDash(score, show);
-    const { x, y, inside } = figureOn({ index, count: slices.length, radius, score }, text);
+    const { x, y, inside } = figureOn(
+      { index, count: slices.length, radius, score, earlier },
+      text,
+    );
     return markup`<text x="${Math.round(size / 2 + x)}" y="${Math.round(size / 2 + y)}" dy="0.35em" stroke="${inside ? color : "none"}" fill="${inside ? inkOn(color) : PAPER_LOOK.strong}">${text}</text>`;
   });
   return markup`<svg class="figure" width="${size}" height="${size}" stroke-width="5" paint-order="stroke" font-size="${FIGURE_SIZE}" text-anchor="middle">${figures}</svg>`;

@@ -79,11 +79,22 @@ test("a name is upright, off the wheel, inside the square and within its own wed
   );
 });
 
+test("no earlier score's arc runs through a figure that has no colour behind it", () => {
+  const radius = radiusWithNames(354, 8);
+  fc.assert(
+    fc.property(fc.nat(2), fc.nat(10), (score, earlier) => {
+      const { x, y, inside } = figurePlace(0, 8, radius, score, 7.8, earlier);
+      expect(inside).toBe(false);
+      expect(Math.abs(Math.hypot(x, y) - reachOf(earlier, radius))).toBeGreaterThan(9);
+    }),
+  );
+});
+
 test("a figure stands wholly on its wedge's colour or wholly off it", () => {
   fc.assert(
-    fc.property(wheel, fc.integer({ min: 0, max: 100 }), ({ count, index, radius }, tenths) => {
+    fc.property(wheel, fc.nat(100), fc.nat(10), ({ count, index, radius }, tenths, earlier) => {
       const width = String(tenths / 10).length * 7.8;
-      const { x, y, inside } = figurePlace(index, count, radius, tenths / 10, width);
+      const { x, y, inside } = figurePlace(index, count, radius, tenths / 10, width, earlier);
       const beyondEdge = Math.hypot(x, y) - reachOf(tenths / 10, radius);
       expect(inside ? -beyondEdge : beyondEdge).toBeGreaterThanOrEqual(width / 2);
       expect(wedgeAt({ x, y }, count)).toBe(index);

@@ -90,22 +90,29 @@ export function namePlace(index: number, count: number, radius: number): NamePla
   };
 }
 
-/** Where a wedge's figure stands: inside it if `textWidth` fits there, otherwise just beyond. */
+/**
+ * Where a wedge's figure stands: inside it if `textWidth` fits there, otherwise just beyond. Where
+ * there is room, it steps off the arc of an `earlier` score.
+ */
 export function figurePlace(
   index: number,
   count: number,
   radius: number,
   score: number,
   textWidth: number,
+  earlier?: number,
 ): Point & { inside: boolean } {
   const clearance = Math.max(textWidth, 14) / 2 + 3;
   const nearest = Math.min(clearance / Math.sin(halfSpan(count)), radius - clearance);
   const reach = reachOf(score, radius);
   const inside = reach - clearance >= nearest;
-  const distance = inside
-    ? Math.max(nearest, reach - clearance - 6)
-    : // Low scores stand out from the hub, where their figures would read as one number.
-      Math.min(Math.max(nearest + 8, radius / 3, reach + clearance), radius - clearance);
+  // Low scores stand out from the hub, where their figures would read as one number.
+  const least = inside ? nearest : Math.max(nearest + 8, radius / 3, reach + clearance);
+  const most = (inside ? reach : radius) - clearance;
+  const usual = inside ? Math.max(least, most - 6) : Math.min(least, most);
+  const arc = earlier === undefined ? Infinity : reachOf(earlier, radius);
+  const besideArc = Math.abs(arc - usual) < clearance ? [arc - clearance, arc + clearance] : [];
+  const distance = besideArc.find((each) => each >= least && each <= most) ?? usual;
   return { ...wedgePoint(index, count, distance), inside };
 }
 

@@ -9,12 +9,13 @@ interface ScoredWedge {
   count: number;
   radius: number;
   score: number | undefined;
+  earlier?: number;
 }
 
 /** Where a wedge's figure stands. */
 export function figureOn(
-  { index, count, radius, score }: ScoredWedge,
+  { index, count, radius, score, earlier }: ScoredWedge,
   text: string,
 ): Point & { inside: boolean } {
-  return figurePlace(index, count, radius, score ?? 0, text.length * DIGIT_WIDTH);
+  return figurePlace(index, count, radius, score ?? 0, text.length * DIGIT_WIDTH, earlier);
 }
