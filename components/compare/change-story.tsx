@@ -1,8 +1,7 @@
-import { plural, t } from "@lingui/core/macro";
-import { type ReactElement, useState } from "react";
+import { t } from "@lingui/core/macro";
+import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
-import { ActionButton } from "@/components/kit/buttons";
 import { FirstFew } from "@/components/kit/first-few";
 import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
@@ -28,8 +27,6 @@ import { SideName } from "./side-name";
 
 /** Longer passages read badly in half of a phone's width. */
 const SHORT_PASSAGE = 90;
-const STEPS_AT_FIRST = 5;
-const MORE_STEPS = 20;
 /** The narrowest column in which two short passages, or two long ones, read well side by side. */
 const ROOM_FOR_TWO = { short: 330, long: 520 };
 
@@ -49,22 +46,25 @@ export function StoryExcerpt(props: { story: ChangeStory; change?: number }): Re
 export function WholeStory({ pair, story }: { pair: Pair; story: ChangeStory }): ReactElement {
   const passages = [...story.earlier, ...story.later].flatMap(passagesOf);
   const wordy = passages.some(({ text }) => text.length > SHORT_PASSAGE);
-  const lopsided = SIDES.some((side) => story[side].length === 0);
+  const silent = SIDES.filter((side) => story[side].length === 0 && !story.wants[side]);
   return (
     <>
-      {passages.length === 0 ? (
+      {silent.length === SIDES.length ? (
         <AppText>{t`Nothing written about it at either date.`}</AppText>
       ) : (
-        <TwoSides room={lopsided ? Infinity : ROOM_FOR_TWO[wordy ? "long" : "short"]}>
+        <TwoSides room={silent.length > 0 ? Infinity : ROOM_FOR_TWO[wordy ? "long" : "short"]}>
           {SIDES.map((side) => (
             <Column key={side}>
               <SideName side={side} date={assessmentDate(pair[side])} />
-              {story[side].length === 0 && <AppText>{t`Nothing written about this area.`}</AppText>}
+              {silent.includes(side) && <AppText>{t`Nothing written about this area.`}</AppText>}
               <FirstFew items={story[side]} more={t`Show more`}>
                 {(reflection) => (
                   <Words key={reflection.id} reflection={reflection} assessedOn={pair[side].day} />
                 )}
               </FirstFew>
+              {story.wants[side] ? (
+                <OwnWords label={t`Your focus`} text={story.wants[side]} />
+              ) : null}
             </Column>
           ))}
         </TwoSides>
@@ -98,8 +98,6 @@ function Words(props: { reflection: Reflection; assessedOn: string }): ReactElem
 }
 
 function StepsBetween({ steps }: { steps: readonly DoneStep[] }): ReactElement {
-  const [shown, setShown] = useState(STEPS_AT_FIRST);
-  const left = steps.length - shown;
   if (steps.length === 0)
     return <AppText kind="hint">{t`No steps done for it in between.`}</AppText>;
   return (
@@ -107,25 +105,19 @@ function StepsBetween({ steps }: { steps: readonly DoneStep[] }): ReactElement {
       <AppText kind="small" ink="soft">
         {t`Steps done in between`}
       </AppText>
-      {steps.slice(0, shown).map(({ id, text, goalTitle, day }) => (
-        <Row key={id}>
-          <Icon name="check" ink="gain" size={16} />
-          <Column gap="none" fill>
-            <AppText ink="strong">{text}</AppText>
-            <AppText kind="hint">{`${dateText(day)} · ${isolated(goalTitle)}`}</AppText>
-          </Column>
-        </Row>
-      ))}
-      {left > 0 && (
-        <ActionButton
-          label={plural(left, {
-            one: "Show more steps (# left)",
-            other: "Show more steps (# left)",
-          })}
-          tone="tinted"
-          onPress={() => setShown(shown + MORE_STEPS)}
-        />
-      )}
+      <FirstFew items={steps} few={5} more={t`Show more`}>
+        {({ id, text, goalTitle, day }) => (
+          <Row key={id}>
+            <Icon name="check" ink="gain" size={16} />
+            <Column gap="none" fill>
+              <UserText kind="body" ink="strong">
+                {text}
+              </UserText>
+              <AppText kind="hint">{`${dateText(day)} · ${isolated(goalTitle)}`}</AppText>
+            </Column>
+          </Row>
+        )}
+      </FirstFew>
     </Column>
   );
 }

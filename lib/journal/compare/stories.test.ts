@@ -1,4 +1,5 @@
 import { assessmentOn, NEW_JOURNAL, testId } from "@/testing/journals";
+import { reflectionWith } from "@/testing/way-back";
 
 import { excerptOf, storiesBetween } from "./stories";
 import { datedAssessments } from "../history/assessments";
@@ -31,6 +32,14 @@ test("the words at a date are those written that day, or linked to it from a day
   });
   expect(before.map((each) => each.goingWell)).toEqual(["unlinked", "a week on"]);
   expect(after.map((each) => each.goingWell)).toEqual(["written before rating", "lost link"]);
+});
+
+test("a focus counts as words about its area, unless a reflection says the same", () => {
+  const focus = { areaId: health.id, want: "Sleep" };
+  const pair = { earlier: { ...earlier, focus }, later: { ...later, focus } };
+  const reflections = [reflectionWith(later, 1, { toChange: "Sleep " })];
+  const storyOf = storiesBetween({ ...NEW_JOURNAL, assessments, reflections }, pair);
+  expect([health, career].map(({ id }) => storyOf(id).wants)).toEqual([{ earlier: "Sleep" }, {}]);
 });
 
 test("steps count from just after the earlier assessment up to the later one", () => {

@@ -14,6 +14,8 @@ export interface DoneStep {
 
 /** What lies behind one area's two scores. Each list is oldest first. */
 export interface ChangeStory extends Record<keyof Pair, Reflection[]> {
+  /** What a side's focus wanted of the area, unless a reflection says the same. */
+  wants: Partial<Record<keyof Pair, string>>;
   steps: DoneStep[];
 }
 
@@ -75,6 +77,15 @@ export function reflectionCount({ earlier, later }: ChangeStory): number {
   return earlier.length + later.length;
 }
 
+function wantOf(
+  { focus }: DatedAssessment,
+  areaId: string,
+  written: Reflection[] = [],
+): string | undefined {
+  const want = focus?.areaId === areaId ? focus.want.trim() : "";
+  return want && !written.some(({ toChange }) => toChange.trim() === want) ? want : undefined;
+}
+
 /** Reads the journal once, and then gives any area's story. */
 export function storiesBetween(journal: Sources, pair: Pair): (areaId: string) => ChangeStory {
   const wordsAt = (assessment: DatedAssessment): Map<string, Reflection[]> =>
@@ -88,6 +99,10 @@ export function storiesBetween(journal: Sources, pair: Pair): (areaId: string) =
   return (areaId) => ({
     earlier: earlier.get(areaId) ?? [],
     later: later.get(areaId) ?? [],
+    wants: {
+      earlier: wantOf(pair.earlier, areaId, earlier.get(areaId)),
+      later: wantOf(pair.later, areaId, later.get(areaId)),
+    },
     steps: steps.get(areaId) ?? [],
   });
 }
