@@ -15,22 +15,13 @@ async function watchPrints(page: Page): Promise<string[]> {
   return titles;
 }
 
-function confirmExport({ page }: App): Promise<void> {
-  return page.getByRole("dialog").getByRole("button", { name: "Export PDF" }).click();
-}
-
-async function exportWhole(app: App): Promise<void> {
-  await app.press("Export PDF");
-  await confirmExport(app);
-}
-
 test("a browser prints the document and not the app, and markup stays text", async ({
   app,
   page,
 }) => {
   const prints = await watchPrints(page);
   await app.open({ journal: withPro(threeYears()), path: "/summary" });
-  await exportWhole(app);
+  await app.press("Export PDF");
   await expect.poll(() => prints).toEqual(["wheel-life-summary-2027-01-06"]);
   const printed = page.frameLocator("iframe").locator("body");
   await expect(printed).toContainText(
@@ -40,7 +31,7 @@ test("a browser prints the document and not the app, and markup stays text", asy
   await app.expectAccessible();
 
   await app.press("Year in review");
-  await exportWhole(app);
+  await app.press("Export PDF");
   await expect.poll(() => prints.at(-1)).toBe("wheel-life-2026-in-review");
   await expect(printed).toContainText("14 assessments in 12 months.");
   // Even a picture that needs no network is refused.
@@ -59,7 +50,7 @@ test("a browser prints the document and not the app, and markup stays text", asy
 async function openPrinted(app: App, journal: Journal, path: string): Promise<void> {
   const { page } = app;
   await app.open({ journal, path });
-  await exportWhole(app);
+  await app.press("Export PDF");
   const html = await page.locator("iframe").getAttribute("srcdoc");
   await page.goto("about:blank");
   await page.setViewportSize({ width: 676, height: 1005 });
@@ -125,8 +116,8 @@ test("without Pro, Export PDF opens the paywall and prints after a purchase", as
   await expect(page).toHaveURL("/paywall?feature=pdf");
   expect(prints).toEqual([]);
   await app.press(/^Buy/);
+  await expect.poll(() => prints).toEqual(["wheel-life-summary-2027-01-06"]);
+  await app.press("What to include");
   await expect(page.getByRole("checkbox", { name: "My values" })).toBeChecked();
   await app.expectAccessible();
-  await confirmExport(app);
-  await expect.poll(() => prints).toEqual(["wheel-life-summary-2027-01-06"]);
 });

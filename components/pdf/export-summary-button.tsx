@@ -6,5 +6,5 @@ import { ExportPdfButton } from "./export-pdf-button";
 
 export function ExportSummaryButton(): ReactElement {
   // Called late, so that Summary opens without loading the documents.
-  return <ExportPdfButton fill outlineOf={(journal, today) => summaryOutline(journal, today)} />;
+  return <ExportPdfButton outlineOf={(journal, today) => summaryOutline(journal, today)} />;
 }

@@ -13,7 +13,9 @@ function openChapters(year: number, page?: PageId): void {
 }
 
 export function PlayButton({ year }: { year: number }): ReactElement {
-  return <ActionButton label={t`Play your year`} icon="play" onPress={() => openChapters(year)} />;
+  return (
+    <ActionButton label={t`Play your year`} icon="play" fill onPress={() => openChapters(year)} />
+  );
 }
 
 /** What the page leaves to the chapters. */

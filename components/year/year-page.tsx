@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row, SideBySide } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
 import { ExportPdfButton } from "@/components/pdf/export-pdf-button";
 import { HideWordsSwitch } from "@/components/share/hide-words-switch";
@@ -35,26 +34,22 @@ export function YearPage({ asked, onChoose }: YearPageProps): ReactElement {
   const today = useToday();
   const { year, figures, wordsHidden } = story;
   const rated = figures.areas.length > 0;
-  // With large text the bar has room for its title only.
-  const { largeText, hasRail } = useWindowShape();
-  const exportButton = (
-    <ExportPdfButton
-      outlineOf={() => yearOutline(story, today)}
-      note={wordsHidden ? t`Your words are hidden, so the PDF leaves them out.` : undefined}
-    />
-  );
   const overview = <YearOverview figures={figures} />;
   return (
-    <Page title={t`Year in review`} wide action={!largeText && exportButton}>
-      {largeText && exportButton}
+    <Page title={t`Year in review`} wide action={<HideWordsSwitch />}>
       <Column gap="loose">
-        <YearChoice year={year} onChoose={onChoose} />
-        <Row>
-          <AppText fill>{rated ? coverageSentence(figures, today) : ""}</AppText>
-          <HideWordsSwitch />
-          {rated && hasRail && <PlayButton year={year} />}
+        <Column gap="tight">
+          <YearChoice year={year} onChoose={onChoose} />
+          {rated && <AppText>{coverageSentence(figures, today)}</AppText>}
+        </Column>
+        {!rated && <UnratedYear figures={figures} />}
+        <Row wrap>
+          {(rated || story.months.some(({ words }) => words)) && <PlayButton year={year} />}
+          <ExportPdfButton
+            outlineOf={() => yearOutline(story, today)}
+            note={wordsHidden ? t`Your words are hidden, so the PDF leaves them out.` : undefined}
+          />
         </Row>
-        {rated ? !hasRail && <PlayButton year={year} /> : <UnratedYear figures={figures} />}
         <TurningPoints story={story} />
       </Column>
       <AfterFirstFrame key={year}>

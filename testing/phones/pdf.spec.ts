@@ -8,7 +8,7 @@ test("a double tap shares the chosen sections once, under its own name and with 
   phone,
 }) => {
   await phone.open({ journal, path: "/summary/year?year=2025" });
-  await phone.press("Export PDF");
+  await phone.press("What to include");
   await phone.role("checkbox", "How it felt").tap();
   await phone.button("Export PDF").doubleTap();
 
@@ -30,14 +30,21 @@ test("a print that fails without rejecting is reported, and the next one works",
   phone,
 }) => {
   await phone.open({ journal, path: "/summary" });
-  await phone.press("Export PDF");
   printerOf(phone).rendersNothing = true;
   await phone.press("Export PDF");
   expect(phone.text(/^Couldn't export the PDF/)).toBeShown();
   expect(phone.files.shared).toEqual([]);
 
   printerOf(phone).rendersNothing = false;
-  await phone.press("Export PDF");
+  await phone.button("Export PDF").doubleTap();
   expect(phone.files.shared).toMatchObject([{ name: "wheel-life-summary-2027-01-06.pdf" }]);
   expect(phone.text(/^Couldn't export the PDF/)).not.toBeShown();
+});
+
+test("a year exported with its words hidden says that they are left out", async ({ phone }) => {
+  await phone.open({ journal, path: "/summary/year?year=2025" });
+  await phone.role("switch", "Hide words").tap();
+  await phone.press("Export PDF");
+  expect(phone.files.shared[0].bytes.toString()).not.toContain("How it felt");
+  expect(phone.text("Your words are hidden, so the PDF leaves them out.")).toBeShown();
 });

@@ -4,7 +4,7 @@ import type { Journal } from "@/lib/journal/schema";
 import { closeYear } from "@/lib/journal/year/close-year";
 import { yearStory } from "@/lib/journal/year/story";
 import { currentRegion, setRegion } from "@/lib/language/region";
-import { edited, NEW_JOURNAL, threeYears, withPro } from "@/testing/journals";
+import { assessmentOn, edited, NEW_JOURNAL, threeYears, withPro } from "@/testing/journals";
 import { sampleJournal } from "@/testing/sample";
 
 import { section } from "./blocks";
@@ -134,7 +134,15 @@ test("an empty journal gets no empty headings", () => {
     yearDocument(NEW_JOURNAL, 2026, TODAY),
   ];
   expect(headings(summary.body.html + year.body.html)).toEqual(["The year in figures"]);
+  expect(summary.body.html).toContain("No assessments, values, goals or reviews yet.");
   expect(year.body.html).toContain("No assessments in 2026.");
+});
+
+test("a flat year says so, and has no turning points", () => {
+  const assessments = ["2026-03-05", "2026-09-05"].map((day) => assessmentOn(day, [5, 7]));
+  const { html } = yearDocument({ ...NEW_JOURNAL, assessments }, 2026, TODAY).body;
+  expect(html).toContain("Every score held steady.");
+  expect(headings(html)).not.toContain("Turning points");
 });
 
 test("a short entry stays on one page with its heading, and a long one may run on", () => {

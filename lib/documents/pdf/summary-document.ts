@@ -75,18 +75,18 @@ export function summaryOutline(journal: Journal, today: string): PdfOutline {
   const withStatus = (status: Goal["status"]): Goal[] =>
     journal.goals.filter((goal) => goal.status === status);
   const values = chosenInOrder(journal);
+  const sections = [
+    ...sectionOf(t`My wheel`, journal.assessments.length, () => latestWheel(journal, today)),
+    ...sectionOf(t`My values`, values.length, () => values.map(valueEntry)),
+    ...goalSection(t`Active goals`, withStatus("active")),
+    ...sectionOf(t`Latest review`, journal.reviews.length, () => latestReviewEntry(journal, today)),
+    // Last and newest first, since this is the one part that grows over the years.
+    ...goalSection(t`Completed goals`, withStatus("done").reverse()),
+  ];
   return {
     name: `wheel-life-summary-${today}`,
     opening: markup`<h1>${t`Summary`}</h1><p class="lead">${imprint(today)}</p>`,
-    sections: [
-      ...sectionOf(t`My wheel`, journal.assessments.length, () => latestWheel(journal, today)),
-      ...sectionOf(t`My values`, values.length, () => values.map(valueEntry)),
-      ...goalSection(t`Active goals`, withStatus("active")),
-      ...sectionOf(t`Latest review`, journal.reviews.length, () =>
-        latestReviewEntry(journal, today),
-      ),
-      // Last and newest first, since this is the one part that grows over the years.
-      ...goalSection(t`Completed goals`, withStatus("done").reverse()),
-    ],
+    sections,
+    ending: sections.length === 0 && hint(t`No assessments, values, goals or reviews yet.`),
   };
 }

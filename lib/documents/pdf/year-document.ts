@@ -107,9 +107,9 @@ export function yearOutline(story: YearStory, today: string): PdfOutline {
   const closing = closingEntries(story);
   return {
     name: `wheel-life-${year}-in-review`,
-    opening: markup`<div class="cover"><h1>${chapterTitle("wheel", year)}</h1><p class="lead">${coverageSentence(figures, today)}</p></div>`,
+    opening: markup`<div class="cover"><h1>${chapterTitle("wheel", year)}</h1><p class="lead">${coverageSentence(figures, today)}</p>${turns.length === 0 && held}</div>`,
     sections: [
-      ...(figures.areas.length > 0 ? [{ title: t`My wheel`, write: () => cover(figures) }] : []),
+      ...(figures.areas.length > 0 ? [{ title: t`Wheel`, write: () => cover(figures) }] : []),
       ...titled("months", months.length, () => inPairs(months.map(monthEntry))),
       ...titled("wayBack", turns.length, () => [...turnEntries(turns), ...held]),
       ...titled("intentions", focuses.length, () => inPairs(focuses.map(focusEntry))),
