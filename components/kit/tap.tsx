@@ -8,6 +8,7 @@ import {
 } from "react-native";
 
 import { isLocked } from "@/lib/device/lock-status";
+import { readClock } from "@/lib/state/surroundings";
 
 import { keyHandlers } from "./keys";
 import { shieldLastTouch } from "./tap-shield";
@@ -42,6 +43,7 @@ function press(
   doubleTap: TapProps["doubleTap"],
 ): void {
   if (state.working) return;
+  readClock();
   if (doubleTap) shieldLastTouch(doubleTap === "twice" ? () => press(state, doubleTap) : undefined);
   const result = state.action();
   if (!(result instanceof Promise) || doubleTap === "twice") return;

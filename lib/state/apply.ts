@@ -9,6 +9,7 @@ import { requirePro } from "./pro-gate";
 import { celebrate, dismissMessage, showMessage } from "./prompts";
 import { saveRemedy } from "./save-failure";
 import { queueEdit } from "./session";
+import { readClock } from "./surroundings";
 
 export interface Outcome {
   saved: boolean;
@@ -30,6 +31,7 @@ let complaint: string | undefined;
  * opens the paywall, and the edit carries on after a purchase.
  */
 export async function apply<Input>(edit: Edit<Input>, input: Input): Promise<Outcome> {
+  readClock();
   void runAutosaves();
   const settled = queueEdit(edit, input);
   editsUnderWay++;

@@ -9,9 +9,15 @@ import { watchDrafts } from "./drafts/upkeep";
 
 const useSurroundings = create(() => ({ today: localDateAt(new Date()), reducedMotion: false }));
 
-/** Today's date where the user is. It moves on at midnight and on a return to the app. */
+/** Today's date where the user is, as `readClock` last found it. */
 export function useToday(): string {
   return useSurroundings((state) => state.today);
+}
+
+/** Nothing tells an open app that the clock or the zone was changed, so each press and edit asks. */
+export function readClock(): void {
+  const today = localDateAt(new Date());
+  useSurroundings.setState((state) => (state.today === today ? state : { today }));
 }
 
 export function useCalmMotion(): boolean {
@@ -21,15 +27,15 @@ export function useCalmMotion(): boolean {
 /** Follows the clock and the system while the app runs, and saves waiting text when it leaves. */
 export function watchSurroundings(): () => void {
   let midnight: ReturnType<typeof setTimeout> | undefined;
-  const readClock = (): void => {
+  const followClock = (): void => {
     const now = new Date();
-    useSurroundings.setState({ today: localDateAt(now) });
+    readClock();
     clearTimeout(midnight);
-    midnight = setTimeout(readClock, new Date(now).setHours(24, 0, 1, 0) - now.getTime());
+    midnight = setTimeout(followClock, new Date(now).setHours(24, 0, 1, 0) - now.getTime());
   };
-  readClock();
+  followClock();
   const stops = [
-    watchPresence((inForeground) => (inForeground ? readClock() : void saveAllNow())),
+    watchPresence((inForeground) => (inForeground ? followClock() : void saveAllNow())),
     watchDrafts(),
     watchReducedMotion((reducedMotion) => useSurroundings.setState({ reducedMotion })),
     () => clearTimeout(midnight),
