@@ -30,7 +30,7 @@ export function MiniWheel({ slices, size, ghosts, focusId }: MiniWheelProps): Re
   const point = (2 * RADIUS) / size;
   return (
     <Svg width={size} height={size} viewBox="-50 -50 100 100" aria-hidden style={{ flexShrink: 0 }}>
-      {ghosts ? (
+      {ghosts && count > 0 ? (
         wedges.map(({ id, color, ghost }) =>
           ghost ? (
             <Path key={id} d={ghost} fill={color} fillOpacity={id === focusId ? 0.33 : 0.17} />

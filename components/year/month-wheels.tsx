@@ -18,6 +18,7 @@ import { shortMonthName } from "@/lib/language/dates";
 import { averageText } from "@/lib/language/figures";
 import { monthSentence } from "@/lib/language/year";
 import { CORNERS, GAPS } from "@/lib/look/scales";
+import { useWordsHidden } from "@/lib/state/hidden-words";
 import { useToday } from "@/lib/state/surroundings";
 
 import { MonthSheet } from "./month-sheet";
@@ -27,7 +28,8 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
   const [opened, setOpened] = useState<number>();
   const months = monthFigures(figures);
   const today = useToday();
-  const hasGap = months.some((month) => (dayToAdd(month, today) ?? today) < today);
+  const dayToAdd = useDayToAdd();
+  const hasGap = months.some((month) => (dayToAdd(month) ?? today) < today);
   const shown = months.find(({ month, assessments }) => month === opened && assessments.length > 0);
   return (
     <Section title={t`Month by month`} aside={<SharePosterButton year={figures.year} compact />}>
@@ -42,17 +44,21 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
   );
 }
 
-/** The day on which an empty month would take a wheel, unless it is still to come. */
-export function dayToAdd(
-  { assessments, firstDay }: MonthFigures,
-  today: string,
-): string | undefined {
-  return assessments.length === 0 ? dayToAddIn(monthNumber(firstDay), today) : undefined;
+/**
+ * Finds the day on which an empty month would take a wheel, unless it is still to come. None does
+ * while words are hidden, since the form shows them.
+ */
+export function useDayToAdd(): (month: MonthFigures) => string | undefined {
+  const today = useToday();
+  const wordsHidden = useWordsHidden();
+  return ({ assessments, firstDay }) =>
+    assessments.length > 0 || wordsHidden ? undefined : dayToAddIn(monthNumber(firstDay), today);
 }
 
 function MonthCell({ month, onOpen }: { month: MonthFigures; onOpen: () => void }): ReactElement {
   const styles = useStyles();
   const today = useToday();
+  const dayToAdd = useDayToAdd();
   const { hasRail, largeText } = useWindowShape();
   const cell = [styles.cell, hasRail ? styles.sixth : largeText ? styles.third : styles.quarter];
   const label = monthSentence(month, month.firstDay > today);
@@ -63,7 +69,7 @@ function MonthCell({ month, onOpen }: { month: MonthFigures; onOpen: () => void 
       </Tap>
     );
   }
-  const day = dayToAdd(month, today);
+  const day = dayToAdd(month);
   if (!day) {
     return (
       <View accessible role="group" aria-label={label} style={cell}>

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { Keyboard } from "react-native";
 
 import type { Review } from "@/lib/journal/schema";
 import {
@@ -40,6 +41,7 @@ export function useClosing(year: number): Closing {
       change({ ...now, ...patch(now) });
     },
     save: async () => {
+      Keyboard.dismiss();
       const { saved } = await save((typed) => apply(closeYear, { ...typed, year }));
       if (saved) showMessage(t`Your ${year} review is saved.`);
     },

@@ -1,6 +1,5 @@
 import { t } from "@lingui/core/macro";
 
-import { dayOf } from "@/lib/journal/dates";
 import type { YearStory } from "@/lib/journal/year/story";
 import type { TurnStory } from "@/lib/journal/year/turn-stories";
 import type { Turn, TurnKind } from "@/lib/journal/year/turning-points";
@@ -8,6 +7,7 @@ import type { Turn, TurnKind } from "@/lib/journal/year/turning-points";
 import { scoreText } from "./figures";
 import { areaName, isolated, nameList } from "./names";
 import { dayText } from "./year";
+import { sourceName } from "./year-story";
 
 function kindName(kind: TurnKind): string {
   if (kind === "rise") return t`Largest rise`;
@@ -63,11 +63,11 @@ export function methodsCaveat({ methodsDiffer }: TurnStory): string | undefined 
 }
 
 export function turnPassages({ quotes }: TurnStory): { id: string; label: string; text: string }[] {
-  return quotes.map(({ reflection, part }) => {
-    const date = dayText(dayOf(reflection));
-    const label = part === "goingWell" ? t`Going well · ${date}` : t`Want to change · ${date}`;
-    return { id: reflection.id + part, label, text: reflection[part] };
-  });
+  return quotes.map(({ id, day, part, text }) => ({
+    id,
+    label: `${sourceName(part)} · ${dayText(day)}`,
+    text,
+  }));
 }
 
 /** For a year in which nothing rose: what held. Areas that were rated only once say nothing. */

@@ -7,7 +7,7 @@ import type { PageId } from "@/lib/journal/year/chapters";
 import type { NamedFeeling } from "@/lib/journal/year/feelings";
 import type { YearFigures } from "@/lib/journal/year/figures";
 import type { GoalYear } from "@/lib/journal/year/goals";
-import type { ToldMonth } from "@/lib/journal/year/month-words";
+import type { MonthWords, ToldMonth } from "@/lib/journal/year/month-words";
 import type { FocusYear } from "@/lib/journal/year/story";
 import type { ValueYear } from "@/lib/journal/year/value-years";
 
@@ -83,17 +83,21 @@ export function dotted(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
 
-/** "March", or where its words are not its line, "March · Health · Going well". */
-export function monthLabel({ month, words }: ToldMonth): string {
-  const sources = {
-    line: undefined,
+export function sourceName(source: MonthWords["source"]): string {
+  return {
+    line: t`The month in a line`,
     goingWell: t`Going well`,
     toChange: t`Want to change`,
     focus: t`Focus`,
     note: t`Note`,
-  };
+  }[source];
+}
+
+/** "March", or where its words are not its line, "March · Health · Going well". */
+export function monthLabel({ month, words }: ToldMonth): string {
   const area = words?.area && isolated(areaName(words.area));
-  return dotted(asHeading(monthName(month)), area, words && sources[words.source]);
+  const source = words && words.source !== "line" && sourceName(words.source);
+  return dotted(asHeading(monthName(month)), area, source);
 }
 
 export function wordlessMonthText(month: ToldMonth): string {
@@ -151,7 +155,12 @@ export function momentLabel(moment: ValueYear["moments"][number]): string {
 }
 
 export function timesNamedText({ count }: NamedFeeling): string {
-  return plural(count, { 1: "Named once", one: "Named # time", other: "Named # times" });
+  return plural(count, {
+    1: "Named once",
+    2: "Named twice",
+    one: "Named # time",
+    other: "Named # times",
+  });
 }
 
 const MOST_AREAS = 3;

@@ -93,6 +93,9 @@ test("one switch hides every word on the page and in the chapters, after a resta
   await phone.launch(YEAR);
   expect(showsWords()).toBe(false);
   expect(phone.field("What to keep")).not.toBeShown();
+  await phone.press(/^April: 1 assessment/);
+  expect(phone.button(/^Assessment of/).count()).toBe(0);
+  await phone.press("Close");
 
   await phone.press("Play your year");
   expect(await readThrough(phone, showsWords)).toEqual(Array(6).fill(false));
@@ -121,6 +124,9 @@ test("a hoped-for wheel survives a kill, and next year lies over what came", asy
   await phone.launch(YEAR);
   await phone.field("What to keep").fill("Walks");
   await phone.press("Save review");
+  expect(phone.keyboardIsUp).toBe(false);
+  await phone.press("Open this review");
+  expect(phone.label("Health: 8")).toBeShown();
   ownUnheard(phone);
   await phone.set({ now: "2028-01-06T12:00:00Z" });
   await phone.launch("/summary/chapters?page=yearBefore");

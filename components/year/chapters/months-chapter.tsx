@@ -17,7 +17,7 @@ import { chapterTitle, monthLabel, wordlessMonthText } from "@/lib/language/year
 import { useToday } from "@/lib/state/surroundings";
 
 import { ChapterHeading } from "./chapter-heading";
-import { dayToAdd } from "../month-wheels";
+import { useDayToAdd } from "../month-wheels";
 
 export function MonthsChapter({ story }: { story: YearStory }): ReactElement {
   const { year, months, figures } = story;
@@ -38,7 +38,7 @@ export function MonthsChapter({ story }: { story: YearStory }): ReactElement {
 function MonthRow({ month }: { month: ToldMonth }): ReactElement {
   const { hasRail, largeText } = useWindowShape();
   const today = useToday();
-  const day = dayToAdd(month, today);
+  const day = useDayToAdd()(month);
   return (
     <Row gap="inset" style={hasRail && !largeText ? styles.half : styles.whole}>
       <MiniWheel slices={month.slices} size={largeText ? 44 : hasRail ? 80 : 68} ghosts />

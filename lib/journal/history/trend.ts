@@ -19,9 +19,6 @@ export interface Trend {
   marked: readonly string[];
   width: number;
   height: number;
-  /** Days in the first and the last month to show. The points' own, if left out. */
-  from?: string;
-  to?: string;
 }
 
 type Badge = Point & Required<TrendPoint>;
@@ -69,8 +66,8 @@ function washUnder(line: string, floor: number): string {
 }
 
 /** Spans whole months. While they are few each is named, and its only point stands over the name. */
-export function monthAxis({ points, width, from, to }: Omit<Trend, "marked" | "height">): TimeAxis {
-  const [first, last] = [from ?? points[0]?.day, to ?? points.at(-1)?.day];
+export function monthAxis({ points, width }: Omit<Trend, "marked" | "height">): TimeAxis {
+  const [first, last] = [points[0]?.day, points.at(-1)?.day];
   if (!first || !last) return { xs: [], ticks: [] };
   const [start, end] = [monthNumber(first), monthNumber(last) + 1];
   const [opening, closing] = [firstDayOfMonth(start), `${last.slice(0, 8)}31`];

@@ -14,6 +14,7 @@ import {
 } from "@/lib/language/year-story";
 import { assessmentOn, edited, NEW_JOURNAL, testId, withPro } from "@/testing/journals";
 
+import { trendLayout } from "../history/trend";
 import type { Journal, Reflection } from "../schema";
 import { chaptersOf, pageToShow } from "./chapters";
 import { closeYear } from "./close-year";
@@ -56,6 +57,13 @@ describe("a year reads truthfully", () => {
       "Health rose from 5 to 7.",
       "Career went from 5 to 4.",
     ]);
+  });
+
+  test("with two in one month, whose chart has room for both scores", () => {
+    const assessments = [assessmentOn("2026-03-05", [5]), assessmentOn("2026-03-25", [6])];
+    const [{ trend }] = storyOf({ assessments }).turns.get("rise");
+    const { badges } = trendLayout({ ...trend, width: 250, height: 104 });
+    expect(badges.map(({ score }) => score)).toEqual([5, 6]);
   });
 
   test("when it was flat", () => {
@@ -121,6 +129,32 @@ describe("a turning point's words", () => {
   test("are the year's own, take whichever half was written, and never show twice", () => {
     expect(words(both("2025-12-31"), both("2027-01-01"))).toEqual([]);
     expect(words(reflection("2026-03-05", { goingWell: "Friends" }))).toEqual(["Friends"]);
+  });
+
+  test("are the check-in's own focus or line where no reflection is near, unless hidden", () => {
+    const worded = assessments.map((each, at) => ({
+      ...each,
+      line: `line ${at}`,
+      focus: { areaId: at === 2 ? health : career, want: `want ${at}` },
+    }));
+    const told = (reflections: Reflection[], hidden = false) => {
+      const journal = { ...NEW_JOURNAL, assessments: worded, reflections };
+      const [wayBack] = yearStory(journal, 2026, TODAY, hidden).turns.get("wayBack");
+      return turnPassages(wayBack).map(({ label, text }) => `${label}: ${text}`);
+    };
+    const atReturn = "The month in a line · 5 May: line 4";
+    expect(told([both("2026-11-20")])).toEqual(["Focus · 5 Mar: want 2", atReturn]);
+    expect(told([both("2026-03-05")])).toEqual([
+      "Want to change · 5 Mar: change 2026-03-05",
+      atReturn,
+    ]);
+    expect(told([], true)).toEqual([]);
+  });
+
+  test("never repeat a month's line under a second area", () => {
+    const worded = monthly([5, 5], [7, 4]).map((each) => ({ ...each, line: "Snow" }));
+    const told = [...storyOf({ assessments: worded }).turns.values()].flat();
+    expect(told.map(({ quotes }) => quotes.length)).toEqual([2, 0]);
   });
 });
 

@@ -87,7 +87,7 @@ export function yearStory(
     return {
       ...facts,
       months: monthFigures(figures),
-      turns: turnStories(figures, [], questionAnswers),
+      turns: turnStories(figures, questionAnswers),
       focuses: focuses.map((focus) => ({ ...focus, want: "", step: undefined })),
       goals: [],
       values: [],
@@ -100,7 +100,7 @@ export function yearStory(
   return {
     ...facts,
     months: monthsWithWords(figures, { reflections, notes, lifeAreas }),
-    turns: turnStories(figures, reflections, questionAnswers),
+    turns: turnStories(figures, questionAnswers, reflections),
     focuses,
     goals: goalsThatMovedIn(source, year),
     values: valueYears(journal, figures, notes),
