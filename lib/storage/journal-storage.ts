@@ -150,7 +150,7 @@ export class JournalStorage {
       const value = changes[name];
       if (!value) return [];
       const newKey = (): string => partPrefix(name) + this.newId();
-      const { newValues, ...packed } = pack(value, replacesAll ? [] : old.parts, newKey);
+      const { newValues, ...packed } = pack(value, replacesAll ? { parts: [] } : old, newKey);
       const partKeys = packed.parts.flatMap(({ keys }) => keys);
       const readFailed = packed.parts.some(({ unread }) => unread);
       const next = { ...packed, value, partKeys, damagedTexts: [], readFailed };

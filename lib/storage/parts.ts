@@ -39,9 +39,22 @@ function fitsOneKey(text: string): boolean {
   return text.length <= SLICE_LENGTH || byteLength(text) <= PLAIN_LIMIT_BYTES;
 }
 
-function plain(collection: object): Packed {
-  const head = JSON.stringify(collection);
+function plain(head: string): Packed {
   return { head, parts: [], length: head.length, newValues: [] };
+}
+
+/** Only what `pack` wrote: text that was read may hold records that were since set aside. */
+const plainTexts = new WeakMap<object, string>();
+
+/** `JSON.stringify(list)`. Most edits are near the end, so the text before them is used again. */
+function listText(list: unknown[], before?: object): string {
+  const known = before && plainTexts.get(before);
+  if (!known || !Array.isArray(before)) return JSON.stringify(list);
+  let same = 0;
+  while (same < list.length && list[same] === before[same]) same++;
+  if (same <= before.length / 2) return JSON.stringify(list);
+  const endOf = (records: unknown[]): string => JSON.stringify(records.slice(same - 1)).slice(1);
+  return known.slice(0, -endOf(before).length) + endOf(list);
 }
 
 function sumOf<Item>(items: readonly Item[], figureOf: (item: Item) => number): number {
@@ -98,13 +111,20 @@ function batchesOf(records: readonly unknown[]): { records: unknown[]; text: str
 }
 
 /** Packs a collection, writing anew only the parts whose records changed. */
-export function pack(collection: object, stored: readonly Part[], newKey: () => string): Packed {
-  if (!Array.isArray(collection)) return plain(collection);
+export function pack(
+  collection: object,
+  { value: before, parts: stored }: { value?: object; parts: readonly Part[] },
+  newKey: () => string,
+): Packed {
+  if (!Array.isArray(collection)) return plain(JSON.stringify(collection));
   const runs = runsOf(collection, stored);
   const keptLength = sumOf(runs, (run) => (Array.isArray(run) ? 0 : run.length));
   if (keptLength <= PLAIN_LIMIT_BYTES && !stored.some(({ unread }) => unread)) {
-    const packed = plain(collection);
-    if (fitsOneKey(packed.head)) return packed;
+    const text = listText(collection, before);
+    if (fitsOneKey(text)) {
+      plainTexts.set(collection, text);
+      return plain(text);
+    }
   }
   const newValues: [string, string][] = [];
   const parts = runs.flatMap((run): Part[] => {
