@@ -41,6 +41,7 @@ export function useFocusForm(assessment: Assessment, firstAreaId?: string): Open
   const scores = showsScores ? assessment.scores : {};
   const active = useJournal(activeAreas);
   const areas = useJournal((journal) => areasInOrder(journal.lifeAreas));
+  const assessments = useJournal((journal) => journal.assessments);
   const reflections = useJournal((journal) => journal.reflections);
   const slices = slicesOf(
     areas.filter((area) => active.includes(area) || area.id === focus?.areaId),
@@ -50,7 +51,11 @@ export function useFocusForm(assessment: Assessment, firstAreaId?: string): Open
   const offered = (areaId?: string): string =>
     (slices.find((slice) => slice.id === areaId) ?? lowestArea(slices))?.id ?? "";
   const asShown = (form: FocusForm): FocusForm =>
-    withSuggestions({ ...form, areaId: offered(form.areaId) }, { id, scores }, reflections);
+    withSuggestions(
+      { ...form, areaId: offered(form.areaId) },
+      { id, scores },
+      { assessments, reflections },
+    );
   const start = focus ? focusFormOf(focus) : { areaId: offered(firstAreaId), step: "" };
   const draft = DRAFTS.focus(id);
   const form = useDraft(draft, start);

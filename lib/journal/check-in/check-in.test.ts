@@ -80,10 +80,30 @@ test("a focus starts from this check-in's wish for the area, and one point up", 
     { areaId: CAREER, assessmentId: testId(1), toChange: "Last month's wish" },
   ].map((each) => ({ ...threeYears().reflections[0], ...each }));
   const shown = (patch) =>
-    withSuggestions({ areaId: HEALTH, step: "", ...patch }, JANUARY, reflections);
+    withSuggestions({ areaId: HEALTH, step: "", ...patch }, JANUARY, { ...RATED, reflections });
   expect(shown({})).toMatchObject({ want: "Walk", hopedScore: 4 });
   expect(shown({ want: "", hopedScore: 0 })).toMatchObject({ want: "", hopedScore: 0 });
   expect(shown({ areaId: CAREER })).toMatchObject({ want: undefined, hopedScore: 10 });
+});
+
+test.each([
+  ["partly", true],
+  ["notThisTime", true],
+  ["happened", false],
+  [undefined, false],
+] as const)("after the outcome %s, carrying the focus on is %s", (outcome, isCarried) => {
+  const goalId = testId(7);
+  const last = { ...JANUARY, focus: { ...focusIn(FOCUSED), goalId, outcome } };
+  const journal = thenOn({ ...RATED, assessments: [last] }, "2027-02-06");
+  const [, february] = journal.assessments;
+  const saved = (patch) => {
+    const shown = withSuggestions({ areaId: HEALTH, step: "", ...patch }, february, journal);
+    const { focus } = edited(journal, setFocus, { id: february.id, form: shown }).assessments[1];
+    return [focus.want, focus.goalId];
+  };
+  expect(saved({})).toEqual(isCarried ? ["Sleep more", goalId] : ["", undefined]);
+  expect(saved({ want: "Swim" })).toEqual(["Swim", undefined]);
+  expect(saved({ areaId: CAREER })).toEqual(["", undefined]);
 });
 
 test("the check-in before is always looked back on, however long ago it was", () => {

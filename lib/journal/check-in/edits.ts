@@ -33,12 +33,12 @@ export const writeLine: Edit<{ id: string; line: string }> = (journal, { id, lin
 /** Rewording keeps the tick, the goal and how it went. In another area it is a new focus. */
 export const setFocus: Edit<{ id: string; form: FocusForm }> = (journal, { id, form }) =>
   onAssessment(journal, id, ({ focus }) => {
-    const { areaId, want = "", hopedScore } = form;
+    const { areaId, want = "", hopedScore, goalId } = form;
     const text = oneLine(form.step);
     const same = focus?.areaId === areaId ? focus : undefined;
     const ticked = same || focus?.step?.text === text ? focus?.step : undefined;
     const step = hasVisibleText(text) ? { done: false, ...ticked, text } : undefined;
-    return { focus: { ...same, areaId, want: want.trim(), hopedScore, step } };
+    return { focus: { goalId, ...same, areaId, want: want.trim(), hopedScore, step } };
   });
 
 /** A goal that was made from it stays. */

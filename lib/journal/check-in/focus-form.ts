@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { assessmentBefore } from "./lookups";
 import type { Assessment, Focus, Journal } from "../schema";
 import { fitsLimit, hasText, score, TEXT_LIMITS, uuid } from "../schema/fields";
 
@@ -9,6 +10,8 @@ export const focusFormSchema = v.object({
   want: v.optional(v.string()),
   hopedScore: v.optional(score),
   step: v.string(),
+  /** The goal of last time's focus, for as long as its want is carried on unchanged. */
+  goalId: v.optional(uuid),
 });
 
 export type FocusForm = v.InferOutput<typeof focusFormSchema>;
@@ -17,20 +20,26 @@ export function focusFormOf({ areaId, want, hopedScore, step }: Focus): FocusFor
   return { areaId, want, hopedScore, step: step?.text ?? "" };
 }
 
-/** The form as it shows: it starts from this check-in's "Want to change", and one point up. */
+/**
+ * The form as it shows. It starts one point up, from this check-in's "Want to change", or else from
+ * what last time's focus on the area left undone.
+ */
 export function withSuggestions(
   form: FocusForm,
   { id, scores }: Pick<Assessment, "id" | "scores">,
-  reflections: Journal["reflections"],
+  journal: Pick<Journal, "assessments" | "reflections">,
 ): FocusForm {
   const rated = scores[form.areaId];
   const want =
     form.want ??
-    reflections.findLast(
+    journal.reflections.findLast(
       (each) => each.assessmentId === id && each.areaId === form.areaId && hasText(each.toChange),
     )?.toChange;
   const pointUp = rated === undefined ? undefined : Math.min(10, Math.floor(rated) + 1);
-  return { ...form, want, hopedScore: form.hopedScore ?? pointUp };
+  const last = assessmentBefore(journal, id)?.focus;
+  const isLeft = last?.areaId === form.areaId && last.outcome && last.outcome !== "happened";
+  const carried = want === undefined && isLeft && { want: last.want, goalId: last.goalId };
+  return { ...form, want, ...carried, hopedScore: form.hopedScore ?? pointUp };
 }
 
 /** Whether there are words in it, or a choice that the user made. */
