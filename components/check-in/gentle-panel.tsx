@@ -2,7 +2,6 @@ import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { OwnWords } from "@/components/kit/own-words";
@@ -16,9 +15,7 @@ export function GentlePanel(): ReactElement {
   return (
     <Panel>
       <AppText kind="subheading" level={2}>{t`Nothing has to be solved today`}</AppText>
-      <AfterFirstFrame>
-        <Anchors />
-      </AfterFirstFrame>
+      <Anchors />
       <ActionButton
         label={t`Breathe for a minute`}
         tone="tinted"

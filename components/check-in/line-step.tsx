@@ -37,8 +37,8 @@ export function LineStep({ course, assessment }: LineStepProps): ReactElement {
         second={
           <Column gap="inset">
             <LineField id={assessment.id} />
-            {isHardMonth(assessment) && <GentlePanel />}
             <AfterFirstFrame>
+              {isHardMonth(assessment) && <GentlePanel />}
               <LastTime id={assessment.id} day={dayOf(assessment)} focusOf={course.place.lastId} />
             </AfterFirstFrame>
           </Column>

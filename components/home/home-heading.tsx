@@ -28,8 +28,9 @@ interface HeadingProps {
   slices: readonly Slice[];
 }
 
-/** The wheel's month, and the user's line for it. */
-export function HomeHeading({ latest, slices }: HeadingProps): ReactElement {
+/** The wheel's month, and the user's line for it. A hard month is not summed up for them. */
+export function HomeHeading(props: HeadingProps & { gentle: boolean }): ReactElement {
+  const { latest, slices, gentle } = props;
   if (!latest) {
     return (
       <PageHeading
@@ -52,7 +53,7 @@ export function HomeHeading({ latest, slices }: HeadingProps): ReactElement {
           <UserText>{latest.line}</UserText>
         </Tap>
       ) : (
-        <AppText style={styles.sentence}>{wheelSentence(slices)}</AppText>
+        !gentle && <AppText style={styles.sentence}>{wheelSentence(slices)}</AppText>
       )}
     </Column>
   );

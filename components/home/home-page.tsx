@@ -12,6 +12,7 @@ import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { presentFocus } from "@/lib/journal/check-in/lookups";
+import { isPressing } from "@/lib/journal/home/offer";
 import { useLatestWheel } from "@/lib/state/assessment-lookups";
 import { useInvitation } from "@/lib/state/home";
 import { useJournal } from "@/lib/state/journal-store";
@@ -43,12 +44,27 @@ export function HomePage(): ReactElement {
   const { offer, due, gentle } = invitation;
   const room = Math.max(WHEEL_SIZES.least, height - ROOM_AROUND[hasColumns ? "wide" : "narrow"]);
   const actions = <HomeActions invitation={invitation} />;
-  const later = <LaterParts hasOffer={offer !== undefined} />;
+  const plan = (
+    <>
+      {offer && isPressing(offer) && <HomeOffer offer={offer} />}
+      {focused && <FocusCard assessment={focused} tab="wheel" />}
+      {latest && !focused && !due && !gentle && offer !== "resume" && (
+        <ActionButton
+          label={t`Choose a focus`}
+          tone="outline"
+          icon="plus"
+          onPress={() => router.navigate(`/wheel/focus/${latest.id}`)}
+        />
+      )}
+      {/* A focus that became a goal grows by that goal's next step. */}
+      {focused?.focus.goalId ? <AfterFirstFrame>{actions}</AfterFirstFrame> : actions}
+    </>
+  );
 
   const first = (
     <>
       <Column gap="tight">
-        <HomeHeading latest={latest} slices={slices} />
+        <HomeHeading latest={latest} slices={slices} gentle={gentle} />
         <AheadNotice />
         <Column aria-hidden={slices.every(({ score }) => score === undefined)}>
           <LifeWheel
@@ -61,26 +77,26 @@ export function HomePage(): ReactElement {
         </Column>
       </Column>
       <Column gap="loose">
-        {offer && <HomeOffer offer={offer} />}
-        {focused && <FocusCard assessment={focused} tab="wheel" />}
-        {latest && !focused && !due && !gentle && offer !== "resume" && (
-          <ActionButton
-            label={t`Choose a focus`}
-            tone="outline"
-            icon="plus"
-            onPress={() => router.navigate(`/wheel/focus/${latest.id}`)}
-          />
+        {gentle ? (
+          <AfterFirstFrame>
+            <GentlePanel />
+            {plan}
+          </AfterFirstFrame>
+        ) : (
+          plan
         )}
-        {/* A focus that became a goal grows by that goal's next step. */}
-        {focused?.focus.goalId ? <AfterFirstFrame>{actions}</AfterFirstFrame> : actions}
-        {!hasColumns && <AfterFirstFrame>{later}</AfterFirstFrame>}
+        {!hasColumns && (
+          <AfterFirstFrame>
+            <LaterParts />
+          </AfterFirstFrame>
+        )}
       </Column>
     </>
   );
   const second = (
     <AfterFirstFrame>
+      {hasColumns && <LaterParts />}
       <AreaSections slices={slices} previous={previous} />
-      {hasColumns && <Column gap="loose">{later}</Column>}
     </AfterFirstFrame>
   );
   return (
@@ -90,13 +106,12 @@ export function HomePage(): ReactElement {
   );
 }
 
-function LaterParts({ hasOffer }: { hasOffer: boolean }): ReactElement {
-  const { offer, loud, gentle } = useInvitation("wholeJournal");
+function LaterParts(): ReactElement {
+  const { offer, loud } = useInvitation("wholeJournal");
   const isBegun = useBegunOn() !== undefined;
   return (
     <>
-      {gentle && <GentlePanel />}
-      {offer && !hasOffer && <HomeOffer offer={offer} />}
+      {offer && !isPressing(offer) && <HomeOffer offer={offer} />}
       <YearsFocus />
       <ValueOfTheDay />
       {(loud || isBegun) && <AssessmentPreload />}

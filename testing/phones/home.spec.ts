@@ -71,16 +71,12 @@ test("Compare is suggested once, even if its paywall is closed", async ({ phone 
 });
 
 const { goals, steps } = withGoal(["Buy shoes"]);
+const WITH_GOAL = { ...DECEMBER, focus: { ...DECEMBER.focus, goalId: GOAL_ID } };
+const HARD = assessmentOn("2027-01-05", [2, 3]);
 const LATER_PARTS = [
   ["Look back on 2026", SAMPLE],
-  ["Your anchors", { ...SAMPLE, assessments: [assessmentOn("2027-01-05", [2, 3])] }],
-  [
-    "Buy shoes",
-    {
-      ...{ ...SECOND_MONTH, goals, steps },
-      assessments: [{ ...DECEMBER, focus: { ...DECEMBER.focus, goalId: GOAL_ID } }],
-    },
-  ],
+  ["Your anchors", { ...SECOND_MONTH, goals, steps, assessments: [WITH_GOAL, HARD] }],
+  ["Buy shoes", { ...SECOND_MONTH, goals, steps, assessments: [WITH_GOAL] }],
 ] as const;
 
 for (const [text, journal] of LATER_PARTS) {
@@ -108,4 +104,36 @@ test("onboarding's wheel answers a touch, and saves nothing", async ({ phone }) 
   for (const button of ["Next", "Next", "Start", "Rate my areas"]) await phone.press(button);
   expect(phone.role("slider", "Health").value()).toBe(5);
   expect(phone.stored("assessments")).toEqual([]);
+});
+
+test("a clock that is changed while the app is open is noticed at the next press", async ({
+  phone,
+}) => {
+  await phone.open({ journal: SECOND_MONTH, storage, now: "2026-12-06T12:00:00Z" });
+  await phone.set({ now: "2027-01-20T12:00:00Z" });
+  await phone.role("tab", /^Wheel/).tap();
+  expect(phone.role("heading", "Time for your monthly check-in")).toBeShown();
+
+  await phone.press("New assessment");
+  await phone.set({ now: "2027-02-20T12:00:00Z" });
+  await phone.press("Save");
+  expect(phone.field("What do you notice?")).toBeShown();
+  await phone.press("Skip");
+  expect(phone.role("heading", "February")).toBeShown();
+});
+
+test("the focus stands above an offer of Pro, and a hard month's help above both", async ({
+  phone,
+}) => {
+  const headingsAfter = async (score: number): Promise<string[]> => {
+    const assessments = [DECEMBER, assessmentOn("2027-01-05", [score])];
+    await phone.open({ journal: { ...SECOND_MONTH, assessments }, storage });
+    return phone.role("heading").names().slice(1, 3);
+  };
+  const focus = "Your focus · 5 Dec 2026";
+  expect(await headingsAfter(6)).toEqual([focus, "There is now something to compare"]);
+  expect(phone.text(/^Every rated area/)).toBeShown();
+  expect(await headingsAfter(1)).toEqual(["Nothing has to be solved today", focus]);
+  expect(phone.text(/^Every rated area/)).not.toBeShown();
+  expect(phone.button("Breathe for a minute").obstacle()).toBeUndefined();
 });

@@ -13,6 +13,13 @@ export type Dismissible = "checkIn" | "export" | "compare" | "year" | "values";
 /** The others stay until they are dealt with: a failed backup, a check-in cut short, the question. */
 export type Offer = Dismissible | "welcome" | "trouble" | "resume" | "question";
 
+const PRESSING: readonly Offer[] = ["trouble", "resume", "question", "checkIn", "welcome"];
+
+/** Only these stand above the user's focus. */
+export function isPressing(offer: Offer): boolean {
+  return PRESSING.includes(offer);
+}
+
 /** The day on which each was last dismissed. */
 export type Dismissals = Partial<Record<Dismissible, string>>;
 
