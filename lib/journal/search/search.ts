@@ -25,14 +25,18 @@ const OFF_TIMELINE = new Set<EntryKind>([
   "frozen",
 ]);
 
+type FoldedNames = Record<keyof Naming, { key: string; name: string }[]>;
+
+function foldedNames(subjects: SearchIndex["subjects"], naming: Naming): FoldedNames {
+  const of = (kind: keyof Naming): FoldedNames[keyof Naming] =>
+    [...subjects[kind]].flatMap((key) => (key ? { key, name: foldText(naming[kind](key)) } : []));
+  return { area: of("area"), value: of("value"), feeling: of("feeling"), bodySpot: of("bodySpot") };
+}
+
 /** Tells whether the term is in a name that an entry shows. Missing if it is in none at all. */
-function inNames(
-  term: string,
-  subjects: SearchIndex["subjects"],
-  naming: Naming,
-): ((entry: Entry) => boolean) | undefined {
+function inNames(term: string, names: FoldedNames): ((entry: Entry) => boolean) | undefined {
   const named = (kind: keyof Naming): Set<string | undefined> =>
-    new Set([...subjects[kind]].filter((key) => key && foldText(naming[kind](key)).includes(term)));
+    new Set(names[kind].filter(({ name }) => name.includes(term)).map(({ key }) => key));
   const [areas, values] = [named("area"), named("value")];
   const [feelings, spots] = [named("feeling"), named("bodySpot")];
   if (areas.size + values.size + feelings.size + spots.size === 0) return undefined;
@@ -61,9 +65,10 @@ export function findEntries(
   }
 
   const isNarrowed = Boolean(group ?? areaId ?? year);
+  const names = foldedNames(subjects, naming);
   const sought = [...new Set(terms)]
     .sort((a, b) => b.length - a.length)
-    .map((term) => ({ term, isNamed: inNames(term, subjects, naming) }));
+    .map((term) => ({ term, isNamed: inNames(term, names) }));
   const found: Entry[] = [];
   // A goal that was met is on the timeline twice, and is found once.
   const met = new Set<string>();
