@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { themedStyles } from "@/components/kit/look";
@@ -54,7 +55,7 @@ export function AnchorSection({ kind }: Pick<Anchor, "kind">): ReactElement {
 export function AnchorsPage({ kind }: Pick<Anchor, "kind">): ReactElement {
   const anchors = useAnchors(kind);
   const [open, setOpen] = useState<OpenAnchor>();
-  const { title, add } = anchorWords(kind);
+  const { title, add, question } = anchorWords(kind);
   return (
     <>
       <ListPage
@@ -63,6 +64,7 @@ export function AnchorsPage({ kind }: Pick<Anchor, "kind">): ReactElement {
         initialNumToRender={12}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <AnchorChip anchor={item} onOpen={setOpen} />}
+        empty={<AppText>{question}</AppText>}
       >
         <ActionButton label={add} icon="plus" tone="outline" onPress={() => setOpen({ kind })} />
       </ListPage>
