@@ -42,6 +42,7 @@ export function answersIn(draft: AssessmentDraft, area: FormArea): readonly numb
   return draft.answers[answersKey(area)] ?? area.keptAnswers ?? UNANSWERED;
 }
 
+/** Once all three are answered, they take the place of a slider that was moved before them. */
 export function withAnswer(
   draft: AssessmentDraft,
   area: FormArea,
@@ -49,7 +50,12 @@ export function withAnswer(
   answer: number,
 ): AssessmentDraft {
   const answers = answersIn(draft, area).map((old, at) => (at === statement ? answer : old));
-  return { ...draft, answers: { ...draft.answers, [answersKey(area)]: answers } };
+  const { [area.id]: _slid, ...otherSliders } = draft.sliders;
+  return {
+    ...draft,
+    sliders: answers.includes(0) ? draft.sliders : otherSliders,
+    answers: { ...draft.answers, [answersKey(area)]: answers },
+  };
 }
 
 interface Given {

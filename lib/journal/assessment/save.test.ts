@@ -58,11 +58,23 @@ describe("a new assessment", () => {
     },
   );
 
-  test("an area rated both ways is saved as the mode shows it", () => {
+  test("an area answered and then slid is saved as the mode shows it", () => {
     const both = slid(1, [HEALTH], answered([5, 5, 3]));
     expect(scoresIn(saved(NEW_JOURNAL, both))[0]).toBe(8.3);
     const bySliders = saved(NEW_JOURNAL, { ...both, mode: "slider" });
     expect([scoresIn(bySliders)[0], bySliders.questionAnswers.length]).toEqual([1, 7]);
+  });
+
+  test("answers given after a slider was moved stay through a change of mode", () => {
+    const draft = answered([5, 5, 3], [HEALTH], slid(2, [HEALTH]));
+    const journal = saved(NEW_JOURNAL, draft);
+    expect([scoresIn(journal)[0], journal.questionAnswers.length]).toEqual([8.3, 1]);
+  });
+
+  test("the stored mode is how the scores were given, whichever was showing", () => {
+    const modeAfter = (draft) => saved(NEW_JOURNAL, draft).assessments[0].mode;
+    expect(modeAfter(slid(2, AREAS, QUESTIONS))).toBe("slider");
+    expect(modeAfter(answered([5, 5, 3], AREAS, BLANK_DRAFT))).toBe("questions");
   });
 
   test("an unanswered statement holds the save back", () => {

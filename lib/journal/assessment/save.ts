@@ -30,7 +30,9 @@ export const saveAssessment: Edit<SaveInput> = (journal, input, { now, newId }) 
   const id = existing?.id ?? newId();
   const localDate = date ?? form.date;
   const scores = { ...existing?.scores, ...scoresOn(form, draft) };
-  const { mode } = draft;
+  const questionAnswers = answersAfter(journal, id, form, draft);
+  const answered = questionAnswers.filter(({ assessmentId }) => assessmentId === id).length;
+  const mode = modeOf(answered, Object.keys(scores).length) ?? draft.mode;
   const assessments = existing
     ? patchRecord(journal.assessments, id, {
         scores,
@@ -40,7 +42,10 @@ export const saveAssessment: Edit<SaveInput> = (journal, input, { now, newId }) 
       })
     : [...journal.assessments, { id, createdAt: now.at, localDate, mode, scores }];
   return {
-    changes: { assessments, ...answerChanges(journal, id, form, draft) },
+    changes: {
+      assessments,
+      ...(questionAnswers !== journal.questionAnswers && { questionAnswers }),
+    },
     id,
     celebrate: !edit && (isHardMonth({ scores }) ? "quietly" : true),
   };
@@ -72,6 +77,12 @@ function movedTo(localDate: string, { createdAt }: Assessment, now: Moment): Par
   return { localDate, createdAt: isStampedAhead ? now.at : createdAt, ratedAt: undefined };
 }
 
+/** The one way in which every score was given, if they were not mixed. */
+function modeOf(answered: number, rated: number): Assessment["mode"] | undefined {
+  if (answered === 0) return "slider";
+  return answered >= rated ? "questions" : undefined;
+}
+
 function scoresOn({ areas }: AssessmentForm, draft: AssessmentDraft): Assessment["scores"] {
   return Object.fromEntries(
     areas.flatMap((area) => {
@@ -82,12 +93,12 @@ function scoresOn({ areas }: AssessmentForm, draft: AssessmentDraft): Assessment
 }
 
 /** An area that was rated afresh loses its old answers. Every other keeps them. */
-function answerChanges(
+function answersAfter(
   { questionAnswers }: Journal,
   assessmentId: string,
   { areas }: AssessmentForm,
   draft: AssessmentDraft,
-): Partial<Journal> {
+): Journal["questionAnswers"] {
   const rated = areas.filter((area) => givenTo(draft, area));
   const kept = questionAnswers.filter(
     (old) => old.assessmentId !== assessmentId || !rated.some(({ id }) => id === old.areaId),
@@ -99,5 +110,5 @@ function answerChanges(
       : [];
   });
   const changed = added.length > 0 || kept.length < questionAnswers.length;
-  return changed ? { questionAnswers: [...kept, ...added] } : {};
+  return changed ? [...kept, ...added] : questionAnswers;
 }
