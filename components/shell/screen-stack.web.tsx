@@ -1,4 +1,5 @@
 import { Navigator } from "expo-router";
+import { NavigationContext } from "expo-router/react-navigation";
 import type { ReactElement } from "react";
 
 import { Scene, Scenes } from "./scenes";
@@ -21,7 +22,9 @@ function TopScreen(): ReactElement {
       <Scenes>
         {state.routes.map((route, index) => (
           <Scene key={route.key} shown={index === state.index}>
-            {screenLayout({ route, children: descriptors[route.key]?.render() })}
+            <NavigationContext value={descriptors[route.key]?.navigation}>
+              {screenLayout({ route, children: descriptors[route.key]?.render() })}
+            </NavigationContext>
           </Scene>
         ))}
       </Scenes>

@@ -18,14 +18,20 @@ import { useToday } from "@/lib/state/surroundings";
 
 const LARGEST_RING = 30;
 
-/** A ring for each of twelve months, filled as closely as the value was lived. */
-export function LivedMonths({ id, chosen }: { id: string; chosen: boolean }): ReactElement | null {
+/** Twelve rings, filled as closely as the value was lived. With no answers, it shows only if it `invites`. */
+export function LivedMonths({
+  id,
+  invites,
+}: {
+  id: string;
+  invites: boolean;
+}): ReactElement | null {
   const assessments = useJournal((journal) => journal.assessments);
   const [yearsBack, setYearsBack] = useState(0);
   const year = livedYear(assessments, id, useToday(), yearsBack);
   const title = t`How closely I lived it`;
   if (!year) {
-    return chosen ? (
+    return invites ? (
       <Section title={title}>
         <AppText>{t`A check-in asks you this. Your answers will show here, month by month.`}</AppText>
       </Section>

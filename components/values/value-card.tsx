@@ -13,7 +13,7 @@ import { useJournal } from "@/lib/state/journal-store";
 import { AreaNames } from "./area-names";
 import { Excerpt } from "./excerpt";
 import { RankBadge } from "./rank-badge";
-import { useJournalInView, useJournalList } from "./use-values";
+import { useJournalList } from "./use-values";
 
 interface ValueCardProps {
   id: string;
@@ -35,7 +35,7 @@ export function ValueCard({ id, word, rank }: ValueCardProps): ReactElement {
 }
 
 function Meaning({ id }: { id: string }): ReactElement {
-  const text = useJournalInView((journal) => choiceOf(journal, id)?.meaning.trim());
+  const text = useJournal((journal) => choiceOf(journal, id)?.meaning.trim());
   return text ? (
     <Excerpt text={text} />
   ) : (

@@ -17,27 +17,27 @@ import { dateText } from "@/lib/language/dates";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
 import { DRAFTS } from "@/lib/state/draft-kinds";
+import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
 import { Excerpt } from "./excerpt";
-import { useJournalInView } from "./use-values";
 import type { ValuePlace } from "./value-place";
 
-/** Dated lines on when a value showed. A past value shows only those that it has. */
+/** Dated lines on when a value showed. Unless it `invites` more, it shows only those that there are. */
 export function ValueMoments({
   id,
   tab,
-  chosen,
-}: ValuePlace & { chosen: boolean }): ReactElement | null {
-  const moments = useJournalInView((journal) => momentsOf(journal, id));
+  invites,
+}: ValuePlace & { invites: boolean }): ReactElement | null {
+  const moments = useJournal((journal) => momentsOf(journal, id));
   const today = useToday();
   const [adding, setAdding] = useState(false);
-  if (moments.length === 0 && !chosen) return null;
+  if (moments.length === 0 && !invites) return null;
   return (
     <Section
       title={t`Moments`}
       aside={
-        chosen && (
+        invites && (
           <ActionButton
             label={t`Add a moment`}
             tone="plain"

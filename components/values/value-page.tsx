@@ -43,6 +43,7 @@ export function ValuePage({ id, tab, edit }: ValuePageProps): ReactElement {
   if (!value) return <MissingPage title={t`This value isn't here`} home="/values" />;
 
   const chosen = rank > 0;
+  const reading = chosen && !editing;
   const done = async (): Promise<void> => {
     if (cameToWrite) return goBack("/values");
     await saveAllNow();
@@ -68,23 +69,19 @@ export function ValuePage({ id, tab, edit }: ValuePageProps): ReactElement {
         )
       }
     >
-      {chosen && !editing ? (
+      {reading ? (
         <ValueReading value={value} onEdit={(focus) => setEditing({ focus })} />
       ) : (
         <WordAndGloss value={value} />
       )}
       {chosen && editing && <MeaningEditor id={id} tab={tab} rank={rank} focus={editing.focus} />}
       {!chosen && <ActionButton label={t`Choose again`} doubleTap="once" onPress={takeBack} />}
-      {(!chosen || editing) && <ValuePast value={value} chosen={chosen} />}
-      {!(chosen && editing) && (
-        <>
-          <LivedMonths id={id} chosen={chosen} />
-          <ValueMoments id={id} tab={tab} chosen={chosen} />
-        </>
-      )}
+      {!reading && <ValuePast value={value} chosen={chosen} />}
+      <LivedMonths id={id} invites={reading} />
+      <ValueMoments id={id} tab={tab} invites={reading} />
       <AfterFirstFrame>
         <ValueLinks id={id} tab={tab} chosen={chosen} />
-        {chosen && !editing && <ValuePast value={value} chosen />}
+        {reading && <ValuePast value={value} chosen />}
         {chosen ? (
           <ActionButton
             label={t`Let this value go`}

@@ -15,6 +15,7 @@ import type { MeaningField } from "@/lib/journal/values/meanings";
 import { chosenSinceText } from "@/lib/language/values";
 import { GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 import { useJournal } from "@/lib/state/journal-store";
+import { useToday } from "@/lib/state/surroundings";
 
 import { ValueHeading } from "./value-heading";
 
@@ -32,7 +33,7 @@ export function ValueReading({ value, onEdit }: ValueReadingProps): ReactElement
   const { largeText } = useWindowShape();
   const meaning = choice?.meaning.trim();
   const inDailyLife = choice?.inDailyLife.trim();
-  const since = chosenSinceText(value);
+  const since = chosenSinceText(value, useToday());
   return (
     <Panel featured style={styles.card}>
       <ValueHeading value={value} />

@@ -17,7 +17,7 @@ import { valueWord } from "@/lib/language/value-words";
 import { useAllows, useJournal } from "@/lib/state/journal-store";
 
 import { HelpButton } from "./help-button";
-import { useChosenWords, useJournalInView } from "./use-values";
+import { useChosenWords } from "./use-values";
 import { ValueCard } from "./value-card";
 
 /** About a screenful. The rest of the page follows without holding up the first frame. */
@@ -47,7 +47,7 @@ export function ValuesHome(): ReactElement {
 }
 
 function DescribedTag({ total }: { total: number }): ReactElement {
-  const described = useJournalInView(describedCount);
+  const described = useJournal(describedCount);
   return <Tag text={t`${described} of ${total} described`} />;
 }
 

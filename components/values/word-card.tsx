@@ -64,7 +64,14 @@ export function WordCard({ word, width, onEdit }: WordCardProps): ReactElement {
       </Tap>
       {!chosen && (
         <IconAction
-          label={shortlisted ? t`Take ${name} off the shortlist` : t`Shortlist ${name}`}
+          label={
+            shortlisted
+              ? t`Take ${name} off the shortlist`
+              : t({
+                  message: `Shortlist ${name}`,
+                  comment: "A verb: put this word on the shortlist",
+                })
+          }
           icon="bookmark"
           ink={shortlisted ? "accent" : "quiet"}
           filled={shortlisted}

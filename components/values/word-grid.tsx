@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { AfterFirstFrame } from "@/components/kit/after-first-frame";
+import { useAfterFirstFrame } from "@/components/kit/after-first-frame";
 import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Section } from "@/components/kit/panel";
@@ -25,6 +25,7 @@ export function WordGrid({ groups }: { groups: readonly WordGroup[] }): ReactEle
   const fit = Math.floor(room / (CARD_WIDTHS[largeText ? "largeText" : "usual"] + GAPS.row));
   const width = Math.floor(room / Math.max(1, fit)) - GAPS.row;
   const firstGroups = (groups[0]?.words.length ?? 0) < FIRST_WORDS ? 2 : 1;
+  const shown = useAfterFirstFrame() ? groups : groups.slice(0, firstGroups);
 
   const section = (group: WordGroup): ReactElement => (
     <Section key={group.id} title={groupTitle(group)}>
@@ -38,8 +39,7 @@ export function WordGrid({ groups }: { groups: readonly WordGroup[] }): ReactEle
 
   return (
     <Column gap="section" style={styles.grid}>
-      {groups.slice(0, firstGroups).map(section)}
-      <AfterFirstFrame>{groups.slice(firstGroups).map(section)}</AfterFirstFrame>
+      {shown.map(section)}
       {editing && <OwnWordSheet value={editing} onClose={() => setEditing(undefined)} />}
     </Column>
   );

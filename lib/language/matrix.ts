@@ -43,9 +43,8 @@ function leastSupportText(least: NonNullable<SupportFinding["least"]>): string {
 
 export function supportSentences({ least, unfinished }: SupportFinding): string[] {
   if (!least) return [t`Mark two or more values to see which has least support.`];
-  if (unfinished.length === 0) return [leastSupportText(least)];
-  const names = wordList(unfinished);
-  return [leastSupportText(least), t`That could change. Not fully marked yet: ${names}.`];
+  if (!unfinished) return [leastSupportText(least)];
+  return [leastSupportText(least), t`That could change as you mark the rest.`];
 }
 
 function conflictText(conflict: AreaConflict): string {

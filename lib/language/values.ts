@@ -9,19 +9,22 @@ import { dateText, monthAndYear } from "./dates";
 import { isolated } from "./names";
 import { wordText } from "./value-words";
 
-/** An imported spell may lack either date. */
+/** An imported spell may lack either date, and a wrong clock may have begun one after its end. */
 export function spellText({ chosenOn, letGoOn }: Spell = {}): string {
-  const chosenDate = chosenOn && dateText(chosenOn);
+  const chosenDate = chosenOn && chosenOn <= (letGoOn ?? chosenOn) && dateText(chosenOn);
   const letGoDate = letGoOn && dateText(letGoOn);
   if (chosenDate && letGoDate) return t`Chosen ${chosenDate}, let go ${letGoDate}`;
-  if (chosenDate) return t`Chosen ${chosenDate}`;
-  return letGoDate ? t`Let go ${letGoDate}` : "";
+  if (chosenDate)
+    return t({ message: `Chosen ${chosenDate}`, comment: "The value was chosen on this date" });
+  return letGoDate
+    ? t({ message: `Let go ${letGoDate}`, comment: "The value was let go on this date" })
+    : "";
 }
 
 /** "Yours since 3 Mar 2024 · 2 earlier wordings", or as much of that as is known. */
-export function chosenSinceText(value: Value): string {
+export function chosenSinceText(value: Value, today: string): string {
   const { chosenOn, letGoOn } = value.spells?.at(-1) ?? {};
-  const date = chosenOn && !letGoOn && dateText(chosenOn);
+  const date = chosenOn && chosenOn <= today && !letGoOn && dateText(chosenOn);
   const count = earlierWordings(value).length;
   const parts = [
     date && t`Yours since ${date}`,

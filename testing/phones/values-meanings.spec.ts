@@ -173,3 +173,23 @@ test("Back from a goal that serves a value returns to the value", async ({ phone
   await phone.press("Back");
   expect(phone.text("Value 1 of 7")).toBeShown();
 });
+
+test("a value with no meaning still shows how it was lived", async ({ phone }) => {
+  const journal = edited(NEW_JOURNAL, acceptRanking, ["Joy"]);
+  const lived = { [journal.values[0].id]: 4 };
+  const assessments = [{ ...assessmentOn("2026-12-05", [5]), lived }];
+  await phone.open({ journal: { ...journal, assessments }, path: "/values" });
+  await phone.press(/Joy/);
+  expect(phone.role("img", "How closely I lived it: December 2026, 4 of 5")).toBeShown();
+  expect(phone.text("Moments")).not.toBeShown();
+});
+
+test("a wrong clock leaves no impossible dates on a value's page", async ({ phone }) => {
+  const spells = [{ chosenOn: "2099-03-05", letGoOn: "2099-04-05" }];
+  const values = JOURNAL.values.map((value) => ({ ...value, spells }));
+  await phone.open({ journal: { ...JOURNAL, values, chosenValues: [] }, path: PATH });
+  await phone.press("Choose again");
+  expect(phone.text(/2099/)).not.toBeShown();
+  await phone.press("Let this value go");
+  expect(phone.text("Let go 6 Jan 2027")).toBeShown();
+});

@@ -7,8 +7,8 @@ export const LOW_SCORE = 5;
 export interface SupportFinding {
   /** Missing until two values have marks to compare. */
   least?: { values: Value[]; supports: number; conflicts: number; allLevel: boolean };
-  /** The values with cells still to mark, which could change the finding. */
-  unfinished: Value[];
+  /** Some cells are still to mark, which could change the finding. */
+  unfinished: boolean;
 }
 
 /** A conflict cancels a supporting area, and of equals more conflicts count as less. Ties are all named. */
@@ -20,7 +20,7 @@ export function supportFinding(journal: Journal): SupportFinding {
     const [supports, conflicts] = [count(1), count(-1)];
     return { value, supports, conflicts, net: supports - conflicts, unmarked: count(undefined) };
   });
-  const unfinished = tallies.flatMap(({ value, unmarked }) => (unmarked > 0 ? value : []));
+  const unfinished = tallies.some(({ unmarked }) => unmarked > 0);
   const marked = tallies.filter(({ unmarked }) => unmarked < areas.length);
   const [lowest] = [...marked].sort((a, b) => a.net - b.net || b.conflicts - a.conflicts);
   if (!lowest || marked.length < 2) return { unfinished };

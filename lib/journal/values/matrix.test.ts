@@ -59,11 +59,11 @@ test.each([
   ],
   [
     ["+0000000", "0+000000"],
-    "The values you have marked are level, with 1 supporting area and no conflicts each. That could change. Not fully marked yet: Love.",
+    "The values you have marked are level, with 1 supporting area and no conflicts each. That could change as you mark the rest.",
   ],
   [
     ["0", "+-------", "-"],
-    "Joy has the least support, with 1 supporting area and 7 conflicts. That could change. Not fully marked yet: Rest and Love.",
+    "Joy has the least support, with 1 supporting area and 7 conflicts. That could change as you mark the rest.",
   ],
 ])("the marks %p read as %p", (rows, sentences) => {
   expect(supportSentences(supportFinding(marked(rows))).join(" ")).toBe(sentences);

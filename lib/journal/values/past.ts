@@ -8,8 +8,8 @@ export type Spell = NonNullable<Value["spells"]>[number];
 export function asChosen(value: Value, today: string): { value: Value; wording: Wording } {
   const { spells = [], pastMeanings = [] } = value;
   const last = spells.at(-1);
-  // Let go and chosen again within a day is one unbroken spell.
-  const carriesOn = last && (last.letGoOn ?? today) === today;
+  // Let go and chosen again within a day, or as the clock goes back, is one unbroken spell.
+  const carriesOn = last && (last.letGoOn ?? today) >= today;
   return {
     value: {
       ...value,
