@@ -46,6 +46,14 @@ export class App {
     await expect(page.getByRole("heading").first()).toBeVisible();
   }
 
+  /** Waits for the fonts, and for what follows a page's first frame. */
+  async settled(): Promise<void> {
+    await this.page.evaluate(async () => {
+      await document.fonts.ready;
+      await new Promise((idle) => requestAnimationFrame(() => requestIdleCallback(idle)));
+    });
+  }
+
   button(name: string | RegExp): Locator {
     return this.page.getByRole("button", { name, exact: true });
   }

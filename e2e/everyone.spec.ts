@@ -22,11 +22,9 @@ const TABLETS = [
   { width: 768, height: 1024 },
 ];
 
-async function expectWhole({ page }: App): Promise<void> {
-  await page.evaluate(async () => {
-    await document.fonts.ready;
-    await new Promise((idle) => requestAnimationFrame(() => requestIdleCallback(idle)));
-  });
+async function expectWhole(app: App): Promise<void> {
+  const { page } = app;
+  await app.settled();
   const where = `${page.url()} at ${page.viewportSize().width} wide`;
   const softly = expect.configure({ soft: true });
   await softly.poll(() => page.evaluate(layoutFaults), where).toEqual([]);

@@ -7,7 +7,7 @@ export function layoutFaults(): string[] {
   const TEXT = "div[dir=auto], h1, h2, h3";
   const CONTROLS = "button, [role=radio], [role=checkbox], [role=slider], [role=tab]";
   /** A longer word may not fit a small phone at all. */
-  const PLAIN_WORD = /(?<![\p{L}\d])[a-z\d]{2,12}(?![\p{L}\d])/giu;
+  const PLAIN_WORD = /(?<![\p{L}\d])[a-zäöüß\d]{2,12}(?![\p{L}\d])/giu;
 
   function isCutOff(element: Element): boolean {
     const box = element.getBoundingClientRect();

@@ -4,6 +4,8 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
+import { LANGUAGES } from "@/lib/content/languages";
+
 // Generates both native projects with Expo's own template, and reads what a build would be given.
 
 let project: string;
@@ -62,6 +64,16 @@ test("the layout stays left to right on both phones", () => {
   expect(textOf("android/app/src/main/res/values/strings.xml")).toMatch(
     /"ExpoLocalization_supportsRTL"[^>]*>false</,
   );
+});
+
+test.each(LANGUAGES)("both systems are told of %s", (language) => {
+  const tag = language === "pt" ? "pt-BR" : language;
+  expect(textOf("ios/WheelLife/Info.plist")).toMatch(
+    new RegExp(`CFBundleLocalizations</key><array>(<string>[\\w-]+</string>)*<string>${tag}<`),
+  );
+  expect(textOf("android/app/src/main/res/xml/locales_config.xml")).toContain(`name="${tag}"`);
+  const prompts = language === "en" ? "Info.plist" : `Supporting/${tag}.lproj/InfoPlist.strings`;
+  expect(textOf(`ios/WheelLife/${prompts}`)).toContain("NSFaceIDUsageDescription");
 });
 
 describe("Android", () => {

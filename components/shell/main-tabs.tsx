@@ -93,7 +93,7 @@ function Tab({ tab, chosen, slot, onOpen }: TabProps): ReactElement {
 const SLOT_HEIGHT = 66;
 
 const useStyles = themedStyles((look) => {
-  const slot = { height: SLOT_HEIGHT, alignItems: "center", gap: 7, paddingTop: 12 } as const;
+  const slot = { height: SLOT_HEIGHT, alignItems: "center", gap: 6, paddingTop: 12 } as const;
   return {
     bar: { backgroundColor: look.raised, borderTopWidth: 1, borderColor: look.hairline },
     rail: { backgroundColor: look.raised, borderRightWidth: 1, borderColor: look.hairline },
@@ -102,7 +102,7 @@ const useStyles = themedStyles((look) => {
     railSlot: { ...slot, width: RAIL_WIDTH - 1 },
     markerPlace: { position: "absolute", paddingTop: 8 },
     marker: { width: 54, height: 30, borderRadius: CORNERS.pill, backgroundColor: look.tintLine },
-    label: { fontSize: 11, lineHeight: 14 },
+    label: { fontSize: 11, lineHeight: 16 },
     chosenLabel: { fontFamily: FACES.strong },
   };
 });
