@@ -1,4 +1,4 @@
-import { ageText, dateText, monthAndYear, timeText } from "./dates";
+import { ageText, dateText, monthAndYear, monthInitial, timeText } from "./dates";
 import { setRegion } from "./region";
 
 test.each([
@@ -33,4 +33,10 @@ test.each([
 test("the calendar is Gregorian wherever the phone is", () => {
   setRegion({ locale: "th-TH", decimalSeparator: "." });
   expect(monthAndYear("2025-03-14")).toContain("2025");
+});
+
+test("an axis marks a Japanese month by its number alone", () => {
+  expect(monthInitial(10)).toBe("O");
+  setRegion({ locale: "ja-JP", decimalSeparator: "." });
+  expect(monthInitial(10)).toBe("10");
 });

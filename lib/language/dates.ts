@@ -57,9 +57,10 @@ export function shortMonthName(month: number): string {
   return shortMonth(Date.UTC(2000, month - 1));
 }
 
-/** "J", for a chart's axis. */
+/** "J", for a chart's axis. A language that numbers its months gets the number alone. */
 export function monthInitial(month: number): string {
-  return narrowMonth(Date.UTC(2000, month - 1));
+  const initial = narrowMonth(Date.UTC(2000, month - 1));
+  return /\d+/.exec(initial)?.[0] ?? initial;
 }
 
 /** "January 2027". */
