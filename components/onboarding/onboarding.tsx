@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
-import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { BackHandler, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ImportButton } from "@/components/backup/import-button";
@@ -54,6 +54,15 @@ export function Onboarding(): ReactElement {
     setIndex(next);
     announce(`${cards[next]?.title}. ${cards[next]?.text}`);
   };
+  const turnBack = useEffectEvent(() => {
+    if (index > 0) turnTo(index - 1);
+    return index > 0;
+  });
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const listener = BackHandler.addEventListener("hardwareBackPress", () => turnBack());
+    return () => listener.remove();
+  }, []);
 
   const buttons = (
     <Row

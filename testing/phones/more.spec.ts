@@ -11,6 +11,21 @@ test("double taps skip none of onboarding's cards", async ({ phone }) => {
   }
 });
 
+test("Android's Back turns back a card of onboarding, and leaves from the first", async ({
+  phone,
+}) => {
+  test.skip(phone.os === "ios", "An iPhone has no Back button.");
+  const exits = (): number =>
+    phone.callsTo("DeviceEventManager.invokeDefaultBackPressHandler").length;
+  await phone.open();
+  await phone.press("Next");
+  await phone.back();
+  expect(phone.text("1 of 3")).toBeShown();
+  expect(exits()).toBe(0);
+  await phone.back();
+  expect(exits()).toBe(1);
+});
+
 test("a tab gives each phone's light tick, and never Android's buzz", async ({ phone }) => {
   await phone.open({ journal: NEW_JOURNAL });
   await phone.tab("More");
