@@ -8,6 +8,11 @@ export async function storedJournal(phone: Phone): Promise<Journal> {
   return (await launch(new PhoneStorage(phone.storage.entries))).journal;
 }
 
+/** The folder of the safety copies. */
+export function shelf({ os }: Phone): string {
+  return `file:///${os === "ios" ? "cache" : "documents"}/safety-copies`;
+}
+
 export async function importFile(phone: Phone, bytes: Uint8Array): Promise<void> {
   phone.files.nextPick = bytes;
   await phone.press("Import backup");

@@ -5,13 +5,12 @@ import type { Phone } from "@/testing/phone-host/phone";
 import { expect, test } from "@/testing/phone-host/test";
 import { note } from "@/testing/stored-journals";
 
-import { deleteNote, launchUnableToRead, storedJournal } from "./backup-steps";
+import { deleteNote, launchUnableToRead, shelf, storedJournal } from "./backup-steps";
 
 const OFFER = "Restore your journal?";
 const NOTE = note(1, "Regretted");
 const JOURNAL = { ...threeYears(), goals: [], notes: [NOTE] };
 
-const shelf = ({ os }: Phone) => `file:///${os === "ios" ? "cache" : "documents"}/safety-copies`;
 const copies = (phone: Phone) => phone.files.under(shelf(phone));
 const copiedText = (phone: Phone) =>
   copies(phone)
