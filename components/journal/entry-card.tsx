@@ -46,12 +46,14 @@ export function EntryCard({ entry, terms, naming, colour }: EntryCardProps): Rea
     </Fragment>
   ));
   const date = day && <AppText kind="hint">{dateText(day, day)}</AppText>;
-  const spoken = passages.flatMap(({ label, text }, at) => [at > 0 && label, text]);
+  // A lone passage leads. Of several, each follows its prompt, or one would be heard as another's.
+  const spoken =
+    passages.length > 1
+      ? passages.flatMap(({ label, text }) => [label, text])
+      : [passages[0]?.text, title];
   return (
     <Panel
-      aria-label={[...spoken, title, ...names, place, day && dateText(day)]
-        .filter(Boolean)
-        .join(", ")}
+      aria-label={[...spoken, ...names, place, day && dateText(day)].filter(Boolean).join(", ")}
       onPress={() => openEntry(entry)}
       style={styles.card}
     >

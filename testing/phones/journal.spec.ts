@@ -32,6 +32,12 @@ test("each kind of entry opens where it lives, and Back returns to the search", 
   }
 });
 
+test("a screen reader hears each half of a reflection after its own prompt", async ({ phone }) => {
+  await phone.open({ journal: threeYears(), path: JOURNAL });
+  expect(phone.button(/^Going well, .+, Want to change, .+, 20 Dec 2026$/)).toBeShown();
+  expect(phone.button(/Want to change, .+, Going well/)).not.toBeShown();
+});
+
 test("an edit and a deletion show in the results at once", async ({ phone }) => {
   await phone.open({ journal: NEW_JOURNAL, path: JOURNAL });
   expect(phone.text("Nothing here yet")).toBeShown();
