@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, type RefObject, useState } from "react";
 import { View } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
 
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
@@ -19,7 +20,9 @@ import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 import { type OpenForm, rateArea, useFormPart } from "@/lib/state/assessment";
 
 import { AreaWords } from "./area-words";
-import { ScoreTrack } from "./score-track";
+import { GroupedTrack } from "./score-track";
+import { TrackDrags, useFinger } from "./track-drags";
+import type { Finger } from "./track-parts";
 
 interface SlidersProps {
   form: OpenForm;
@@ -32,18 +35,24 @@ interface SlidersProps {
 const FIRST_IN_VIEW = 3;
 
 export function AreaSliders(props: SlidersProps): ReactElement {
-  const rows = props.form.areas.map((area) => <AreaSlider key={area.id} area={area} {...props} />);
+  const { form, width } = props;
+  const finger = useFinger();
+  const rows = form.areas.map((area) => (
+    <AreaSlider key={area.id} area={area} finger={finger} {...props} />
+  ));
   const inView = useWindowShape().hasColumns ? rows.length : FIRST_IN_VIEW;
   return (
     <Column gap="none">
       <AppText kind="subheading" level={2}>
-        {props.form.kind === "today"
+        {form.kind === "today"
           ? t`How satisfied are you with each area?`
           : t`How satisfied were you with each area?`}
       </AppText>
       <AppText kind="hint">{t`Touch the wheel or slide: 0 is not at all, 10 is fully.`}</AppText>
-      {rows.slice(0, inView)}
-      <AfterFirstFrame>{rows.slice(inView)}</AfterFirstFrame>
+      <TrackDrags finger={finger} width={width} onSlide={(id, score) => rateArea(form, id, score)}>
+        {rows.slice(0, inView)}
+        <AfterFirstFrame>{rows.slice(inView)}</AfterFirstFrame>
+      </TrackDrags>
     </Column>
   );
 }
@@ -53,7 +62,8 @@ function AreaSlider({
   area,
   width,
   inHandRef,
-}: SlidersProps & { area: FormArea }): ReactElement {
+  finger,
+}: SlidersProps & { area: FormArea; finger: SharedValue<Finger> }): ReactElement {
   const styles = useStyles();
   const score = useFormPart(form, (draft) => draftScore(draft, area));
   const given = useFormPart(form, (draft) => givenTo(draft, area)?.by);
@@ -96,7 +106,9 @@ function AreaSlider({
           {figureOrDash(score)}
         </AppText>
       </Tap>
-      <ScoreTrack
+      <GroupedTrack
+        id={area.id}
+        finger={finger}
         label={name}
         inHand={inHand}
         score={score}

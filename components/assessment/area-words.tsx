@@ -21,7 +21,13 @@ export function AreaWords({ area, day }: { area: FormArea; day: string }): React
   return (
     <Column>
       {hasText(area.vision) ? (
-        <OwnWords label={t`Your 10`} text={area.vision} />
+        <OwnWords
+          label={t({
+            message: "Your 10",
+            comment: "Above the user's words on what a score of 10 looks like",
+          })}
+          text={area.vision}
+        />
       ) : (
         <AppText>{areaCovers(area.statements)}</AppText>
       )}

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { AssessmentScreen } from "./assessment-screen";
@@ -9,6 +9,7 @@ import { AssessmentScreen } from "./assessment-screen";
 const unloaded: (() => unknown)[] = [
   () => scheduleOnRN,
   () => [useAnimatedStyle, useSharedValue],
+  () => Animated.View,
   () => [Gesture, GestureDetector, GestureHandlerRootView],
   () => AssessmentScreen,
 ];

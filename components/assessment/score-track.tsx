@@ -1,15 +1,13 @@
-import type { ReactElement } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { type ComposedGesture, Gesture, GestureDetector } from "react-native-gesture-handler";
-import { type SharedValue, useSharedValue } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import type { SharedValue } from "react-native-reanimated";
 
 import { keyHandlers } from "@/components/kit/keys";
-import type { Point } from "@/lib/journal/wheel/geometry";
 import { CORNERS, TOUCH_SIZE } from "@/lib/look/scales";
 
-import { scrollSafe } from "./scroll-safe-gesture";
-import { LiveTrack, StillTrack, THUMB, type TrackLook } from "./track-parts";
+import { SLOP } from "./scroll-safe-gesture";
+import { TrackDrags, useFinger } from "./track-drags";
+import { type Finger, LiveTrack, scoreAlong, StillTrack, type TrackLook } from "./track-parts";
 
 interface ScoreTrackProps extends TrackLook {
   label: string;
@@ -19,14 +17,32 @@ interface ScoreTrackProps extends TrackLook {
   onChange: (score: number) => void;
 }
 
+interface GroupedTrackProps extends ScoreTrackProps {
+  id: string;
+  finger: SharedValue<Finger>;
+}
+
+type TouchProps = Pick<GroupedTrackProps, "id" | "finger" | "width" | "onChange"> & {
+  children: ReactNode;
+};
+
 const STEPS = [{ name: "increment" }, { name: "decrement" }];
 
 /** A slider from 0 to 10, for fingers, keys and screen readers. With no score it steps from 5. */
 export function ScoreTrack(props: ScoreTrackProps): ReactElement {
-  const { label, spoken, inHand, onChange, ...look } = props;
+  const { label, width, onChange } = props;
+  const finger = useFinger();
+  return (
+    <TrackDrags finger={finger} width={width} onSlide={(_id, score) => onChange(score)}>
+      <GroupedTrack id={label} finger={finger} {...props} />
+    </TrackDrags>
+  );
+}
+
+/** A `ScoreTrack` that shares a `TrackDrags` with others. */
+export function GroupedTrack(props: GroupedTrackProps): ReactElement {
+  const { id, finger, label, spoken, inHand, onChange, ...look } = props;
   const { score = 5, width } = look;
-  const finger = useSharedValue(-1);
-  const gesture = slideGesture(finger, width, onChange);
   const up = (): void => onChange(Math.floor(score) + 1);
   const down = (): void => onChange(Math.ceil(score) - 1);
   return (
@@ -55,40 +71,34 @@ export function ScoreTrack(props: ScoreTrackProps): ReactElement {
       })}
       style={styles.slider}
     >
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={[styles.target, { width }]}>
-          {inHand ? <LiveTrack finger={finger} {...look} /> : <StillTrack {...look} />}
-        </View>
-      </GestureDetector>
+      <TrackTouches id={id} finger={finger} width={width} onChange={onChange}>
+        {inHand ? <LiveTrack id={id} finger={finger} {...look} /> : <StillTrack {...look} />}
+      </TrackTouches>
     </View>
   );
 }
 
-/** Keeps `finger` at the score under a dragging finger, or at −1, and reports whole numbers. */
-function slideGesture(
-  finger: SharedValue<number>,
-  width: number,
-  onChange: (score: number) => void,
-): ComposedGesture {
-  const scoreAt = ({ x }: Point): number => {
-    "worklet";
-    return Math.min(10, Math.max(0, ((x - THUMB / 2) / (width - THUMB)) * 10));
-  };
-  const follow = (point: Point): void => {
-    "worklet";
-    const whole = Math.round(scoreAt(point));
-    if (whole !== Math.round(finger.get())) scheduleOnRN(onChange, whole);
-    finger.set(scoreAt(point));
-  };
-  const jump = (point: Point): void => {
-    "worklet";
-    scheduleOnRN(onChange, Math.round(scoreAt(point)));
-  };
-  const drag = Gesture.Pan()
-    .onStart(follow)
-    .onUpdate(follow)
-    .onEnd(() => finger.set(-1));
-  return scrollSafe(drag, jump);
+/** Takes a tap itself, and leaves a drag to the `TrackDrags` round it. */
+function TrackTouches({ id, finger, width, onChange, children }: TouchProps): ReactElement {
+  const landed = useRef({ pageX: 0, pageY: 0, locationX: 0 });
+  return (
+    <View
+      collapsable={false}
+      style={[styles.target, { width }]}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={({ nativeEvent: { pageX, pageY, locationX } }) => {
+        landed.current = { pageX, pageY, locationX };
+        finger.set({ trackId: id });
+      }}
+      onResponderRelease={({ nativeEvent: lifted }) => {
+        const { pageX, pageY, locationX } = landed.current;
+        if (Math.hypot(lifted.pageX - pageX, lifted.pageY - pageY) <= SLOP)
+          onChange(Math.round(scoreAlong(locationX, width)));
+      }}
+    >
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,15 +2,18 @@ import { type ComposedGesture, Gesture, type PanGesture } from "react-native-ges
 
 import type { Point } from "@/lib/journal/wheel/geometry";
 
-const SLOP = 7;
+/** How far a finger may stray and still have tapped. */
+export const SLOP = 7;
 
-/**
- * A tap, or a drag that sets off sideways. A finger that sets off up or down is scrolling, and
- * changes nothing. `onTap` is a worklet.
- */
+/** Starts only if the finger sets off sideways. One that sets off up or down is scrolling. */
+export function sideways(drag: PanGesture): PanGesture {
+  return drag.activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]);
+}
+
+/** A tap or a sideways drag. `onTap` is a worklet. */
 export function scrollSafe(drag: PanGesture, onTap: (point: Point) => void): ComposedGesture {
   return Gesture.Race(
-    drag.activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]),
+    sideways(drag),
     Gesture.Tap()
       .maxDistance(SLOP)
       .onEnd((point, completed) => {

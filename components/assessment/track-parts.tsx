@@ -13,8 +13,19 @@ export interface TrackLook {
   width: number;
 }
 
-export const THUMB = 26;
+/** The track that a finger is on, and once it drags, the exact score under it. */
+export interface Finger {
+  trackId?: string;
+  score?: number;
+}
+
+const THUMB = 26;
 const SETTLE = { duration: 110 };
+
+export function scoreAlong(x: number, width: number): number {
+  "worklet";
+  return Math.min(10, Math.max(0, ((x - THUMB / 2) / (width - THUMB)) * 10));
+}
 
 /** A slider at rest. Animated views are slow to set up, so only the one in hand has them. */
 export function StillTrack(look: TrackLook): ReactElement {
@@ -22,18 +33,21 @@ export function StillTrack(look: TrackLook): ReactElement {
   return <TrackParts<ViewStyle> {...look} Moving={View} slid={{ transform: [{ translateX }] }} />;
 }
 
-/** Follows `finger` on the UI thread, and settles on the score once that is −1. */
+/** Follows `finger` on the UI thread, and settles on the score once that lifts. */
 export function LiveTrack({
+  id,
   finger,
   ...look
-}: TrackLook & { finger: SharedValue<number> }): ReactElement {
+}: TrackLook & { id: string; finger: SharedValue<Finger> }): ReactElement {
   const { score = 0, width } = look;
   const step = (width - THUMB) / 10;
-  const slid = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: finger.get() < 0 ? withTiming(score * step, SETTLE) : finger.get() * step },
-    ],
-  }));
+  const slid = useAnimatedStyle(() => {
+    const { trackId, score: dragged } = finger.get();
+    const follows = trackId === id && dragged !== undefined;
+    return {
+      transform: [{ translateX: follows ? dragged * step : withTiming(score * step, SETTLE) }],
+    };
+  });
   return <TrackParts {...look} Moving={Animated.View} slid={slid} />;
 }
 

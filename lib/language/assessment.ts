@@ -11,6 +11,6 @@ export function sliderStatus(given: "slider" | "answers" | undefined, previous?:
   return given === "answers"
     ? t`From your answers, was ${score}`
     : given
-      ? t`Was ${score}`
-      : t`Unchanged`;
+      ? t({ message: `Was ${score}`, comment: "An area's score last time" })
+      : t({ message: "Unchanged", comment: "Said of a score" });
 }

@@ -95,3 +95,16 @@ test("the form has no tab bar, shows the area in hand, and takes its date from t
   expect(phone.role("tab", "Wheel")).toBeShown();
   expect(phone.role("img", /^Wheel: Health 8.3/)).toBeShown();
 });
+
+test("a drag moves the slider that it began on, and one that began on a name moves none", async ({
+  phone,
+}) => {
+  const along = (...across: number[]) => across.map((x) => ({ x, y: 0.5 }));
+  await phone.open(FORM);
+  await phone.role("slider", "Health").tap({ at: { x: 0.87, y: 0.5 } });
+  await phone.role("slider", "Career").drag({ x: 0.5, y: 0.5 }, ...along(0.4, 0.22));
+  await phone.button("About this area: Finances").drag({ x: 0.5, y: 0.5 }, ...along(0.7, 0.9));
+  await phone.role("slider", "Finances").drag({ x: 0.9, y: 0.5 }, { x: 0.9, y: -1 });
+  await phone.press("Save");
+  expect(scoresIn(phone)).toEqual([9, 2, 5, 5, 5, 5, 5, 5]);
+});
