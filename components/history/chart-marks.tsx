@@ -15,6 +15,8 @@ export function Cursor({ x }: { x: number }): ReactElement {
 
 export function TickLabels({ ticks, width }: { ticks: Tick[]; width: number }): ReactElement {
   const styles = useStyles();
+  const gaps = ticks.map(({ x }, at) => (ticks[at + 1]?.x ?? Infinity) - x);
+  const room = Math.min(LABEL.width, ...gaps.filter((_, at) => ticks[at]?.marks === "initial"));
   return (
     <View aria-hidden style={styles.ticks}>
       {ticks.map((tick) => (
@@ -23,7 +25,7 @@ export function TickLabels({ ticks, width }: { ticks: Tick[]; width: number }): 
           allowFontScaling={false}
           style={[
             styles.label,
-            { left: Math.min(tick.x - LABEL.width / 2, width - LABEL.width + 8) },
+            { width: room, left: Math.min(tick.x - room / 2, width - room + 8) },
           ]}
         >
           {tickLabel(tick)}
@@ -57,7 +59,6 @@ const useStyles = themedStyles((look) => ({
   ticks: { height: LABEL.height },
   label: {
     position: "absolute",
-    width: LABEL.width,
     fontFamily: FACES.strong,
     fontSize: 11,
     lineHeight: LABEL.height,

@@ -145,8 +145,11 @@ export function valueMeanings(told: ValueYear): { label: string; text: string }[
   if (!meaning) return [];
   if (!earlierMeaning) return [{ label: t`In your words`, text: meaning }];
   return [
-    { label: t`Earlier`, text: earlierMeaning },
-    { label: t`Later`, text: meaning },
+    {
+      label: t({ message: "Earlier", context: "wording of a value's meaning" }),
+      text: earlierMeaning,
+    },
+    { label: t({ message: "Later", context: "wording of a value's meaning" }), text: meaning },
   ];
 }
 
