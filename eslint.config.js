@@ -55,7 +55,6 @@ const BUNDLED = {
 };
 const UNBUNDLED_USES = [
   "JSXMemberExpression[object.name=Animated][property.name=/FlatList|ScrollView/]",
-  "JSXOpeningElement[name.name=Svg] > JSXAttribute[name.name=transform]",
   "NewExpression[callee.name=/Stream$/]",
   "CallExpression[callee.property.name=/^(stream|readableStream|writableStream)$/]",
 ].map((selector) => ({ selector, message: UNBUNDLED }));

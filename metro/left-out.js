@@ -11,10 +11,8 @@ const ICON_FONTS =
   /^(@expo-google-fonts\/material-symbols|@expo\/vector-icons|@?react-native-vector-icons)(\/|$)/;
 
 const FROM_A_RELEASE = [
-  // Only a development build checks versions, compiles messages and shows the router's toasts.
-  within("react-native-reanimated", "platform-specific/workletsVersion"),
+  // Only a development build compiles messages.
   within("@lingui/message-utils", "compileMessage"),
-  within("expo-router", "views/Toast"),
 
   // The app animates a view's style with shared values and timings, and in no other way.
   within(
@@ -32,13 +30,13 @@ const FROM_A_RELEASE = [
     "react-native-gesture-handler",
     "components/(touchables/|Pressable/|Swipeable|DrawerLayout|Gesture(Buttons|Components)|Text)",
   ),
-  // Other navigators and ways to declare them, and screens that the app has its own of.
+  // Other navigators and ways to declare them, and the list of routes.
   within(
     "expo-router",
-    "layouts/(Tabs\\.|experimental-stack/)|standard-navigation/|link/LinkWithPreview",
+    "layouts/(Tabs\\.|experimental-stack/)|standard-navigation/",
     "react-navigation/(core/StaticNavigation|routers/DrawerRouter)",
     "react-navigation/native/(createStaticNavigation|NavigationContainer|ServerContainer)",
-    "views/(ErrorBoundary|Sitemap|useSitemap)",
+    "views/(Sitemap|useSitemap)",
   ),
 ];
 
@@ -46,18 +44,12 @@ const FROM_A_PHONE_RELEASE = [
   ...FROM_A_RELEASE,
   // What only a browser runs.
   within("react-native-reanimated", "(common|layoutReanimation)/web/", "ReanimatedModule/js-"),
-  // The router's title bars. Pages draw their own.
-  within(
-    "expo-router",
-    "react-navigation/elements/Header/Header(\\.|BackButton|Background|Button)",
-    "react-navigation/elements/(Badge|Button|Label/|Lazy|MissingIcon|PlatformPressable|Screen)",
-    "utils/color",
-  ),
+  // The systems' own tab bars.
   within("react-native-screens", "components/tabs/"),
   // Reading SVG files, filters, and the elements that no drawing has.
   within(
     "react-native-svg",
-    "xml|deprecated|utils/fetchData|fabric/index|lib/extract/transformToRn",
+    "xml|deprecated|utils/fetchData",
     "elements/(filters/|ClipPath|Ellipse|ForeignObject|Image|Line|Marker|Mask|Pattern|Poly)",
     "elements/(Symbol|TextPath|Use)",
   ),

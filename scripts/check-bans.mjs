@@ -26,7 +26,6 @@ const PROBES = [
   [SCREEN, "new ReadableStream();", UNBUNDLED],
   [SCREEN, "file.writableStream();", UNBUNDLED],
   [`${SCREEN}x`, "<Animated.ScrollView />;", UNBUNDLED],
-  [`${SCREEN}x`, "<Svg transform='scale(2)' />;", UNBUNDLED],
   [`${SCREEN}x`, "<>{' '}<View /></>;", /only inside Text/],
   [`${SCREEN}x`, "<View>Words</View>;", /only inside Text/],
   [RULE, "[].toSorted();", HERMES],
