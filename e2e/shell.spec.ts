@@ -12,6 +12,14 @@ test("each onboarding card is accessible, and Start leads to the wheel", async (
   expect(await app.stored("lifeAreas")).toHaveLength(8);
 });
 
+test("an announcement does not stay for a screen reader to find later", async ({ app, page }) => {
+  await app.open();
+  await app.press("Next");
+  await expect(page.locator("#announcements")).not.toBeEmpty();
+  await page.clock.fastForward("00:10");
+  await expect(page.locator("#announcements")).toBeEmpty();
+});
+
 test("the tabs become a rail on a wide window", async ({ app, page }) => {
   await app.open({ journal: threeYears() });
   const more = page.getByRole("tab", { name: "More" });
