@@ -1,3 +1,4 @@
+import { NEW_JOURNAL } from "@/testing/journals";
 import { DECEMBER, SECOND_MONTH } from "@/testing/phones/check-in-journals";
 import { CROWDED_JOURNAL } from "@/testing/routes";
 
@@ -37,6 +38,23 @@ test("each step passes axe, the outline follows the chips, and a reload keeps th
   expect(await app.stored("reflections")).toMatchObject([
     { bodySpots: ["chest"], feeling: "Wistful" },
   ]);
+});
+
+test("on a first evening, the browser's Back leaves the steps and loses nothing", async ({
+  app,
+  page,
+}) => {
+  await app.open({ journal: NEW_JOURNAL });
+  for (const button of ["Rate my areas", "Save"]) await app.press(button);
+  await app.field("What do you notice?").fill("A beginning");
+  await app.press("Next");
+  await app.field("Going well").fill("Early nights");
+  await page.goBack();
+  await expect(app.button("A beginning")).toBeVisible();
+  await expect(app.button("Finish your check-in")).toBeVisible();
+  await page.goForward();
+  await expect(app.field("Going well")).toHaveValue("Early nights");
+  await expect(page.getByRole("group", { name: "Step 2 of 3" })).toBeVisible();
 });
 
 test("each step fits 320 wide at 200% text", async ({ app, page }) => {

@@ -1,7 +1,7 @@
-import { withMarkedWords, withPseudoLanguage } from "@/testing/pseudo-language";
+import { inPseudoLanguage, withMarkedWords, withPseudoLanguage } from "@/testing/pseudo-language";
 import { CROWDED_JOURNAL, pathsOf, ROUTES } from "@/testing/routes";
 
-import { expect, test } from "./app";
+import { type App, expect, test } from "./app";
 import { layoutFaults } from "./layout-faults";
 
 const TABS = ["wheel", "values", "compass", "summary", "more", "paywall"];
@@ -22,25 +22,47 @@ function everythingSaid(): string[] {
   );
 }
 
+async function expectTranslated({ page }: App, where: string): Promise<void> {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise((idle) => requestAnimationFrame(() => requestIdleCallback(idle)));
+  });
+  const said = await page.evaluate(everythingSaid);
+  const english = said.filter((text) => /[a-z]{2}/i.test(text.replace(NOT_OURS, "")));
+  expect.soft([...new Set(english)], where).toEqual([]);
+  expect.soft(await page.evaluate(layoutFaults), where).toEqual([]);
+}
+
 test.use({ viewport: { width: 320, height: 568 } });
 
+test.beforeEach(async ({ page }) => {
+  await page.route("**/entry-*.js", async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: withPseudoLanguage(await response.text()) });
+  });
+});
+
+const journal = withMarkedWords(CROWDED_JOURNAL);
+
 for (const tab of TABS) {
-  test(`under /${tab}, a language 40% longer leaves no English and fits`, async ({ app, page }) => {
-    await page.route("**/entry-*.js", async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({ response, body: withPseudoLanguage(await response.text()) });
-    });
-    const journal = withMarkedWords(CROWDED_JOURNAL);
+  test(`under /${tab}, a language 40% longer leaves no English and fits`, async ({ app }) => {
     for (const path of ROUTES.filter((route) => route.startsWith(`/${tab}`)).flatMap(pathsOf)) {
       await app.open({ journal, path });
-      await page.evaluate(async () => {
-        await document.fonts.ready;
-        await new Promise((idle) => requestAnimationFrame(() => requestIdleCallback(idle)));
-      });
-      const said = await page.evaluate(everythingSaid);
-      const english = said.filter((text) => /[a-z]{2}/i.test(text.replace(NOT_OURS, "")));
-      expect.soft([...new Set(english)], path).toEqual([]);
-      expect.soft(await page.evaluate(layoutFaults), path).toEqual([]);
+      await expectTranslated(app, path);
     }
   });
 }
+
+test("a hard month's check-in leaves no English either, and fits", async ({ app, page }) => {
+  const scores = Object.fromEntries(journal.lifeAreas.map(({ id }) => [id, 2]));
+  const assessments = journal.assessments.map((assessment) => ({ ...assessment, scores }));
+  await app.open({ journal: { ...journal, assessments }, now: "2027-02-10T12:00:00Z" });
+  await expectTranslated(app, "home");
+  const steps = ["Save", "Next", "More words", "Close", "Next", "Next", "Done"];
+  for (const button of ["New assessment", ...steps]) {
+    await app.press(inPseudoLanguage(button));
+    await expect(page.getByTestId("tap-shield")).toHaveCount(0);
+    await expectTranslated(app, `after ${button}`);
+  }
+  await expect(app.button(inPseudoLanguage("Breathe for a minute"))).toBeVisible();
+});

@@ -2,19 +2,31 @@ import { readdirSync } from "node:fs";
 import { sep } from "node:path";
 
 import type { Journal } from "@/lib/journal/schema";
+import { scoreFromAnswers } from "@/lib/journal/wheel/scores";
 
 import { TWELVE_AREAS } from "./journals";
 import { sampleJournal } from "./sample";
 
-/** The sample, on the wheel that is hardest to lay out. */
+const ANSWERS = [4, 5, 4];
+
+/** The sample, on the wheel that is hardest to lay out. Its first area is rated by questions. */
 function crowdedJournal(): Journal {
   const sample = sampleJournal("2027-01-06");
+  const areaId = TWELVE_AREAS[0]?.id ?? "";
   const assessments = sample.assessments.map((assessment) => {
     const scores = Object.values(assessment.scores);
     const byArea = TWELVE_AREAS.map(({ id }, at) => [id, scores[at % scores.length]]);
-    return { ...assessment, scores: Object.fromEntries(byArea) };
+    return {
+      ...assessment,
+      scores: { ...Object.fromEntries(byArea), [areaId]: scoreFromAnswers(ANSWERS) },
+    };
   });
-  return { ...sample, assessments, lifeAreas: [...TWELVE_AREAS] };
+  const questionAnswers = assessments.map(({ id }) => ({
+    assessmentId: id,
+    areaId,
+    answers: ANSWERS,
+  }));
+  return { ...sample, assessments, questionAnswers, lifeAreas: [...TWELVE_AREAS] };
 }
 
 export const CROWDED_JOURNAL = crowdedJournal();

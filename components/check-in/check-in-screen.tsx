@@ -12,6 +12,7 @@ import {
   useUnfinishedCheckIn,
 } from "@/lib/state/check-in";
 import { useJournal } from "@/lib/state/journal-store";
+import { endConfetti } from "@/lib/state/prompts";
 
 import { FocusStep } from "./focus-step";
 import { LineStep } from "./line-step";
@@ -53,6 +54,8 @@ function useCourse(): Course {
   const move = (to: Partial<CheckInPlace>): void => {
     const moved = { ...place, ...to, ended: undefined };
     setPlace(moved);
+    // It is for the finished wheel, and must not fall on the lowest score.
+    endConfetti();
     if (moved.assessmentId) keepPlace(moved);
   };
   const leave = (): void => {

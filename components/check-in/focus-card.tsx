@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
@@ -72,8 +72,8 @@ export function FocusCard({ assessment, tab, looksBack }: FocusCardProps): React
         )}
       </Row>
       <Want text={focus.want} />
-      <FocusSteps assessment={assessment} tab={tab} />
       {looksBack && <HowItWent assessment={assessment} />}
+      <FocusSteps assessment={assessment} tab={tab} />
     </Panel>
   );
 }
@@ -89,8 +89,7 @@ function Want({ text }: { text: string }): ReactElement | null {
 
 function HowItWent({ assessment: { id, focus } }: { assessment: Focused }): ReactElement {
   return (
-    <>
-      <AppText aria-hidden style={styles.asks}>{t`How did it go?`}</AppText>
+    <View style={styles.outcomes}>
       <PillChoice
         label={t`How did it go?`}
         options={OUTCOMES.map((value) => ({ value, label: outcomeText(value), doubleTap: "once" }))}
@@ -99,7 +98,7 @@ function HowItWent({ assessment: { id, focus } }: { assessment: Focused }): Reac
           apply(sayHowItWent, { id, outcome: picked === focus.outcome ? undefined : picked })
         }
       />
-    </>
+    </View>
   );
 }
 
@@ -108,5 +107,5 @@ const styles = StyleSheet.create({
   edit: { margin: -GAPS.loose, marginLeft: 0 },
   facts: { columnGap: GAPS.loose, marginVertical: 2 },
   area: { maxWidth: "100%" },
-  asks: { marginVertical: GAPS.tight },
+  outcomes: { marginTop: GAPS.row },
 });

@@ -20,11 +20,18 @@ import type { OpenFocusForm } from "./use-focus-form";
 
 interface FocusFieldsProps {
   form: OpenFocusForm;
+  /** The height that `children` need on the first screen. */
+  roomBelow?: number;
   /** Shown under the fields. */
   children?: ReactNode;
 }
 
-export function FocusFields({ form, children }: FocusFieldsProps): ReactElement | null {
+/** In a shorter window, the wheel would push the fields out of sight. */
+const HEIGHT_FOR_WHEEL = 760;
+
+export function FocusFields(props: FocusFieldsProps): ReactElement | null {
+  const { form, roomBelow = 0, children } = props;
+  const { hasColumns, height } = useWindowShape();
   const { slices, showsScores, change, draft } = form;
   const { areaId, want = "", hopedScore, step } = form.shown;
   const area = slices.find(({ id }) => id === areaId);
@@ -56,7 +63,7 @@ export function FocusFields({ form, children }: FocusFieldsProps): ReactElement 
       {children}
     </Column>
   );
-  if (!showsScores) return fields;
+  if (!showsScores || (!hasColumns && height - roomBelow < HEIGHT_FOR_WHEEL)) return fields;
   return (
     <SideBySide
       first={<AreaWheel slices={slices} areaId={areaId} hoped={hopedScore} onChoose={choose} />}

@@ -1,7 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, useEffect, useState } from "react";
 
-import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { ReminderSection } from "@/components/reminder/reminder-section";
@@ -16,9 +15,13 @@ import { FocusFields } from "./focus-fields";
 import { type Course, StepPage } from "./step-page";
 import { useFocusForm } from "./use-focus-form";
 
+const REMINDER_HEIGHT = 240;
+
 export function FocusStep(props: { course: Course; assessment: Assessment }): ReactElement {
   const { course, assessment } = props;
   const form = useFocusForm(assessment, course.place.reflectedId);
+  const today = useToday();
+  const offersReminder = useReminderOffer(assessment.id);
   return (
     <StepPage
       course={course}
@@ -35,8 +38,8 @@ export function FocusStep(props: { course: Course; assessment: Assessment }): Re
       <AppText kind="headline" level={2} maxFontSizeMultiplier={1.4}>
         {t`Where do you want your care to go this month?`}
       </AppText>
-      <FocusFields form={form}>
-        <AfterFirstFrame>{CAN_NOTIFY && <ReminderOffer id={assessment.id} />}</AfterFirstFrame>
+      <FocusFields form={form} roomBelow={offersReminder ? REMINDER_HEIGHT : 0}>
+        {offersReminder && <ReminderSection firstDay={Number(today.slice(8))} />}
       </FocusFields>
     </StepPage>
   );
@@ -45,13 +48,12 @@ export function FocusStep(props: { course: Course; assessment: Assessment }): Re
 /** The id of the first assessment whose check-in came this far. */
 const REMINDER_OFFERED = deviceFact("reminder-offered", uuid);
 
-function ReminderOffer({ id }: { id: string }): ReactElement | null {
-  const today = useToday();
+function useReminderOffer(id: string): boolean {
   const [isOffered] = useState(
     () => !currentJournal().settings.reminderOn && (readFact(REMINDER_OFFERED) ?? id) === id,
   );
   useEffect(() => {
-    if (!readFact(REMINDER_OFFERED)) void storeFact(REMINDER_OFFERED, id);
+    if (CAN_NOTIFY && !readFact(REMINDER_OFFERED)) void storeFact(REMINDER_OFFERED, id);
   }, [id]);
-  return isOffered ? <ReminderSection firstDay={Number(today.slice(8))} /> : null;
+  return CAN_NOTIFY && isOffered;
 }

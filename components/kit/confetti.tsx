@@ -1,19 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { usePrompts } from "@/lib/state/prompts";
+import { endConfetti } from "@/lib/state/prompts";
 
 import { AfterFirstFrame } from "./after-first-frame";
 import { ConfettiPieces } from "./confetti-pieces";
-
-const end = (): void => usePrompts.setState({ confetti: 0 });
 
 /** The pieces follow a frame later, so that loading Reanimated never holds back what was done. */
 export function Confetti(): ReactElement {
   return (
     <View testID="confetti" aria-hidden style={styles.sky}>
       <AfterFirstFrame>
-        <ConfettiPieces onEnd={end} />
+        <ConfettiPieces onEnd={endConfetti} />
       </AfterFirstFrame>
     </View>
   );

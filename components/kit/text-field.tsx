@@ -45,7 +45,8 @@ export function TextField({
   // Past this height the field scrolls inside, which keeps the caret above the keyboard.
   const maxHeight = Math.min(room * 0.55, underQuestion);
   const minHeight = Math.min(maxHeight, lines * (TYPE.words.lineHeight ?? 0) + 2 * PADDING);
-  const counted = limit < TEXT_LIMITS.prose || input.value.length > limit * 0.9;
+  // An answer to a question is not hurried by a counter until the limit is near.
+  const counted = (limit < TEXT_LIMITS.prose && !question) || input.value.length > limit * 0.9;
   const count = counted ? countCharacters(input.value) : 0;
   const excess = count - limit;
   const problem =

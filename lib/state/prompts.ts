@@ -153,3 +153,7 @@ export function celebrate({ quietly } = { quietly: false }): void {
   haptic(quietly ? "tick" : "success");
   usePrompts.setState(({ confetti }) => ({ confetti: confetti + 1, confettiIsQuiet: quietly }));
 }
+
+export function endConfetti(): void {
+  usePrompts.setState({ confetti: 0 });
+}

@@ -74,6 +74,16 @@ test("passing every step stores nothing, and replacing today's asks none of them
   expect(phone.button("New assessment")).toBeShown();
 });
 
+test("how it went is asked without scrolling, and the confetti ends with that step", async ({
+  phone,
+}) => {
+  await rate(phone);
+  expect(phone.role("radio", "Not this time").obstacle()).toBeUndefined();
+  expect(phone.testId("confetti").count()).toBe(1);
+  await phone.button("Next").tap({ settle: 50 });
+  expect(phone.testId("confetti").count()).toBe(0);
+});
+
 test("a wedge opens its area, and Back returns to the saved reflection to change it", async ({
   phone,
 }) => {
@@ -129,9 +139,10 @@ test("a focus that fails to save stays on screen", async ({ phone }) => {
   expect(phone.stored("assessments")[0].focus.want).toBe("Sleep");
 });
 
-test("the reminder is offered for this day of the month", async ({ phone }) => {
+test("the reminder is offered in view, for this day of the month", async ({ phone }) => {
   await rate(phone, NEW_JOURNAL);
   await pressAll(phone, "Next", "Next");
+  expect(phone.role("switch", "Monthly reminder").obstacle()).toBeUndefined();
   await phone.role("switch", "Monthly reminder").tap();
   expect(phone.stored("settings")).toMatchObject({ reminderOn: true, reminderDay: 6 });
   expect(notificationsOf(phone).alarms.size).toBe(1);

@@ -76,3 +76,22 @@ test("deleting a reflection deletes the goal that was begun from it and abandone
   await phone.press("Delete");
   expect(everything()).not.toContain("A private thing");
 });
+
+test("Delete on a reflection's own page asks, goes back, and takes unsaved changes too", async ({
+  phone,
+}) => {
+  await phone.open({ journal, path: `/wheel/area/${HEALTH}` });
+  await phone.field("Want to change").fill("A private thing");
+  await phone.press("Save");
+  await phone.press(/^Edit the reflection/);
+  await phone.field("Going well").fill("Another private thing");
+  for (const button of ["Delete", "Cancel"]) await phone.press(button);
+  expect(phone.field("Going well").value()).toBe("Another private thing");
+  expect(phone.stored("reflections")).toHaveLength(1);
+
+  await phone.press("Delete");
+  await phone.button("Delete").doubleTap();
+  expect(phone.role("heading", "Health")).toBeShown();
+  expect(phone.text("Reflection deleted.")).toBeShown();
+  expect(JSON.stringify(phone.storage.entries)).not.toContain("private thing");
+});
