@@ -66,7 +66,7 @@ export function AssessmentPicker(props: PickerProps): ReactElement {
         getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
         initialScrollIndex={chosenAt < inView ? 0 : chosenAt - Math.floor(inView / 3)}
         initialNumToRender={inView + 1}
-        windowSize={5}
+        windowSize={3}
         style={[styles.list, { maxHeight: (inView + 0.5) * height }]}
         renderItem={({ item }) => (
           <Tap
