@@ -95,6 +95,14 @@ function runsOf(records: readonly unknown[], stored: readonly Part[]): (Part | u
   return runs;
 }
 
+/** Tells from the loose records alone, so that a split list is not written out just to be measured. */
+function staysSplit(runs: readonly (Part | unknown[])[]): boolean {
+  const kept = sumOf(runs, (run) => (Array.isArray(run) ? 0 : run.length));
+  if (kept === 0 || kept > PLAIN_LIMIT_BYTES) return kept > 0;
+  const loose = sumOf(runs, (run) => (Array.isArray(run) ? JSON.stringify(run).length : 0));
+  return kept + loose - (runs.length - 1) > PLAIN_LIMIT_BYTES;
+}
+
 function batchesOf(records: readonly unknown[]): { records: unknown[]; text: string }[] {
   const batches: { records: unknown[]; texts: string[]; length: number }[] = [];
   for (const record of records) {
@@ -118,8 +126,7 @@ export function pack(
 ): Packed {
   if (!Array.isArray(collection)) return plain(JSON.stringify(collection));
   const runs = runsOf(collection, stored);
-  const keptLength = sumOf(runs, (run) => (Array.isArray(run) ? 0 : run.length));
-  if (keptLength <= PLAIN_LIMIT_BYTES && !stored.some(({ unread }) => unread)) {
+  if (!staysSplit(runs) && !stored.some(({ unread }) => unread)) {
     const text = listText(collection, before);
     if (fitsOneKey(text)) {
       plainTexts.set(collection, text);
