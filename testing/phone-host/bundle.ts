@@ -6,11 +6,10 @@ import type { Os } from "./device";
 
 export interface Bundle {
   script: Script;
-  /** Metro's ids of the modules with no code in them. */
-  emptied: number[];
+  source: string;
 }
 
-const EMPTY_MODULE = /^(__d\(function \([^)]*\) \{)\},(\d+),/gm;
+const EMPTY_MODULE = /^(__d\(function \([^)]*\) \{(?:\s*["']use strict["'];\s*)?)\},/gm;
 const compiled = new Map<Os, Bundle>();
 
 function bundlePath(os: Os): string {
@@ -26,12 +25,11 @@ export function bundleFor(os: Os): Bundle {
   const known = compiled.get(os);
   if (known) return known;
   const filename = bundlePath(os);
-  const emptied: number[] = [];
-  const source = readFileSync(filename, "utf8").replace(EMPTY_MODULE, (_, start, id) => {
-    emptied.push(Number(id));
-    return `${start} module.exports = __emptiedModule; },${id},`;
-  });
-  const bundle = { script: new Script(source, { filename }), emptied };
+  const source = readFileSync(filename, "utf8").replace(
+    EMPTY_MODULE,
+    "$1 module.exports = __emptiedModule; },",
+  );
+  const bundle = { script: new Script(source, { filename }), source };
   compiled.set(os, bundle);
   return bundle;
 }

@@ -50,6 +50,8 @@ export function installGlobals(app: RunningApp): void {
       {},
       {
         get(_, key) {
+          // Paper reads its icon font's component as it loads, so only drawing one counts as a use.
+          if (key === "default") return () => leftOut("a default export");
           if (key !== "__esModule") leftOut(String(key));
         },
       },

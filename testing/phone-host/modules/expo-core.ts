@@ -3,7 +3,10 @@ import { readFileSync } from "node:fs";
 import type { Device } from "../device";
 import { accepted, promised, type StandIn } from "../stand-in";
 
-const { expo: config } = JSON.parse(readFileSync("app.json", "utf8"));
+const { expo } = JSON.parse(readFileSync("app.json", "utf8"));
+// A build runs the router's config plugin, which copies its options into the manifest.
+const [, router] = expo.plugins.find(([name]: string[]) => name === "expo-router");
+const config = { ...expo, extra: { router } };
 const EXPO_GO_HOST = "localhost:8081";
 
 export function linkTo({ settings }: Device, path: string): string {
