@@ -68,7 +68,7 @@ function Totals({ figures }: { figures: YearFigures }): ReactElement {
   return (
     <Row spread wrap>
       {headlineFigures(figures).map((figure) => (
-        <View key={figure.label} style={inPairs && styles.half}>
+        <View key={figure.label} style={inPairs && styles.paired}>
           <NamedFigure {...figure} />
         </View>
       ))}
@@ -98,4 +98,5 @@ const styles = StyleSheet.create({
   finding: { gap: 0, paddingVertical: GAPS.loose },
   half: { flexGrow: 1, flexBasis: "40%" },
   whole: { width: "100%" },
+  paired: { minWidth: "47%" },
 });
