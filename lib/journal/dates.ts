@@ -3,7 +3,7 @@ import dayjs from "dayjs";
 // Plain dates are "YYYY-MM-DD" and are compared as text, because parsing is slow on Hermes.
 
 /** An instant, with the calendar day where the user was. */
-export interface Moment {
+export interface LocalTime {
   at: string;
   localDate: string;
 }
@@ -20,7 +20,7 @@ export function localDateAt(instant: string | Date): string {
   return `${padded(date.getFullYear(), 4)}-${padded(date.getMonth() + 1)}-${padded(date.getDate())}`;
 }
 
-export function momentAt(instant: Date): Moment {
+export function localTimeAt(instant: Date): LocalTime {
   return { at: instant.toISOString(), localDate: localDateAt(instant) };
 }
 

@@ -3,7 +3,7 @@ import { fittedBackup } from "@/lib/documents/backup";
 import { hasEntries } from "@/lib/documents/backup-contents";
 import { automaticName, backupsAmong } from "@/lib/journal/backups/file-names";
 import { isIrreplaceable, surplusOf } from "@/lib/journal/backups/retention";
-import { momentAt } from "@/lib/journal/dates";
+import { localTimeAt } from "@/lib/journal/dates";
 import { type Journal, LIST_NAMES } from "@/lib/journal/schema";
 
 import {
@@ -72,7 +72,7 @@ async function backUp(folder: BackupFolder, key: string): Promise<Trouble | unde
   }));
   if (incompleteCollections().length > 0) return "damaged";
   if (!hasEntries(journal)) return undefined;
-  const { at, localDate: day } = momentAt(new Date());
+  const { at, localDate: day } = localTimeAt(new Date());
   const { text } = fittedBackup(journal, at, { incomplete: [], setAside: texts });
   const address = await writeWhole(folder, day, await encrypted(text, key));
 

@@ -3,7 +3,7 @@ import { t } from "@lingui/core/macro";
 import { handOverFile } from "@/lib/device/files";
 import { fittedBackup, type Gaps, setAsideText } from "@/lib/documents/backup";
 import type { Backup } from "@/lib/documents/backup-reader";
-import { localDateAt, type Moment, momentAt } from "@/lib/journal/dates";
+import { localDateAt, type LocalTime, localTimeAt } from "@/lib/journal/dates";
 import type { Journal } from "@/lib/journal/schema";
 import { LARGEST_JOURNAL_MB as megabytes } from "@/lib/journal/schema/fields";
 import { collectionsText } from "@/lib/language/collections";
@@ -33,7 +33,7 @@ export async function exporting(work: () => Promise<void>, place?: StatusPlace):
 async function handOver(
   key: string | undefined,
   journal: Journal,
-  { at, localDate }: Moment,
+  { at, localDate }: LocalTime,
   gaps: Gaps,
   omissions: readonly (string | false)[] = [],
 ): Promise<void> {
@@ -72,7 +72,7 @@ async function handOverJournal(key?: string): Promise<void> {
     ...(await storage.setAside.read()),
   }));
   const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => t`“${title}”`))]);
-  const now = momentAt(new Date());
+  const now = localTimeAt(new Date());
   await handOver(key, journal, now, { incomplete, setAside: texts }, [
     !whole && unreadSetAsideText(),
     drafts !== "" && t`What you have not finished is not in the file: ${drafts}.`,
@@ -83,7 +83,7 @@ async function handOverJournal(key?: string): Promise<void> {
 
 function handOverEither(copy: Backup | undefined, key?: string): Promise<void> {
   if (!copy) return handOverJournal(key);
-  const taken = momentAt(new Date(copy.exportedAt));
+  const taken = localTimeAt(new Date(copy.exportedAt));
   return handOver(key, copy.journal, taken, { incomplete: [], setAside: [] });
 }
 

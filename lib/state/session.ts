@@ -1,6 +1,6 @@
 import { newId } from "@/lib/device/ids";
 import { replaceJournal } from "@/lib/documents/backup-contents";
-import { momentAt } from "@/lib/journal/dates";
+import { localTimeAt } from "@/lib/journal/dates";
 import type { Edit } from "@/lib/journal/edits/edit";
 import type { CollectionName, Journal } from "@/lib/journal/schema";
 import { EditQueue, type Settled } from "@/lib/storage/edit-queue";
@@ -58,13 +58,13 @@ export function beginSession(source: JournalStorage, { journal, losses, tooNew }
 export function queueEdit<Input>(edit: Edit<Input>, input: Input): Promise<Settled> {
   if (isLaunching()) return launched().then(() => queueEdit(edit, input));
   if (!queue || !mayWrite()) return Promise.resolve({ failed: "closed" });
-  return queue.add(edit, input, momentAt(new Date()));
+  return queue.add(edit, input, localTimeAt(new Date()));
 }
 
 /** Works while saving is paused too. The pause ends only if the new journal is saved. */
 export async function queueReplacement(journal: Journal): Promise<Settled> {
   if (!queue) return { failed: "closed" };
-  const settled = await queue.addUnseen(replaceJournal, journal, momentAt(new Date()));
+  const settled = await queue.addUnseen(replaceJournal, journal, localTimeAt(new Date()));
   if ("changes" in settled) useJournalStore.setState({ losses: NO_LOSSES });
   return settled;
 }

@@ -1,4 +1,4 @@
-import type { Moment } from "@/lib/journal/dates";
+import type { LocalTime } from "@/lib/journal/dates";
 import { type Accepted, type Edit, type EditResult, runEdit } from "@/lib/journal/edits/edit";
 import type { Journal } from "@/lib/journal/schema";
 
@@ -32,7 +32,7 @@ export class EditQueue {
     this.shown = saved;
   }
 
-  add<Input>(edit: Edit<Input>, input: Input, now: Moment): Promise<Settled> {
+  add<Input>(edit: Edit<Input>, input: Input, now: LocalTime): Promise<Settled> {
     const waiting = this.waiting.length;
     const settled = this.join(edit, input, now);
     if (this.waiting.length > waiting) this.options.show(this.shown);
@@ -40,13 +40,13 @@ export class EditQueue {
   }
 
   /** For a change that the app must not act on until it is safe, such as a whole new journal. */
-  async addUnseen<Input>(edit: Edit<Input>, input: Input, now: Moment): Promise<Settled> {
+  async addUnseen<Input>(edit: Edit<Input>, input: Input, now: LocalTime): Promise<Settled> {
     const settled = await this.join(edit, input, now);
     this.options.show(this.shown);
     return settled;
   }
 
-  private join<Input>(edit: Edit<Input>, input: Input, now: Moment): Promise<Settled> {
+  private join<Input>(edit: Edit<Input>, input: Input, now: LocalTime): Promise<Settled> {
     // A second run must make the same ids, since later edits may already point at them.
     const ids: string[] = [];
     const run = (journal: Journal): EditResult => {

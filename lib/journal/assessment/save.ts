@@ -3,7 +3,7 @@ import { type AssessmentForm, assessmentForm, type Occasion } from "./form";
 import { isRatableDay, occasionNeedsPro } from "./limits";
 import { assessmentOfDay, isAhead } from "./lookups";
 import { isHardMonth } from "../check-in/lookups";
-import { compareInstants, type Moment } from "../dates";
+import { compareInstants, type LocalTime } from "../dates";
 import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edits/edit";
 import type { Assessment, Journal, QuestionAnswer } from "../schema";
 
@@ -72,7 +72,11 @@ export const moveToToday: Edit<string> = (journal, id, { now }) => {
 };
 
 /** A wrong clock stamped the times too, and they must not stay in the future. */
-function movedTo(localDate: string, { createdAt }: Assessment, now: Moment): Partial<Assessment> {
+function movedTo(
+  localDate: string,
+  { createdAt }: Assessment,
+  now: LocalTime,
+): Partial<Assessment> {
   const isStampedAhead = compareInstants(createdAt, now.at) > 0;
   return { localDate, createdAt: isStampedAhead ? now.at : createdAt, ratedAt: undefined };
 }

@@ -1,6 +1,6 @@
 import { assessmentsInOrder, latestAssessment } from "../assessment/lookups";
 import { compareDone } from "../compass/lookups";
-import { compareInstants, dayNumber, dayOf, doneDayOf, type Moment } from "../dates";
+import { compareInstants, dayNumber, dayOf, doneDayOf, type LocalTime } from "../dates";
 import type { Assessment, Focus, Journal, Step } from "../schema";
 import { meanScore } from "../wheel/scores";
 
@@ -47,7 +47,11 @@ export function lastFocus(journal: Assessments, id: string): Focused | undefined
 }
 
 /** The goals' steps that were ticked after one moment and by the end of a day, newest first. */
-export function stepsDoneBetween(steps: Journal["steps"], since: Moment, lastDay: string): Step[] {
+export function stepsDoneBetween(
+  steps: Journal["steps"],
+  since: LocalTime,
+  lastDay: string,
+): Step[] {
   const isBetween = (step: Step): boolean => {
     const day = step.done && doneDayOf(step);
     if (!day || day < since.localDate || day > lastDay) return false;

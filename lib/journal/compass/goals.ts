@@ -1,4 +1,4 @@
-import type { Moment } from "../dates";
+import type { LocalTime } from "../dates";
 import type { GoalDetails } from "./goal-form";
 import { type DoneDates, goalById, goalMetOn } from "./lookups";
 import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edits/edit";
@@ -10,7 +10,7 @@ import { oneLine } from "../text/one-line";
 export const GOAL_GONE = refuse("goalGone");
 export const NOT_DONE = { doneAt: undefined, doneLocalDate: undefined };
 
-export function doneNow(now: Moment): DoneDates {
+export function doneNow(now: LocalTime): DoneDates {
   return { doneAt: now.at, doneLocalDate: now.localDate };
 }
 
@@ -67,7 +67,7 @@ export function completed(goals: Journal["goals"], id: string, when: DoneDates):
 /** An edit that applies only to a goal in one of these states, so a second tap changes nothing. */
 function statusChange(
   from: readonly Goal["status"][],
-  change: (goal: Goal, journal: Journal, now: Moment) => Goal[],
+  change: (goal: Goal, journal: Journal, now: LocalTime) => Goal[],
 ): Edit<string> {
   return (journal, id, { now }) => {
     const goal = goalById(journal, id);

@@ -1,11 +1,11 @@
-import type { Moment } from "../dates";
+import type { LocalTime } from "../dates";
 import type { ProFeature } from "../pro/plans";
 import { type Journal, LIST_NAMES } from "../schema";
 import type { RefusalCode } from "./refusal-codes";
 import { isSoundRecord, settingsFault } from "../schema/checks";
 
 export interface EditContext {
-  now: Moment;
+  now: LocalTime;
   newId: () => string;
 }
 
