@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { CAN_KEEP_SECRETS } from "@/lib/device/secrets";
-import { exportWithTypedKey } from "@/lib/state/backup-export";
-import { importBackup } from "@/lib/state/backup-import";
+import { exportWithTypedKey } from "@/lib/state/backups/export";
+import { importBackup } from "@/lib/state/backups/import";
 
 import { BackupStatus } from "./backup-status";
 import { ExportButton } from "./export-button";

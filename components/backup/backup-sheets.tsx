@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { KeySheet } from "@/components/recovery-key/key-sheet";
-import { REPLACE_PROMPT } from "@/lib/state/backup-import";
+import { REPLACE_PROMPT } from "@/lib/state/backups/import";
+import { KEY_PROMPT } from "@/lib/state/backups/recovery-key";
 import { usePrompts } from "@/lib/state/prompts";
-import { KEY_PROMPT } from "@/lib/state/recovery-key";
 
 import { ReplaceSheet } from "./replace-sheet";
 

@@ -8,13 +8,13 @@ import { Row } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
 import { Busy } from "@/components/kit/progress";
 import { GAPS } from "@/lib/look/scales";
-import { REPLACE_PROMPT } from "@/lib/state/backup-import";
+import { REPLACE_PROMPT } from "@/lib/state/backups/import";
 import {
   noticeText,
   showNotice,
   type StatusPlace,
   useBackupStatus,
-} from "@/lib/state/backup-status";
+} from "@/lib/state/backups/status";
 import { usePrompts } from "@/lib/state/prompts";
 
 interface BackupStatusProps {

@@ -12,7 +12,7 @@ import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { Section } from "@/components/kit/panel";
 import { lookFor } from "@/lib/look/look";
-import { showNotice } from "@/lib/state/backup-status";
+import { showNotice } from "@/lib/state/backups/status";
 import { usePrompts } from "@/lib/state/prompts";
 
 import { BackupStatus } from "./backup-status";

@@ -5,8 +5,8 @@ import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import type { Backup } from "@/lib/documents/backup-reader";
-import { exportBackup, exportPlainBackup } from "@/lib/state/backup-export";
-import { KEY_CHECK } from "@/lib/state/backup-facts";
+import { exportBackup, exportPlainBackup } from "@/lib/state/backups/export";
+import { KEY_CHECK } from "@/lib/state/backups/facts";
 import { useFact } from "@/lib/state/device-facts";
 
 interface ExportButtonProps {

@@ -6,9 +6,9 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
-import { importFoundBackup } from "@/lib/state/backup-import";
-import { foundBackups } from "@/lib/state/backup-opening";
-import { showNotice } from "@/lib/state/backup-status";
+import { importFoundBackup } from "@/lib/state/backups/import";
+import { foundBackups } from "@/lib/state/backups/opening";
+import { showNotice } from "@/lib/state/backups/status";
 
 import { BackupStatus } from "./backup-status";
 

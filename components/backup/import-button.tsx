@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
-import { importBackup } from "@/lib/state/backup-import";
+import { importBackup } from "@/lib/state/backups/import";
 
 import { BackupStatus } from "./backup-status";
 

@@ -8,9 +8,13 @@ import { Panel } from "@/components/kit/panel";
 import type { Copy } from "@/lib/documents/backup-copies";
 import { localDateAt } from "@/lib/journal/dates";
 import { dateText } from "@/lib/language/dates";
-import { useBackupStatus } from "@/lib/state/backup-status";
+import {
+  discardKeptCopy,
+  listKeptCopies,
+  restoreKeptCopy,
+} from "@/lib/state/backups/safety-copy-restore";
+import { useBackupStatus } from "@/lib/state/backups/status";
 import { useJournalStore } from "@/lib/state/journal-store";
-import { discardKeptCopy, listKeptCopies, restoreKeptCopy } from "@/lib/state/safety-copy-restore";
 
 /** Safety copies from before storage lost something, and any trouble with making new ones. */
 export function KeptCopies({ onReplaced }: { onReplaced: () => void }): ReactElement {

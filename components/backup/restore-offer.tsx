@@ -6,8 +6,8 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
-import { type Offer, useBackupStatus } from "@/lib/state/backup-status";
-import { acceptOffer, closeOffer } from "@/lib/state/safety-copy-restore";
+import { acceptOffer, closeOffer } from "@/lib/state/backups/safety-copy-restore";
+import { type Offer, useBackupStatus } from "@/lib/state/backups/status";
 
 import { BackupContents } from "./backup-contents";
 import { BackupStatus } from "./backup-status";

@@ -5,8 +5,8 @@ import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
-import { exportSetAside } from "@/lib/state/backup-export";
-import { discardSetAside } from "@/lib/state/backup-import";
+import { exportSetAside } from "@/lib/state/backups/export";
+import { discardSetAside } from "@/lib/state/backups/import";
 import { useJournalStore } from "@/lib/state/journal-store";
 
 export function SetAsidePanel(): ReactElement | null {

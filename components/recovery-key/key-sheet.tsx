@@ -7,8 +7,8 @@ import { Sheet } from "@/components/kit/sheet";
 import { usePress } from "@/components/kit/tap";
 import { newKey } from "@/lib/device/cipher";
 import { endsKey, keyIn } from "@/lib/journal/backups/recovery-key";
+import { KEY_PROMPT, type KeyRequest, showKeyFailure } from "@/lib/state/backups/recovery-key";
 import { ask } from "@/lib/state/prompts";
-import { KEY_PROMPT, type KeyRequest, showKeyFailure } from "@/lib/state/recovery-key";
 
 import { KeyField } from "./key-field";
 import { KeyDigits, KeyToKeep } from "./key-to-keep";

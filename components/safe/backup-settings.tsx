@@ -9,15 +9,15 @@ import { usePress } from "@/components/kit/tap";
 import { ToggleRow } from "@/components/kit/toggle-row";
 import { folderName } from "@/lib/journal/backups/file-names";
 import { dateText } from "@/lib/language/dates";
-import { backUpIfDue } from "@/lib/state/automatic-backups";
 import {
   changeFolder,
   startAutomaticBackups,
   stopAutomaticBackups,
-} from "@/lib/state/automatic-setup";
-import { AUTOMATIC, KEY_CHECK } from "@/lib/state/backup-facts";
+} from "@/lib/state/backups/automatic-setup";
+import { backUpIfDue } from "@/lib/state/backups/automatic-timing";
+import { AUTOMATIC, KEY_CHECK } from "@/lib/state/backups/facts";
+import { openRecoveryKey } from "@/lib/state/backups/recovery-key";
 import { useFact } from "@/lib/state/device-facts";
-import { openRecoveryKey } from "@/lib/state/recovery-key";
 import { useToday } from "@/lib/state/surroundings";
 
 /** Phones only. */

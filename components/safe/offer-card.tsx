@@ -6,8 +6,8 @@ import { ExportButton } from "@/components/backup/export-button";
 import { OfferCard } from "@/components/home/offer-card";
 import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
-import { startAutomaticBackups } from "@/lib/state/automatic-setup";
-import { type BackupOffer, keepOnThisPhone } from "@/lib/state/backup-offer";
+import { startAutomaticBackups } from "@/lib/state/backups/automatic-setup";
+import { type BackupOffer, keepOnThisPhone } from "@/lib/state/backups/home-offer";
 import { dismissOffer } from "@/lib/state/home";
 
 import { TroubleCard } from "./trouble-card";

@@ -10,7 +10,7 @@ import { LockSection } from "@/components/lock/lock-section";
 import { TakeAwaySection } from "@/components/take-away/take-away-section";
 import { CAN_KEEP_SECRETS } from "@/lib/device/secrets";
 import { placeText } from "@/lib/language/backup-places";
-import { AUTOMATIC } from "@/lib/state/backup-facts";
+import { AUTOMATIC } from "@/lib/state/backups/facts";
 import { useFact } from "@/lib/state/device-facts";
 
 import { BackupSettings } from "./backup-settings";

@@ -5,8 +5,8 @@ import { OfferCard } from "@/components/home/offer-card";
 import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { dateText } from "@/lib/language/dates";
-import { startAutomaticBackups } from "@/lib/state/automatic-setup";
-import { AUTOMATIC, readAutomatic } from "@/lib/state/backup-facts";
+import { startAutomaticBackups } from "@/lib/state/backups/automatic-setup";
+import { AUTOMATIC, readAutomatic } from "@/lib/state/backups/facts";
 import { useFact } from "@/lib/state/device-facts";
 import { showMessage } from "@/lib/state/prompts";
 

@@ -2,7 +2,7 @@ import { plural, t } from "@lingui/core/macro";
 
 import { dayNumber } from "@/lib/journal/dates";
 import { dateText } from "@/lib/language/dates";
-import { AUTOMATIC, LAST_EXPORT, type Trouble } from "@/lib/state/backup-facts";
+import { AUTOMATIC, LAST_EXPORT, type Trouble } from "@/lib/state/backups/facts";
 import { useFact } from "@/lib/state/device-facts";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";

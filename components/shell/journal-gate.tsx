@@ -10,7 +10,7 @@ import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { Onboarding } from "@/components/onboarding/onboarding";
 import { reclaimJournal } from "@/lib/device/sole-window";
-import { useBackupStatus } from "@/lib/state/backup-status";
+import { useBackupStatus } from "@/lib/state/backups/status";
 import { useJournal, useJournalStore } from "@/lib/state/journal-store";
 import { usePrompts } from "@/lib/state/prompts";
 

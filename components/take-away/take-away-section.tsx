@@ -6,8 +6,8 @@ import { AppText } from "@/components/kit/app-text";
 import { Icon } from "@/components/kit/icon";
 import { ListRow } from "@/components/kit/list-row";
 import { Panel, Section } from "@/components/kit/panel";
+import { exportEverythingAsText, exportScoresAsTable } from "@/lib/state/backups/take-away";
 import { useAllows } from "@/lib/state/journal-store";
-import { exportEverythingAsText, exportScoresAsTable } from "@/lib/state/take-away";
 
 export function TakeAwaySection(): ReactElement {
   const hasHistory = useAllows("history");

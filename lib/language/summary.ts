@@ -1,4 +1,4 @@
-import { shortLine } from "@/lib/journal/notes/short-line";
+import { shortLine } from "@/lib/journal/text/short-line";
 
 import { RIGHT_TO_LEFT } from "./names";
 

@@ -4,7 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 import { localDateAt } from "@/lib/journal/dates";
 import { type Dismissible, type Invitation, invitationIn } from "@/lib/journal/home/offer";
 
-import { useBackupOffer } from "./backup-offer";
+import { useBackupOffer } from "./backups/home-offer";
 import { useUnfinishedCheckIn } from "./check-in";
 import { deviceFact, readFact, storeFact, useFact } from "./device-facts";
 import { useJournal } from "./journal-store";

@@ -3,7 +3,7 @@ import type { CollectionName } from "@/lib/journal/schema";
 import { affectedBy, NO_LOSSES } from "@/lib/storage/read-journal";
 
 import { apply } from "./apply";
-import { useBackupStatus } from "./backup-status";
+import { useBackupStatus } from "./backups/status";
 import { useJournalStore } from "./journal-store";
 import { inTurn } from "./session";
 

@@ -6,10 +6,10 @@ import { claimJournal } from "@/lib/device/sole-window";
 import { JournalStorage } from "@/lib/storage/journal-storage";
 import { affectedBy } from "@/lib/storage/read-journal";
 
-import { useBackupStatus } from "./backup-status";
+import { openNewestCopy } from "./backups/safety-copy";
+import { useBackupStatus } from "./backups/status";
 import { loadSideRecords } from "./drafts/side-store";
 import { isLaunching, launched, showWheelOnly, useJournalStore } from "./journal-store";
-import { openNewestCopy } from "./safety-copy";
 import { beginSession, inTurn } from "./session";
 
 let underWay = false;

@@ -2,13 +2,13 @@ import * as v from "valibot";
 
 import { activeAreas } from "../areas/lookups";
 import { assessmentById } from "../check-in/lookups";
-import { shortLine } from "../notes/short-line";
 import { PLANS } from "../pro/plans";
 import type { Goal, Journal, LifeArea, Value } from "../schema";
 import { goal } from "../schema/compass";
 import { fitsLimit, TEXT_LIMITS } from "../schema/fields";
 import { hasVisibleText } from "../text/matching";
 import { oneLine } from "../text/one-line";
+import { shortLine } from "../text/short-line";
 import { chosenInOrder } from "../values/lookups";
 
 const { horizon, areaId, valueIds, targetDate } = goal.entries;

@@ -1,8 +1,8 @@
 import { NO_CHANGE } from "@/lib/journal/edits/edit";
 import type { JournalStorage } from "@/lib/storage/journal-storage";
 
-import { saveAllNow } from "./drafts/saving";
-import { inTurn, queueEdit } from "./session";
+import { saveAllNow } from "../drafts/saving";
+import { inTurn, queueEdit } from "../session";
 
 /** For a backup or a copy, which must hold the last keystroke and no edit that is taken back. */
 export async function onceAllIsSaved<Result>(

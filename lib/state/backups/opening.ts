@@ -13,8 +13,8 @@ import type { EncryptedBackup } from "@/lib/documents/encrypted-backup";
 import { backupsAmong } from "@/lib/journal/backups/file-names";
 import type { FileRefusal } from "@/lib/journal/schema/file-refusal";
 
-import { whileBusy } from "./backup-status";
 import { askForKey, storedKeyFor } from "./recovery-key";
+import { whileBusy } from "./status";
 
 type Read = Backup | EncryptedBackup | FileRefusal | undefined;
 

@@ -9,15 +9,15 @@ import { LARGEST_JOURNAL_MB as megabytes } from "@/lib/journal/schema/fields";
 import { collectionsText } from "@/lib/language/collections";
 import { nameList } from "@/lib/language/names";
 
-import { KEY_CHECK, LAST_EXPORT } from "./backup-facts";
-import { countCheckInsFrom } from "./backup-offer";
-import { showNotice, type StatusPlace, whileBusy } from "./backup-status";
-import { readFact, storeFact } from "./device-facts";
-import { unfinishedDrafts } from "./drafts/upkeep";
-import { finishLaunch } from "./launch";
+import { readFact, storeFact } from "../device-facts";
+import { unfinishedDrafts } from "../drafts/upkeep";
+import { finishLaunch } from "../launch";
+import { incompleteCollections, inTurn } from "../session";
+import { KEY_CHECK, LAST_EXPORT } from "./facts";
+import { countCheckInsFrom } from "./home-offer";
 import { askForKey, encrypted, workingKey } from "./recovery-key";
 import { onceAllIsSaved } from "./saved-journal";
-import { incompleteCollections, inTurn } from "./session";
+import { showNotice, type StatusPlace, whileBusy } from "./status";
 
 export async function exporting(work: () => Promise<void>, place?: StatusPlace): Promise<void> {
   const showFailure = (): void =>

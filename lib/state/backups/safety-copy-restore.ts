@@ -2,11 +2,11 @@ import { t } from "@lingui/core/macro";
 
 import type { Copy } from "@/lib/documents/backup-copies";
 
-import { askAndReplace, replaceNow } from "./backup-import";
-import { type Offer, showNotice, useBackupStatus, whileBusy } from "./backup-status";
-import { ask, showMessage } from "./prompts";
+import { ask, showMessage } from "../prompts";
+import { inTurn } from "../session";
+import { askAndReplace, replaceNow } from "./import";
 import { openNewestCopy, removeCopies, shelvedCopies } from "./safety-copy";
-import { inTurn } from "./session";
+import { type Offer, showNotice, useBackupStatus, whileBusy } from "./status";
 
 export async function listKeptCopies(): Promise<void> {
   await inTurn(async ({ ledger }) => {

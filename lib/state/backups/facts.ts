@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { plainDate } from "@/lib/journal/schema/fields";
 
-import { deviceFact, readFact, storeFact } from "./device-facts";
+import { deviceFact, readFact, storeFact } from "../device-facts";
 
 /** The day on which this journal was last handed to the share sheet, which may have been cancelled. */
 export const LAST_EXPORT = deviceFact("last-export", plainDate);

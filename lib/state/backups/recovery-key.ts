@@ -7,9 +7,9 @@ import { encryptedText } from "@/lib/documents/encrypted-backup";
 import { localDateAt } from "@/lib/journal/dates";
 import { notConfirmedText } from "@/lib/language/lock";
 
-import { KEY_CHECK, NO_FOLDER, noteAutomatic } from "./backup-facts";
-import { readFact, storeFact } from "./device-facts";
-import { createPrompt, showMessage } from "./prompts";
+import { readFact, storeFact } from "../device-facts";
+import { createPrompt, showMessage } from "../prompts";
+import { KEY_CHECK, NO_FOLDER, noteAutomatic } from "./facts";
 
 const SECRET = "recovery-key";
 

@@ -11,9 +11,9 @@ import {
 import type { JournalStorage } from "@/lib/storage/journal-storage";
 import { affectedBy } from "@/lib/storage/read-journal";
 
-import { type OpenedCopy, useBackupStatus } from "./backup-status";
-import { useJournalStore } from "./journal-store";
+import { useJournalStore } from "../journal-store";
 import { onceAllIsSaved } from "./saved-journal";
+import { type OpenedCopy, useBackupStatus } from "./status";
 
 /** Every copy on this phone, by series. Both are newest first. Throws if they cannot be listed. */
 export function shelvedCopies(): Map<string, Copy[]> {

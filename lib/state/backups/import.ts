@@ -3,19 +3,19 @@ import { t } from "@lingui/core/macro";
 import type { Backup } from "@/lib/documents/backup-reader";
 import { fileRefusalText } from "@/lib/language/backup-refusals";
 
-import { backUpIfDue, noteReplacement } from "./automatic-backups";
-import { LAST_EXPORT } from "./backup-facts";
-import { countCheckInsFrom } from "./backup-offer";
-import { openChosenBackup, openFoundBackup, type Opening } from "./backup-opening";
-import { showNotice, whileBusy } from "./backup-status";
-import { storeFact } from "./device-facts";
-import { saveAllNow } from "./drafts/saving";
-import { clearDrafts } from "./drafts/upkeep";
-import { retryUnreadable } from "./launch";
-import { ask, createPrompt, dismissMessage, showMessage } from "./prompts";
+import { storeFact } from "../device-facts";
+import { saveAllNow } from "../drafts/saving";
+import { clearDrafts } from "../drafts/upkeep";
+import { retryUnreadable } from "../launch";
+import { ask, createPrompt, dismissMessage, showMessage } from "../prompts";
+import { restoreRemedy } from "../save-failure";
+import { inTurn, queueReplacement } from "../session";
+import { backUpIfDue, noteReplacement } from "./automatic-timing";
+import { LAST_EXPORT } from "./facts";
+import { countCheckInsFrom } from "./home-offer";
+import { openChosenBackup, openFoundBackup, type Opening } from "./opening";
 import { adoptKey } from "./recovery-key";
-import { restoreRemedy } from "./save-failure";
-import { inTurn, queueReplacement } from "./session";
+import { showNotice, whileBusy } from "./status";
 
 export interface Replacement {
   backup: Backup;

@@ -6,17 +6,11 @@ import { isIrreplaceable, surplusOf } from "@/lib/journal/backups/retention";
 import { localTimeAt } from "@/lib/journal/dates";
 import { type Journal, LIST_NAMES } from "@/lib/journal/schema";
 
-import {
-  type Automatic,
-  NO_FOLDER,
-  noteAutomatic,
-  readAutomatic,
-  type Trouble,
-} from "./backup-facts";
-import { currentJournal } from "./journal-store";
+import { currentJournal } from "../journal-store";
+import { incompleteCollections } from "../session";
+import { type Automatic, NO_FOLDER, noteAutomatic, readAutomatic, type Trouble } from "./facts";
 import { encrypted, workingKey } from "./recovery-key";
 import { onceAllIsSaved } from "./saved-journal";
-import { incompleteCollections } from "./session";
 
 export function entriesDiffer(one: Journal, other: Journal): boolean {
   return LIST_NAMES.some((name) => one[name] !== other[name]);

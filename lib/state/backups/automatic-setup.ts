@@ -4,10 +4,10 @@ import { openBackupFolder, pickFolder } from "@/lib/device/backup-folder";
 import { localDateAt } from "@/lib/journal/dates";
 import { placeText } from "@/lib/language/backup-places";
 
-import { backUpIfDue, changeAutomatic } from "./automatic-backups";
-import { NO_FOLDER, readAutomatic } from "./backup-facts";
-import { keepOnThisPhone } from "./backup-offer";
-import { ask, showMessage } from "./prompts";
+import { ask, showMessage } from "../prompts";
+import { backUpIfDue, changeAutomatic } from "./automatic-timing";
+import { NO_FOLDER, readAutomatic } from "./facts";
+import { keepOnThisPhone } from "./home-offer";
 import { ensureKey } from "./recovery-key";
 
 async function chooseFolder(): Promise<boolean> {

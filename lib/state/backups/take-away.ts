@@ -8,12 +8,12 @@ import type { Journal } from "@/lib/journal/schema";
 import { collectionsText } from "@/lib/language/collections";
 import { nameList } from "@/lib/language/names";
 
-import { exporting } from "./backup-export";
-import { showNotice } from "./backup-status";
-import { unfinishedDrafts } from "./drafts/upkeep";
-import { requirePro } from "./pro-gate";
+import { unfinishedDrafts } from "../drafts/upkeep";
+import { requirePro } from "../pro-gate";
+import { incompleteCollections } from "../session";
+import { exporting } from "./export";
 import { onceAllIsSaved } from "./saved-journal";
-import { incompleteCollections } from "./session";
+import { showNotice } from "./status";
 
 interface Format {
   name: (today: string) => string;

@@ -1,8 +1,8 @@
 import { Platform } from "react-native";
 
-import { AUTOMATIC, LOST_PHONE_ANSWER } from "./backup-facts";
-import { readFact, storeFact, useFact } from "./device-facts";
-import { currentJournal, useJournal } from "./journal-store";
+import { readFact, storeFact, useFact } from "../device-facts";
+import { currentJournal, useJournal } from "../journal-store";
+import { AUTOMATIC, LOST_PHONE_ANSWER } from "./facts";
 
 export type BackupOffer = "trouble" | "question" | "export";
 

@@ -2,12 +2,12 @@ import { watchBackground, watchPresence } from "@/lib/device/presence";
 import { localDateAt } from "@/lib/journal/dates";
 import type { Journal } from "@/lib/journal/schema";
 
+import { watchCheckInEnd } from "../check-in";
+import { saveAllNow } from "../drafts/saving";
+import { useJournalStore } from "../journal-store";
 import { entriesDiffer, filesBeforeLast, tendBackups } from "./automatic-writing";
-import { type Automatic, noteAutomatic, readAutomatic } from "./backup-facts";
-import { countCheckInsFrom } from "./backup-offer";
-import { watchCheckInEnd } from "./check-in";
-import { saveAllNow } from "./drafts/saving";
-import { useJournalStore } from "./journal-store";
+import { type Automatic, noteAutomatic, readAutomatic } from "./facts";
+import { countCheckInsFrom } from "./home-offer";
 import { workingKey } from "./recovery-key";
 
 // When automatic backups happen. No timer is involved.
