@@ -11,7 +11,7 @@ import { ChangePill } from "@/components/kit/marks";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { Wedge, WheelArt } from "@/components/wheel/wheel-art";
 import { EXAMPLE_AREAS, EXAMPLE_MONTHS } from "@/lib/content/pro-examples";
-import { firstDayOfMonth } from "@/lib/journal/history/months";
+import { firstDayOfMonth } from "@/lib/journal/dates";
 import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
 import { changeIn } from "@/lib/journal/wheel/figures";
 import type { Slice } from "@/lib/journal/wheel/slices";

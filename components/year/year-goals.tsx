@@ -8,7 +8,7 @@ import { Icon } from "@/components/kit/icon";
 import { Panel, Section } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
 import type { GoalYear } from "@/lib/journal/year/goals";
-import { dayText } from "@/lib/language/year";
+import { dayText } from "@/lib/language/dates";
 import { goalYearTitle, yearProgressText } from "@/lib/language/year-story";
 
 /** Goals met and steps done, by name. */

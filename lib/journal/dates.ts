@@ -63,12 +63,29 @@ export function monthOf(date: string): number {
   return Number(date.slice(5, 7));
 }
 
+export const DAY_MS = 86_400_000;
+
 /** Days since 1970. Counted in UTC so that a clock change never makes a day longer. */
 export function dayNumber(date: string): number {
-  return Date.UTC(yearOf(date), monthOf(date) - 1, Number(date.slice(8, 10))) / 86_400_000;
+  return Date.UTC(yearOf(date), monthOf(date) - 1, Number(date.slice(8, 10))) / DAY_MS;
 }
 
 /** Whole calendar months from one day to a later one. */
 export function monthsBetween(earlier: string, later: string): number {
   return dayjs(later).diff(earlier, "month");
+}
+
+/** The same day of the month, or the last day of a shorter month. */
+export function monthsBefore(date: string, months: number): string {
+  return dayjs(date).subtract(months, "month").format("YYYY-MM-DD");
+}
+
+/** Months since January of the year 0. */
+export function monthNumber(date: string): number {
+  return yearOf(date) * 12 + monthOf(date) - 1;
+}
+
+export function firstDayOfMonth(number: number): string {
+  const year = String(Math.floor(number / 12)).padStart(4, "0");
+  return `${year}-${String((number % 12) + 1).padStart(2, "0")}-01`;
 }

@@ -1,3 +1,5 @@
+import { DAY_MS } from "./dates";
+
 /** The start of a list, the latest first, and the length of the whole. */
 export interface Listing<Item> {
   items: readonly Item[];
@@ -31,7 +33,7 @@ export function listing<Item>(
 /** The furthest that a timestamp's own date can lie from its day in the device's zone. */
 const ZONE_DAYS = 2;
 
-const dateOf = (day: number): string => new Date(day * 86_400_000).toISOString().slice(0, 10);
+const dateOf = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
 
 /**
  * The records between two `dayNumber`s, and a few from just outside. Comparing dates as text is far

@@ -1,11 +1,9 @@
 import { plural, t } from "@lingui/core/macro";
 
 import { memoized } from "@/lib/journal/collections";
-import { dayNumber, monthsBetween, yearOf } from "@/lib/journal/dates";
+import { DAY_MS, dayNumber, monthsBetween, yearOf } from "@/lib/journal/dates";
 
 import { currentRegion, type Region } from "./region";
-
-const DAY_MS = 86_400_000;
 
 /**
  * Writes instants in UTC, so that a stored day never shifts with the zone. Hermes crosses into the
@@ -45,6 +43,11 @@ const clock = writer(({ uses24Hours }) => ({
 export function dateText(date: string, today?: string): string {
   const write = today && yearOf(today) === yearOf(date) ? dayAndMonth : fullDate;
   return write(dayNumber(date) * DAY_MS);
+}
+
+/** "6 Jan", where the year is plain from the page. */
+export function dayText(day: string): string {
+  return dateText(day, day);
 }
 
 /** "January", for a month from 1 to 12. */

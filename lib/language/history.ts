@@ -7,7 +7,7 @@ import type { AreaLine } from "@/lib/journal/history/lines";
 import type { Method } from "@/lib/journal/history/methods";
 import type { Tick } from "@/lib/journal/history/time-axis";
 
-import { dateText, monthInitial, shortMonthName } from "./dates";
+import { dateText, dayText, monthInitial, shortMonthName } from "./dates";
 import { areaName } from "./names";
 
 /** Its date, and "(1 of 2)" when an import has brought two for one day. */
@@ -26,7 +26,7 @@ export function methodName(method: Method): string {
 export function tickLabel({ marks, day }: Tick): string {
   if (marks === "year") return String(yearOf(day));
   if (marks === "initial") return monthInitial(monthOf(day));
-  return marks === "month" ? shortMonthName(monthOf(day)) : dateText(day, day);
+  return marks === "month" ? shortMonthName(monthOf(day)) : dayText(day);
 }
 
 export function rangeName(months: number): string {

@@ -4,9 +4,9 @@ import type { YearStory } from "@/lib/journal/year/story";
 import type { TurnStory } from "@/lib/journal/year/turn-stories";
 import type { Turn, TurnKind } from "@/lib/journal/year/turning-points";
 
+import { dayText } from "./dates";
 import { scoreText } from "./figures";
 import { areaName, isolated, nameList } from "./names";
-import { dayText } from "./year";
 import { sourceName } from "./year-story";
 
 function kindName(kind: TurnKind): string {

@@ -11,11 +11,10 @@ import type { MonthWords, ToldMonth } from "@/lib/journal/year/month-words";
 import type { FocusYear } from "@/lib/journal/year/story";
 import type { ValueYear } from "@/lib/journal/year/value-years";
 
-import { monthName } from "./dates";
+import { dayText, monthName } from "./dates";
 import { averageText, scoreText } from "./figures";
 import { areaName, asHeading, isolated, nameList } from "./names";
 import { bodySpotName } from "./reflection";
-import { dayText } from "./year";
 
 // What the chapters and the PDF say of a year. Each sentence follows from its figures.
 

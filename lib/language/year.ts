@@ -4,7 +4,7 @@ import { yearOf } from "@/lib/journal/dates";
 import type { LifeArea } from "@/lib/journal/schema";
 import type { AreaYear, MonthFigures, YearFigures } from "@/lib/journal/year/figures";
 
-import { dateText, monthName } from "./dates";
+import { dayText, monthName } from "./dates";
 import { averageText, type FigureText, scoreText } from "./figures";
 import { areaName, asHeading, isolated } from "./names";
 
@@ -12,11 +12,6 @@ import { areaName, asHeading, isolated } from "./names";
 
 export function howFiguresAreMade(): string {
   return t`An area's average is the plain mean of its scores in the year, and the overall average is the mean of every score. An area that was not rated is left out, never counted as 0. Steps count in the year you ticked them.`;
-}
-
-/** "6 Jan": the year is the page's own. */
-export function dayText(day: string): string {
-  return dateText(day, day);
 }
 
 /** How many assessments the figures rest on. */

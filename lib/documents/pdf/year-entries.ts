@@ -6,6 +6,7 @@ import type { ToldMonth } from "@/lib/journal/year/month-words";
 import type { FocusYear } from "@/lib/journal/year/story";
 import type { TurnStory } from "@/lib/journal/year/turn-stories";
 import type { ValueYear } from "@/lib/journal/year/value-years";
+import { dayText } from "@/lib/language/dates";
 import { feelingWord } from "@/lib/language/feelings";
 import { outcomeText } from "@/lib/language/focus";
 import {
@@ -17,7 +18,6 @@ import {
   turnTitle,
 } from "@/lib/language/turning-points";
 import { valueWord } from "@/lib/language/value-words";
-import { dayText } from "@/lib/language/year";
 import {
   dotted,
   feelingPlaces,

@@ -6,7 +6,7 @@ import { changeIn, figuresOf } from "@/lib/journal/wheel/figures";
 import { type Slice, slicesOf } from "@/lib/journal/wheel/slices";
 import { averageWheel, monthFigures, type YearFigures } from "@/lib/journal/year/figures";
 import { rowLabel, summarySentence } from "@/lib/language/compare";
-import { dateText, monthAndYear, monthName, shortMonthName } from "@/lib/language/dates";
+import { dateText, dayText, monthAndYear, monthName, shortMonthName } from "@/lib/language/dates";
 import { averageText, changeText, describeWheel, figureOrDash } from "@/lib/language/figures";
 import { asHeading } from "@/lib/language/names";
 import type { Look } from "@/lib/look/look";
@@ -27,7 +27,7 @@ export function wheelPicture(
   const wheel = fullSizeWheel(slices, WHEEL_CENTRE, look);
   const names = rimNames(wheel);
   const average = averageText(figuresOf(slices)?.average);
-  const caption = `${dateText(day, day)} · ${t`Average ${average}`}`;
+  const caption = `${dayText(day)} · ${t`Average ${average}`}`;
   const key = areaKey(slices, look, 28, ({ score }) => [
     { text: figureOrDash(score), fill: look.strong, inset: 0 },
   ]);

@@ -1,6 +1,5 @@
-import { dayNumber } from "../dates";
+import { dayNumber, monthsBefore } from "../dates";
 import type { DatedAssessment } from "../history/assessments";
-import { monthsBefore } from "../history/months";
 
 export interface Pair {
   earlier: DatedAssessment;

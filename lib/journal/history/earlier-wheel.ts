@@ -1,5 +1,5 @@
+import { monthNumber, firstDayOfMonth } from "../dates";
 import type { DatedAssessment } from "./assessments";
-import { firstDayOfMonth, monthNumber } from "./months";
 
 const FIRST_MONTH = monthNumber("1970-01-01");
 

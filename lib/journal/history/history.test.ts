@@ -5,11 +5,11 @@ import { someAssessments } from "@/testing/arbitrary-assessments";
 import { inventJournal } from "@/testing/invent-journal";
 import { assessmentOn, testId, threeYears, TWELVE_AREAS } from "@/testing/journals";
 
+import { monthNumber } from "../dates";
 import { datedAssessments, upToLatest } from "./assessments";
 import { dayToAddIn, earlierWheelDay } from "./earlier-wheel";
 import { areaLines, isHollow, linePaths, markerShape } from "./lines";
 import { methodOf } from "./methods";
-import { monthNumber } from "./months";
 import { openingRange, withinRange } from "./ranges";
 import { nearestIndex, timeAxis } from "./time-axis";
 

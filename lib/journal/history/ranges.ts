@@ -1,5 +1,5 @@
+import { monthsBefore } from "../dates";
 import type { DatedAssessment } from "./assessments";
-import { monthsBefore } from "./months";
 
 /** In months. */
 export const RANGES = [6, 12, 36, Infinity] as const;

@@ -1,5 +1,4 @@
-import { dayNumber, monthOf } from "../dates";
-import { firstDayOfMonth, monthNumber } from "./months";
+import { dayNumber, firstDayOfMonth, monthNumber, monthOf } from "../dates";
 
 export interface Tick {
   x: number;

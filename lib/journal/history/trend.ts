@@ -1,6 +1,5 @@
-import { dayNumber } from "../dates";
+import { dayNumber, firstDayOfMonth, monthNumber } from "../dates";
 import { linePaths, markerShape } from "./lines";
-import { firstDayOfMonth, monthNumber } from "./months";
 import { type Tick, type TimeAxis, timeAxis } from "./time-axis";
 import type { Point } from "../wheel/geometry";
 

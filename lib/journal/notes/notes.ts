@@ -1,4 +1,4 @@
-import { dayNumber, dayOf, inDateOrder } from "../dates";
+import { DAY_MS, dayNumber, dayOf, inDateOrder } from "../dates";
 import { type Edit, NO_CHANGE, patchRecord, withoutRecord } from "../edits/edit";
 import { type Listing, roughlyBetween } from "../listing";
 import type { Journal, Note } from "../schema";
@@ -29,8 +29,6 @@ export function noteById(notes: Journal["notes"], id: string | undefined): Note 
 export const deleteNote: Edit<string> = ({ notes }, id) => ({
   changes: { notes: withoutRecord(notes, id) },
 });
-
-const DAY_MS = 86_400_000;
 
 /** Newest first, by the day on which each was begun. Writing in one again does not move it. */
 export function listNotes({ notes }: Pick<Journal, "notes">, most = Infinity): Listing<Note> {

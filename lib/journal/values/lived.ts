@@ -1,6 +1,6 @@
 import { assessmentsInOrder, isAhead } from "../assessment/lookups";
 import { memoized } from "../collections";
-import { dayOf, monthOf, yearOf } from "../dates";
+import { dayOf, firstDayOfMonth, monthNumber } from "../dates";
 import type { Journal } from "../schema";
 
 export const CLOSEST = 5;
@@ -16,12 +16,6 @@ export interface LivedYear {
   /** Twelve, oldest first. */
   months: LivedMonth[];
   hasEarlier: boolean;
-}
-
-const monthNumber = (date: string): number => yearOf(date) * 12 + monthOf(date) - 1;
-
-function firstDayOf(month: number): string {
-  return `${Math.floor(month / 12)}-${String((month % 12) + 1).padStart(2, "0")}-01`;
 }
 
 const newestFirst = memoized((assessments: Journal["assessments"]) =>
@@ -53,7 +47,7 @@ export function livedYear(
   if (first === undefined) return undefined;
   const start = first;
   const months = Array.from({ length: 12 }, (_, at) => ({
-    month: firstDayOf(start + at),
+    month: firstDayOfMonth(start + at),
     closeness: byMonth.get(start + at),
   }));
   return { months, hasEarlier };

@@ -1,7 +1,6 @@
 import { areasInOrder } from "../areas/lookups";
 import { groupedBy } from "../collections";
-import { monthOf } from "../dates";
-import { firstDayOfMonth } from "../history/months";
+import { firstDayOfMonth, monthOf } from "../dates";
 import type { Assessment, LifeArea } from "../schema";
 import { assessmentsIn, goalsMetIn, type OnDay, stepsDoneIn, type YearSource } from "./by-year";
 import { meanScore, scoreChange } from "../wheel/scores";

@@ -1,7 +1,6 @@
 import { groupedBy } from "../collections";
-import { monthOf, yearOf } from "../dates";
+import { firstDayOfMonth, monthOf, yearOf } from "../dates";
 import { MONTHS, type YearFigures } from "./figures";
-import { firstDayOfMonth } from "../history/months";
 import type { Journal, Note, Value } from "../schema";
 import { hasText } from "../schema/fields";
 import type { LivedMonth } from "../values/lived";
