@@ -12,7 +12,7 @@ import { themedStyles } from "@/components/kit/look";
 import { goBack } from "@/components/kit/page-frame";
 import { moveFocusTo } from "@/lib/device/focus";
 import { areasLeft, draftScore, questionTurn } from "@/lib/journal/assessment/draft";
-import { assessmentById } from "@/lib/journal/check-in/lookups";
+import { assessmentById } from "@/lib/journal/assessment/lookups";
 import { areaName } from "@/lib/language/names";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { changeForm, type OpenForm, saveForm, useFormPart } from "@/lib/state/assessment";

@@ -6,12 +6,8 @@ import { Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
 import { Panel, Section } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
-import {
-  assessmentBefore,
-  assessmentById,
-  hasFocus,
-  stepsDoneBetween,
-} from "@/lib/journal/check-in/lookups";
+import { assessmentById } from "@/lib/journal/assessment/lookups";
+import { assessmentBefore, hasFocus, stepsDoneBetween } from "@/lib/journal/check-in/lookups";
 import { dayOf } from "@/lib/journal/dates";
 import { useJournal } from "@/lib/state/journal-store";
 

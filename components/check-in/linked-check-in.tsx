@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactElement } from "react";
 
 import { MissingPage } from "@/components/kit/missing-page";
-import { assessmentById } from "@/lib/journal/check-in/lookups";
+import { assessmentById } from "@/lib/journal/assessment/lookups";
 import type { Assessment } from "@/lib/journal/schema";
 import { useJournal } from "@/lib/state/journal-store";
 

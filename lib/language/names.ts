@@ -2,7 +2,7 @@ import { i18n, type MessageDescriptor } from "@lingui/core";
 import { msg, t } from "@lingui/core/macro";
 
 import type { LifeArea } from "@/lib/journal/schema";
-import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";
+import { hasDefaultName } from "@/lib/journal/schema/blank";
 
 const AREA_NAMES: Record<string, MessageDescriptor> = {
   Health: msg({ message: "Health", context: "life area" }),
@@ -17,7 +17,7 @@ const AREA_NAMES: Record<string, MessageDescriptor> = {
 
 /** A default area that was never renamed shows in the user's language. */
 export function areaName({ id, name }: Pick<LifeArea, "id" | "name">): string {
-  const builtIn = DEFAULT_AREAS.some((area) => area.id === id && area.name === name);
+  const builtIn = hasDefaultName({ id, name });
   const message = builtIn ? AREA_NAMES[name] : undefined;
   return message ? i18n._(message) : name;
 }

@@ -6,6 +6,7 @@ import type { Journal } from "@/lib/journal/schema";
 import { foldText } from "@/lib/journal/text/matching";
 import { openingOf } from "@/lib/journal/text/opening";
 import type { Entry, EntryGroup, EntryKind, Naming, Prompt } from "@/lib/journal/timeline/entry";
+import { valueWithId } from "@/lib/journal/values/lookups";
 
 import { anchorWords } from "./compass";
 import { monthAndYear } from "./dates";
@@ -87,7 +88,7 @@ export function namingIn({ lifeAreas, values }: Pick<Journal, "lifeAreas" | "val
       return area ? areaName(area) : "";
     },
     value: (id) => {
-      const value = values.find((each) => each.id === id);
+      const value = valueWithId({ values }, id);
       return value ? valueWord(value) : "";
     },
     feeling: (feeling) => feelingWord(feeling),

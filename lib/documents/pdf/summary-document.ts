@@ -1,15 +1,15 @@
-import { plural, t } from "@lingui/core/macro";
+import { t } from "@lingui/core/macro";
 
 import { areasInOrder } from "@/lib/journal/areas/lookups";
 import { latestAssessment } from "@/lib/journal/assessment/lookups";
-import { goalMetOn, stepsByGoal } from "@/lib/journal/compass/lookups";
+import { doneCount, goalMetOn, stepsByGoal } from "@/lib/journal/compass/lookups";
 import { dayOf, doneDayOf } from "@/lib/journal/dates";
 import { wheelAsRated } from "@/lib/journal/history/assessments";
 import { latestReview } from "@/lib/journal/reviews/reviews";
 import type { Goal, Journal } from "@/lib/journal/schema";
 import { type RankedValue, chosenInOrder } from "@/lib/journal/values/lookups";
 import { dateText } from "@/lib/language/dates";
-import { progressText } from "@/lib/language/goals";
+import { horizonText, progressText } from "@/lib/language/goals";
 import { closingCaveat, labelledAnswers, reviewCounts, reviewTitle } from "@/lib/language/reviews";
 import { valueWord } from "@/lib/language/value-words";
 
@@ -40,14 +40,13 @@ function goalEntry(goal: Goal, journal: Journal): Markup {
   const metOn = goalMetOn(goal, journal.steps);
   const day = metOn ?? goal.targetDate;
   const date = day && dateText(day);
-  const years = goal.horizon;
   const facts = [
-    plural(years, { one: "#-year goal", other: "#-year goal" }),
+    horizonText(goal.horizon),
     date &&
       (metOn
         ? t({ message: `Met on ${date}`, comment: "A goal that was reached" })
         : t`Target date: ${date}`),
-    steps.length > 0 && progressText(steps.filter(({ done }) => done).length, steps.length),
+    steps.length > 0 && progressText(doneCount(steps), steps.length),
   ];
   const rows = steps.map((step) => {
     const day = step.done ? doneDayOf(step) : undefined;

@@ -1,5 +1,5 @@
 import { answersBehind, type StatementSet, statementSetOf } from "./answers";
-import { assessmentOfDay, assessmentsSoFar, latestAssessment } from "./lookups";
+import { assessmentById, assessmentOfDay, assessmentsSoFar, latestAssessment } from "./lookups";
 import { activeAreas, areasInOrder } from "../areas/lookups";
 import { dayOf } from "../dates";
 import { allows } from "../pro/plans";
@@ -46,7 +46,7 @@ export function assessmentForm(
   hideLastTime = false,
 ): AssessmentForm | undefined {
   if (edit === undefined) return newForm(journal, date ?? today, today, hideLastTime);
-  const existing = journal.assessments.find(({ id }) => id === edit);
+  const existing = assessmentById(journal, edit);
   return existing && correctionForm(journal, existing);
 }
 

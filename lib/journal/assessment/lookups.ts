@@ -15,6 +15,13 @@ export const assessmentsInOrder = memoized((list: Assessments) => {
   return list.slice();
 });
 
+export function assessmentById(
+  { assessments }: Pick<Journal, "assessments">,
+  id: string | undefined,
+): Assessment | undefined {
+  return id === undefined ? undefined : assessments.findLast((each) => each.id === id);
+}
+
 /** Dated by a clock that was wrong, then or now. Tomorrow counts as today, as after flying west. */
 export function isAhead(assessment: Assessment, today: string): boolean {
   const day = dayOf(assessment);

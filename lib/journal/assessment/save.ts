@@ -1,7 +1,7 @@
 import { areasLeft, type AssessmentDraft, draftScore, givenTo, hasScores } from "./draft";
 import { type AssessmentForm, assessmentForm, type Occasion } from "./form";
 import { isRatableDay, occasionNeedsPro } from "./limits";
-import { assessmentOfDay, isAhead } from "./lookups";
+import { assessmentById, assessmentOfDay, isAhead } from "./lookups";
 import { isHardMonth } from "../check-in/lookups";
 import { compareInstants, type LocalTime } from "../dates";
 import { type Edit, needsPro, NO_CHANGE, patchRecord, refuse, withoutRecord } from "../edits/edit";
@@ -64,7 +64,7 @@ export function isDayTaken(
 /** Brings back an assessment that a wrong clock dated ahead. It needs no Pro. */
 export const moveToToday: Edit<string> = (journal, id, { now }) => {
   const today = now.localDate;
-  const assessment = journal.assessments.find((candidate) => candidate.id === id);
+  const assessment = assessmentById(journal, id);
   if (!assessment || !isAhead(assessment, today)) return NO_CHANGE;
   if (isDayTaken(journal, id, today, today)) return refuse("dayTaken");
   const moved = movedTo(today, assessment, now);

@@ -1,5 +1,4 @@
-import type { FocusForm } from "./focus-form";
-import { assessmentById } from "./lookups";
+import { assessmentById } from "../assessment/lookups";
 import type { GoalDetails } from "../compass/goal-form";
 import { addGoal, doneNow, NOT_DONE } from "../compass/goals";
 import { type Edit, type EditResult, NO_CHANGE, patchRecord, refuse } from "../edits/edit";
@@ -7,6 +6,7 @@ import type { Assessment, Focus, Journal } from "../schema";
 import { hasVisibleText } from "../text/matching";
 import { oneLine } from "../text/one-line";
 import { choiceOf } from "../values/lookups";
+import type { FocusForm } from "./focus-form";
 
 // What the user wrote round an assessment. None of it needs Pro, however old the assessment is.
 

@@ -15,13 +15,6 @@ export function hasFocus(assessment: Assessment | undefined): assessment is Focu
   return assessment?.focus !== undefined;
 }
 
-export function assessmentById(
-  { assessments }: Assessments,
-  id: string | undefined,
-): Assessment | undefined {
-  return id === undefined ? undefined : assessments.findLast((each) => each.id === id);
-}
-
 export function assessmentBefore({ assessments }: Assessments, id: string): Assessment | undefined {
   const ordered = assessmentsInOrder(assessments);
   return ordered[ordered.findLastIndex((each) => each.id === id) - 1];

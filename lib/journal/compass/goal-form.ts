@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { activeAreas } from "../areas/lookups";
-import { assessmentById } from "../check-in/lookups";
+import { assessmentById } from "../assessment/lookups";
 import { PLANS } from "../pro/plans";
 import type { Goal, Journal, LifeArea, Value } from "../schema";
 import { goal } from "../schema/compass";

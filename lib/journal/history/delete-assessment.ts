@@ -1,4 +1,4 @@
-import { isAhead, mayOpenAssessment } from "../assessment/lookups";
+import { assessmentById, isAhead, mayOpenAssessment } from "../assessment/lookups";
 import { type Edit, needsPro, NO_CHANGE, withoutRecord } from "../edits/edit";
 import { allows } from "../pro/plans";
 import type { Assessment, Journal } from "../schema";
@@ -42,7 +42,7 @@ export function deletionEffects(
 
 /** Its answers go with it. Reflections and reviews are the user's words, and stay. */
 export const deleteAssessment: Edit<string> = (journal, id, { now }) => {
-  const assessment = journal.assessments.find((each) => each.id === id);
+  const assessment = assessmentById(journal, id);
   if (!assessment) return NO_CHANGE;
   if (!mayDelete(journal, assessment, now.localDate)) return needsPro("history");
   const assessments = withoutRecord(journal.assessments, id);

@@ -1,7 +1,8 @@
+import { FIRST_DAY } from "../assessment/limits";
 import { monthNumber, firstDayOfMonth } from "../dates";
 import type { DatedAssessment } from "./assessments";
 
-const FIRST_MONTH = monthNumber("1970-01-01");
+const FIRST_MONTH = monthNumber(FIRST_DAY);
 
 /** The day to suggest for a wheel added to a month, if the month can take one. */
 export function dayToAddIn(month: number, today: string): string | undefined {

@@ -1,8 +1,9 @@
 import { areasInOrder } from "../areas/lookups";
-import { mayOpenAssessment } from "../assessment/lookups";
+import { assessmentById, mayOpenAssessment } from "../assessment/lookups";
 import { dayOf } from "../dates";
 import { wheelAsRated } from "../history/assessments";
 import type { Journal, Review, Value } from "../schema";
+import { valueWithId } from "../values/lookups";
 import type { Slice } from "../wheel/slices";
 
 type Frozen = NonNullable<Review["frozen"]>;
@@ -41,7 +42,7 @@ function frozenSlices({ areas, covers }: Frozen, asRated: readonly Slice[]): rea
 
 function wheelOf(journal: Journal, { snapshot, frozen }: Review, today: string): ReviewWheel {
   const { assessmentId = "" } = snapshot;
-  const assessment = journal.assessments.find(({ id }) => id === assessmentId);
+  const assessment = assessmentById(journal, assessmentId);
   const asRated = assessment ? wheelAsRated(areasInOrder(journal.lifeAreas), assessment) : [];
   const slices = frozen ? frozenSlices(frozen, asRated) : asRated;
   if (slices.length === 0) return { state: assessmentId && !assessment ? "gone" : "none" };
@@ -51,13 +52,14 @@ function wheelOf(journal: Journal, { snapshot, frozen }: Review, today: string):
 }
 
 function valuesOf(journal: Journal, { snapshot, frozen }: Review): ReviewContents["values"] {
-  const valueWith = (id: string): Value | undefined =>
-    journal.values.find((value) => value.id === id);
   // Only an own word ever leaves `values`.
   if (frozen)
-    return frozen.values.map((kept) => ({ ...kept, custom: valueWith(kept.id)?.custom ?? true }));
+    return frozen.values.map((kept) => ({
+      ...kept,
+      custom: valueWithId(journal, kept.id)?.custom ?? true,
+    }));
   return snapshot.chosenValueIds.flatMap((id) => {
-    const value = valueWith(id);
+    const value = valueWithId(journal, id);
     const chosen = journal.chosenValues.find(({ valueId }) => valueId === id);
     const meaning = (chosen ?? value?.pastMeanings?.at(-1))?.meaning ?? "";
     return value ? { id, word: value.word, custom: value.custom, meaning } : [];

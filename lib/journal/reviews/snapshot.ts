@@ -1,6 +1,6 @@
 import { areasInOrder } from "../areas/lookups";
 import { latestAssessment } from "../assessment/lookups";
-import { goalMetOn, stepsByGoal } from "../compass/lookups";
+import { doneCount, goalMetOn, stepsByGoal } from "../compass/lookups";
 import { dayOf, doneDayOf, yearOf } from "../dates";
 import { wheelAsRated } from "../history/assessments";
 import type { Assessment, Goal, Journal, Review } from "../schema";
@@ -45,16 +45,14 @@ function snapshotOf(journal: Journal, kept: Kept): Snapshot {
 
 /** The journal as it is today. */
 export function todaysSnapshot(journal: Journal, today: string): Snapshot {
-  const doneAmong = (steps: Journal["steps"] = []): number =>
-    steps.filter(({ done }) => done).length;
   const steps = stepsByGoal(journal.steps);
   return snapshotOf(journal, {
     covers: "allTime",
     assessment: latestAssessment(journal, today),
     goals: journal.goals
       .filter(({ status }) => status === "active")
-      .map((goal) => ({ goal, active: true, doneSteps: doneAmong(steps.get(goal.id)) })),
-    doneStepCount: doneAmong(journal.steps),
+      .map((goal) => ({ goal, active: true, doneSteps: doneCount(steps.get(goal.id) ?? []) })),
+    doneStepCount: doneCount(journal.steps),
     values: chosenInOrder(journal),
   });
 }

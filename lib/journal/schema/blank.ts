@@ -10,6 +10,11 @@ export const DEFAULT_AREAS: readonly LifeArea[] = DEFAULT_AREA_LOOKS.map((look, 
   isDefault: true,
 }));
 
+/** A default area that was never renamed, whose name is the app's and not the user's. */
+export function hasDefaultName({ id, name }: Pick<LifeArea, "id" | "name">): boolean {
+  return DEFAULT_AREAS.some((area) => area.id === id && area.name === name);
+}
+
 /** The journal before onboarding. */
 export const BLANK_JOURNAL: Journal = {
   settings: {

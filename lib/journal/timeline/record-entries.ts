@@ -14,7 +14,7 @@ import type {
   Value,
 } from "../schema";
 import type { Entry, Prompt, Writing } from "./entry";
-import { DEFAULT_AREAS } from "../schema/blank";
+import { hasDefaultName } from "../schema/blank";
 import { hasText } from "../schema/fields";
 import type { Wording } from "../values/meanings";
 
@@ -128,7 +128,7 @@ export const affirmationEntries = memoized((affirmation: Affirmation): Entry[] =
 });
 
 export const areaEntries = memoized(({ id, name, vision }: LifeArea): Entry[] => {
-  const builtIn = DEFAULT_AREAS.some((area) => area.id === id && area.name === name);
+  const builtIn = hasDefaultName({ id, name });
   const entries: Entry[] = [
     { kind: "areaName", home: id, writings: builtIn ? [] : written(name) },
     { kind: "vision", home: id, areaId: id, writings: written(vision) },

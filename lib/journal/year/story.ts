@@ -1,5 +1,8 @@
 import { yearOf } from "../dates";
+import { hasWords } from "../reflection/lookups";
 import type { Assessment, Journal, LifeArea, Review } from "../schema";
+import { hasText } from "../schema/fields";
+import type { Slice } from "../wheel/slices";
 import { notesIn, reflectionsIn, type YearSource, yearSourceOn } from "./by-year";
 import { closingReview } from "./close-year";
 import { feelingsNamed, type NamedFeeling } from "./feelings";
@@ -10,8 +13,6 @@ import { turnStories, type TurnStory } from "./turn-stories";
 import type { TurnKind } from "./turning-points";
 import { type ValueYear, valueYears } from "./value-years";
 import { hopedWheel, hopesBeside } from "./wheels";
-import { hasText } from "../schema/fields";
-import type { Slice } from "../wheel/slices";
 
 export interface FocusYear extends NonNullable<Assessment["focus"]> {
   /** Its assessment's. */
@@ -95,7 +96,7 @@ export function yearStory(
     };
   }
   const all = reflectionsIn(journal.reflections)(year);
-  const reflections = all.filter((each) => hasText(each.goingWell) || hasText(each.toChange));
+  const reflections = all.filter(hasWords);
   const notes = notesIn(journal.notes)(year).filter(({ text }) => hasText(text));
   return {
     ...facts,

@@ -1,14 +1,12 @@
 import { groupedBy } from "../collections";
 import { firstDayOfMonth, monthOf, yearOf } from "../dates";
 import { MONTHS, type YearFigures } from "./figures";
-import type { Journal, Note, Value } from "../schema";
+import type { Note, Value } from "../schema";
 import { hasText } from "../schema/fields";
 import type { LivedMonth } from "../values/lived";
-import { chosenInOrder } from "../values/lookups";
+import { chosenInOrder, type ValueLists } from "../values/lookups";
 import type { Wording } from "../values/meanings";
 import { meanScore } from "../wheel/scores";
-
-type ValueSource = Pick<Journal, "values" | "chosenValues">;
 
 export interface ValueInYear {
   value: Value;
@@ -27,7 +25,7 @@ export interface ValueYear extends ValueInYear {
 }
 
 /** Those written by the end of the year, oldest first. */
-function wordingsBy(year: number, value: Value, { chosenValues }: ValueSource): Wording[] {
+function wordingsBy(year: number, value: Value, { chosenValues }: ValueLists): Wording[] {
   return [
     ...(value.pastMeanings ?? []),
     ...chosenValues.filter(({ valueId }) => valueId === value.id),
@@ -60,7 +58,7 @@ function livedIn({ year, assessments }: YearFigures, { id }: Value): ValueYear["
  * last. `notes` are the year's own.
  */
 export function valueYears(
-  source: ValueSource,
+  source: ValueLists,
   figures: YearFigures,
   notes: readonly Note[],
 ): ValueYear[] {
@@ -82,7 +80,7 @@ export function valueYears(
 }
 
 /** The values held as a year ended. One that is chosen and has no dates is taken as held then. */
-export function valuesAtEndOf(source: ValueSource, year: number): ValueInYear[] {
+export function valuesAtEndOf(source: ValueLists, year: number): ValueInYear[] {
   const chosen = chosenInOrder(source).map(({ value }) => value);
   const wasHeld = (value: Value): boolean =>
     value.spells?.length

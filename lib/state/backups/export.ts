@@ -29,6 +29,19 @@ export async function exporting(work: () => Promise<void>, place?: StatusPlace):
   await whileBusy(t`Exporting…`, () => finishLaunch().then(work).catch(showFailure), place);
 }
 
+export function incompleteText(incomplete: Gaps["incomplete"]): string | false {
+  const parts = collectionsText(incomplete);
+  return (
+    parts !== "" &&
+    t`Keep your earlier backups, because part of your journal could not be read: ${parts}.`
+  );
+}
+
+export function unfinishedText(): string | false {
+  const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => t`“${title}”`))]);
+  return drafts !== "" && t`What you have not finished is not in the file: ${drafts}.`;
+}
+
 /** Sharing cannot tell a save from a cancel, so no notice says "saved". */
 async function handOver(
   key: string | undefined,
@@ -43,15 +56,13 @@ async function handOver(
 
   const isIncomplete = gaps.incomplete.length > 0;
   const overflows = leftOut !== "";
-  const parts = collectionsText(gaps.incomplete);
   const exportRest = (): Promise<void> =>
     exporting(() => handOverFile(`wheel-life-left-out-${localDate}.txt`, "text/plain", leftOut));
   showNotice({
     title: isIncomplete || overflows ? t`Exported, but incomplete` : t`Backup exported`,
     lines: [
       t`Check that ${fileName} is where you want it.`,
-      isIncomplete &&
-        t`Keep your earlier backups, because part of your journal could not be read: ${parts}.`,
+      incompleteText(gaps.incomplete),
       overflows
         ? t`A backup holds ${megabytes} MB, and there was more. The rest is still on this device, and you can keep it as a text file.`
         : gaps.setAside.length > 0 && t`The file also holds the damaged text that was set aside.`,
@@ -71,11 +82,10 @@ async function handOverJournal(key?: string): Promise<void> {
     incomplete: incompleteCollections(),
     ...(await storage.setAside.read()),
   }));
-  const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => t`“${title}”`))]);
   const now = localTimeAt(new Date());
   await handOver(key, journal, now, { incomplete, setAside: texts }, [
     !whole && unreadSetAsideText(),
-    drafts !== "" && t`What you have not finished is not in the file: ${drafts}.`,
+    unfinishedText(),
   ]);
   await storeFact(LAST_EXPORT, now.localDate);
   await countCheckInsFrom(() => journal.assessments.length);

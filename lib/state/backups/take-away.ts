@@ -5,13 +5,10 @@ import { everythingAsText } from "@/lib/documents/everything-text";
 import { scoresAsTable } from "@/lib/documents/scores-table";
 import { localDateAt } from "@/lib/journal/dates";
 import type { Journal } from "@/lib/journal/schema";
-import { collectionsText } from "@/lib/language/collections";
-import { nameList } from "@/lib/language/names";
 
-import { unfinishedDrafts } from "../drafts/upkeep";
 import { requirePro } from "../pro-gate";
 import { incompleteCollections } from "../session";
-import { exporting } from "./export";
+import { exporting, incompleteText, unfinishedText } from "./export";
 import { onceAllIsSaved } from "./saved-journal";
 import { showNotice } from "./status";
 
@@ -31,15 +28,12 @@ function takeAway({ name, type, write }: Format): Promise<void> {
     const fileName = name(today);
     await handOverFile(fileName, type, write(journal, today));
 
-    const parts = collectionsText(incomplete);
-    const drafts = nameList([...new Set(unfinishedDrafts().map(({ title }) => t`“${title}”`))]);
     showNotice({
       title: incomplete.length > 0 ? t`Exported, but incomplete` : t`File exported`,
       lines: [
         t`Check that ${fileName} is where you want it.`,
-        incomplete.length > 0 &&
-          t`Keep your earlier backups, because part of your journal could not be read: ${parts}.`,
-        drafts !== "" && t`What you have not finished is not in the file: ${drafts}.`,
+        incompleteText(incomplete),
+        unfinishedText(),
       ],
     });
   }, "takeAway");
