@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { useOffersDiscard } from "@/components/kit/draft-notice";
 import { Column } from "@/components/kit/flow";
 import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { PageFrame, usePageColumn } from "@/components/kit/page-frame";
@@ -14,7 +15,7 @@ import { AreaSliders } from "./area-sliders";
 import { DateChip } from "./date-chip";
 import { FormFooter } from "./form-footer";
 import { FormNotices } from "./form-notices";
-import { LastScoresToggle, ModeBar } from "./form-options";
+import { LastScoresToggle, ModeBar, StartAgain } from "./form-options";
 import { RatingWheel } from "./rating-wheel";
 import { useFormLayout } from "./use-form-layout";
 import { useFormScroll } from "./use-form-scroll";
@@ -24,6 +25,7 @@ export function AssessmentPage({ form }: { form: OpenForm }): ReactElement {
   const styles = useStyles();
   const bySliders = useFormPart(form, (draft) => draft.mode === "slider");
   const askedId = useFormPart(form, (draft) => draft.askedId);
+  const offersDiscard = useOffersDiscard(form.draft);
   const { largeText, gutter } = useWindowShape();
   const { pinned, split, width, wheelSize } = useFormLayout();
   const column = usePageColumn(split);
@@ -33,7 +35,7 @@ export function AssessmentPage({ form }: { form: OpenForm }): ReactElement {
 
   const top = (
     <Column gap="tight">
-      <ModeBar form={form} />
+      <ModeBar form={form}>{!offersDiscard && <StartAgain form={form} />}</ModeBar>
       {bySliders && (
         <RatingWheel form={form} size={wheelSize} scrolls={!pinned} onLift={showInHand} />
       )}

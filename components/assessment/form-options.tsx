@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
@@ -20,12 +20,8 @@ import {
 } from "@/lib/state/assessment";
 import { storeFact, useFact } from "@/lib/state/device-facts";
 
-export function ModeBar({ form }: { form: OpenForm }): ReactElement {
+export function ModeBar({ form, children }: { form: OpenForm; children: ReactNode }): ReactElement {
   const mode = useFormPart(form, (draft) => draft.mode);
-  const underWay = useFormPart(form, isUnderWay);
-  // "Start again" always takes its place, since appearing at the first touch could move the wheel.
-  // Large text gives it a line of its own, and there it shows, so that the line is never blank.
-  const unseen = !useWindowShape().largeText && !underWay;
   return (
     <Row spread wrap gap="none">
       <PillChoice
@@ -37,16 +33,26 @@ export function ModeBar({ form }: { form: OpenForm }): ReactElement {
         value={mode}
         onChange={(next) => changeForm(form, (draft) => ({ ...draft, mode: next }))}
       />
-      <View aria-hidden={unseen} style={unseen && styles.unseen}>
-        <ActionButton
-          label={t`Start again`}
-          tone="plain"
-          disabled={!underWay}
-          onPress={() => startAgain(form)}
-          style={styles.again}
-        />
-      </View>
+      {children}
     </Row>
+  );
+}
+
+/** Always takes its place, since appearing at the first touch could move the wheel. */
+export function StartAgain({ form }: { form: OpenForm }): ReactElement {
+  const underWay = useFormPart(form, isUnderWay);
+  // Large text gives it a line of its own, and there it shows, so that the line is never blank.
+  const unseen = !useWindowShape().largeText && !underWay;
+  return (
+    <View aria-hidden={unseen} style={unseen && styles.unseen}>
+      <ActionButton
+        label={t`Start again`}
+        tone="plain"
+        disabled={!underWay}
+        onPress={() => startAgain(form)}
+        style={styles.again}
+      />
+    </View>
   );
 }
 

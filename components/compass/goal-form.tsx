@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
-import { DraftNotice } from "@/components/kit/draft-notice";
+import { DraftNotice, offerToDiscard, useOffersDiscard } from "@/components/kit/draft-notice";
 import { Page } from "@/components/kit/page";
 import { Section } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
@@ -10,12 +10,10 @@ import { canSaveGoal, type GoalDetails } from "@/lib/journal/compass/goal-form";
 import { allowsHorizon } from "@/lib/journal/compass/goals";
 import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import type { Outcome } from "@/lib/state/apply";
-import { discardDraft } from "@/lib/state/drafts/draft";
 import { useDraft } from "@/lib/state/drafts/use-draft";
 import type { Draft } from "@/lib/state/drafts/versions";
 import { currentJournal } from "@/lib/state/journal-store";
 import { requirePro } from "@/lib/state/pro-gate";
-import { askToDiscard } from "@/lib/state/prompts";
 
 import { AreaLink, TargetDateField, ValueLinks } from "./goal-fields";
 import { HorizonChoice } from "./horizon-choice";
@@ -42,6 +40,7 @@ export function GoalForm({
   const { value: goal, change: replace, save } = useDraft(draft, initial);
   const change = (part: Partial<GoalDetails>): void => replace({ ...goal, ...part });
   const fields = { goal, initial, change };
+  const offersDiscard = useOffersDiscard(draft);
 
   const saveGoal = async (): Promise<void> => {
     const outcome = await save(onSave);
@@ -52,9 +51,6 @@ export function GoalForm({
   const chooseHorizon = async (horizon: GoalDetails["horizon"]): Promise<void> => {
     const open = horizon === initial.horizon || allowsHorizon(currentJournal(), horizon);
     if (open || (await requirePro("goals"))) change({ horizon });
-  };
-  const discard = async (): Promise<void> => {
-    if (await askToDiscard()) discardDraft(draft);
   };
 
   return (
@@ -88,8 +84,12 @@ export function GoalForm({
       <TargetDateField {...fields} onHorizon={chooseHorizon} />
       <AreaLink {...fields} />
       <ValueLinks {...fields} />
-      {goal !== initial && (
-        <ActionButton label={t`Discard changes`} tone="outline" onPress={discard} />
+      {goal !== initial && !offersDiscard && (
+        <ActionButton
+          label={t`Discard changes`}
+          tone="outline"
+          onPress={() => offerToDiscard(draft)}
+        />
       )}
     </Page>
   );

@@ -28,7 +28,7 @@ export function DraftNotice({ draft }: { draft: Draft }): ReactElement {
   const offered = useSyncExternalStore(watchJournalAndDrafts, () => offeredVersions(draft)[0]);
   return (
     <>
-      <Begun key={draft.key} draft={draft} />
+      <Begun draft={draft} />
       {offered && <Offer draft={draft} version={offered} />}
     </>
   );
@@ -40,16 +40,30 @@ function begunText(begunOn: string | undefined, today: string): string {
   return t`Begun on ${date}, and not saved yet.`;
 }
 
-function Begun({ draft }: { draft: Draft }): ReactElement | null {
+/** Null unless the draft is left from earlier. One that was stored without a date has none. */
+function useBegunEarlier(draft: Draft): string | undefined | null {
   const today = useToday();
   // Changes to a record would pass for what is saved, even on the same day.
-  const [resumed, setResumed] = useState(() => openVersion(draft)?.over !== undefined);
+  const arrive = () => ({ key: draft.key, resumed: openVersion(draft)?.over !== undefined });
+  const [{ key, resumed }, setArrival] = useState(arrive);
   const begunOn = useSyncExternalStore(watchJournalAndDrafts, () => {
     const open = openVersion(draft);
     const isOld = open && (resumed || open.begunOn !== today);
     return isOld && isUnsaved(draft, open.value) ? open.begunOn : null;
   });
-  if (resumed && begunOn === null) setResumed(false);
+  if (key !== draft.key) setArrival(arrive);
+  else if (resumed && begunOn === null) setArrival({ key, resumed: false });
+  return begunOn;
+}
+
+/** While the notice offers Discard, a form leaves out its own way to drop the draft. */
+export function useOffersDiscard(draft: Draft): boolean {
+  return useBegunEarlier(draft) !== null;
+}
+
+function Begun({ draft }: { draft: Draft }): ReactElement | null {
+  const today = useToday();
+  const begunOn = useBegunEarlier(draft);
   if (begunOn === null) return null;
   return (
     <Row spread wrap gap="none">
@@ -79,8 +93,11 @@ function Offer({ draft, version }: { draft: Draft; version: Version }): ReactEle
 }
 
 function Discard({ draft, version }: { draft: Draft; version?: Version }): ReactElement {
-  const discard = async (): Promise<void> => {
-    if (await askToDiscard()) discardDraft(draft, version);
-  };
-  return <ActionButton label={t`Discard`} tone="plain" onPress={discard} />;
+  return (
+    <ActionButton label={t`Discard`} tone="plain" onPress={() => offerToDiscard(draft, version)} />
+  );
+}
+
+export async function offerToDiscard(draft: Draft, version?: Version): Promise<void> {
+  if (await askToDiscard()) discardDraft(draft, version);
 }

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
+import { offerToDiscard, useOffersDiscard } from "@/components/kit/draft-notice";
 import { Tag } from "@/components/kit/marks";
 import { MissingPage } from "@/components/kit/missing-page";
 import { Page } from "@/components/kit/page";
@@ -13,10 +14,8 @@ import { dateText } from "@/lib/language/dates";
 import { areaName, isolated } from "@/lib/language/names";
 import { apply } from "@/lib/state/apply";
 import { DRAFTS } from "@/lib/state/draft-kinds";
-import { discardDraft } from "@/lib/state/drafts/draft";
 import { useDraftPart } from "@/lib/state/drafts/use-draft";
 import { useJournal } from "@/lib/state/journal-store";
-import { askToDiscard } from "@/lib/state/prompts";
 
 import { ReflectionFields } from "./reflection-fields";
 import { removeReflection } from "./remove-reflection";
@@ -27,7 +26,9 @@ export function EditReflectionPage({ id }: { id: string }): ReactElement {
   const area = useJournal(({ lifeAreas }) =>
     lifeAreas.find((each) => each.id === reflection?.areaId),
   );
-  const changed = useDraftPart(DRAFTS.reflection(id), (form) => form !== undefined);
+  const draft = DRAFTS.reflection(id);
+  const changed = useDraftPart(draft, (form) => form !== undefined);
+  const offersDiscard = useOffersDiscard(draft);
   if (!reflection) return <MissingPage title={t`This reflection isn't here`} home="/wheel" />;
 
   return (
@@ -47,11 +48,11 @@ export function EditReflectionPage({ id }: { id: string }): ReactElement {
           .join(" · ")}
       />
       <ReflectionFields draftId={id} initial={formOf(reflection)} />
-      {changed && (
+      {changed && !offersDiscard && (
         <ActionButton
           label={t`Discard changes`}
           tone="outline"
-          onPress={async () => (await askToDiscard()) && discardDraft(DRAFTS.reflection(id))}
+          onPress={() => offerToDiscard(draft)}
         />
       )}
       <ActionButton

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { ActionButton, IconAction } from "@/components/kit/buttons";
-import { DraftNotice } from "@/components/kit/draft-notice";
+import { DraftNotice, useOffersDiscard } from "@/components/kit/draft-notice";
 import { Page } from "@/components/kit/page";
 import { sortStep } from "@/lib/journal/values/card-sort";
 import { DRAFTS } from "@/lib/state/draft-kinds";
@@ -23,6 +23,8 @@ export function SortPage(): ReactElement {
   const journal = useJournal((whole) => whole);
   const now = sortStep(journal, useWordGroups(), moves);
   const begun = moves.length > 0;
+  const draft = DRAFTS.helpMeChoose();
+  const offersDiscard = useOffersDiscard(draft);
   return (
     // The key starts each step at the top of the page.
     <Page
@@ -32,12 +34,14 @@ export function SortPage(): ReactElement {
         <IconAction label={t`Undo`} icon="undo" ink="accent" disabled={!begun} onPress={undoMove} />
       }
     >
-      <DraftNotice draft={DRAFTS.helpMeChoose()} />
+      <DraftNotice draft={draft} />
       {now.step === "sort" && <PileStep {...now} />}
       {now.step === "gather" && <GatherStep {...now} />}
       {now.step === "weigh" && <WeighStep {...now} />}
       {now.step === "result" && <ResultStep ranked={now.ranked} />}
-      {begun && <ActionButton label={t`Start again`} tone="plain" onPress={startAgain} />}
+      {begun && !offersDiscard && (
+        <ActionButton label={t`Start again`} tone="plain" onPress={startAgain} />
+      )}
     </Page>
   );
 }
