@@ -10,7 +10,7 @@ import { Panel, Section } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
 import { UserText } from "@/components/kit/user-text";
 import { answersBehind } from "@/lib/journal/assessment/answers";
-import { describeTen } from "@/lib/journal/reflection/edits";
+import { writeVision } from "@/lib/journal/reflection/edits";
 import type { LifeArea } from "@/lib/journal/schema";
 import { openingOf } from "@/lib/journal/text/opening";
 import { answerWords, statementsIn } from "@/lib/language/statements";
@@ -74,7 +74,7 @@ export function VisionField({
   autoFocus?: boolean;
 }): ReactElement {
   const draft = DRAFTS.vision(areaId);
-  const vision = useAutosave(draft, (text) => apply(describeTen, { areaId, vision: text }));
+  const vision = useAutosave(draft, (text) => apply(writeVision, { areaId, vision: text }));
   return (
     <Column>
       <TextField

@@ -7,13 +7,13 @@ import { Column } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { acceptOffer, closeOffer } from "@/lib/state/backups/safety-copy-restore";
-import { type Offer, useBackupStatus } from "@/lib/state/backups/status";
+import { type CopyOffer, useBackupStatus } from "@/lib/state/backups/status";
 
 import { BackupContents } from "./backup-contents";
 import { BackupStatus } from "./backup-status";
 import { ExportButton } from "./export-button";
 
-export function RestoreOffer({ offer }: { offer: Offer }): ReactElement {
+export function RestoreOffer({ offer }: { offer: CopyOffer }): ReactElement {
   const { copy, allLost } = offer;
   const busy = useBackupStatus((status) => status.busy !== undefined);
   const restore = (): Promise<void> => acceptOffer(offer);

@@ -9,7 +9,7 @@ import { addStep, tickStep } from "@/lib/journal/compass/steps";
 import { runEdit } from "@/lib/journal/edits/edit";
 import { deleteAssessment } from "@/lib/journal/history/delete-assessment";
 import { writeNote } from "@/lib/journal/notes/notes";
-import { addReflection, describeTen } from "@/lib/journal/reflection/edits";
+import { addReflection, writeVision } from "@/lib/journal/reflection/edits";
 import { BLANK_REFLECTION } from "@/lib/journal/reflection/form";
 import { saveReview } from "@/lib/journal/reviews/reviews";
 import { letGo, placeWord } from "@/lib/journal/values/choosing";
@@ -29,7 +29,7 @@ const MOVES = [
     addReflection,
     { areaId: id("lifeAreas"), form: { ...BLANK_REFLECTION, toChange } },
   ],
-  (vision, id) => [describeTen, { areaId: id("lifeAreas"), vision }],
+  (vision, id) => [writeVision, { areaId: id("lifeAreas"), vision }],
   (word) => [placeWord, { word }],
   (text, id) => [writeMeaning, { valueId: id("values"), field: "meaning", text }],
   (_, id) => [letGo, id("values")],

@@ -9,7 +9,7 @@ import { currentRegion } from "./region";
 export type FigureText = (figure: number | undefined) => string;
 
 /** A number to one decimal, with the region's decimal sign. */
-export function decimalText(figure: number): string {
+function decimalText(figure: number): string {
   return (toTenths(figure) / 10).toFixed(1).replace(".", currentRegion().decimalSeparator);
 }
 

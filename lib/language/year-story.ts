@@ -125,13 +125,13 @@ export function focusScores(focus: FocusYear): string {
 }
 
 /** "Taken up on 3 Mar · Let go on 9 Oct · Reworded". */
-export function valueChangeText({ turns, earlierMeaning }: ValueYear): string {
-  const changes = turns.map(({ turn, day }) => {
+export function valueChangeText({ changes, earlierMeaning }: ValueYear): string {
+  const dated = changes.map(({ change, day }) => {
     const date = dayText(day);
-    return turn === "takenUp" ? t`Taken up on ${date}` : t`Let go on ${date}`;
+    return change === "takenUp" ? t`Taken up on ${date}` : t`Let go on ${date}`;
   });
   const reworded = t({ message: "Reworded", comment: "A value whose meaning was written anew" });
-  return dotted(...changes, earlierMeaning && reworded);
+  return dotted(...dated, earlierMeaning && reworded);
 }
 
 export function livedText(closeness: number): string {

@@ -11,7 +11,7 @@ import {
   type Occasion,
   ownershipAfter,
   type PurchaseNotes,
-  PurchaseNotesSchema,
+  purchaseNotesSchema,
   type StoreAnswer,
 } from "@/lib/journal/pro/entitlement";
 import { type PurchaseStatus, purchaseStatus } from "@/lib/journal/pro/status";
@@ -27,7 +27,7 @@ import { useToday } from "./surroundings";
 /** Long enough for the first screen to be drawn before the store is woken. */
 const LAUNCH_CHECK_DELAY_MS = 400;
 
-const NOTES = deviceFact("purchase", PurchaseNotesSchema);
+const NOTES = deviceFact("purchase", purchaseNotesSchema);
 
 interface Purchase {
   /** Buy or Restore is waiting for the store. */

@@ -7,15 +7,15 @@ import type { ProStore } from "./pro-store";
 
 const KEY = "wheel-life:local-store";
 
-const ScriptSchema = v.object({
+const scriptSchema = v.object({
   owned: v.optional(v.boolean()),
   outcome: v.optional(v.picklist(["success", "cancelled", "unreachable", "pending"]), "success"),
 });
 
-type Script = v.InferOutput<typeof ScriptSchema>;
+type Script = v.InferOutput<typeof scriptSchema>;
 
 async function readScript(): Promise<Script> {
-  return v.parse(ScriptSchema, JSON.parse((await keyValueStore.getItem(KEY)) ?? "{}"));
+  return v.parse(scriptSchema, JSON.parse((await keyValueStore.getItem(KEY)) ?? "{}"));
 }
 
 function entitlementIn({ owned, outcome }: Script): Entitlement {

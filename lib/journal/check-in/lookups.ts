@@ -9,7 +9,7 @@ type Assessments = Pick<Journal, "assessments">;
 export type Focused = Assessment & { focus: Focus };
 
 /** How long an unanswered focus outlasts check-ins that chose none: two months. */
-const STANDS_FOR_DAYS = 62;
+const HELD_FOR_DAYS = 62;
 
 export function hasFocus(assessment: Assessment | undefined): assessment is Focused {
   return assessment?.focus !== undefined;
@@ -21,22 +21,22 @@ export function assessmentBefore({ assessments }: Assessments, id: string): Asse
 }
 
 /** An assessment's own focus, or else a recent one of which the user has not said how it went. */
-function focusStandingAt(journal: Assessments, at: Assessment | undefined): Focused | undefined {
+function focusHeldAt(journal: Assessments, at: Assessment | undefined): Focused | undefined {
   if (!at || hasFocus(at)) return at;
   const ordered = assessmentsInOrder(journal.assessments);
   const earlier = ordered.slice(0, ordered.lastIndexOf(at)).findLast(hasFocus);
   if (!earlier || earlier.focus.outcome) return undefined;
-  return dayNumber(dayOf(at)) - dayNumber(dayOf(earlier)) <= STANDS_FOR_DAYS ? earlier : undefined;
+  return dayNumber(dayOf(at)) - dayNumber(dayOf(earlier)) <= HELD_FOR_DAYS ? earlier : undefined;
 }
 
 /** The assessment that holds the focus which the user has now. */
 export function presentFocus(journal: Assessments, today: string): Focused | undefined {
-  return focusStandingAt(journal, latestAssessment(journal, today));
+  return focusHeldAt(journal, latestAssessment(journal, today));
 }
 
 /** The assessment that holds the focus which the user had until this one. */
 export function lastFocus(journal: Assessments, id: string): Focused | undefined {
-  return focusStandingAt(journal, assessmentBefore(journal, id));
+  return focusHeldAt(journal, assessmentBefore(journal, id));
 }
 
 /** The goals' steps that were ticked after one moment and by the end of a day, newest first. */

@@ -18,7 +18,7 @@ export type BuyAnswer = "owned" | "pending" | "cancelled" | "unreachable" | "not
 export type StoreAnswer = RestoreAnswer | BuyAnswer;
 
 /** What this install remembers between one answer and the next. */
-export const PurchaseNotesSchema = v.object({
+export const purchaseNotesSchema = v.object({
   /** A purchase was begun here and the store may yet confirm it. */
   begun: v.optional(v.boolean()),
   /** The last day on which the store called a purchase pending. */
@@ -27,7 +27,7 @@ export const PurchaseNotesSchema = v.object({
   unlistedSince: v.optional(v.string()),
 });
 
-export type PurchaseNotes = v.InferOutput<typeof PurchaseNotesSchema>;
+export type PurchaseNotes = v.InferOutput<typeof purchaseNotesSchema>;
 
 export interface Ownership {
   isPro: boolean;

@@ -3,7 +3,7 @@ import { type Edit, patchRecord, refuse, withoutRecord } from "../edits/edit";
 import type { Reflection } from "../schema";
 import { hasBody, isBlank, type ReflectionForm, USUAL_INTENSITY } from "./form";
 
-const NOTHING_WRITTEN = refuse("reflectionEmpty");
+const REFLECTION_EMPTY = refuse("reflectionEmpty");
 
 function storedFields(
   form: ReflectionForm,
@@ -23,7 +23,7 @@ export const addReflection: Edit<{ areaId: string; form: ReflectionForm }> = (
   { areaId, form },
   { now, newId },
 ) => {
-  if (isBlank(form)) return NOTHING_WRITTEN;
+  if (isBlank(form)) return REFLECTION_EMPTY;
   const reflection: Reflection = {
     id: newId(),
     areaId,
@@ -40,7 +40,7 @@ export const reviseReflection: Edit<{ id: string; form: ReflectionForm }> = (
   { id, form },
 ) =>
   isBlank(form)
-    ? NOTHING_WRITTEN
+    ? REFLECTION_EMPTY
     : { changes: { reflections: patchRecord(reflections, id, storedFields(form)) } };
 
 export const deleteReflection: Edit<string> = ({ reflections }, id) => ({
@@ -48,7 +48,7 @@ export const deleteReflection: Edit<string> = ({ reflections }, id) => ({
 });
 
 /** "What a 10 looks like for me". It is free, unlike the other changes to an area. */
-export const describeTen: Edit<{ areaId: string; vision: string }> = (
+export const writeVision: Edit<{ areaId: string; vision: string }> = (
   { lifeAreas },
   { areaId, vision },
 ) => ({ changes: { lifeAreas: patchRecord(lifeAreas, areaId, { vision }) } });

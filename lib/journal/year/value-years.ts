@@ -16,7 +16,7 @@ export interface ValueInYear {
 
 export interface ValueYear extends ValueInYear {
   /** Oldest first. */
-  turns: readonly { turn: "takenUp" | "letGo"; day: string }[];
+  changes: readonly { change: "takenUp" | "letGo"; day: string }[];
   /** What it meant at first, if the year reworded it. */
   earlierMeaning?: string;
   /** The mean of the year's answers on how closely it was lived, and each month's last. */
@@ -32,13 +32,13 @@ function wordingsBy(year: number, value: Value, { chosenValues }: ValueLists): W
   ].filter(({ meaning, writtenOn }) => hasText(meaning) && yearOf(writtenOn ?? "0") <= year);
 }
 
-function turnsIn(year: number, { spells = [] }: Value): ValueYear["turns"] {
+function changesIn(year: number, { spells = [] }: Value): ValueYear["changes"] {
   return spells
     .flatMap(({ chosenOn, letGoOn }) => [
-      { turn: "takenUp" as const, day: chosenOn },
-      { turn: "letGo" as const, day: letGoOn },
+      { change: "takenUp" as const, day: chosenOn },
+      { change: "letGo" as const, day: letGoOn },
     ])
-    .flatMap(({ turn, day }) => (day && yearOf(day) === year ? { turn, day } : []));
+    .flatMap(({ change, day }) => (day && yearOf(day) === year ? { change, day } : []));
 }
 
 function livedIn({ year, assessments }: YearFigures, { id }: Value): ValueYear["lived"] {
@@ -69,13 +69,13 @@ export function valueYears(
     const meaning = wordings.at(-1)?.meaning;
     const first = wordings.findLast((each) => yearOf(each.writtenOn ?? "0") < year) ?? wordings[0];
     const earlierMeaning = first?.meaning.trim() === meaning?.trim() ? undefined : first?.meaning;
-    const [turns, lived] = [turnsIn(year, value), livedIn(figures, value)];
+    const [changes, lived] = [changesIn(year, value), livedIn(figures, value)];
     const moments = notesByValue.get(value.id) ?? [];
-    const hasNews = lived || earlierMeaning || turns.length + moments.length > 0;
-    return hasNews ? { value, meaning, earlierMeaning, turns, lived, moments } : [];
+    const hasNews = lived || earlierMeaning || changes.length + moments.length > 0;
+    return hasNews ? { value, meaning, earlierMeaning, changes, lived, moments } : [];
   });
-  const weight = ({ turns, lived }: ValueYear): number =>
-    turns.at(-1)?.turn === "letGo" ? -1 : (lived?.average ?? 0);
+  const weight = ({ changes, lived }: ValueYear): number =>
+    changes.at(-1)?.change === "letGo" ? -1 : (lived?.average ?? 0);
   return told.sort((a, b) => weight(b) - weight(a));
 }
 

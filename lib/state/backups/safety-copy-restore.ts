@@ -6,7 +6,7 @@ import { ask, showMessage } from "../prompts";
 import { inTurn } from "../session";
 import { askAndReplace, replaceNow } from "./import";
 import { openNewestCopy, removeCopies, shelvedCopies } from "./safety-copy";
-import { type Offer, showNotice, useBackupStatus, whileBusy } from "./status";
+import { type CopyOffer, showNotice, useBackupStatus, whileBusy } from "./status";
 
 export async function listKeptCopies(): Promise<void> {
   await inTurn(async ({ ledger }) => {
@@ -33,7 +33,7 @@ export function closeOffer(): void {
 }
 
 /** Asks first, unless there is nothing to replace. */
-export async function acceptOffer({ copy, allLost }: Offer): Promise<void> {
+export async function acceptOffer({ copy, allLost }: CopyOffer): Promise<void> {
   const replace = allLost ? replaceNow : askAndReplace;
   if (await replace({ backup: copy, kind: "repair" })) await carryOn(copy.series);
 }

@@ -17,7 +17,7 @@ export interface OpenedCopy extends Backup {
 }
 
 /** A safety copy, for a launch that found a loss. */
-export interface Offer {
+export interface CopyOffer {
   copy: OpenedCopy;
   allLost: boolean;
 }
@@ -31,7 +31,7 @@ interface BackupStatus {
   notice?: Notice;
   /** Where those two show, if not beside the backup's own buttons. */
   place?: StatusPlace;
-  offer?: Offer;
+  offer?: CopyOffer;
   /** The newest copy of each series that the journal has left. Only the user removes these. */
   keptCopies?: readonly Copy[];
   /** The last attempt at a safety copy failed. */
