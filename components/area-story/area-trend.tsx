@@ -3,7 +3,6 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Cursor } from "@/components/history/chart-marks";
-import { Scrubber } from "@/components/history/scrubber";
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
 import { FirstFew } from "@/components/kit/first-few";
@@ -11,6 +10,7 @@ import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { PillChoice } from "@/components/kit/pills";
+import { Scrubber } from "@/components/kit/scrubber";
 import { haptic } from "@/lib/device/haptics";
 import { type AreaEntry, pinnedDays } from "@/lib/journal/history/area-story";
 import { type DatedAssessment, upToLatest } from "@/lib/journal/history/assessments";

@@ -3,9 +3,9 @@ import { Platform, StyleSheet, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 
 import { keyHandlers } from "@/components/kit/keys";
+import { SLOP } from "@/components/kit/scroll-safe-gesture";
 import { CORNERS, TOUCH_SIZE } from "@/lib/look/scales";
 
-import { SLOP } from "./scroll-safe-gesture";
 import { TrackDrags, useFinger } from "./track-drags";
 import { type Finger, LiveTrack, scoreAlong, StillTrack, type TrackLook } from "./track-parts";
 

@@ -4,11 +4,10 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { scrollSafe } from "@/components/kit/scroll-safe-gesture";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { type Point, radiusWithNames, scoreAt, wedgeAt } from "@/lib/journal/wheel/geometry";
 import type { Slice } from "@/lib/journal/wheel/slices";
-
-import { scrollSafe } from "./scroll-safe-gesture";
 
 export interface TouchProps {
   size: number;

@@ -4,9 +4,9 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { sideways } from "@/components/kit/scroll-safe-gesture";
 import type { Point } from "@/lib/journal/wheel/geometry";
 
-import { sideways } from "./scroll-safe-gesture";
 import { type Finger, scoreAlong } from "./track-parts";
 
 export function useFinger(): SharedValue<Finger> {

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/kit/list-row";
 import { Panel, Section } from "@/components/kit/panel";
-import { useStanding } from "@/components/safe/use-standing";
+import { useSafetyWords } from "@/components/safe/use-safety-words";
 
 import { BackupButtons } from "./backup-buttons";
 import { KeptCopies } from "./kept-copies";
@@ -14,7 +14,7 @@ import { useCloseOtherTabs } from "./use-close-other-tabs";
 export function BackupSection(): ReactElement {
   const closeOtherTabs = useCloseOtherTabs();
   return (
-    <Section title={t`Backup`} aside={useStanding().title}>
+    <Section title={t`Backup`} aside={useSafetyWords().title}>
       <Panel rows>
         <ListRow
           title={t`Keep it safe`}

@@ -4,13 +4,13 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import * as v from "valibot";
 
-import { SegmentBar } from "@/components/compass/segment-bar";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { PageFrame, usePageColumn } from "@/components/kit/page-frame";
 import { Scroller } from "@/components/kit/scroller";
+import { SegmentBar } from "@/components/kit/segment-bar";
 import { UserText } from "@/components/kit/user-text";
 import { announce } from "@/lib/device/announce";
 import { haptic } from "@/lib/device/haptics";

@@ -27,7 +27,8 @@ import { useLatestAssessment } from "@/lib/state/assessment-lookups";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-import { type CheckInTab, FocusSteps } from "./focus-steps";
+import type { CheckInTab } from "./check-in-tab";
+import { FocusChecklist } from "./focus-checklist";
 
 interface FocusCardProps {
   assessment: Focused;
@@ -73,7 +74,7 @@ export function FocusCard({ assessment, tab, looksBack }: FocusCardProps): React
       </Row>
       <Want text={focus.want} />
       {looksBack && <HowItWent assessment={assessment} />}
-      <FocusSteps assessment={assessment} tab={tab} />
+      <FocusChecklist assessment={assessment} tab={tab} />
     </Panel>
   );
 }

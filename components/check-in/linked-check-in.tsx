@@ -7,7 +7,7 @@ import { assessmentById } from "@/lib/journal/assessment/lookups";
 import type { Assessment } from "@/lib/journal/schema";
 import { useJournal } from "@/lib/state/journal-store";
 
-import type { CheckInTab } from "./focus-steps";
+import type { CheckInTab } from "./check-in-tab";
 
 export interface CheckInPageProps {
   assessment: Assessment;

@@ -5,13 +5,13 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SegmentBar } from "@/components/compass/segment-bar";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { useKeyboardHeight } from "@/components/kit/keyboard";
 import { useWindowShape } from "@/components/kit/look";
 import { Page } from "@/components/kit/page";
 import { usePageColumn } from "@/components/kit/page-frame";
+import { SegmentBar } from "@/components/kit/segment-bar";
 import { moveFocusTo } from "@/lib/device/focus";
 import { GAPS } from "@/lib/look/scales";
 import type { CheckInPlace } from "@/lib/state/check-in";

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
-import type { HomeTab } from "@/components/history/assessment-actions";
+import type { CheckInTab } from "@/components/check-in/check-in-tab";
 import { TooFewPage } from "@/components/history/too-few-page";
 import { useAreas } from "@/components/history/use-areas";
 import { AppText } from "@/components/kit/app-text";
@@ -26,7 +26,7 @@ import { ChangeList } from "./change-list";
 import { PairChoice } from "./pair-choice";
 
 interface ComparePageProps {
-  tab: HomeTab;
+  tab: CheckInTab;
   request: PairRequest;
   onRequest: (request: PairRequest) => void;
 }
@@ -71,7 +71,7 @@ export function ComparePage({ tab, request, onRequest }: ComparePageProps): Reac
               slices={slicesOf(rated, pair.later.scores, pair.earlier.scores)}
               size={Math.min(columnWidth, hasRail ? 460 : 320)}
             />
-            <Outcome pair={pair} {...comparison} />
+            <OverallChange pair={pair} {...comparison} />
           </Column>
         }
         second={<ChangeList pair={pair} rows={comparison.rows} />}
@@ -80,7 +80,7 @@ export function ComparePage({ tab, request, onRequest }: ComparePageProps): Reac
   );
 }
 
-function Outcome({ pair, rows, overall }: Comparison & { pair: Pair }): ReactElement {
+function OverallChange({ pair, rows, overall }: Comparison & { pair: Pair }): ReactElement {
   const answers = useJournal((journal) => journal.questionAnswers);
   const notes = caveats(pair, rows, methodsDiffer(answers, pair, rows)).join(" ");
   const summary = summarySentence(pair, rows);

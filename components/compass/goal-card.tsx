@@ -9,6 +9,7 @@ import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
+import { TickBox } from "@/components/kit/tick-box";
 import { UserText } from "@/components/kit/user-text";
 import { doneCount } from "@/lib/journal/compass/lookups";
 import { tickStep } from "@/lib/journal/compass/steps";
@@ -20,7 +21,6 @@ import { apply } from "@/lib/state/apply";
 import { offerUndo } from "@/lib/state/prompts";
 
 import { GoalProgress } from "./goal-progress";
-import { TickBox } from "./tick-box";
 import { useGoalParts, useGoalValues } from "./use-goal-parts";
 
 /** An active goal, with its progress and its next step to tick. */

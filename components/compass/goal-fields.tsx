@@ -68,7 +68,7 @@ export function TargetDateField({
   );
 }
 
-export function AreaLink({ goal, initial, change }: FieldProps): ReactElement {
+export function AreaField({ goal, initial, change }: FieldProps): ReactElement {
   const lifeAreas = useJournal((journal) => journal.lifeAreas);
   const settings = useJournal((journal) => journal.settings);
   const areas = areasToLink({ lifeAreas, settings }, [initial, goal]);
@@ -87,7 +87,7 @@ export function AreaLink({ goal, initial, change }: FieldProps): ReactElement {
   );
 }
 
-export function ValueLinks({ goal, initial, change }: FieldProps): ReactElement {
+export function ValuesField({ goal, initial, change }: FieldProps): ReactElement {
   const values = useJournal((journal) => journal.values);
   const chosenValues = useJournal((journal) => journal.chosenValues);
   const offered = valuesToLink({ values, chosenValues }, [initial, goal]);

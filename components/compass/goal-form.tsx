@@ -15,7 +15,7 @@ import type { Draft } from "@/lib/state/drafts/versions";
 import { currentJournal } from "@/lib/state/journal-store";
 import { requirePro } from "@/lib/state/pro-gate";
 
-import { AreaLink, TargetDateField, ValueLinks } from "./goal-fields";
+import { AreaField, TargetDateField, ValuesField } from "./goal-fields";
 import { HorizonChoice } from "./horizon-choice";
 import { showHorizon } from "./shown-horizon";
 
@@ -82,8 +82,8 @@ export function GoalForm({
         <HorizonChoice value={goal.horizon} onChange={chooseHorizon} />
       </Section>
       <TargetDateField {...fields} onHorizon={chooseHorizon} />
-      <AreaLink {...fields} />
-      <ValueLinks {...fields} />
+      <AreaField {...fields} />
+      <ValuesField {...fields} />
       {goal !== initial && !offersDiscard && (
         <ActionButton
           label={t`Discard changes`}

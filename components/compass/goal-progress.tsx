@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Row } from "@/components/kit/flow";
-
-import { SegmentBar } from "./segment-bar";
+import { SegmentBar } from "@/components/kit/segment-bar";
 
 /** Decoration: the goal's own label says how many steps are done. */
 export function GoalProgress(props: {

@@ -7,6 +7,7 @@ import { IconAction } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
+import { TickBox } from "@/components/kit/tick-box";
 import { UserText } from "@/components/kit/user-text";
 import { announce } from "@/lib/device/announce";
 import { haptic } from "@/lib/device/haptics";
@@ -16,8 +17,6 @@ import type { Step } from "@/lib/journal/schema";
 import { dateText } from "@/lib/language/dates";
 import { GAPS } from "@/lib/look/scales";
 import { apply } from "@/lib/state/apply";
-
-import { TickBox } from "./tick-box";
 
 interface Place {
   /** From 1. */

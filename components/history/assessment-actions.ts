@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 
+import type { CheckInTab } from "@/components/check-in/check-in-tab";
 import type { PairRequest } from "@/lib/journal/compare/pairs";
 import { localDateAt } from "@/lib/journal/dates";
 import { datedAssessments } from "@/lib/journal/history/assessments";
@@ -15,23 +16,20 @@ import { currentJournal } from "@/lib/state/journal-store";
 import { requirePro } from "@/lib/state/pro-gate";
 import { askToDelete, showMessage } from "@/lib/state/prompts";
 
-/** Both tabs have these screens, so that Back returns to History or to the year. */
-export type HomeTab = "wheel" | "summary";
-
-export function openAssessment(tab: HomeTab, id: string): void {
+export function openAssessment(tab: CheckInTab, id: string): void {
   router.navigate({ pathname: `/${tab}/assessment/[id]`, params: { id } });
 }
 
 /** One assessment alone is set beside the latest, and the latest beside the one before. */
-export function openCompare(tab: HomeTab, request: PairRequest): void {
+export function openCompare(tab: CheckInTab, request: PairRequest): void {
   router.navigate({ pathname: `/${tab}/compare`, params: { ...request } });
 }
 
-export function openCorrection(tab: HomeTab, id: string): void {
+export function openCorrection(tab: CheckInTab, id: string): void {
   router.navigate({ pathname: `/${tab}/assess`, params: { edit: id } });
 }
 
-export function openEarlierWheel(tab: HomeTab, date: string): void {
+export function openEarlierWheel(tab: CheckInTab, date: string): void {
   router.navigate({ pathname: `/${tab}/assess`, params: { date } });
 }
 

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ReflectionActions } from "@/components/area-story/reflection-actions";
+import type { CheckInTab } from "@/components/check-in/check-in-tab";
 import { FocusCard } from "@/components/check-in/focus-card";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
@@ -22,12 +23,11 @@ import { areaName, isolated } from "@/lib/language/names";
 import { valueWord } from "@/lib/language/value-words";
 import { useJournal } from "@/lib/state/journal-store";
 
-import type { HomeTab } from "./assessment-actions";
 import { useAreas } from "./use-areas";
 
 export interface AssessmentProps {
   assessment: DatedAssessment;
-  tab: HomeTab;
+  tab: CheckInTab;
 }
 
 export function MonthsLine({ line }: { line?: string }): ReactElement | null {

@@ -7,6 +7,7 @@ import { IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { themedStyles, useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
+import { Scrubber } from "@/components/kit/scrubber";
 import { announce } from "@/lib/device/announce";
 import { haptic } from "@/lib/device/haptics";
 import type { DatedAssessment } from "@/lib/journal/history/assessments";
@@ -21,7 +22,6 @@ import { AreaLegend, type PickProps } from "./area-legend";
 import { Cursor, TickLabels } from "./chart-marks";
 import { LinePlot, PLOT_MARGIN } from "./line-plot";
 import { NamedScore } from "./score-list";
-import { Scrubber } from "./scrubber";
 import { useAreas } from "./use-areas";
 
 /** With more, the date above is out of view while the last are read, so it is repeated below. */

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import type { CheckInTab } from "@/components/check-in/check-in-tab";
 import { ActionButton } from "@/components/kit/buttons";
 import { MissingPage } from "@/components/kit/missing-page";
 import { Page } from "@/components/kit/page";
@@ -13,11 +14,11 @@ import { assessmentDate } from "@/lib/language/history";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-import { type HomeTab, offerToDelete } from "./assessment-actions";
+import { offerToDelete } from "./assessment-actions";
 import { SavedAssessmentPage, WordsOnlyPage } from "./saved-assessment-page";
 
 /** The assessment that the link names. Only the latest's scores are free. */
-export function LinkedAssessment({ tab }: { tab: HomeTab }): ReactElement {
+export function LinkedAssessment({ tab }: { tab: CheckInTab }): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const today = useToday();
   const stored = {

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import type { CheckInTab } from "@/components/check-in/check-in-tab";
 import { ActionButton } from "@/components/kit/buttons";
 import { Page } from "@/components/kit/page";
 import { EmptyState } from "@/components/kit/panel";
@@ -9,11 +10,10 @@ import type { DatedAssessment } from "@/lib/journal/history/assessments";
 import { earlierWheelDay } from "@/lib/journal/history/earlier-wheel";
 import { useToday } from "@/lib/state/surroundings";
 
-import type { HomeTab } from "./assessment-actions";
 import { EarlierWheelButton } from "./earlier-wheel-button";
 
 interface TooFewPageProps {
-  tab: HomeTab;
+  tab: CheckInTab;
   title: string;
   message: string;
   only?: DatedAssessment;

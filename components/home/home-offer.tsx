@@ -4,7 +4,8 @@ import type { ReactElement } from "react";
 
 import { ResumeCard } from "@/components/check-in/resume-card";
 import { ActionButton } from "@/components/kit/buttons";
-import { BackupOfferCard } from "@/components/safe/offer-card";
+import { OfferCard } from "@/components/kit/offer-card";
+import { BackupOfferCard } from "@/components/safe/backup-offer-card";
 import type { Offer } from "@/lib/journal/home/offer";
 import { endingYear } from "@/lib/journal/home/timing";
 import { useUnfinishedCheckIn } from "@/lib/state/check-in";
@@ -12,7 +13,6 @@ import { dismissOffer } from "@/lib/state/home";
 import { useAllows } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-import { OfferCard } from "./offer-card";
 import { UnderWay } from "./unfinished-wheels";
 
 export function HomeOffer({ offer }: { offer: Offer }): ReactElement {

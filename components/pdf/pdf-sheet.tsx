@@ -2,12 +2,12 @@ import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { TickBox } from "@/components/compass/tick-box";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column } from "@/components/kit/flow";
 import { Sheet } from "@/components/kit/sheet";
 import { Tap } from "@/components/kit/tap";
+import { TickBox } from "@/components/kit/tick-box";
 import { documentFrom, type PdfOutline } from "@/lib/documents/pdf/outline";
 import type { Journal } from "@/lib/journal/schema";
 import { GAPS, TOUCH_SIZE } from "@/lib/look/scales";

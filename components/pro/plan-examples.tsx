@@ -2,10 +2,10 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { SegmentBar } from "@/components/compass/segment-bar";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
 import { themedStyles } from "@/components/kit/look";
+import { SegmentBar } from "@/components/kit/segment-bar";
 import { RankBadge } from "@/components/values/rank-badge";
 import { EXAMPLE_VALUES } from "@/lib/content/pro-examples";
 import { DEFAULT_AREAS } from "@/lib/journal/schema/blank";

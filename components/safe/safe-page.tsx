@@ -15,12 +15,12 @@ import { useFact } from "@/lib/state/device-facts";
 
 import { BackupSettings } from "./backup-settings";
 import { TroubleCard } from "./trouble-card";
-import { useStanding } from "./use-standing";
+import { useSafetyWords } from "./use-safety-words";
 
 export function SafePage(): ReactElement {
   return (
     <Page title={t`Keep it safe`}>
-      <StandingCard />
+      <SafetyCard />
       <Section title={CAN_KEEP_SECRETS ? t`If you lose this phone` : t`Backup`}>
         {CAN_KEEP_SECRETS ? (
           <BackupSettings />
@@ -37,8 +37,8 @@ export function SafePage(): ReactElement {
   );
 }
 
-function StandingCard(): ReactElement {
-  const { title, detail } = useStanding();
+function SafetyCard(): ReactElement {
+  const { title, detail } = useSafetyWords();
   const { on, trouble } = useFact(AUTOMATIC) ?? {};
   if (on && trouble) return <TroubleCard />;
   return (

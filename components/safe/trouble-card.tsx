@@ -1,16 +1,16 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 
-import { OfferCard } from "@/components/home/offer-card";
 import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
+import { OfferCard } from "@/components/kit/offer-card";
 import { dateText } from "@/lib/language/dates";
 import { startAutomaticBackups } from "@/lib/state/backups/automatic-setup";
 import { AUTOMATIC, readAutomatic } from "@/lib/state/backups/facts";
 import { useFact } from "@/lib/state/device-facts";
 import { showMessage } from "@/lib/state/prompts";
 
-import { useStanding } from "./use-standing";
+import { useSafetyWords } from "./use-safety-words";
 
 async function mend(): Promise<void> {
   if (!(await startAutomaticBackups())) return;
@@ -20,7 +20,7 @@ async function mend(): Promise<void> {
 
 /** Why automatic backups have stopped, and the way to mend that. */
 export function TroubleCard({ children }: { children?: ReactNode }): ReactElement {
-  const { title, detail } = useStanding();
+  const { title, detail } = useSafetyWords();
   const { trouble, last } = useFact(AUTOMATIC) ?? {};
   const date = last && dateText(last.day);
   const label =

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { View, type ViewProps } from "react-native";
 
-import { themedStyles, useLook } from "@/components/kit/look";
 import { tinted } from "@/lib/look/colour";
 import { CORNERS, GAPS } from "@/lib/look/scales";
+
+import { themedStyles, useLook } from "./look";
 
 interface SegmentBarProps extends ViewProps {
   done: number;

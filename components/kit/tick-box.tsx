@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Icon } from "@/components/kit/icon";
-import { themedStyles } from "@/components/kit/look";
+import { Icon } from "./icon";
+import { themedStyles } from "./look";
 
 export function TickBox({ ticked }: { ticked: boolean }): ReactElement {
   const styles = useStyles();

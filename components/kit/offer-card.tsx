@@ -2,11 +2,12 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/kit/app-text";
-import { IconAction } from "@/components/kit/buttons";
-import { Column, Row } from "@/components/kit/flow";
-import { Panel } from "@/components/kit/panel";
 import { GAPS } from "@/lib/look/scales";
+
+import { AppText } from "./app-text";
+import { IconAction } from "./buttons";
+import { Column, Row } from "./flow";
+import { Panel } from "./panel";
 
 interface OfferCardProps {
   title: string;
@@ -16,7 +17,7 @@ interface OfferCardProps {
   children: ReactNode;
 }
 
-/** The frame of home's one offer. */
+/** Suggests one thing to do. */
 export function OfferCard({ title, text, onDismiss, children }: OfferCardProps): ReactElement {
   return (
     <Panel style={styles.card}>

@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ExportButton } from "@/components/backup/export-button";
-import { OfferCard } from "@/components/home/offer-card";
 import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
+import { OfferCard } from "@/components/kit/offer-card";
 import { startAutomaticBackups } from "@/lib/state/backups/automatic-setup";
 import { type BackupOffer, keepOnThisPhone } from "@/lib/state/backups/home-offer";
 import { dismissOffer } from "@/lib/state/home";

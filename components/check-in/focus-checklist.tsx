@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { tickNextStep } from "@/components/compass/goal-card";
-import { TickBox } from "@/components/compass/tick-box";
 import { useGoalParts } from "@/components/compass/use-goal-parts";
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
 import { AppText } from "@/components/kit/app-text";
@@ -12,6 +11,7 @@ import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { Tap } from "@/components/kit/tap";
+import { TickBox } from "@/components/kit/tick-box";
 import { UserText } from "@/components/kit/user-text";
 import { tickFocusStep } from "@/lib/journal/check-in/edits";
 import type { Focused } from "@/lib/journal/check-in/lookups";
@@ -24,11 +24,10 @@ import { apply } from "@/lib/state/apply";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-/** The tabs in which a check-in's pages open. */
-export type CheckInTab = "wheel" | "summary";
+import type { CheckInTab } from "./check-in-tab";
 
 /** The focus's own step, and the next one of the goal that it was made into. */
-export function FocusSteps(props: { assessment: Focused; tab?: CheckInTab }): ReactElement {
+export function FocusChecklist(props: { assessment: Focused; tab?: CheckInTab }): ReactElement {
   const { id, focus } = props.assessment;
   const { step, goalId } = focus;
   return (

@@ -7,13 +7,13 @@ import { useFact } from "@/lib/state/device-facts";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
 
-interface Standing {
+interface SafetyWords {
   title: string;
   detail: string;
 }
 
 /** How safe the journal is, as far as the app knows. */
-export function useStanding(): Standing {
+export function useSafetyWords(): SafetyWords {
   const { on, trouble, last, serial, isBehind } = useFact(AUTOMATIC) ?? {};
   const lastExport = useFact(LAST_EXPORT);
   const checkIns = useJournal(({ assessments }) => assessments.length);

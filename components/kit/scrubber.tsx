@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { scrollSafe } from "@/components/assessment/scroll-safe-gesture";
 import type { Point } from "@/lib/journal/wheel/geometry";
+
+import { scrollSafe } from "./scroll-safe-gesture";
 
 interface ScrubberProps {
   onScrub: (x: number) => void;
