@@ -9,18 +9,15 @@ import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
-import { TickBox } from "@/components/kit/tick-box";
 import { UserText } from "@/components/kit/user-text";
 import { doneCount } from "@/lib/journal/compass/lookups";
-import { tickStep } from "@/lib/journal/compass/steps";
-import type { Goal, Step } from "@/lib/journal/schema";
+import type { Goal } from "@/lib/journal/schema";
 import { progressText } from "@/lib/language/goals";
 import { areaName } from "@/lib/language/names";
-import { GAPS, TOUCH_SIZE } from "@/lib/look/scales";
-import { apply } from "@/lib/state/apply";
-import { offerUndo } from "@/lib/state/prompts";
+import { GAPS } from "@/lib/look/scales";
 
 import { GoalProgress } from "./goal-progress";
+import { StepLine, tickNextStep } from "./step-line";
 import { useGoalParts, useGoalValues } from "./use-goal-parts";
 
 /** An active goal, with its progress and its next step to tick. */
@@ -67,36 +64,15 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
           <AppText>{t`No steps yet. What is one small one?`}</AppText>
         )}
       </Tap>
-      {next && <NextStep step={next} isLast={done === steps.length - 1} />}
-    </Panel>
-  );
-}
-
-/** A next step leaves its card as it is ticked, so a slip needs another way back. */
-export async function tickNextStep(id: string, isLast: boolean): Promise<void> {
-  if (!(await apply(tickStep, { id, done: true })).saved) return;
-  offerUndo(isLast ? t`Goal completed.` : t`Step done.`, () =>
-    apply(tickStep, { id, done: false }),
-  );
-}
-
-function NextStep({ step: { id, text }, isLast }: { step: Step; isLast: boolean }): ReactElement {
-  const { largeText } = useWindowShape();
-  return (
-    <Tap
-      role="checkbox"
-      aria-checked={false}
-      aria-label={t`${text}, next step`}
-      doubleTap="once"
-      onPress={() => tickNextStep(id, isLast)}
-      style={styles.step}
-    >
-      <TickBox ticked={false} />
-      <UserText fill>{text}</UserText>
-      {!largeText && (
-        <AppText kind="hint">{t({ message: "Next", context: "marks a goal's next step" })}</AppText>
+      {next && (
+        <StepLine
+          step={next}
+          hint={t({ message: "Next", context: "marks a goal's next step" })}
+          onPress={() => tickNextStep(next.id, done === steps.length - 1)}
+          style={styles.step}
+        />
       )}
-    </Tap>
+    </Panel>
   );
 }
 
@@ -108,12 +84,5 @@ const styles = StyleSheet.create({
   overStep: { paddingBottom: 0 },
   facts: { columnGap: GAPS.row },
   area: { maxWidth: "100%" },
-  step: {
-    minHeight: TOUCH_SIZE,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: GAPS.loose,
-    padding: GAPS.inset,
-    paddingTop: GAPS.row,
-  },
+  step: { paddingHorizontal: GAPS.inset, paddingTop: GAPS.row, paddingBottom: GAPS.inset },
 });

@@ -7,6 +7,7 @@ import { CORNERS, GAPS } from "@/lib/look/scales";
 import { themedStyles, useLook } from "./look";
 
 interface SegmentBarProps extends ViewProps {
+  /** A fraction fills part of a segment. */
   done: number;
   total: number;
   /** The accent, if left out. */
@@ -23,15 +24,19 @@ export function SegmentBar({ done, total, colour, ...rest }: SegmentBarProps): R
   const filled = { backgroundColor: colour ?? accent };
   const parts =
     total <= MOST_SEGMENTS
-      ? Array.from({ length: total }, (_, at) => ({ flex: 1, isDone: at < done }))
+      ? Array.from({ length: total }, (_, at) => ({ flex: 1, share: done - at }))
       : [
-          { flex: done, isDone: true },
-          { flex: total - done, isDone: false },
+          { flex: done, share: 1 },
+          { flex: total - done, share: 0 },
         ].filter(({ flex }) => flex > 0);
   return (
     <View style={styles.bar} {...rest}>
-      {parts.map(({ flex, isDone }, at) => (
-        <View key={at} style={[styles.segment, { flex }, isDone && filled]} />
+      {parts.map(({ flex, share }, at) => (
+        <View key={at} style={[styles.segment, { flex }, share >= 1 && filled]}>
+          {share > 0 && share < 1 && (
+            <View style={[styles.segment, filled, { width: `${100 * share}%` }]} />
+          )}
+        </View>
       ))}
     </View>
   );
