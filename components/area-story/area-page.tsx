@@ -29,6 +29,7 @@ import { isUnsaved } from "@/lib/state/drafts/versions";
 import { useJournal } from "@/lib/state/journal-store";
 import { showMessage } from "@/lib/state/prompts";
 import { useToday } from "@/lib/state/surroundings";
+import { useArea } from "@/lib/state/use-areas";
 
 import { AreaAnswers, AreaVision, VisionField } from "./area-background";
 import { AreaScore } from "./area-score";
@@ -42,7 +43,7 @@ interface AreaProps extends InAreaTab {
 /** The area that the link names: its story, or the form if there is none or the link says `write`. */
 export function AreaPage({ tab }: InAreaTab): ReactElement {
   const { id, write } = useLocalSearchParams<{ id: string; write?: string }>();
-  const area = useJournal(({ lifeAreas }) => lifeAreas.find((each) => each.id === id));
+  const area = useArea(id);
   const assessments = useJournal((journal) => journal.assessments);
   const reflections = useJournal((journal) => journal.reflections);
   if (!area) return <MissingPage title={t`This area isn't here`} home="/wheel" />;

@@ -26,6 +26,7 @@ import { apply } from "@/lib/state/apply";
 import { useLatestAssessment } from "@/lib/state/assessment-lookups";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
+import { useArea } from "@/lib/state/use-areas";
 
 import type { CheckInTab } from "./check-in-tab";
 import { FocusChecklist } from "./focus-checklist";
@@ -41,7 +42,7 @@ interface FocusCardProps {
 /** A focus with its steps to tick. Without Pro, an older one leaves out the hoped-for score. */
 export function FocusCard({ assessment, tab, looksBack }: FocusCardProps): ReactElement {
   const { id, focus } = assessment;
-  const area = useJournal(({ lifeAreas }) => lifeAreas.find((each) => each.id === focus.areaId));
+  const area = useArea(focus.areaId);
   const isLatest = useLatestAssessment()?.id === id;
   const today = useToday();
   const showsHope = useJournal((journal) => mayOpenAssessment(journal, id, today));

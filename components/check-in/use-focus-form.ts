@@ -1,4 +1,4 @@
-import { activeAreas, areasInOrder } from "@/lib/journal/areas/lookups";
+import { activeAreas } from "@/lib/journal/areas/lookups";
 import { mayOpenAssessment } from "@/lib/journal/assessment/lookups";
 import { lowestArea } from "@/lib/journal/assessment/suggestions";
 import { setFocus } from "@/lib/journal/check-in/edits";
@@ -18,6 +18,7 @@ import { useDraft } from "@/lib/state/drafts/use-draft";
 import type { Draft } from "@/lib/state/drafts/versions";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
+import { useAreas } from "@/lib/state/use-areas";
 
 export interface OpenFocusForm {
   draft: Draft<FocusForm>;
@@ -40,7 +41,7 @@ export function useFocusForm(assessment: Assessment, firstAreaId?: string): Open
   const showsScores = useJournal((journal) => mayOpenAssessment(journal, id, today));
   const scores = showsScores ? assessment.scores : {};
   const active = useJournal(activeAreas);
-  const areas = useJournal((journal) => areasInOrder(journal.lifeAreas));
+  const areas = useAreas();
   const assessments = useJournal((journal) => journal.assessments);
   const reflections = useJournal((journal) => journal.reflections);
   const slices = slicesOf(

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 
 import type { CheckInTab } from "@/components/check-in/check-in-tab";
 import { TooFewPage } from "@/components/history/too-few-page";
-import { useAreas } from "@/components/history/use-areas";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row, SideBySide } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
@@ -21,6 +20,7 @@ import { caveats, overallLabel, requestNotice, summarySentence } from "@/lib/lan
 import { averageText } from "@/lib/language/figures";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
+import { useAreas } from "@/lib/state/use-areas";
 
 import { ChangeList } from "./change-list";
 import { PairChoice } from "./pair-choice";

@@ -13,6 +13,7 @@ import type { Goal, LifeArea } from "@/lib/journal/schema";
 import { statusWord } from "@/lib/language/goals";
 import { areaName, isolated } from "@/lib/language/names";
 import { useJournal } from "@/lib/state/journal-store";
+import { useArea } from "@/lib/state/use-areas";
 
 import { GoalCard } from "./goal-card";
 import { GoalRow, type InTab } from "./goal-row";
@@ -27,7 +28,7 @@ const EMPTY = {
 export function AllGoals({ tab }: InTab): ReactElement {
   const params = useLocalSearchParams<{ horizon?: string; area?: string; status?: string }>();
   const horizon = horizonFrom(params.horizon);
-  const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === params.area));
+  const area = useArea(params.area);
   const goals = useJournal((journal) => journal.goals);
   const steps = useJournal((journal) => journal.steps);
   const lists = GOAL_STATUSES.map((status) => ({

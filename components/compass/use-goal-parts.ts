@@ -6,6 +6,7 @@ import { statusText, targetText } from "@/lib/language/goals";
 import { valueWord } from "@/lib/language/value-words";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
+import { useArea } from "@/lib/state/use-areas";
 
 interface GoalParts {
   steps: readonly Step[];
@@ -17,7 +18,7 @@ interface GoalParts {
 export function useGoalParts(goal: Goal): GoalParts {
   const today = useToday();
   const steps = useJournal(useShallow((journal) => stepsOf(journal, goal.id)));
-  const area = useJournal(({ lifeAreas }) => lifeAreas.find(({ id }) => id === goal.areaId));
+  const area = useArea(goal.areaId);
   const when =
     goal.status === "active"
       ? goal.targetDate && targetText(goal.targetDate, today)

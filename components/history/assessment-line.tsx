@@ -9,8 +9,7 @@ import { methodOf } from "@/lib/journal/history/methods";
 import { averageText } from "@/lib/language/figures";
 import { assessmentDate, methodName } from "@/lib/language/history";
 import { useJournal } from "@/lib/state/journal-store";
-
-import { useAreas } from "./use-areas";
+import { useAreas } from "@/lib/state/use-areas";
 
 export function AssessmentWheel(props: {
   assessment: DatedAssessment;

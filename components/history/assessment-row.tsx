@@ -13,11 +13,11 @@ import { type DatedAssessment, wheelAsRated } from "@/lib/journal/history/assess
 import { assessmentDate } from "@/lib/language/history";
 import { GAPS } from "@/lib/look/scales";
 import { useToday } from "@/lib/state/surroundings";
+import { useAreas } from "@/lib/state/use-areas";
 
 import { offerToDelete, openAssessment, openCompare } from "./assessment-actions";
 import { AssessmentLine } from "./assessment-line";
 import { ScoreList } from "./score-list";
-import { useAreas } from "./use-areas";
 
 interface AssessmentRowProps {
   assessment: DatedAssessment;

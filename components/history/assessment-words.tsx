@@ -22,8 +22,7 @@ import { dateText } from "@/lib/language/dates";
 import { areaName, isolated } from "@/lib/language/names";
 import { valueWord } from "@/lib/language/value-words";
 import { useJournal } from "@/lib/state/journal-store";
-
-import { useAreas } from "./use-areas";
+import { useAreas } from "@/lib/state/use-areas";
 
 export interface AssessmentProps {
   assessment: DatedAssessment;

@@ -17,12 +17,12 @@ import { slicesOf } from "@/lib/journal/wheel/slices";
 import { describeWheel } from "@/lib/language/figures";
 import { assessmentDate } from "@/lib/language/history";
 import { GAPS } from "@/lib/look/scales";
+import { useAreas } from "@/lib/state/use-areas";
 
 import { AreaLegend, type PickProps } from "./area-legend";
 import { Cursor, TickLabels } from "./chart-marks";
 import { LinePlot, PLOT_MARGIN } from "./line-plot";
 import { NamedScore } from "./score-list";
-import { useAreas } from "./use-areas";
 
 /** With more, the date above is out of view while the last are read, so it is repeated below. */
 const STRIPS_IN_VIEW = 8;

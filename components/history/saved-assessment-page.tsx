@@ -21,11 +21,11 @@ import { assessmentDate, methodName } from "@/lib/language/history";
 import { asHeading } from "@/lib/language/names";
 import { useAllows, useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
+import { useAreas } from "@/lib/state/use-areas";
 
 import { openCompare, openCorrection } from "./assessment-actions";
 import { type AssessmentProps, AssessmentWords, MonthsLine } from "./assessment-words";
 import { ScoreList } from "./score-list";
-import { useAreas } from "./use-areas";
 
 export function SavedAssessmentPage({
   assessment,

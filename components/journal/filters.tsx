@@ -2,15 +2,14 @@ import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
 
+import { ChoiceSheet } from "@/components/kit/choice-sheet";
 import { Row } from "@/components/kit/flow";
-import { Pill, PillChoice } from "@/components/kit/pills";
-import { Sheet } from "@/components/kit/sheet";
-import { areasInOrder } from "@/lib/journal/areas/lookups";
+import { Pill } from "@/components/kit/pills";
 import { groupsOf, type Narrowing, yearsOf } from "@/lib/journal/search/search";
 import type { Entry } from "@/lib/journal/timeline/entry";
 import { areaName } from "@/lib/language/names";
 import { groupName } from "@/lib/language/timeline";
-import { useJournal } from "@/lib/state/journal-store";
+import { useAreas } from "@/lib/state/use-areas";
 
 interface FiltersProps {
   entries: readonly Entry[];
@@ -20,7 +19,7 @@ interface FiltersProps {
 
 /** Each offers only what the journal has. */
 export function Filters({ entries, narrowing, onChange }: FiltersProps): ReactElement {
-  const areas = useJournal(({ lifeAreas }) => areasInOrder(lifeAreas));
+  const areas = useAreas();
   return (
     <Row wrap>
       <Filter
@@ -82,20 +81,16 @@ function Filter<Value extends string>(props: FilterProps<Value>): ReactElement {
         }}
       />
       {open && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
-          <PillChoice<Value | "">
-            label={title}
-            options={[
-              { value: "", label: any },
-              ...choices().map((choice) => ({ value: choice, ...pill(choice) })),
-            ]}
-            value={value ?? ""}
-            onChange={(choice) => {
-              setOpen(false);
-              onChange(choice || undefined);
-            }}
-          />
-        </Sheet>
+        <ChoiceSheet<Value | "">
+          label={title}
+          options={[
+            { value: "", label: any },
+            ...choices().map((choice) => ({ value: choice, ...pill(choice) })),
+          ]}
+          value={value ?? ""}
+          onChange={(choice) => onChange(choice || undefined)}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -1,10 +1,9 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 
+import { ChoiceSheet } from "@/components/kit/choice-sheet";
 import { ListRow } from "@/components/kit/list-row";
 import { Panel } from "@/components/kit/panel";
-import { PillChoice } from "@/components/kit/pills";
-import { Sheet } from "@/components/kit/sheet";
 import { LANGUAGE_NAMES, LANGUAGES } from "@/lib/content/languages";
 import { storeFact, useFact } from "@/lib/state/device-facts";
 import { CHOSEN_LANGUAGE } from "@/lib/state/language";
@@ -23,20 +22,16 @@ export function LanguageSection(): ReactElement {
         />
       </Panel>
       {open && (
-        <Sheet title={t`Language`} onClose={() => setOpen(false)}>
-          <PillChoice
-            label={t`Language`}
-            options={[
-              { value: "device" as const, label: automatic },
-              ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
-            ]}
-            value={chosen ?? "device"}
-            onChange={(value) => {
-              setOpen(false);
-              return storeFact(CHOSEN_LANGUAGE, value === "device" ? undefined : value);
-            }}
-          />
-        </Sheet>
+        <ChoiceSheet
+          label={t`Language`}
+          options={[
+            { value: "device" as const, label: automatic },
+            ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+          ]}
+          value={chosen ?? "device"}
+          onChange={(value) => storeFact(CHOSEN_LANGUAGE, value === "device" ? undefined : value)}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -16,6 +16,7 @@ import { apply } from "@/lib/state/apply";
 import { DRAFTS } from "@/lib/state/draft-kinds";
 import { useDraftPart } from "@/lib/state/drafts/use-draft";
 import { useJournal } from "@/lib/state/journal-store";
+import { useArea } from "@/lib/state/use-areas";
 
 import { ReflectionFields } from "./reflection-fields";
 import { removeReflection } from "./remove-reflection";
@@ -23,9 +24,7 @@ import { SaveReflection } from "./save-reflection";
 
 export function EditReflectionPage({ id }: { id: string }): ReactElement {
   const reflection = useJournal(({ reflections }) => reflections.find((each) => each.id === id));
-  const area = useJournal(({ lifeAreas }) =>
-    lifeAreas.find((each) => each.id === reflection?.areaId),
-  );
+  const area = useArea(reflection?.areaId);
   const draft = DRAFTS.reflection(id);
   const changed = useDraftPart(draft, (form) => form !== undefined);
   const offersDiscard = useOffersDiscard(draft);

@@ -3,10 +3,9 @@ import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
+import { ChoiceSheet } from "@/components/kit/choice-sheet";
 import { ListRow } from "@/components/kit/list-row";
 import { Panel, Section } from "@/components/kit/panel";
-import { PillChoice } from "@/components/kit/pills";
-import { Sheet } from "@/components/kit/sheet";
 import { ToggleRow } from "@/components/kit/toggle-row";
 import { WhenField } from "@/components/kit/when-field";
 import { CAN_NOTIFY, openSystemSettings } from "@/lib/device/notifications";
@@ -85,10 +84,6 @@ function ProblemNotice({ problem }: { problem: ReminderProblem }): ReactElement 
 
 function DayRow({ day }: { day: number }): ReactElement {
   const [choosing, setChoosing] = useState(false);
-  const choose = (reminderDay: number): void => {
-    setChoosing(false);
-    void apply(changePreferences, { reminderDay });
-  };
   return (
     <>
       <ListRow
@@ -102,9 +97,13 @@ function DayRow({ day }: { day: number }): ReactElement {
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <Sheet title={t`Day of the month`} onClose={() => setChoosing(false)}>
-          <PillChoice label={t`Day of the month`} options={DAYS} value={day} onChange={choose} />
-        </Sheet>
+        <ChoiceSheet
+          label={t`Day of the month`}
+          options={DAYS}
+          value={day}
+          onChange={(reminderDay) => apply(changePreferences, { reminderDay })}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );

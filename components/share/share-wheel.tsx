@@ -1,7 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 
-import { useAreas } from "@/components/history/use-areas";
 import { useLook } from "@/components/kit/look";
 import { ToggleRow } from "@/components/kit/toggle-row";
 import { wheelPicture } from "@/lib/documents/picture/pictures";
@@ -9,6 +8,7 @@ import { dayOf } from "@/lib/journal/dates";
 import { wheelAsRated } from "@/lib/journal/history/assessments";
 import type { Assessment } from "@/lib/journal/schema";
 import { hasText } from "@/lib/journal/schema/fields";
+import { useAreas } from "@/lib/state/use-areas";
 
 import { PictureSheet } from "./picture-sheet";
 import { ShareButton, type ShareSheetProps } from "./share-button";

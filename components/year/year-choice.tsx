@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
+import { ChoiceSheet } from "@/components/kit/choice-sheet";
 import { Row } from "@/components/kit/flow";
 import { useWindowShape } from "@/components/kit/look";
 import { PillChoice } from "@/components/kit/pills";
-import { Sheet } from "@/components/kit/sheet";
 import { yearsToOffer } from "@/lib/journal/year/by-year";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
@@ -28,10 +28,6 @@ export function YearChoice({ year, onChoose }: YearChoiceProps): ReactElement {
   const options = years.map((value) => ({ value, label: String(value) }));
   const count = useWindowShape().hasRail ? 5 : 3;
   const start = Math.max(0, Math.min(years.indexOf(year) - (count - 1) / 2, years.length - count));
-  const chooseFromList = (chosen: number): void => {
-    setListing(false);
-    onChoose(chosen);
-  };
   return (
     <Row spread wrap gap="tight">
       <AppText kind="display" ink="accent" level={2} maxFontSizeMultiplier={1.3}>
@@ -53,14 +49,13 @@ export function YearChoice({ year, onChoose }: YearChoiceProps): ReactElement {
         </Row>
       )}
       {listing && (
-        <Sheet title={t`All years`} onClose={() => setListing(false)}>
-          <PillChoice
-            label={t`All years`}
-            options={options}
-            value={year}
-            onChange={chooseFromList}
-          />
-        </Sheet>
+        <ChoiceSheet
+          label={t`All years`}
+          options={options}
+          value={year}
+          onChange={onChoose}
+          onClose={() => setListing(false)}
+        />
       )}
     </Row>
   );
