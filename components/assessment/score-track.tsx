@@ -43,8 +43,8 @@ export function ScoreTrack(props: ScoreTrackProps): ReactElement {
 export function GroupedTrack(props: GroupedTrackProps): ReactElement {
   const { id, finger, label, spoken, inHand, onChange, ...look } = props;
   const { score = 5, width } = look;
-  const up = (): void => onChange(Math.floor(score) + 1);
-  const down = (): void => onChange(Math.ceil(score) - 1);
+  const up = (): void => onChange(Math.min(10, Math.floor(score) + 1));
+  const down = (): void => onChange(Math.max(0, Math.ceil(score) - 1));
   return (
     <View
       accessible

@@ -83,7 +83,7 @@ function Hope({ area, hoped, onChange }: HopeProps): ReactElement {
   const label = t({ message: "Hoping for", comment: "Labels the slider of a hoped-for score" });
   const slide = (score: number): void => {
     haptic("tick");
-    onChange(Math.max(0, Math.min(10, score)));
+    onChange(score);
   };
   return (
     <GestureHandlerRootView style={{ width: columnWidth }}>

@@ -30,7 +30,7 @@ export function HopesChapter({ story: { year, figures } }: { story: YearStory })
   const { pageWidth } = useWindowShape();
   const slices = slicesOf(useJournal(activeAreas), answers.hoped, lastScores(figures));
   const hopeFor = (id: string, score: number): void =>
-    change(({ hoped }) => ({ hoped: { ...hoped, [id]: Math.min(10, Math.max(0, score)) } }));
+    change(({ hoped }) => ({ hoped: { ...hoped, [id]: score } }));
   return (
     <GestureHandlerRootView style={styles.parts}>
       <ChapterHeading title={chapterTitle("hopes", year)} />
