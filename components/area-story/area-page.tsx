@@ -104,7 +104,7 @@ function StoryPage({ area, tab, entries }: AreaProps & { entries: AreaEntry[] })
               }
             >
               <Column gap="inset">
-                <FirstFew items={entries} more={t`Show more`}>
+                <FirstFew items={entries}>
                   {(entry, at) => (
                     <StoryEntry
                       key={entry.id}

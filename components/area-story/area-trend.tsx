@@ -122,7 +122,7 @@ function PinnedWords(
         />
       </Row>
       {pinned.length === 0 && <AppText>{t`Nothing written about this area.`}</AppText>}
-      <FirstFew key={reading.id} items={pinned} more={t`Show more`}>
+      <FirstFew key={reading.id} items={pinned}>
         {(entry) => <EntryWords key={entry.id} entry={entry} dated={entry.day !== reading.day} />}
       </FirstFew>
     </Panel>

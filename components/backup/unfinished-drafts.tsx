@@ -1,7 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
@@ -31,7 +30,7 @@ export function UnfinishedDrafts({ drafts, onLeave }: UnfinishedDraftsProps): Re
       </AppText>
       {drafts.map(({ key, title, words, href }) => (
         <Row key={key}>
-          <Column gap="none" style={styles.words}>
+          <Column gap="none" fill>
             <AppText kind="strong">{title}</AppText>
             {words !== "" && <UserText numberOfLines={2}>{oneLine(openingOf(words))}</UserText>}
           </Column>
@@ -49,5 +48,3 @@ export function UnfinishedDrafts({ drafts, onLeave }: UnfinishedDraftsProps): Re
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

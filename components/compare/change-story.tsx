@@ -57,7 +57,7 @@ export function WholeStory({ pair, story }: { pair: Pair; story: ChangeStory }):
             <Column key={side}>
               <SideName side={side} date={assessmentDate(pair[side])} />
               {silent.includes(side) && <AppText>{t`Nothing written about this area.`}</AppText>}
-              <FirstFew items={story[side]} more={t`Show more`}>
+              <FirstFew items={story[side]}>
                 {(reflection) => (
                   <Words key={reflection.id} reflection={reflection} assessedOn={pair[side].day} />
                 )}
@@ -105,7 +105,7 @@ function StepsBetween({ steps }: { steps: readonly DoneStep[] }): ReactElement {
       <AppText kind="small" ink="soft">
         {t`Steps done in between`}
       </AppText>
-      <FirstFew items={steps} few={5} more={t`Show more`}>
+      <FirstFew items={steps} few={5}>
         {({ id, text, goalTitle, day }) => (
           <Row key={id}>
             <Icon name="check" ink="gain" size={16} />

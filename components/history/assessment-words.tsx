@@ -91,7 +91,7 @@ function Reflections({ assessment, tab }: AssessmentProps): ReactElement {
       }
     >
       {reflections === 0 && <AppText>{t`You wrote no reflections with this one.`}</AppText>}
-      <FirstFew items={written} more={t`Show more`}>
+      <FirstFew items={written}>
         {({ area, reflection }) => {
           const [day, name] = [dayOf(reflection), areaName(area)];
           const heading = day === assessment.day ? name : `${isolated(name)} · ${dateText(day)}`;

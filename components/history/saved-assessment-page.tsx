@@ -45,7 +45,7 @@ export function SavedAssessmentPage({
   return (
     <Page
       title={assessmentDate(assessment)}
-      action={<ShareWheelButton assessment={assessment} compact />}
+      action={<ShareWheelButton assessment={assessment} />}
       wide
     >
       <SideBySide

@@ -45,7 +45,7 @@ export function HomeHeading(props: HeadingProps & { gentle: boolean }): ReactEle
         <PageHeading title={asHeading(monthName(monthOf(dayOf(latest))))} />
         <Row gap="none" style={styles.links}>
           <AssessmentLink latest={latest} slices={slices} />
-          <ShareWheelButton assessment={latest} compact />
+          <ShareWheelButton assessment={latest} />
         </Row>
       </Row>
       {hasText(latest.line) ? (

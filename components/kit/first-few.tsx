@@ -1,11 +1,12 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, type ReactNode, useState } from "react";
 
 import { ActionButton } from "@/components/kit/buttons";
 
 interface FirstFewProps<Item> {
   items: readonly Item[];
-  /** The name of the button that shows more. */
-  more: string;
+  /** In place of "Show more". */
+  more?: string;
   /** How many show at first. */
   few?: number;
   children: (item: Item, at: number) => ReactNode;
@@ -26,7 +27,7 @@ export function FirstFew<Item>({
       {items.slice(0, shown).map(children)}
       {items.length > shown && (
         <ActionButton
-          label={more}
+          label={more ?? t`Show more`}
           tone="plain"
           doubleTap="once"
           onPress={() => setShown(shown + EACH_TIME)}

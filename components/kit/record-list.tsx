@@ -61,7 +61,7 @@ export function FewRecords<Item extends { id: string }>({
 }
 
 /** A page of every row. `children` stand above them. */
-export function AllRecords<Item extends { id: string }>({
+function AllRecords<Item extends { id: string }>({
   title,
   items,
   row,

@@ -5,18 +5,15 @@ import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
-import { dayOf } from "@/lib/journal/dates";
 import type { Reflection } from "@/lib/journal/schema";
 import { hasText } from "@/lib/journal/schema/fields";
-import { dateText } from "@/lib/language/dates";
 import { bodyText } from "@/lib/language/reflection";
 
 interface ReflectionCardProps {
   reflection: Reflection;
-  /** In place of its date. */
-  heading?: string;
+  heading: string;
   /** Its actions. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function ReflectionCard({
@@ -26,8 +23,8 @@ export function ReflectionCard({
 }: ReflectionCardProps): ReactElement {
   return (
     <Panel>
-      <AppText kind={heading ? "strong" : "small"} ink="soft" level={3}>
-        {heading ?? dateText(dayOf(reflection))}
+      <AppText kind="strong" ink="soft" level={3}>
+        {heading}
       </AppText>
       <Written label={t`Going well`} text={reflection.goingWell} />
       <Written label={t`Want to change`} text={reflection.toChange} />

@@ -14,7 +14,6 @@ export function ShareComparisonButton(props: { pair: Pair; comparison: Compariso
   return (
     <ShareButton
       label={t`Share the comparison`}
-      compact
       sheet={(frame) => (
         <PictureSheet picture={comparisonPicture(look, props.pair, props.comparison)} {...frame} />
       )}

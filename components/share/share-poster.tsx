@@ -9,12 +9,11 @@ import { yearFigures } from "@/lib/journal/year/figures";
 import { PictureSheet } from "./picture-sheet";
 import { ShareButton, type ShareSheetProps } from "./share-button";
 
-export function SharePosterButton(props: { year: number; compact?: boolean }): ReactElement {
+export function SharePosterButton({ year }: { year: number }): ReactElement {
   return (
     <ShareButton
       label={t`Share the year`}
-      compact={props.compact}
-      sheet={(frame) => <PosterSheet year={props.year} {...frame} />}
+      sheet={(frame) => <PosterSheet year={year} {...frame} />}
     />
   );
 }

@@ -13,15 +13,11 @@ import { useAreas } from "@/lib/state/use-areas";
 import { PictureSheet } from "./picture-sheet";
 import { ShareButton, type ShareSheetProps } from "./share-button";
 
-export function ShareWheelButton(props: {
-  assessment: Assessment;
-  compact?: boolean;
-}): ReactElement {
+export function ShareWheelButton({ assessment }: { assessment: Assessment }): ReactElement {
   return (
     <ShareButton
       label={t`Share the wheel`}
-      compact={props.compact}
-      sheet={(frame) => <WheelSheet assessment={props.assessment} {...frame} />}
+      sheet={(frame) => <WheelSheet assessment={assessment} {...frame} />}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { AfterFirstFrame } from "@/components/kit/after-first-frame";
@@ -27,12 +28,17 @@ import { ValuePast } from "./value-past";
 import type { ValuePlace } from "./value-place";
 import { ValueReading } from "./value-reading";
 
+export function ValueScreen({ tab }: Pick<ValuePlace, "tab">): ReactElement {
+  const { id, edit } = useLocalSearchParams<{ id: string; edit?: string }>();
+  return <ValuePage key={id} id={id} tab={tab} edit={edit !== undefined} />;
+}
+
 interface ValuePageProps extends ValuePlace {
   edit: boolean;
 }
 
 /** A chosen value to read or to write about, or what is kept of one that was let go. */
-export function ValuePage({ id, tab, edit }: ValuePageProps): ReactElement {
+function ValuePage({ id, tab, edit }: ValuePageProps): ReactElement {
   const value = useJournal((journal) => valueWithId(journal, id));
   const total = useJournal((journal) => chosenIds(journal).length);
   const rank = useJournal((journal) => chosenIds(journal).indexOf(id) + 1);

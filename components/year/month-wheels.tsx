@@ -32,7 +32,7 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
   const hasGap = months.some((month) => (dayToAdd(month) ?? today) < today);
   const shown = months.find(({ month, assessments }) => month === opened && assessments.length > 0);
   return (
-    <Section title={t`Month by month`} aside={<SharePosterButton year={figures.year} compact />}>
+    <Section title={t`Month by month`} aside={<SharePosterButton year={figures.year} />}>
       <Row wrap gap="none" align="top">
         {months.map((month) => (
           <MonthCell key={month.month} month={month} onOpen={() => setOpened(month.month)} />

@@ -38,7 +38,7 @@ function GoalCard({ goalYear }: { goalYear: GoalYear }): ReactElement {
           </AppText>
         </Row>
       </Column>
-      <FirstFew items={goalYear.steps} more={t`Show more`}>
+      <FirstFew items={goalYear.steps}>
         {({ item, day }) => (
           <Row key={item.id} align="baseline" accessible>
             <UserText kind="body" fill>

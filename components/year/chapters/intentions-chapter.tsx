@@ -31,7 +31,7 @@ export function IntentionsChapter({ story }: { story: YearStory }): ReactElement
           <NamedFigure key={count.label} {...count} />
         ))}
       </Row>
-      <FirstFew items={focuses} few={12} more={t`Show more`}>
+      <FirstFew items={focuses} few={12}>
         {(focus) => <FocusEntry key={focus.id} focus={focus} />}
       </FirstFew>
       <YearGoals goals={goals} />

@@ -24,7 +24,7 @@ export function MonthsChapter({ story }: { story: YearStory }): ReactElement {
   return (
     <Column gap="loose">
       <ChapterHeading title={chapterTitle("months", year)}>
-        {figures.areas.length > 0 && <SharePosterButton year={year} compact />}
+        {figures.areas.length > 0 && <SharePosterButton year={year} />}
       </ChapterHeading>
       <Row wrap gap="loose">
         {monthsToTell(months, useToday()).map((month) => (

@@ -1,4 +1,3 @@
-import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
@@ -27,7 +26,7 @@ export function ValuesChapter({ story: { year, values } }: { story: YearStory })
   return (
     <>
       <ChapterHeading above={String(year)} title={chapterTitle("values", year)} />
-      <FirstFew items={values} few={12} more={t`Show more`}>
+      <FirstFew items={values} few={12}>
         {(told) => <ValueEntry key={told.value.id} told={told} />}
       </FirstFew>
     </>
@@ -60,7 +59,7 @@ function ValueEntry({ told }: { told: ValueYear }): ReactElement {
           </Column>
         </Column>
       )}
-      <FirstFew items={moments} more={t`Show more`}>
+      <FirstFew items={moments}>
         {(moment) => <OwnWords key={moment.id} label={momentLabel(moment)} text={moment.text} />}
       </FirstFew>
     </Column>
