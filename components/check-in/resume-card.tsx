@@ -2,11 +2,10 @@ import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { type ReactElement, useSyncExternalStore } from "react";
 
-import { AppText } from "@/components/kit/app-text";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
-import { UserText } from "@/components/kit/user-text";
+import { Quotation } from "@/components/kit/quotation";
 import { TEXT_LIMITS } from "@/lib/journal/schema/fields";
 import { shortLine } from "@/lib/journal/text/short-line";
 import { type CheckInPlace, keepPlace, unsavedIn } from "@/lib/state/check-in";
@@ -22,10 +21,9 @@ export function ResumeCard({ place }: { place: CheckInPlace }): ReactElement {
   return (
     <Panel>
       {words ? (
-        <Column gap="none">
-          <AppText kind="hint">{t`Begun earlier, and not saved yet.`}</AppText>
-          <UserText>{shortLine(words, TEXT_LIMITS.line)}</UserText>
-        </Column>
+        <Quotation label={t`Begun earlier, and not saved yet.`}>
+          {shortLine(words, TEXT_LIMITS.line)}
+        </Quotation>
       ) : null}
       <Row>
         <Column fill>

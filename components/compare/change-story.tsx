@@ -7,6 +7,7 @@ import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
 import { useWindowShape } from "@/components/kit/look";
 import { OwnWords } from "@/components/kit/own-words";
+import { Quotation } from "@/components/kit/quotation";
 import { UserText } from "@/components/kit/user-text";
 import { type Pair, SIDES } from "@/lib/journal/compare/pairs";
 import {
@@ -34,10 +35,9 @@ export function StoryExcerpt(props: { story: ChangeStory; change?: number }): Re
   return (
     <TwoSides room={ROOM_FOR_TWO.short}>
       {excerptOf(props.story, props.change).map(({ side, field, text }) => (
-        <Column key={side} gap="none">
-          <AppText kind="hint">{`${sideName(side)} · ${passageName(field)}`}</AppText>
-          <UserText numberOfLines={3}>{openingOf(passageText({ field, text }))}</UserText>
-        </Column>
+        <Quotation key={side} label={`${sideName(side)} · ${passageName(field)}`} numberOfLines={3}>
+          {openingOf(passageText({ field, text }))}
+        </Quotation>
       ))}
     </TwoSides>
   );

@@ -3,11 +3,9 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/kit/app-text";
-import { Column } from "@/components/kit/flow";
 import { Icon, type IconName } from "@/components/kit/icon";
 import { Panel } from "@/components/kit/panel";
-import { UserText } from "@/components/kit/user-text";
+import { Quotation } from "@/components/kit/quotation";
 import { yearOf } from "@/lib/journal/dates";
 import { reviewWithYearsFocus, valueOfTheDay } from "@/lib/journal/home/words";
 import { openingOf } from "@/lib/journal/text/opening";
@@ -57,10 +55,9 @@ interface WordsCardProps {
 function WordsCard({ icon, label, text, onPress }: WordsCardProps): ReactElement {
   return (
     <Panel onPress={onPress} style={styles.card}>
-      <Column gap="none" fill>
-        <AppText kind="hint">{label}</AppText>
-        <UserText>{openingOf(text.trim())}</UserText>
-      </Column>
+      <Quotation label={label} fill>
+        {openingOf(text.trim())}
+      </Quotation>
       <Icon name={icon} ink="accent" />
     </Panel>
   );

@@ -23,7 +23,7 @@ function passagesOf(text: string): Passage[] {
   return passages;
 }
 
-interface UserTextProps extends Omit<AppTextProps, "children"> {
+export interface UserTextProps extends Omit<AppTextProps, "children"> {
   children: string;
   /** Styles parts of the text, as a search marks its matches. */
   draw?: (text: string) => ReactNode;

@@ -2,9 +2,8 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 
 import { AppText } from "@/components/kit/app-text";
-import { Column } from "@/components/kit/flow";
 import { Panel } from "@/components/kit/panel";
-import { UserText } from "@/components/kit/user-text";
+import { Quotation } from "@/components/kit/quotation";
 import type { Reflection } from "@/lib/journal/schema";
 import { hasText } from "@/lib/journal/schema/fields";
 import { bodyText } from "@/lib/language/reflection";
@@ -37,9 +36,8 @@ export function ReflectionCard({
 function Written({ label, text }: { label: string; text: string }): ReactElement | null {
   if (!hasText(text)) return null;
   return (
-    <Column gap="none">
-      <AppText kind="hint">{label}</AppText>
-      <UserText selectable>{text}</UserText>
-    </Column>
+    <Quotation label={label} selectable>
+      {text}
+    </Quotation>
   );
 }

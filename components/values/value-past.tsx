@@ -8,6 +8,7 @@ import { IconAction } from "@/components/kit/buttons";
 import { FirstFew } from "@/components/kit/first-few";
 import { Column, Row } from "@/components/kit/flow";
 import { Panel, Section } from "@/components/kit/panel";
+import { Quotation } from "@/components/kit/quotation";
 import { UserText } from "@/components/kit/user-text";
 import { MEANING_FIELDS } from "@/lib/content/value-prompts";
 import type { Value } from "@/lib/journal/schema";
@@ -52,10 +53,9 @@ function WordingCard({ valueId, wording }: { valueId: string; wording: Wording }
           <AppText kind="hint">{date ?? t`Undated`}</AppText>
           {hasText(meaning) && <UserText selectable>{meaning.trim()}</UserText>}
           {hasText(inDailyLife) && (
-            <Column gap="none">
-              <AppText kind="hint">{i18n._(MEANING_FIELDS.inDailyLife.label)}</AppText>
-              <UserText selectable>{inDailyLife.trim()}</UserText>
-            </Column>
+            <Quotation label={i18n._(MEANING_FIELDS.inDailyLife.label)} selectable>
+              {inDailyLife.trim()}
+            </Quotation>
           )}
         </Column>
         <IconAction
