@@ -9,11 +9,11 @@ import { ActionButton } from "@/components/kit/buttons";
 import { DraftNotice } from "@/components/kit/draft-notice";
 import { FirstFew } from "@/components/kit/first-few";
 import { Column, SideBySide } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { MissingPage } from "@/components/kit/missing-page";
 import { Page } from "@/components/kit/page";
 import { type FrameProps, goBack } from "@/components/kit/page-frame";
 import { Panel, Section } from "@/components/kit/panel";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { LastWantedChange } from "@/components/reflection/last-wanted-change";
 import { ReflectionFields } from "@/components/reflection/reflection-fields";
 import { SaveReflection } from "@/components/reflection/save-reflection";
@@ -31,9 +31,10 @@ import { showMessage } from "@/lib/state/prompts";
 import { useToday } from "@/lib/state/surroundings";
 import { useArea } from "@/lib/state/use-areas";
 
-import { AreaAnswers, AreaVision, VisionField } from "./area-background";
+import { AreaAnswers } from "./area-answers";
 import { AreaScore } from "./area-score";
 import { AreaTrend } from "./area-trend";
+import { AreaVision, VisionField } from "./area-vision";
 import { StoryEntry } from "./story-entry";
 
 interface AreaProps extends InAreaTab {

@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { dayOf } from "@/lib/journal/dates";
 import type { LifeArea } from "@/lib/journal/schema";

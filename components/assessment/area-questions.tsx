@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { ScaleChoice } from "@/components/kit/pills";
 import { useSpokenChanges } from "@/components/kit/use-spoken-changes";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
 import { answersIn, draftScore, questionTurn, withAnswer } from "@/lib/journal/assessment/draft";

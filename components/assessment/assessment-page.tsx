@@ -5,8 +5,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useOffersDiscard } from "@/components/kit/draft-notice";
 import { Column } from "@/components/kit/flow";
-import { themedStyles, useWindowShape } from "@/components/kit/look";
+import { themedStyles } from "@/components/kit/look";
 import { PageFrame, usePageColumn } from "@/components/kit/page-frame";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { GAPS } from "@/lib/look/scales";
 import { type OpenForm, useFormPart } from "@/lib/state/assessment";
 

@@ -6,9 +6,9 @@ import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
-import { useWindowShape } from "@/components/kit/look";
 import { PillChoice } from "@/components/kit/pills";
 import { Tap } from "@/components/kit/tap";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { isUnderWay } from "@/lib/journal/assessment/draft";
 import { GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 import {

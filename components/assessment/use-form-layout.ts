@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useWindowShape } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/window-shape";
 
 interface FormLayout {
   /** The toggle and the wheel stay in view while the rest scrolls. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
-import { useLook, useWindowShape } from "@/components/kit/look";
+import { useLook } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { tinted } from "@/lib/look/colour";

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { SideBySide } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { LastWantedChange } from "@/components/reflection/last-wanted-change";
 import { ReflectionFields } from "@/components/reflection/reflection-fields";
 import { SaveReflection } from "@/components/reflection/save-reflection";

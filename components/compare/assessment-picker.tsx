@@ -4,10 +4,11 @@ import { FlatList, ScrollView } from "react-native";
 
 import { AssessmentLine } from "@/components/history/assessment-line";
 import { Icon } from "@/components/kit/icon";
-import { themedStyles, useWindowShape } from "@/components/kit/look";
+import { themedStyles } from "@/components/kit/look";
 import { Pill } from "@/components/kit/pills";
 import { Sheet } from "@/components/kit/sheet";
 import { Tap } from "@/components/kit/tap";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { otherSide, type Pair } from "@/lib/journal/compare/pairs";
 import { yearOf } from "@/lib/journal/dates";
 import type { DatedAssessment } from "@/lib/journal/history/assessments";

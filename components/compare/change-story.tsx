@@ -5,10 +5,10 @@ import { AppText } from "@/components/kit/app-text";
 import { FirstFew } from "@/components/kit/first-few";
 import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
-import { useWindowShape } from "@/components/kit/look";
 import { OwnWords } from "@/components/kit/own-words";
 import { Quotation } from "@/components/kit/quotation";
 import { UserText } from "@/components/kit/user-text";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { type Pair, SIDES } from "@/lib/journal/compare/pairs";
 import {
   type ChangeStory,

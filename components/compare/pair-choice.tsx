@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native";
 import { AssessmentWheel } from "@/components/history/assessment-line";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
+import { useWindowShape } from "@/components/kit/window-shape";
 import {
   otherSide,
   type Pair,

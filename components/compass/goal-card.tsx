@@ -5,11 +5,11 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
 import { UserText } from "@/components/kit/user-text";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { doneCount } from "@/lib/journal/compass/lookups";
 import type { Goal } from "@/lib/journal/schema";
 import { progressText } from "@/lib/language/goals";

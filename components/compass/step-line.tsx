@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { useWindowShape } from "@/components/kit/look";
 import { Tap } from "@/components/kit/tap";
 import { TickBox } from "@/components/kit/tick-box";
 import { UserText } from "@/components/kit/user-text";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { tickStep } from "@/lib/journal/compass/steps";
 import { doneDayOf } from "@/lib/journal/dates";
 import type { Focus } from "@/lib/journal/schema";

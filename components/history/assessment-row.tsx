@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native";
 
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
 import { UserText } from "@/components/kit/user-text";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { isAhead } from "@/lib/journal/assessment/lookups";
 import { type DatedAssessment, wheelAsRated } from "@/lib/journal/history/assessments";
 import { assessmentDate } from "@/lib/language/history";

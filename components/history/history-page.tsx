@@ -3,10 +3,10 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Column } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { ListPage } from "@/components/kit/page";
 import { Section } from "@/components/kit/panel";
 import { PillChoice } from "@/components/kit/pills";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { canCompare } from "@/lib/journal/compare/pairs";
 import { datedAssessments, upToLatest } from "@/lib/journal/history/assessments";
 import { earlierWheelDay } from "@/lib/journal/history/earlier-wheel";

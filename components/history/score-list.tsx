@@ -3,8 +3,8 @@ import { StyleSheet, type ViewProps } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
+import { useWindowShape } from "@/components/kit/window-shape";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { figureOrDash, scoreText } from "@/lib/language/figures";
 import { areaName } from "@/lib/language/names";

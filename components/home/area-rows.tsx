@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { useWindowShape } from "@/components/kit/look";
 import { ChangePill, Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { changeIn } from "@/lib/journal/wheel/figures";
 import type { Slice } from "@/lib/journal/wheel/slices";
 import { changeWords, scoreText } from "@/lib/language/figures";

@@ -2,10 +2,10 @@ import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import { Panel } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { markedSpans } from "@/lib/journal/search/marks";
 import { passagesOf } from "@/lib/journal/search/passages";
 import { oneLine } from "@/lib/journal/text/one-line";

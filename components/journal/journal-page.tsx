@@ -3,9 +3,9 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton, IconAction } from "@/components/kit/buttons";
-import { useWindowShape } from "@/components/kit/look";
 import { PageFrame, usePageColumn } from "@/components/kit/page-frame";
 import { EmptyState } from "@/components/kit/panel";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { useNewNoteAction } from "@/components/notes/new-note";
 import { findEntries, type Narrowing } from "@/lib/journal/search/search";
 import { searchTerms } from "@/lib/journal/text/matching";

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { GAPS } from "@/lib/look/scales";
 
-import { useWindowShape } from "./look";
+import { useWindowShape } from "./window-shape";
 
 interface FlowProps extends ViewProps {
   gap?: keyof typeof GAPS | "none";

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
 import { create } from "zustand";
 
-import { WithoutTabs } from "./look";
 import { useOnScreen } from "./use-on-screen";
+import { WithoutTabs } from "./window-shape";
 
 const useFullScreens = create(() => 0);
 

@@ -8,9 +8,10 @@ import { CORNERS } from "@/lib/look/scales";
 import { dismissMessage, type Message, usePrompts } from "@/lib/state/prompts";
 
 import { AppText } from "./app-text";
-import { themedStyles, useWindowShape } from "./look";
+import { themedStyles } from "./look";
 import { usePaperTheme } from "./paper-theme";
 import { usePress } from "./tap";
+import { useWindowShape } from "./window-shape";
 
 /** Time to notice it and read it, and more if there is something to decide. */
 function lifetimeMs({ text, action }: Message): number {

@@ -9,9 +9,10 @@ import { GAPS } from "@/lib/look/scales";
 import { AppText } from "./app-text";
 import { IconAction } from "./buttons";
 import { Column, Row } from "./flow";
-import { PAGE_WIDTHS, useLook, useWindowShape } from "./look";
+import { useLook } from "./look";
 import { MessagePlace } from "./message-place";
 import { noteTouch, useShieldOnOpenAndClose } from "./tap-shield";
+import { PAGE_WIDTHS, useWindowShape } from "./window-shape";
 
 const BAR_HEIGHT = 66;
 

@@ -9,10 +9,10 @@ import { AppText } from "./app-text";
 import { IconAction } from "./buttons";
 import { DialogFrame } from "./dialog-frame";
 import { Row } from "./flow";
-import { useWindowShape } from "./look";
 import { MessagePlace } from "./message-place";
 import { PromptLayer } from "./prompt-layer";
 import { Scroller } from "./scroller";
+import { useWindowShape } from "./window-shape";
 
 interface SheetProps {
   title: string;

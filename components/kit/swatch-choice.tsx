@@ -5,8 +5,9 @@ import { CORNERS, GAPS, TOUCH_SIZE } from "@/lib/look/scales";
 
 import { AppText } from "./app-text";
 import { Row } from "./flow";
-import { themedStyles, useWindowShape } from "./look";
+import { themedStyles } from "./look";
 import { Tap } from "./tap";
+import { useWindowShape } from "./window-shape";
 
 interface SwatchChoiceProps {
   label: string;

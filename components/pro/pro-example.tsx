@@ -3,8 +3,8 @@ import type { ComponentType, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
+import { useWindowShape } from "@/components/kit/window-shape";
 import type { ProFeature } from "@/lib/journal/pro/plans";
 import { GAPS } from "@/lib/look/scales";
 

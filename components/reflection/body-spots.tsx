@@ -4,10 +4,11 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
-import { themedStyles, useLook, useWindowShape } from "@/components/kit/look";
+import { themedStyles, useLook } from "@/components/kit/look";
 import { Section } from "@/components/kit/panel";
 import { Pill } from "@/components/kit/pills";
 import { Path, Svg } from "@/components/kit/plain-svg";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { haptic } from "@/lib/device/haptics";
 import { toggleSpot } from "@/lib/journal/reflection/form";
 import { BODY_SPOTS } from "@/lib/journal/schema";

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 
 import { ActionButton, IconAction } from "@/components/kit/buttons";
-import { useWindowShape } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { setWordsHidden, useWordsHidden } from "@/lib/state/hidden-words";
 
 /** For a page's bar. It is the icon alone when `compact`, and wherever the bar has little room. */

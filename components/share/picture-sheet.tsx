@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useRef } from "react";
 import type Svg from "react-native-svg";
 
 import { ActionButton, IconAction } from "@/components/kit/buttons";
-import { useWindowShape } from "@/components/kit/look";
 import { Sheet } from "@/components/kit/sheet";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { type Picture, PICTURE_WIDTH } from "@/lib/documents/picture/marks";
 import { sharePicture } from "@/lib/state/picture";
 

@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/kit/app-text";
 import { Icon, type IconName } from "@/components/kit/icon";
-import { RAIL_WIDTH, themedStyles, useWindowShape } from "@/components/kit/look";
+import { themedStyles } from "@/components/kit/look";
 import { Tap } from "@/components/kit/tap";
+import { RAIL_WIDTH, useWindowShape } from "@/components/kit/window-shape";
 import { CORNERS, GAPS } from "@/lib/look/scales";
 import { FACES } from "@/lib/look/type";
 

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTabsHidden } from "@/components/kit/full-screen";
 import { InLanguage } from "@/components/kit/in-language";
-import { useWindowShape } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { haptic } from "@/lib/device/haptics";
 
 import { MainTabs } from "./main-tabs";

@@ -2,9 +2,9 @@ import { type ReactElement, useEffect, useState } from "react";
 import { Animated, Platform, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { glossText } from "@/lib/language/value-glosses";
 import { wordText } from "@/lib/language/value-words";
 import { useCalmMotion } from "@/lib/state/surroundings";

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { themedStyles, useWindowShape } from "@/components/kit/look";
+import { themedStyles } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { isolated } from "@/lib/language/names";
 import { GAPS } from "@/lib/look/scales";
 import { TYPE } from "@/lib/look/type";

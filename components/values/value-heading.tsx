@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { useWindowShape } from "@/components/kit/look";
 import { UserText } from "@/components/kit/user-text";
+import { useWindowShape } from "@/components/kit/window-shape";
 import type { Value } from "@/lib/journal/schema";
 import { valueWord } from "@/lib/language/value-words";
 

@@ -4,10 +4,10 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
-import { useWindowShape } from "@/components/kit/look";
 import { Panel } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
 import { UserText } from "@/components/kit/user-text";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { MEANING_FIELDS } from "@/lib/content/value-prompts";
 import type { Value } from "@/lib/journal/schema";
 import { choiceOf } from "@/lib/journal/values/lookups";

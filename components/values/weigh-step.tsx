@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { Section } from "@/components/kit/panel";
+import { useWindowShape } from "@/components/kit/window-shape";
 import type { Weighing } from "@/lib/journal/values/card-sort";
 import { isolated } from "@/lib/language/names";
 import { wordText } from "@/lib/language/value-words";

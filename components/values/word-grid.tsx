@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { useAfterFirstFrame } from "@/components/kit/after-first-frame";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { Section } from "@/components/kit/panel";
+import { useWindowShape } from "@/components/kit/window-shape";
 import type { Value } from "@/lib/journal/schema";
 import type { WordGroup } from "@/lib/journal/values/words";
 import { groupTitle } from "@/lib/language/value-glosses";

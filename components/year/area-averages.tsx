@@ -5,8 +5,9 @@ import Svg, { Path, Rect } from "react-native-svg";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
-import { themedStyles, useWindowShape } from "@/components/kit/look";
+import { themedStyles } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
+import { useWindowShape } from "@/components/kit/window-shape";
 import type { AreaYear, YearFigures } from "@/lib/journal/year/figures";
 import { TREND_SIZE, trendPaths } from "@/lib/journal/year/trend-geometry";
 import { averageText, figureOrDash } from "@/lib/language/figures";

@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { Dot } from "@/components/kit/marks";
 import { OwnWords } from "@/components/kit/own-words";
 import { Panel, Section } from "@/components/kit/panel";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import type { YearStory } from "@/lib/journal/year/story";
 import { areaName } from "@/lib/language/names";

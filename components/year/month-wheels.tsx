@@ -6,22 +6,21 @@ import { openEarlierWheel } from "@/components/history/assessment-actions";
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
-import { themedStyles, useWindowShape } from "@/components/kit/look";
+import { themedStyles } from "@/components/kit/look";
 import { Section } from "@/components/kit/panel";
 import { Tap } from "@/components/kit/tap";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { SharePosterButton } from "@/components/share/share-poster";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
-import { monthNumber } from "@/lib/journal/dates";
-import { dayToAddIn } from "@/lib/journal/history/earlier-wheel";
 import { type MonthFigures, monthFigures, type YearFigures } from "@/lib/journal/year/figures";
 import { shortMonthName } from "@/lib/language/dates";
 import { averageText } from "@/lib/language/figures";
 import { monthSentence } from "@/lib/language/year";
 import { CORNERS, GAPS } from "@/lib/look/scales";
-import { useWordsHidden } from "@/lib/state/hidden-words";
 import { useToday } from "@/lib/state/surroundings";
 
 import { MonthSheet } from "./month-sheet";
+import { useDayToAdd } from "./use-day-to-add";
 
 /** Twelve small wheels. One opens at full size, and an empty month offers to add one. */
 export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement {
@@ -42,17 +41,6 @@ export function MonthWheels({ figures }: { figures: YearFigures }): ReactElement
       {shown && <MonthSheet month={shown} onClose={() => setOpened(undefined)} />}
     </Section>
   );
-}
-
-/**
- * Finds the day on which an empty month would take a wheel, unless it is still to come. None does
- * while words are hidden, since the form shows them.
- */
-export function useDayToAdd(): (month: MonthFigures) => string | undefined {
-  const today = useToday();
-  const wordsHidden = useWordsHidden();
-  return ({ assessments, firstDay }) =>
-    assessments.length > 0 || wordsHidden ? undefined : dayToAddIn(monthNumber(firstDay), today);
 }
 
 function MonthCell({ month, onOpen }: { month: MonthFigures; onOpen: () => void }): ReactElement {

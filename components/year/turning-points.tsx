@@ -6,9 +6,9 @@ import { openCompare } from "@/components/history/assessment-actions";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { OwnWords } from "@/components/kit/own-words";
 import { Panel } from "@/components/kit/panel";
+import { useWindowShape } from "@/components/kit/window-shape";
 import type { YearStory } from "@/lib/journal/year/story";
 import type { TurnStory } from "@/lib/journal/year/turn-stories";
 import {

@@ -8,7 +8,7 @@ import { Column, Row } from "@/components/kit/flow";
 import { Page } from "@/components/kit/page";
 import { PageHeading } from "@/components/kit/page-frame";
 import { ExportSummaryButton } from "@/components/pdf/export-summary-button";
-import { JournalLink, YearAgo } from "@/components/summary/journal-lead";
+import { JournalLink } from "@/components/summary/journal-link";
 import { SaveReviewButton } from "@/components/summary/save-review-button";
 import {
   ActiveGoals,
@@ -17,6 +17,7 @@ import {
   RecentSteps,
   Reviews,
 } from "@/components/summary/summary-lists";
+import { YearAgo } from "@/components/summary/year-ago";
 import { useAllows } from "@/lib/state/journal-store";
 
 export default function SummaryRoute(): ReactElement {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { moveFocusTo } from "@/lib/device/focus";
 
 interface ChapterHeadingProps {

@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column, Row } from "@/components/kit/flow";
-import { useLook, useWindowShape } from "@/components/kit/look";
+import { useLook } from "@/components/kit/look";
 import { Path, Svg } from "@/components/kit/plain-svg";
 import { UserText } from "@/components/kit/user-text";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { BODY, spotsPath } from "@/lib/journal/year/body-geometry";
 import type { NamedFeeling } from "@/lib/journal/year/feelings";
 import type { YearStory } from "@/lib/journal/year/story";

@@ -8,7 +8,7 @@ import { TouchWheel } from "@/components/assessment/touch-wheel";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { activeAreas } from "@/lib/journal/areas/lookups";
 import { type Slice, slicesOf } from "@/lib/journal/wheel/slices";
 import type { YearStory } from "@/lib/journal/year/story";

@@ -6,10 +6,11 @@ import { openEarlierWheel } from "@/components/history/assessment-actions";
 import { AppText } from "@/components/kit/app-text";
 import { IconAction } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { OwnWords } from "@/components/kit/own-words";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { SharePosterButton } from "@/components/share/share-poster";
 import { MiniWheel } from "@/components/wheel/mini-wheel";
+import { useDayToAdd } from "@/components/year/use-day-to-add";
 import { monthsToTell, type ToldMonth } from "@/lib/journal/year/month-words";
 import type { YearStory } from "@/lib/journal/year/story";
 import { monthSentence } from "@/lib/language/year";
@@ -17,7 +18,6 @@ import { chapterTitle, monthLabel, wordlessMonthText } from "@/lib/language/year
 import { useToday } from "@/lib/state/surroundings";
 
 import { ChapterHeading } from "./chapter-heading";
-import { useDayToAdd } from "../month-wheels";
 
 export function MonthsChapter({ story }: { story: YearStory }): ReactElement {
   const { year, months, figures } = story;

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/components/kit/app-text";
 import { Column } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
 import { OwnWords } from "@/components/kit/own-words";
 import { UserText } from "@/components/kit/user-text";
+import { useWindowShape } from "@/components/kit/window-shape";
 import type { YearStory } from "@/lib/journal/year/story";
 import type { TurnStory } from "@/lib/journal/year/turn-stories";
 import type { TurnKind } from "@/lib/journal/year/turning-points";

@@ -5,7 +5,7 @@ import { Animated, Easing, Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/kit/app-text";
 import { ActionButton, IconAction } from "@/components/kit/buttons";
 import { Column, Row } from "@/components/kit/flow";
-import { useWindowShape } from "@/components/kit/look";
+import { useWindowShape } from "@/components/kit/window-shape";
 import { LifeWheel } from "@/components/wheel/life-wheel";
 import { announce } from "@/lib/device/announce";
 import type { MonthFigures } from "@/lib/journal/year/figures";

@@ -5,44 +5,17 @@ import { AppText } from "@/components/kit/app-text";
 import { DraftNotice } from "@/components/kit/draft-notice";
 import { Column, Row } from "@/components/kit/flow";
 import { Icon } from "@/components/kit/icon";
-import { ListRow } from "@/components/kit/list-row";
-import { Panel, Section } from "@/components/kit/panel";
+import { Panel } from "@/components/kit/panel";
 import { TextField } from "@/components/kit/text-field";
 import { UserText } from "@/components/kit/user-text";
-import { answersBehind } from "@/lib/journal/assessment/answers";
 import { writeVision } from "@/lib/journal/reflection/edits";
 import type { LifeArea } from "@/lib/journal/schema";
 import { openingOf } from "@/lib/journal/text/opening";
-import { answerWords, statementsIn } from "@/lib/language/statements";
 import { apply } from "@/lib/state/apply";
-import { useLatestAssessment } from "@/lib/state/assessment-lookups";
 import { DRAFTS } from "@/lib/state/draft-kinds";
 import { readDraft } from "@/lib/state/drafts/draft";
 import { useAutosave } from "@/lib/state/drafts/use-draft";
 import { offeredVersions } from "@/lib/state/drafts/versions";
-import { useJournal } from "@/lib/state/journal-store";
-
-/** The answers behind the latest score, when it came from questions. */
-export function AreaAnswers({ areaId }: { areaId: string }): ReactElement | null {
-  const questionAnswers = useJournal((journal) => journal.questionAnswers);
-  const given = answersBehind(questionAnswers, useLatestAssessment(), areaId);
-  if (!given) return null;
-  const statements = statementsIn(given.set);
-  return (
-    <Section title={t`Your answers`}>
-      <Panel rows>
-        {given.answers.map((answer, at) => (
-          <ListRow
-            key={at}
-            title={statements[at] ?? ""}
-            hint={answerWords()[answer - 1]}
-            after={<AppText kind="figure">{`${answer}/5`}</AppText>}
-          />
-        ))}
-      </Panel>
-    </Section>
-  );
-}
 
 /** The area's 10, to read. A touch brings the field, as does a draft of it that is not saved. */
 export function AreaVision({ area }: { area: LifeArea }): ReactElement {

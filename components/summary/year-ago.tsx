@@ -1,11 +1,8 @@
 import { t } from "@lingui/core/macro";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { openEntry } from "@/components/journal/open-entry";
 import { AppText } from "@/components/kit/app-text";
-import { Icon } from "@/components/kit/icon";
-import { ListRow } from "@/components/kit/list-row";
 import { Panel } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
 import { writtenAYearAgo } from "@/lib/journal/timeline/year-ago";
@@ -15,20 +12,6 @@ import { previewOf } from "@/lib/language/summary";
 import { kindName, namingIn, promptName, subjectName } from "@/lib/language/timeline";
 import { useJournal } from "@/lib/state/journal-store";
 import { useToday } from "@/lib/state/surroundings";
-
-export function JournalLink(): ReactElement {
-  return (
-    <Panel rows>
-      <ListRow
-        title={t`Journal`}
-        aria-label={t`Journal`}
-        hint={t`Read and search all that you wrote`}
-        after={<Icon name="search" ink="accent" />}
-        onPress={() => router.navigate("/summary/journal")}
-      />
-    </Panel>
-  );
-}
 
 const QUOTE_LENGTH = 160;
 
