@@ -10,7 +10,7 @@ import { PillChoice } from "@/components/kit/pills";
 import { horizonFrom } from "@/lib/journal/compass/goal-form";
 import { GOAL_STATUSES, listGoals } from "@/lib/journal/compass/goal-lists";
 import type { Goal, LifeArea } from "@/lib/journal/schema";
-import { statusWord } from "@/lib/language/goals";
+import { goalListName } from "@/lib/language/goals";
 import { areaName, isolated } from "@/lib/language/names";
 import { useJournal } from "@/lib/state/journal-store";
 import { useArea } from "@/lib/state/use-areas";
@@ -65,7 +65,7 @@ export function AllGoals({ tab }: InTab): ReactElement {
         onChange={setShown}
         options={lists.map(({ status, total }) => ({
           value: status,
-          label: `${statusWord(status)} · ${total}`,
+          label: `${goalListName(status)} · ${total}`,
         }))}
       />
     </ListPage>

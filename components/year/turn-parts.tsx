@@ -70,7 +70,7 @@ export function TurnNotes({ told }: { told: TurnStory }): ReactElement {
           key={turn.kind}
           spread
           wrap
-          gap="none"
+          gap="tight"
           accessible
           role="group"
           aria-label={turnLabel(turn)}

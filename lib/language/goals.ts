@@ -15,7 +15,13 @@ export function horizonText(years: Goal["horizon"]): string {
   return plural(years, { one: "#-year goal", other: "#-year goal" });
 }
 
-export function statusWord(status: Goal["status"]): string {
+export function goalListName(status: Goal["status"]): string {
+  if (status === "active") return t({ message: "Active", context: "list of goals" });
+  if (status === "done") return t({ message: "Completed", context: "list of goals" });
+  return t({ message: "Archived", context: "list of goals" });
+}
+
+function statusWord(status: Goal["status"]): string {
   if (status === "active") return t({ message: "Active", context: "goal" });
   if (status === "done") return t({ message: "Completed", context: "goal" });
   return t({ message: "Archived", context: "goal" });

@@ -49,7 +49,8 @@ export function turnDays({ from, low, to }: Turn): string {
 
 /** For a turn that is told under another of its area: "Largest dip: 8 to 3". */
 export function turnLine(turn: Turn): string {
-  return `${turnTitle(turn)}: ${turnScores(turn)}`;
+  const [label, value] = [turnTitle(turn), turnScores(turn)];
+  return t`${label}: ${value}`;
 }
 
 /** "Chart: 5 Jan, 8; 7 Feb, 4". */
