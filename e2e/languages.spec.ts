@@ -1,3 +1,4 @@
+import { NEW_JOURNAL, testId } from "@/testing/journals";
 import { inPseudoLanguage, withMarkedWords, withPseudoLanguage } from "@/testing/pseudo-language";
 import { CROWDED_JOURNAL, pathsOf, ROUTES } from "@/testing/routes";
 
@@ -65,4 +66,16 @@ test("a hard month's check-in leaves no English either, and fits", async ({ app,
     await expectTranslated(app, `after ${button}`);
   }
   await expect(app.button(inPseudoLanguage("Breathe for a minute"))).toBeVisible();
+});
+
+test("drafts are tidied at a launch that has to fetch its language", async ({ app, page }) => {
+  const spent = `wheel-life:draft:vision:${testId(1)}`;
+  const areaDraft = { value: { name: "Körper", color: "#1FA172" } };
+  const storage = {
+    "wheel-life:device:language": '"de"',
+    [`wheel-life:draft:area:${NEW_JOURNAL.lifeAreas[0]?.id}`]: JSON.stringify(areaDraft),
+    [spent]: JSON.stringify({ value: "Of an area that is gone" }),
+  };
+  await app.open({ journal: NEW_JOURNAL, path: "/more", storage });
+  await expect.poll(() => page.evaluate((key) => localStorage.getItem(key), spent)).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { i18n } from "@lingui/core";
 import type { Href } from "expo-router";
 
 import { putVersion } from "./draft";
@@ -86,12 +87,15 @@ async function catchUp(): Promise<void> {
 
 /** Each time that saving becomes possible, reads what could not be read and stores what waited. */
 export function watchDrafts(): () => void {
-  let couldWrite = false;
+  let wasReady = false;
   const look = (): void => {
-    const resumed = !couldWrite && mayWrite();
-    couldWrite = mayWrite();
+    // An area's draft is compared with its name as shown, which takes a language.
+    const isReady = mayWrite() && i18n.locale !== "";
+    const resumed = isReady && !wasReady;
+    wasReady = isReady;
     if (resumed) void catchUp();
   };
   look();
-  return useJournalStore.subscribe(look);
+  const stops = [useJournalStore.subscribe(look), i18n.on("change", look)];
+  return () => stops.forEach((stop) => stop());
 }
