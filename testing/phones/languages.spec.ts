@@ -43,6 +43,16 @@ test("More overrides the phone at once and for good, and changes no record", asy
   expect(records()).toBe(before);
 });
 
+test("an export's notice is not left behind in the old language", async ({ phone }) => {
+  await phone.open({ journal: NEW_JOURNAL, path: "/more" });
+  await phone.press("Export backup");
+  expect(phone.text("Backup exported")).toBeShown();
+  await phone.press(/^Language/);
+  await phone.role("radio", "Deutsch").tap();
+  expect(phone.button(de("Export backup"))).toBeShown();
+  expect(phone.texts()).not.toContain("Backup exported");
+});
+
 test("a value is found in the language shown, and its backup opens in another", async ({
   phone,
 }) => {

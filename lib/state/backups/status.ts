@@ -1,3 +1,4 @@
+import { i18n } from "@lingui/core";
 import { create } from "zustand";
 
 import { announce } from "@/lib/device/announce";
@@ -40,6 +41,9 @@ interface BackupStatus {
 
 /** Outside the screens, because an import from onboarding outlives the card that began it. */
 export const useBackupStatus = create<BackupStatus>(() => ({}));
+
+// A notice is worded already, and would stay in the old language.
+i18n.on("change", () => useBackupStatus.setState({ notice: undefined }));
 
 export function noticeText({ lines }: Notice): string {
   return lines.filter(Boolean).join(" ");
