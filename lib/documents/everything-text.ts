@@ -4,7 +4,7 @@ import type { Journal } from "@/lib/journal/schema";
 import { finished, gatherEntries } from "@/lib/journal/timeline/entries";
 import type { Entry, Naming } from "@/lib/journal/timeline/entry";
 import { dateText } from "@/lib/language/dates";
-import { isolated } from "@/lib/language/names";
+import { dotted, isolated } from "@/lib/language/names";
 import {
   bodyNames,
   kindName,
@@ -29,9 +29,7 @@ function paragraphsOf(entry: Entry, naming: Naming): string[] {
 
 function titleOf(entry: Entry, naming: Naming): string {
   const about = placeName(entry) ?? subjectName(entry, naming);
-  return [entry.day && dateText(entry.day), kindName(entry), isolated(about)]
-    .filter(Boolean)
-    .join(" · ");
+  return dotted(entry.day && dateText(entry.day), kindName(entry), isolated(about));
 }
 
 /** All that the user wrote as Markdown, oldest first, and last what has no date. No scores. */

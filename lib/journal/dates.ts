@@ -89,3 +89,28 @@ export function firstDayOfMonth(number: number): string {
   const year = String(Math.floor(number / 12)).padStart(4, "0");
   return `${year}-${String((number % 12) + 1).padStart(2, "0")}-01`;
 }
+
+/** The furthest that a timestamp's own date can lie from its day in the device's zone. */
+const ZONE_DAYS = 2;
+
+const dateOf = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+/**
+ * The records between two `dayNumber`s, and a few from just outside. Comparing dates as text is far
+ * quicker than finding the day of each.
+ */
+export function roughlyBetween<Item extends Dated>(
+  records: readonly Item[],
+  first: number,
+  last?: number,
+): Item[] {
+  const from = dateOf(first - ZONE_DAYS);
+  const until = last !== undefined && dateOf(last + ZONE_DAYS + 1);
+  const near: Item[] = [];
+  for (let at = 0; at < records.length; at++) {
+    const record = records[at] as Item;
+    const day = record.localDate ?? record.createdAt;
+    if (day >= from && (!until || day < until)) near.push(record);
+  }
+  return near;
+}

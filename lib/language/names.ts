@@ -46,3 +46,8 @@ export function nameList(names: readonly string[]): string {
 export function asHeading(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** "March · Health", without the parts that are empty. */
+export function dotted(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

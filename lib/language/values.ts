@@ -6,7 +6,7 @@ import { earlierWordings, type Spell } from "@/lib/journal/values/past";
 import type { WordClash } from "@/lib/journal/values/word-matching";
 
 import { dateText, monthAndYear } from "./dates";
-import { isolated } from "./names";
+import { dotted, isolated } from "./names";
 import { wordText } from "./value-words";
 
 /** An imported spell may lack either date, and a wrong clock may have begun one after its end. */
@@ -30,7 +30,7 @@ export function chosenSinceText(value: Value, today: string): string {
     date && t`Yours since ${date}`,
     count > 0 && plural(count, { one: "# earlier wording", other: "# earlier wordings" }),
   ];
-  return parts.filter(Boolean).join(" · ");
+  return dotted(...parts);
 }
 
 export function clashText(clash: WordClash): string {

@@ -13,7 +13,7 @@ import type { ValueYear } from "@/lib/journal/year/value-years";
 
 import { dayText, monthName } from "./dates";
 import { averageText, scoreText } from "./figures";
-import { areaName, asHeading, isolated, nameList } from "./names";
+import { areaName, asHeading, dotted, isolated, nameList } from "./names";
 import { bodySpotName } from "./reflection";
 
 // What the chapters and the PDF say of a year. Each sentence follows from its figures.
@@ -76,10 +76,6 @@ export function partYearSentence({ areas, assessments }: YearFigures): string | 
     .map(({ area }) => isolated(areaName(area)));
   const list = nameList(names);
   return list ? t`Rated for part of the year: ${list}.` : undefined;
-}
-
-export function dotted(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
 }
 
 export function sourceName(source: MonthWords["source"]): string {

@@ -10,6 +10,7 @@ import type { Goal, Journal } from "@/lib/journal/schema";
 import { type RankedValue, chosenInOrder } from "@/lib/journal/values/lookups";
 import { dateText } from "@/lib/language/dates";
 import { horizonText, progressText } from "@/lib/language/goals";
+import { dotted } from "@/lib/language/names";
 import { closingCaveat, labelledAnswers, reviewCounts, reviewTitle } from "@/lib/language/reviews";
 import { valueWord } from "@/lib/language/value-words";
 
@@ -52,7 +53,7 @@ function goalEntry(goal: Goal, journal: Journal): Markup {
     const day = step.done ? doneDayOf(step) : undefined;
     return { text: step.text, done: step.done, day: day && dateText(day) };
   });
-  const about = hint([area && markup`${nameWithDot(area)} · `, facts.filter(Boolean).join(" · ")]);
+  const about = hint([area && markup`${nameWithDot(area)} · `, dotted(...facts)]);
   return markup`<h3>${goal.title}</h3>${about}${stepTable(rows)}`;
 }
 

@@ -8,7 +8,7 @@ import type { YearStory } from "@/lib/journal/year/story";
 import { wheelFrames } from "@/lib/journal/year/wheels";
 import { monthName } from "@/lib/language/dates";
 import { averageText, figureOrDash } from "@/lib/language/figures";
-import { asHeading } from "@/lib/language/names";
+import { asHeading, dotted } from "@/lib/language/names";
 import { answersHeading, labelledAnswers } from "@/lib/language/reviews";
 import { steadySentence } from "@/lib/language/turning-points";
 import {
@@ -21,7 +21,6 @@ import {
 } from "@/lib/language/year";
 import {
   chapterTitle,
-  dotted,
   firstMonthKey,
   hopesHeading,
   partYearSentence,

@@ -9,6 +9,7 @@ import type { ValueYear } from "@/lib/journal/year/value-years";
 import { dayText } from "@/lib/language/dates";
 import { feelingWord } from "@/lib/language/feelings";
 import { outcomeText } from "@/lib/language/focus";
+import { dotted } from "@/lib/language/names";
 import {
   methodsCaveat,
   turnDays,
@@ -19,7 +20,6 @@ import {
 } from "@/lib/language/turning-points";
 import { valueWord } from "@/lib/language/value-words";
 import {
-  dotted,
   feelingPlaces,
   focusLabel,
   focusScores,

@@ -3,10 +3,10 @@ import type { GoalDetails } from "../compass/goal-form";
 import { addGoal, doneNow, NOT_DONE } from "../compass/goals";
 import { type Edit, type EditResult, NO_CHANGE, patchRecord, refuse } from "../edits/edit";
 import type { Assessment, Focus, Journal } from "../schema";
+import type { FocusForm } from "./focus-form";
 import { hasVisibleText } from "../text/matching";
 import { oneLine } from "../text/one-line";
 import { choiceOf } from "../values/lookups";
-import type { FocusForm } from "./focus-form";
 
 // What the user wrote round an assessment. None of it needs Pro, however old the assessment is.
 

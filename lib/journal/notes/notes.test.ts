@@ -2,8 +2,8 @@ import fc from "fast-check";
 
 import { edited, NEW_JOURNAL, testId } from "@/testing/journals";
 
-import { shortLine } from "../text/short-line";
 import { listNotes, wasEditedLater, writeNote } from "./notes";
+import { shortLine } from "../text/short-line";
 
 const id = testId(1);
 

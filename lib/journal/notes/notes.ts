@@ -1,6 +1,6 @@
-import { DAY_MS, dayNumber, dayOf, inDateOrder } from "../dates";
+import { DAY_MS, dayNumber, dayOf, inDateOrder, roughlyBetween } from "../dates";
 import { type Edit, NO_CHANGE, patchRecord, withoutRecord } from "../edits/edit";
-import { type Listing, roughlyBetween } from "../listing";
+import { type Listing } from "../listing";
 import type { Journal, Note } from "../schema";
 import { hasText } from "../schema/fields";
 

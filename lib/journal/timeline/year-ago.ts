@@ -1,5 +1,4 @@
-import { dayNumber } from "../dates";
-import { roughlyBetween } from "../listing";
+import { dayNumber, roughlyBetween } from "../dates";
 import type { Journal } from "../schema";
 import type { Entry } from "./entry";
 import { assessmentEntries, noteEntries, reflectionEntry, reviewEntry } from "./record-entries";

@@ -1,8 +1,6 @@
 import { yearOf } from "../dates";
 import { hasWords } from "../reflection/lookups";
 import type { Assessment, Journal, LifeArea, Review } from "../schema";
-import { hasText } from "../schema/fields";
-import type { Slice } from "../wheel/slices";
 import { notesIn, reflectionsIn, type YearSource, yearSourceOn } from "./by-year";
 import { closingReview } from "./close-year";
 import { feelingsNamed, type NamedFeeling } from "./feelings";
@@ -13,6 +11,8 @@ import { turnStories, type TurnStory } from "./turn-stories";
 import type { TurnKind } from "./turning-points";
 import { type ValueYear, valueYears } from "./value-years";
 import { hopedWheel, hopesBeside } from "./wheels";
+import { hasText } from "../schema/fields";
+import type { Slice } from "../wheel/slices";
 
 export interface FocusYear extends NonNullable<Assessment["focus"]> {
   /** Its assessment's. */
