@@ -23,11 +23,9 @@ function everythingSaid(): string[] {
   );
 }
 
-async function expectTranslated({ page }: App, where: string): Promise<void> {
-  await page.evaluate(async () => {
-    await document.fonts.ready;
-    await new Promise((idle) => requestAnimationFrame(() => requestIdleCallback(idle)));
-  });
+async function expectTranslated(app: App, where: string): Promise<void> {
+  const { page } = app;
+  await app.settled();
   const said = await page.evaluate(everythingSaid);
   const english = said.filter((text) => /[a-z]{2}/i.test(text.replace(NOT_OURS, "")));
   expect.soft([...new Set(english)], where).toEqual([]);

@@ -5,7 +5,7 @@ import { serveSample } from "@/testing/sample";
 
 import { launchOptions } from "./browser.mjs";
 
-const TODAY = "2026-12-20";
+const TODAY = "2027-01-06";
 
 interface Shot {
   name: string;
@@ -21,7 +21,7 @@ const SHOTS: Shot[] = [
     path: "/wheel/compare",
     prepare: (page) => page.getByRole("radio", { name: "A year ago" }).tap(),
   },
-  { name: "year", path: "/summary/year" },
+  { name: "year", path: "/summary/chapters?year=2026&page=wayBack" },
 ];
 
 async function takeAll(
@@ -36,6 +36,7 @@ async function takeAll(
     colorScheme,
     isMobile: true,
     hasTouch: true,
+    locale: "en-GB",
     timezoneId: "UTC",
   });
   await page.clock.setSystemTime(`${TODAY}T18:00:00Z`);

@@ -15,7 +15,8 @@ const FAMILIES: Family[] = [
     upFront: 1,
     words: {
       Calm: msg({ message: "Calm", context: "feeling" }),
-      Content: msg({ message: "Content", context: "feeling" }),
+      // "Content" is also what a French user may type, and their own word is never translated.
+      Contented: msg({ message: "Content", context: "feeling" }),
       Safe: msg({ message: "Safe", context: "feeling" }),
       Rested: msg({ message: "Rested", context: "feeling" }),
       Relieved: msg({ message: "Relieved", context: "feeling" }),

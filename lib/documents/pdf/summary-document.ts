@@ -60,7 +60,7 @@ function goalEntry(goal: Goal, journal: Journal): Markup {
 function latestReviewEntry({ reviews }: Journal, today: string): Markup[] {
   const review = latestReview(reviews, today);
   if (!review) return [];
-  const counts = reviewCounts(review).map(({ label, value }) => `${label}: ${value}`);
+  const counts = reviewCounts(review).map(({ label, value }) => t`${label}: ${value}`);
   const caveat = closingCaveat(review);
   const words = [{ text: review.comment }, ...labelledAnswers(review)].map(passage);
   return [
