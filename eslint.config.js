@@ -100,7 +100,6 @@ const UNTRANSLATED = {
     "^Wheel Life$",
   ],
   ignoreNames: [
-    "CACHE_FOLDERS",
     "d",
     "viewBox",
     "transform",
@@ -181,9 +180,13 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: { "no-restricted-imports": bannedImports(PLATFORM, WORDS) },
   },
-  // These hold the English names that journals store. lib/language shows them.
+  // These hold names that are stored, in journals or as folders, and never shown as they are.
   {
-    files: ["lib/content/{areas,languages,value-words}.ts", "lib/journal/assessment/answers.ts"],
+    files: [
+      "lib/content/{areas,languages,value-words}.ts",
+      "lib/journal/assessment/answers.ts",
+      "lib/device/cache.ts",
+    ],
     rules: { "lingui/no-unlocalized-strings": "off" },
   },
   { files: ["lib/device/connection.ts"], rules: { "no-restricted-imports": bannedImports() } },

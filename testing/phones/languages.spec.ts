@@ -62,7 +62,7 @@ test("a value is found in the language shown, and its backup opens in another", 
   const start = { journal: { ...NEW_JOURNAL, values: [own] }, path: "/values/choose" };
   await phone.open({ ...start, locales: ["de-DE"] });
   for (const word of [de("Honesty", "value"), courage]) {
-    await phone.field(de("Search or add")).fill(word);
+    await phone.field(de("Search, or add your own word")).fill(word);
     await phone.wait(100);
     const matches = phone.role("checkbox", new RegExp(`^${word}\\b`));
     expect(matches.count()).toBe(1);
