@@ -8,6 +8,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  workers: "100%",
   reporter: "list",
   use: {
     viewport: { width: 390, height: 844 },

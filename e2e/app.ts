@@ -113,7 +113,9 @@ export class App {
       await this.page.evaluate(
         () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
       );
-      const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+      // The usual mode opens a window for each run, to reach frames from other origins.
+      const axe = new AxeBuilder({ page: this.page }).setLegacyMode();
+      const { violations } = await axe.options({ resultTypes: ["violations"] }).analyze();
       const found = violations.flatMap(({ id, nodes }) =>
         nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`),
       );

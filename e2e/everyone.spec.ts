@@ -30,7 +30,10 @@ async function expectWhole(app: App): Promise<void> {
   await softly.poll(() => page.evaluate(layoutFaults), where).toEqual([]);
 }
 
-for (const route of ROUTES) {
+/** A screen that several tabs share is checked in one of them. */
+const SCREENS = new Map(ROUTES.map((route) => [route.replace(/^\/\w+\//, ""), route])).values();
+
+for (const route of SCREENS) {
   test(`${route} passes axe, and fits a tablet and 320 wide at 200% text`, async ({
     app,
     page,
@@ -59,7 +62,7 @@ test("the link of each kind of deleted record leads back to its tab", async ({ a
       await expect(page.getByRole("heading", { name: "Not found" })).toBeVisible();
       await app.press(/^Go to /);
       await expect(page.getByRole("heading", { name: "Not found" })).toHaveCount(0);
-      await expect(page).toHaveURL(/:\d+\/(wheel|values|compass|summary)$/);
+      await expect(page).toHaveURL(`/${route.split("/")[1]}`);
     });
   }
 });
@@ -127,4 +130,9 @@ test("the layout check sees each kind of fault", async ({ page }) => {
     '"Broken" breaks inside a word',
     '"Over" is drawn over other text',
   ]);
+});
+
+test("the axe check sees a fault", async ({ app, page }) => {
+  await page.setContent("<button></button>");
+  await expect(app.expectAccessible()).rejects.toThrow("button-name");
 });

@@ -47,7 +47,7 @@ export function AreaPage({ tab }: InAreaTab): ReactElement {
   const area = useArea(id);
   const assessments = useJournal((journal) => journal.assessments);
   const reflections = useJournal((journal) => journal.reflections);
-  if (!area) return <MissingPage title={t`This area isn't here`} home="/wheel" />;
+  if (!area) return <MissingPage title={t`This area isn't here`} />;
   if (write) return <WritingPage area={area} onSaved={() => goBack(`/${tab}/area/${id}`)} />;
 
   const entries = areaEntries({ assessments, reflections }, id);

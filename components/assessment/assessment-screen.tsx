@@ -21,7 +21,7 @@ export function AssessmentScreen({ occasion }: { occasion: Occasion }): ReactEle
   const today = useToday();
   const form = useAssessmentForm(occasion);
   const locked = useJournal((journal) => occasionNeedsPro(journal, occasion, today));
-  if (!form) return <MissingPage title={t`This assessment isn't here`} home="/wheel" />;
+  if (!form) return <MissingPage title={t`This assessment isn't here`} />;
   if (form.kind === "earlier" && !isRatableDay(form.date, today)) return <NoSuchDay />;
   if (locked) return <Locked correcting={form.kind === "correction"} />;
   return <AssessmentPage form={form} />;

@@ -23,6 +23,6 @@ interface LinkedCheckInProps {
 export function LinkedCheckIn({ page: Shown, tab }: LinkedCheckInProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const assessment = useJournal((journal) => assessmentById(journal, id));
-  if (!assessment) return <MissingPage title={t`This assessment isn't here`} home={`/${tab}`} />;
+  if (!assessment) return <MissingPage title={t`This assessment isn't here`} />;
   return <Shown key={id} assessment={assessment} tab={tab} />;
 }

@@ -21,7 +21,7 @@ import type { InTab } from "./goal-row";
 
 export function GoalScreen({ tab }: InTab): ReactElement {
   const goal = useLinkedGoal();
-  return goal ? <GoalPage key={goal.id} goal={goal} tab={tab} /> : <MissingGoal tab={tab} />;
+  return goal ? <GoalPage key={goal.id} goal={goal} tab={tab} /> : <MissingGoal />;
 }
 
 export function NewGoalScreen({ tab }: InTab): ReactElement {
@@ -59,7 +59,7 @@ export function NewGoalScreen({ tab }: InTab): ReactElement {
 
 export function EditGoalScreen({ tab }: InTab): ReactElement {
   const goal = useLinkedGoal();
-  if (!goal) return <MissingGoal tab={tab} />;
+  if (!goal) return <MissingGoal />;
   return (
     <GoalForm
       title={t`Edit goal`}
@@ -76,8 +76,6 @@ function useLinkedGoal(): Goal | undefined {
   return useJournal((journal) => goalById(journal, id));
 }
 
-function MissingGoal({ tab }: InTab): ReactElement {
-  return (
-    <MissingPage title={t`This goal isn't here`} home={tab === "more" ? "/compass" : `/${tab}`} />
-  );
+function MissingGoal(): ReactElement {
+  return <MissingPage title={t`This goal isn't here`} />;
 }

@@ -28,7 +28,7 @@ export function LinkedAssessment({ tab }: { tab: CheckInTab }): ReactElement {
   // Stays on show while the page slides away.
   const [deleted, setDeleted] = useState<typeof stored>();
   const { assessment, mayOpen } = deleted ?? stored;
-  if (!assessment) return <MissingPage title={t`This assessment isn't here`} home={`/${tab}`} />;
+  if (!assessment) return <MissingPage title={t`This assessment isn't here`} />;
 
   const remove = (): Promise<void> =>
     offerToDelete(id, () => {

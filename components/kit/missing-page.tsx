@@ -1,6 +1,6 @@
 import { i18n } from "@lingui/core";
 import { msg, t } from "@lingui/core/macro";
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ActionButton } from "./buttons";
@@ -12,16 +12,20 @@ const HOMES = {
   "/values": msg`Go to my values`,
   "/compass": msg`Go to Compass`,
   "/summary": msg`Go to Summary`,
+  "/more": msg`Go to More`,
 };
+const TAB_PATHS = Object.keys(HOMES) as (keyof typeof HOMES)[];
 
 interface MissingPageProps {
   /** Such as "This goal isn't here". */
   title: string;
-  home: keyof typeof HOMES;
 }
 
 /** Where an unknown link, or the link of a deleted record, lands. */
-export function MissingPage({ title, home }: MissingPageProps): ReactElement {
+export function MissingPage({ title }: MissingPageProps): ReactElement {
+  // Only the tab that it is in can be dismissed to.
+  const path = usePathname();
+  const home = TAB_PATHS.find((tab) => path.startsWith(tab)) ?? "/wheel";
   return (
     <Page title={t`Not found`}>
       <EmptyState

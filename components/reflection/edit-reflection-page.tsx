@@ -28,7 +28,7 @@ export function EditReflectionPage({ id }: { id: string }): ReactElement {
   const draft = DRAFTS.reflection(id);
   const changed = useDraftPart(draft, (form) => form !== undefined);
   const offersDiscard = useOffersDiscard(draft);
-  if (!reflection) return <MissingPage title={t`This reflection isn't here`} home="/wheel" />;
+  if (!reflection) return <MissingPage title={t`This reflection isn't here`} />;
 
   return (
     <Page

@@ -46,7 +46,7 @@ function ValuePage({ id, tab, edit }: ValuePageProps): ReactElement {
   const [editing, setEditing] = useState<{ focus?: MeaningField } | undefined>(
     cameToWrite ? {} : undefined,
   );
-  if (!value) return <MissingPage title={t`This value isn't here`} home="/values" />;
+  if (!value) return <MissingPage title={t`This value isn't here`} />;
 
   const chosen = rank > 0;
   const reading = chosen && !editing;

@@ -9,6 +9,6 @@ import { ANCHOR_KINDS } from "@/lib/journal/compass/anchors";
 export default function AnchorsRoute(): ReactElement {
   const params = useLocalSearchParams<{ kind: string }>();
   const kind = ANCHOR_KINDS.find((known) => known === params.kind);
-  if (!kind) return <MissingPage title={t`This list isn't here`} home="/compass" />;
+  if (!kind) return <MissingPage title={t`This list isn't here`} />;
   return <AnchorsPage kind={kind} />;
 }

@@ -18,5 +18,5 @@ export default function WholeListRoute(): ReactElement {
   if (list === "steps") return <RecentSteps whole />;
   if (list === "notes") return <Notes whole />;
   if (list === "reviews") return <Reviews whole />;
-  return <MissingPage title={t`This list isn't here`} home="/summary" />;
+  return <MissingPage title={t`This list isn't here`} />;
 }

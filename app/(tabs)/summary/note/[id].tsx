@@ -12,6 +12,6 @@ export default function NoteRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const note = useJournal(({ notes }) => noteById(notes, id));
   const isNew = useNewNoteId() === id;
-  if (!note && !isNew) return <MissingPage title={t`This note isn't here`} home="/summary" />;
+  if (!note && !isNew) return <MissingPage title={t`This note isn't here`} />;
   return <NotePage key={id} id={id} note={note} />;
 }

@@ -9,6 +9,6 @@ import { useJournal } from "@/lib/state/journal-store";
 export default function ReviewRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const review = useJournal(({ reviews }) => reviews.find((other) => other.id === id));
-  if (!review) return <MissingPage title={t`This review isn't here`} home="/summary" />;
+  if (!review) return <MissingPage title={t`This review isn't here`} />;
   return <ReviewPage review={review} />;
 }
