@@ -4,6 +4,8 @@ import {
   useDeferredValue,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
+  useRef,
   useState,
 } from "react";
 import { StyleSheet, View } from "react-native";
@@ -48,6 +50,12 @@ export function TabSwitch({ scenes, current, onOpen, onRewind }: TabSwitchProps)
     if (scenes.some((scene) => scene.name === name)) setAhead({ name, from: current });
     else onOpen(name);
   };
+  // The bar gets a handler that never changes, or each page that opens would draw all five tabs.
+  const latestPress = useRef(press);
+  useLayoutEffect(() => {
+    latestPress.current = press;
+  });
+  const pressTab = (name: string): void => latestPress.current(name);
 
   return (
     <View style={[styles.frame, hasRail && styles.railed]}>
@@ -61,7 +69,7 @@ export function TabSwitch({ scenes, current, onOpen, onRewind }: TabSwitchProps)
           ))}
         </Scenes>
       </View>
-      <InLanguage>{!tabsHidden && <MainTabs current={shown} onOpen={press} />}</InLanguage>
+      <InLanguage>{!tabsHidden && <MainTabs current={shown} onOpen={pressTab} />}</InLanguage>
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { JetBrainsMono_500Medium } from "@expo-google-fonts/jetbrains-mono/500Medium";
 import { Outfit_700Bold } from "@expo-google-fonts/outfit/700Bold";
 import { useFonts } from "expo-font";
-import { usePathname } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { Platform } from "react-native";
@@ -12,7 +11,7 @@ import { nextFrameDrawn } from "@/lib/device/frames";
 import { startLock, useAppLock } from "@/lib/state/app-lock";
 import { useJournalStore } from "@/lib/state/journal-store";
 import { followLanguage, useLanguageKey } from "@/lib/state/language";
-import { finishLaunch, startLaunch } from "@/lib/state/launch";
+import { finishLaunch } from "@/lib/state/launch";
 import { watchSurroundings } from "@/lib/state/surroundings";
 
 const FONT_FILES = {
@@ -21,8 +20,6 @@ const FONT_FILES = {
   JetBrainsMono_500Medium,
   Outfit_700Bold,
 };
-
-const HOME_PATHS = ["/", "/wheel"];
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -35,9 +32,7 @@ export function useLaunch(): boolean {
   const lockIsKnown = useAppLock(({ setting }) => setting !== undefined);
   const hasRecords = useJournalStore((state) => state.phase !== "opening");
   const ready = hasRecords && fontsReady && worded && lockIsKnown;
-  const wheelFirst = HOME_PATHS.includes(usePathname());
 
-  useEffect(() => void startLaunch({ wheelFirst }), [wheelFirst]);
   useEffect(() => void startLock(), []);
   useEffect(watchSurroundings, []);
   useEffect(followLanguage, []);

@@ -22,13 +22,22 @@ export default function MoreRoute(): ReactElement {
       <BackupSection />
       <ProSection />
       <AfterFirstFrame>
-        <ReminderSection />
-        <AppearanceSection />
-        <LanguageSection />
-        <Section title={t`Not medical advice`}>
-          <AppText>{notMedicalNotice()}</AppText>
-        </Section>
+        <ClosingSections />
       </AfterFirstFrame>
     </Page>
+  );
+}
+
+/** A component of their own, so that the first frame does not load their modules. */
+function ClosingSections(): ReactElement {
+  return (
+    <>
+      <ReminderSection />
+      <AppearanceSection />
+      <LanguageSection />
+      <Section title={t`Not medical advice`}>
+        <AppText>{notMedicalNotice()}</AppText>
+      </Section>
+    </>
   );
 }
