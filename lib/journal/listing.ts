@@ -16,13 +16,15 @@ export function listing<Item>(
   const total = records.length;
   if (total <= most) return { items: [...records].sort(oldestFirst).reverse(), total };
   const items: Item[] = [];
+  // Inside the loop, a closure would make the bundle call a function for each turn.
+  const placeOf = (record: Item): number =>
+    items.findLastIndex((item) => oldestFirst(record, item) <= 0) + 1;
   // Records are stored roughly in order, so from the end nearly all fail the first comparison.
   for (let at = total - 1; at >= 0; at--) {
     const record = records[at] as Item;
     const last = items[most - 1];
     if (last !== undefined && oldestFirst(record, last) <= 0) continue;
-    const place = items.findLastIndex((item) => oldestFirst(record, item) <= 0) + 1;
-    items.splice(place, 0, record);
+    items.splice(placeOf(record), 0, record);
     items.length = Math.min(items.length, most);
   }
   return { items, total };

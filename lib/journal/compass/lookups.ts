@@ -1,5 +1,5 @@
 import { groupedBy, memoized } from "../collections";
-import { compareInstants, compareText, doneDayOf } from "../dates";
+import { compareInstants, doneDayOf } from "../dates";
 import type { Goal, Journal, Step } from "../schema";
 
 export type DoneDates = Pick<Step, "doneAt" | "doneLocalDate">;
@@ -36,10 +36,11 @@ export function doneCount(steps: readonly Step[]): number {
 
 /** By day and then by instant. Anything without a day is the earliest. */
 export function compareDone(a: DoneDates, b: DoneDates): number {
-  return (
-    compareText(doneDayOf(a) ?? "", doneDayOf(b) ?? "") ||
-    (a.doneAt && b.doneAt ? compareInstants(a.doneAt, b.doneAt) : 0)
-  );
+  // Every step passes through here, and nearly all have their day stored.
+  const dayOfA = a.doneLocalDate ?? doneDayOf(a) ?? "";
+  const dayOfB = b.doneLocalDate ?? doneDayOf(b) ?? "";
+  if (dayOfA !== dayOfB) return dayOfA < dayOfB ? -1 : 1;
+  return a.doneAt && b.doneAt ? compareInstants(a.doneAt, b.doneAt) : 0;
 }
 
 const lastStepDays = memoized((steps: Journal["steps"]) => {
