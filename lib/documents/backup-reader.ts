@@ -16,7 +16,7 @@ import { isRecord, timestamp } from "@/lib/journal/schema/fields";
 import type { FileRefusal } from "@/lib/journal/schema/file-refusal";
 
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./backup";
-import { excessOf, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";
+import { byteLength, excessOf, LARGEST_BACKUP_BYTES, surelyFits } from "./backup-size";
 import {
   ENCRYPTED_FORMAT,
   type EncryptedBackup,
@@ -102,12 +102,28 @@ export function readBackupData(
   return { journal: migrate({ settings, ...lists } as Journal) };
 }
 
+/** As many arguments as Hermes safely takes in one call. */
+const BYTES_AT_ONCE = 4096;
+
+/** Nothing unless it is all ASCII. Far quicker than a phone's `TextDecoder`, which is JavaScript. */
+function asciiText(bytes: Uint8Array): string | undefined {
+  const pieces: string[] = [];
+  for (let at = 0; at < bytes.length; at += BYTES_AT_ONCE) {
+    const codes = bytes.subarray(at, at + BYTES_AT_ONCE);
+    const piece: string = Reflect.apply(String.fromCharCode, undefined, codes);
+    if (byteLength(piece) > piece.length) return undefined;
+    pieces.push(piece);
+  }
+  return pieces.join("");
+}
+
 function parse(bytes: Uint8Array): { json: unknown } | FileRefusal {
   let text: string;
   try {
     // `stream` lets a file that stops inside a character count as cut short.
     const stream = (bytes.at(-1) ?? 0) > 0x7f;
-    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream });
+    const ascii = looksEncrypted(bytes) ? asciiText(bytes) : undefined;
+    text = ascii ?? new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream });
   } catch {
     return { cause: "notText" };
   }

@@ -26,6 +26,14 @@ test.each([
   expect(await read(JSON.stringify({ ...FILE, ...changes }))).toEqual({ cause });
 });
 
+test("a long one is read whole, and a stray byte far into it is noticed", async () => {
+  const parts = { ...PARTS, sealed: "c2VhbGVk+/9".repeat(1000) };
+  expect(await read(encryptedText(parts))).toEqual(parts);
+  const bytes = Buffer.from(encryptedText(parts)).fill(0xff, 9000, 9001);
+  const file = { size: bytes.length, bytes: async () => bytes };
+  expect(await readBackupFile(file)).toEqual({ cause: "notText" });
+});
+
 test("the 50 MB limit is on the file inside", async () => {
   const sealed = Buffer.alloc(12 + 50_000_000 + 16).toString("base64");
   for (const text of [
