@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Panel, Section } from "@/components/kit/panel";
 import { UserText } from "@/components/kit/user-text";
 import { dayOf } from "@/lib/journal/dates";
-import { reflectionsByArea } from "@/lib/journal/reflection/lookups";
+import { reflectionsOn } from "@/lib/journal/reflection/lookups";
 import { hasText } from "@/lib/journal/schema/fields";
 import { dateText } from "@/lib/language/dates";
 import { useJournal } from "@/lib/state/journal-store";
@@ -14,9 +14,7 @@ import { useToday } from "@/lib/state/surroundings";
 export function LastWantedChange({ areaId }: { areaId: string }): ReactElement | null {
   const today = useToday();
   const last = useJournal((journal) =>
-    reflectionsByArea(journal.reflections)
-      .get(areaId)
-      ?.findLast(({ toChange }) => hasText(toChange)),
+    reflectionsOn(journal.reflections, areaId).findLast(({ toChange }) => hasText(toChange)),
   );
   if (!last) return null;
   return (

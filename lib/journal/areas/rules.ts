@@ -2,7 +2,7 @@ import { AREA_COLOURS } from "@/lib/look/palettes";
 
 import { activeAreas, areasInOrder } from "./lookups";
 import { PLANS } from "../pro/plans";
-import { reflectionsByArea } from "../reflection/lookups";
+import { reflectionsOn } from "../reflection/lookups";
 import type { Journal, LifeArea } from "../schema";
 import { hasVisibleText, nameKey } from "../text/matching";
 import { oneLine } from "../text/one-line";
@@ -27,7 +27,7 @@ export function isRated({ assessments }: Journal, id: string): boolean {
 
 /** Only a custom area that nothing was ever rated or written about. Any other is deactivated. */
 export function isDeletable(journal: Journal, { id, isDefault }: LifeArea): boolean {
-  return !isDefault && !isRated(journal, id) && !reflectionsByArea(journal.reflections).has(id);
+  return !isDefault && !isRated(journal, id) && reflectionsOn(journal.reflections, id).length === 0;
 }
 
 /** Taking this area off the wheel would leave too few. */

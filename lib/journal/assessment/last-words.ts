@@ -1,5 +1,5 @@
 import { dayOf } from "../dates";
-import { hasWords, reflectionsByArea } from "../reflection/lookups";
+import { hasWords, reflectionsOn } from "../reflection/lookups";
 import type { Journal, Reflection } from "../schema";
 
 /** The last reflection on an area that has words in it, as of the day being rated. */
@@ -8,7 +8,5 @@ export function lastWordsOn(
   areaId: string,
   date: string,
 ): Reflection | undefined {
-  return reflectionsByArea(reflections)
-    .get(areaId)
-    ?.findLast((one) => dayOf(one) <= date && hasWords(one));
+  return reflectionsOn(reflections, areaId).findLast((one) => dayOf(one) <= date && hasWords(one));
 }
