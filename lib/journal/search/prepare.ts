@@ -3,7 +3,7 @@ import { foldText } from "../text/matching";
 import { gatherEntries, type Stepwise } from "../timeline/entries";
 import type { Entry, Naming } from "../timeline/entry";
 
-type Subjects = Record<keyof Naming, Set<string | undefined>>;
+type Subjects = Record<keyof Naming, Set<string>>;
 
 /** A journal, ready to be searched as far as `texts` reaches. */
 export interface SearchIndex {
@@ -23,6 +23,7 @@ const BATCH = 100;
 const folded = new WeakMap<Entry, string>();
 
 function* foldInto(texts: string[], subjects: Subjects, entries: readonly Entry[]): Stepwise<void> {
+  const addSpot = (spot: string): unknown => subjects.bodySpot.add(spot);
   let effort = 0;
   for (const entry of entries) {
     let text = folded.get(entry);
@@ -32,10 +33,11 @@ function* foldInto(texts: string[], subjects: Subjects, entries: readonly Entry[
       effort += 1 + text.length / CHARACTERS_PER_ENTRY;
     }
     texts.push(text);
-    subjects.area.add(entry.areaId);
-    subjects.value.add(entry.valueId);
-    subjects.feeling.add(entry.feeling);
-    entry.bodySpots?.forEach((spot) => subjects.bodySpot.add(spot));
+    const { areaId, valueId, feeling, bodySpots } = entry;
+    if (areaId) subjects.area.add(areaId);
+    if (valueId) subjects.value.add(valueId);
+    if (feeling) subjects.feeling.add(feeling);
+    bodySpots?.forEach(addSpot);
     if (effort < BATCH) continue;
     yield effort;
     effort = 0;

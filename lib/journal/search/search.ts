@@ -29,7 +29,7 @@ type FoldedNames = Record<keyof Naming, { key: string; name: string }[]>;
 
 function foldedNames(subjects: SearchIndex["subjects"], naming: Naming): FoldedNames {
   const of = (kind: keyof Naming): FoldedNames[keyof Naming] =>
-    [...subjects[kind]].flatMap((key) => (key ? { key, name: foldText(naming[kind](key)) } : []));
+    [...subjects[kind]].map((key) => ({ key, name: foldText(naming[kind](key)) }));
   return { area: of("area"), value: of("value"), feeling: of("feeling"), bodySpot: of("bodySpot") };
 }
 
@@ -60,11 +60,12 @@ export function findEntries(
     (!kinds || kinds.has(entry.kind)) &&
     (!areaId || entry.areaId === areaId) &&
     (!year || entry.day?.startsWith(year) === true);
+  const isNarrowed = Boolean(group ?? areaId ?? year);
   if (terms.length === 0) {
-    return entries.filter((entry) => (kinds || !OFF_TIMELINE.has(entry.kind)) && fits(entry));
+    const fitting = isNarrowed ? entries.filter(fits) : entries;
+    return fitting.filter((entry) => kinds || !OFF_TIMELINE.has(entry.kind));
   }
 
-  const isNarrowed = Boolean(group ?? areaId ?? year);
   const names = foldedNames(subjects, naming);
   const sought = [...new Set(terms)]
     .sort((a, b) => b.length - a.length)

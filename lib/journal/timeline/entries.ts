@@ -28,17 +28,20 @@ export type Stepwise<Result> = Generator<number, Result>;
 
 const BATCH = 100;
 
+/** `flat`, which is several times slower. */
+const joined = (lists: readonly (Entry | Entry[])[]): Entry[] => ([] as Entry[]).concat(...lists);
+
 function* inBatches<Item>(
   items: readonly Item[],
   entriesOfItem: (item: Item) => Entry | Entry[],
 ): Stepwise<Entry[]> {
-  const entries: Entry[] = [];
+  const batches: Entry[][] = [];
   for (let at = 0; at < items.length; at += BATCH) {
-    const batch = items.slice(at, at + BATCH).flatMap(entriesOfItem);
-    for (const entry of batch) entries.push(entry);
+    const batch = joined(items.slice(at, at + BATCH).map(entriesOfItem));
+    batches.push(batch);
     yield batch.length;
   }
-  return entries;
+  return joined(batches);
 }
 
 function* goalsAndSteps({ goals, steps }: Journal): Stepwise<Entry[]> {
@@ -110,7 +113,7 @@ export function* gatherEntries(journal: Journal): Stepwise<Entry[]> {
     yield* reviewEntries(journal),
     yield* frozenEntries(journal),
   ];
-  const all = lists.flat();
+  const all = joined(lists);
   yield all.length;
   // Days sort as plain text, which leaves only a few entries at a time to compare.
   const byDay = groupedBy(all, (entry) => entry.day ?? "");
