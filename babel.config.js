@@ -1,3 +1,7 @@
+/** What React Native Web's index imports, and its largest parts wherever they are imported. */
+const WEB_PARTS =
+  /^\.\/exports\/|^react-native-web\/.*\/(Animated|FlatList|Image|Modal|TextInput)$/;
+
 module.exports = (api) => {
   const isWeb = api.caller((caller) => caller?.platform === "web");
   const expoOptions = {
@@ -5,6 +9,8 @@ module.exports = (api) => {
     disableImportExportTransform: false,
     // The version that Expo depends on. Without it, Babel copies newer helpers into every file.
     enableBabelRuntime: "^7.20.0",
+    // They then run when first used, as React Native's own parts do on a phone.
+    lazyImports: isWeb ? (name) => WEB_PARTS.test(name) : null,
     // A browser runs worklets as plain functions, so it needs no copy of their source.
     worklets: { omitNativeOnlyData: isWeb },
   };
